@@ -1,0 +1,1 @@
+"""Local servers for `npm run dev`, the tests and the benchmarks."""

@@ -1,0 +1,1 @@
+"""Kithmail server: the IMAP, SMTP and DAV gateway and the vendor mail store behind one HTTP API."""

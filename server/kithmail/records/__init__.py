@@ -1,0 +1,1 @@
+"""Dataclasses that the API and the stores exchange. `kithmail.api.schemas` derives the schemas from them."""
