@@ -3,7 +3,9 @@ from flask_cors import CORS
 
 from kithmail.api import init_api
 from kithmail.database import db
+from kithmail.rate_limits import init_rate_limits
 from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES
+from kithmail.redis_client import init_redis
 from kithmail.settings import Settings
 
 MAX_FORM_FIELD_BYTES = 10 * 1024 * 1024
@@ -21,6 +23,8 @@ def create_app(settings: Settings | None = None) -> Flask:
         MAX_CONTENT_LENGTH=MAX_ATTACHMENT_BYTES + MAX_FORM_FIELD_BYTES,
     )
     db.init_app(app)
+    init_redis(app, settings)
+    init_rate_limits(app, settings)
     CORS(app, origins=settings.cors_origins, max_age=PREFLIGHT_CACHE_SECONDS)
     init_api(app)
     return app

@@ -1,4 +1,7 @@
-from pydantic import Field, SecretStr, field_validator
+from datetime import timedelta
+from typing import Literal
+
+from pydantic import Field, FilePath, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 from sqlalchemy import make_url
 
@@ -14,9 +17,27 @@ class DatabaseSettings(BaseSettings):
         return url.render_as_string(hide_password=False)
 
 
-class Settings(DatabaseSettings):
+class VendorServerSettings(BaseSettings):
+    # "s3://BUCKET/PREFIX" or "file:///DIRECTORY". A server that is only a gateway needs none.
+    blob_storage_url: str | None = Field(default=None, pattern=r"^(s3://[^/]|file:///)")
+    session_lifetime: timedelta = timedelta(days=30)
+    bcrypt_cost: int = Field(default=12, ge=4, le=31)
+    # Without a relay, users can write only to each other.
+    smtp_relay_host: str | None = None
+    smtp_relay_port: int = 587
+    smtp_relay_security: Literal["ssl", "starttls", "none"] = "starttls"
+    smtp_relay_ca_file: FilePath | None = None
+    smtp_relay_username: str | None = None
+    smtp_relay_password: SecretStr = SecretStr("")
+
+
+class Settings(DatabaseSettings, VendorServerSettings):
     """Settings of the whole server. Each is read from the environment variable of the same name."""
 
     redis_url: str = Field(repr=False)
+    # Starts every Redis key, channel and queue name, so that several deployments can share one Redis.
+    redis_prefix: str = "kithmail"
+    # The number of reverse proxies in front of the server that append to X-Forwarded-For.
+    trusted_proxy_count: int = Field(default=0, ge=0)
     secret_key: SecretStr = Field(min_length=32)
     cors_origins: list[str] = []

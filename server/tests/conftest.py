@@ -14,8 +14,15 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def settings(database_url):
-    return Settings(database_url=database_url, redis_url=REDIS_URL, secret_key=secrets.token_hex())
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        redis_url=REDIS_URL,
+        redis_prefix=f"kithmail-test-{secrets.token_hex(8)}",
+        secret_key=secrets.token_hex(),
+        blob_storage_url=tmp_path_factory.mktemp("blobs").as_uri(),
+        bcrypt_cost=4,
+    )
 
 
 @pytest.fixture(scope="session")
