@@ -1,0 +1,21 @@
+"""Parses, sanitizes and builds Internet messages."""
+
+from kithmail.mime.addresses import encode_email_address
+from kithmail.mime.attachments import extract_attachment
+from kithmail.mime.body import build_placeholder_body, parse_body
+from kithmail.mime.building import build_message
+from kithmail.mime.content import is_content_required
+from kithmail.mime.headers import SUMMARY_HEADER_FIELDS, parse_headers
+from kithmail.mime.limits import MAX_MESSAGE_BYTES
+
+__all__ = [
+    "MAX_MESSAGE_BYTES",
+    "SUMMARY_HEADER_FIELDS",
+    "build_message",
+    "build_placeholder_body",
+    "encode_email_address",
+    "extract_attachment",
+    "is_content_required",
+    "parse_body",
+    "parse_headers",
+]

@@ -1,0 +1,100 @@
+"""Builds the bytes of an outgoing message."""
+
+import base64
+import secrets
+from email.charset import QP, Charset
+from email.message import Message
+from email.mime.base import MIMEBase
+from email.mime.multipart import MIMEMultipart
+from email.policy import compat32
+from io import BytesIO
+from typing import IO
+
+from kithmail.errors import InvalidRequestError, TooLargeError
+from kithmail.mime.attachments import GENERIC_TYPE, MEDIA_TYPE
+from kithmail.mime.decoding import remove_unprintable
+from kithmail.mime.limits import MAX_HTML_TAG_COUNT, MAX_TEXT_LENGTH, LimitExceededError
+from kithmail.mime.outgoing_headers import build_header_fields, format_content_disposition
+from kithmail.mime.sanitizer import sanitize_html
+from kithmail.mime.text_alternative import build_text_alternative
+from kithmail.mime.urls import normalize_image_url
+from kithmail.records.outgoing import OutgoingAttachment, OutgoingMessage
+
+SMTP_POLICY = compat32.clone(linesep="\r\n")
+# 57 bytes fill one base64 line.
+BASE64_CHUNK_BYTES = 57 * 4096
+
+
+def build_message(message: OutgoingMessage, contents: list[IO[bytes]], *, include_bcc: bool) -> bytes:
+    """Return 7-bit bytes with CRLF line ends. `contents` has one seekable file per attachment."""
+    if len(contents) != len(message.attachments):
+        raise InvalidRequestError(f"Expected {len(message.attachments)} files, received {len(contents)}.")
+    fields = build_header_fields(message, include_bcc=include_bcc)
+    alternatives = _build_alternatives(message.html)
+    # The generator copies a payload several times, so it gets a marker that is replaced afterwards.
+    marker = secrets.token_hex(16)
+    file_parts = []
+    for index, attachment in enumerate(message.attachments):
+        part = _build_file_part(attachment, payload=f"{marker}{index}{marker}")
+        if part.get_content_type() == "text/calendar" and part.get_param("method") == "REPLY":
+            # RFC 6047 section 2.4. Outlook processes an iTIP message only as an alternative of the body.
+            alternatives.attach(part)
+        else:
+            part["Content-Disposition"] = format_content_disposition(attachment.filename)
+            file_parts.append(part)
+
+    root = MIMEMultipart("mixed", None, [alternatives, *file_parts]) if file_parts else alternatives
+    for name, value in fields.items():
+        root[name] = value
+    output = BytesIO()
+    for index, segment in enumerate(root.as_bytes(policy=SMTP_POLICY).split(marker.encode())):
+        if index % 2:
+            _write_base64(contents[int(segment)], output)
+        else:
+            output.write(segment)
+    return output.getvalue()
+
+
+def _build_alternatives(source: str) -> MIMEMultipart:
+    if len(source) > MAX_TEXT_LENGTH or source.count("<") > MAX_HTML_TAG_COUNT:
+        raise TooLargeError(f"html exceeds {MAX_TEXT_LENGTH} characters or {MAX_HTML_TAG_COUNT} tags.")
+    try:
+        html = sanitize_html(remove_unprintable(source), normalize_image_url)
+        text = build_text_alternative(html)
+    except (LimitExceededError, RecursionError) as error:
+        raise TooLargeError("html exceeds the nesting limit.") from error
+    return MIMEMultipart(
+        "alternative", None, [_build_text_part("plain", text), _build_text_part("html", html)]
+    )
+
+
+def _build_text_part(subtype: str, text: str) -> Message:
+    charset = Charset("utf-8")
+    charset.body_encoding = QP
+    part = MIMEBase("text", subtype)
+    part.set_payload(text, charset)
+    return part
+
+
+def _build_file_part(attachment: OutgoingAttachment, payload: str) -> Message:
+    declared = Message()
+    declared["Content-Type"] = attachment.mime.encode("ascii", "ignore").decode()
+    mime_type = attachment.mime.partition(";")[0].strip().lower()
+    # RFC 2045 section 6.4 forbids base64 for composite types.
+    if not MEDIA_TYPE.fullmatch(mime_type) or mime_type.startswith(("multipart/", "message/")):
+        mime_type = GENERIC_TYPE
+    main_type, subtype = mime_type.split("/")
+    part = MIMEBase(main_type, subtype)
+    if charset := declared.get_content_charset("utf-8" if mime_type == "text/calendar" else None):
+        part.set_param("charset", charset)
+    if method := declared.get_param("method"):
+        part.set_param("method", str(method).upper())
+    part["Content-Transfer-Encoding"] = "base64"
+    part.set_payload(payload)
+    return part
+
+
+def _write_base64(content: IO[bytes], output: BytesIO) -> None:
+    content.seek(0)
+    while chunk := content.read(BASE64_CHUNK_BYTES):
+        output.write(base64.encodebytes(chunk).replace(b"\n", b"\r\n"))

@@ -1,0 +1,107 @@
+"""Sanitizes style sheets and style attributes."""
+
+import re
+from collections.abc import Callable, Iterable
+
+import tinycss2
+from tinycss2.ast import Node
+
+from kithmail.mime.limits import MAX_CSS_LENGTH
+
+# Maps an image source to the URL to emit, or to None to remove it.
+ImageRewriter = Callable[[str], str | None]
+
+# CSS can load a resource only through a function or an at-rule, so both have an allowlist.
+ALLOWED_FUNCTIONS = frozenset({
+    "rgb", "rgba", "hsl", "hsla", "oklch", "calc", "min", "max", "clamp", "var", "rect", "minmax", "repeat",
+    "linear-gradient", "radial-gradient", "repeating-linear-gradient", "-webkit-linear-gradient",
+    "rotate", "scale", "translate", "translatex", "translatey",
+})  # fmt: skip
+IMAGE_PROPERTIES = frozenset({"background", "background-image", "list-style", "list-style-image"})
+REMOVED_PROPERTY_PREFIXES = ("behavior", "-moz-binding", "mso-", "animation")
+DISPLAY_NONE = re.compile(r"display\s*:\s*none", re.IGNORECASE)
+BLOCK_TYPES = frozenset({"() block", "[] block", "{} block"})
+
+
+def sanitize_style_sheet(css: str, rewrite_image: ImageRewriter) -> str:
+    rules = tinycss2.parse_stylesheet(css[:MAX_CSS_LENGTH], skip_comments=True, skip_whitespace=True)
+    # An unescaped "<" could close the style element.
+    return _sanitize_rules(rules, rewrite_image).replace("<", "\\3c ")
+
+
+def sanitize_style_attribute(css: str, rewrite_image: ImageRewriter) -> str:
+    tokens = tinycss2.parse_component_value_list(css[:MAX_CSS_LENGTH], skip_comments=True)
+    return _sanitize_declarations(tokens, rewrite_image)
+
+
+def find_hidden_selectors(css: str) -> set[str]:
+    """Return the selectors that have "display: none" outside any media query."""
+    if not DISPLAY_NONE.search(css):
+        return set()
+    return {
+        selector.strip()
+        for rule in tinycss2.parse_stylesheet(css[:MAX_CSS_LENGTH], skip_comments=True)
+        if rule.type == "qualified-rule" and DISPLAY_NONE.search(tinycss2.serialize(rule.content))
+        for selector in tinycss2.serialize(rule.prelude).split(",")
+    }
+
+
+def _sanitize_rules(rules: Iterable[Node], rewrite_image: ImageRewriter) -> str:
+    output = []
+    for rule in rules:
+        if rule.type == "error" or rule.content is None:
+            continue
+        prelude = tinycss2.serialize(rule.prelude).strip()
+        if (
+            "url(" in prelude.lower()
+            or "@" in prelude
+            or any(token.type == "error" for token in rule.prelude)
+        ):
+            continue
+        if rule.type == "qualified-rule":
+            output.append(f"{prelude}{{{_sanitize_declarations(rule.content, rewrite_image)}}}")
+        elif rule.lower_at_keyword == "media":
+            nested_rules = tinycss2.parse_rule_list(rule.content, skip_comments=True, skip_whitespace=True)
+            output.append(f"@media {prelude}{{{_sanitize_rules(nested_rules, rewrite_image)}}}")
+    return "".join(output)
+
+
+def _sanitize_declarations(tokens: list[Node], rewrite_image: ImageRewriter) -> str:
+    output = []
+    for declaration in tinycss2.parse_blocks_contents(tokens, skip_comments=True, skip_whitespace=True):
+        if declaration.type != "declaration" or declaration.lower_name.startswith(REMOVED_PROPERTY_PREFIXES):
+            continue
+        if value := _sanitize_value(declaration, rewrite_image):
+            name = tinycss2.serialize_identifier(declaration.name)
+            output.append(f"{name}:{value}{' !important' if declaration.important else ''}")
+    return ";".join(output)
+
+
+def _sanitize_value(declaration: Node, rewrite_image: ImageRewriter) -> str | None:
+    tokens = []
+    for token in declaration.value:
+        source = _get_url(token)
+        if source is not None and declaration.lower_name in IMAGE_PROPERTIES:
+            url = rewrite_image(source)
+            tokens.append(tinycss2.parse_one_component_value(f"url({url})" if url else "none"))
+        elif _is_inert(token):
+            tokens.append(token)
+        else:
+            return None
+    return str(tinycss2.serialize(tokens)).strip()
+
+
+def _get_url(token: Node) -> str | None:
+    if token.type == "url":
+        return str(token.value)
+    if token.type == "function" and token.lower_name == "url":
+        return next((argument.value for argument in token.arguments if argument.type == "string"), "")
+    return None
+
+
+def _is_inert(token: Node) -> bool:
+    if token.type == "function":
+        return token.lower_name in ALLOWED_FUNCTIONS and all(map(_is_inert, token.arguments))
+    if token.type in BLOCK_TYPES:
+        return all(map(_is_inert, token.content))
+    return token.type not in ("url", "error", "at-keyword") and token != "\\"

@@ -1,0 +1,20 @@
+"""The limits that bound the time and memory spent on one message."""
+
+from kithmail.records.bodies import BodyStatus
+
+MAX_MESSAGE_BYTES = 64 * 1024 * 1024
+MAX_HEADER_BYTES = 256 * 1024
+# The total of the text and HTML parts that the body displays.
+MAX_TEXT_LENGTH = 5 * 1024 * 1024
+MAX_LINE_COUNT = 100_000
+MAX_MIME_DEPTH = 40
+MAX_PART_COUNT = 1000
+MAX_HTML_DEPTH = 1000
+MAX_HTML_TAG_COUNT = 200_000
+MAX_CSS_LENGTH = 512 * 1024
+
+
+class LimitExceededError(Exception):
+    def __init__(self, status: BodyStatus, message: str) -> None:
+        super().__init__(message)
+        self.status = status

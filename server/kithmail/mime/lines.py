@@ -1,0 +1,38 @@
+"""The line model that plain text and HTML share, so that one algorithm separates the quotes of both."""
+
+import re
+from dataclasses import dataclass
+from typing import Literal
+
+from kithmail.records.bodies import BlockImage, BlockKind, TextSpan
+
+# What the sending client's markup declares a line to be.
+Region = Literal["attribution", "history", "signature", "forward"]
+# Newsletters pad their preview text with these characters.
+INVISIBLE_CHARACTERS = "\u00ad\u034f\u200b\u200c\u200d\u200e\u200f\u2060\ufeff"
+VISIBLE_CHARACTER = re.compile(rf"[^\s{INVISIBLE_CHARACTERS}]")
+
+
+@dataclass(slots=True)
+class Line:
+    text: str = ""
+    # None for plain text, whose links are found after wrapped lines are joined.
+    spans: list[TextSpan] | None = None
+    kind: BlockKind = "paragraph"
+    quote_depth: int = 0
+    list_depth: int = 0
+    list_marker: str | None = None
+    image: BlockImage | None = None
+    region: Region | None = None
+    # True inside a layout table or another construct that native text cannot reproduce.
+    is_designed: bool = False
+    # True when format=flowed already joined the line, so that its end is a deliberate break.
+    is_flowed: bool = False
+
+    @property
+    def has_text(self) -> bool:
+        return VISIBLE_CHARACTER.search(self.text) is not None
+
+    @property
+    def is_blank(self) -> bool:
+        return self.kind not in ("image", "rule") and not self.has_text

@@ -1,0 +1,108 @@
+"""The MIME tree of a message, with IMAP section numbers (RFC 3501 section 6.4.5)."""
+
+from collections.abc import Iterator
+from email.feedparser import BytesFeedParser
+from email.message import Message
+from email.policy import Compat32
+from itertools import count
+from typing import Any, cast
+
+from kithmail.mime.decoding import (
+    collapse_whitespace,
+    decode_encoded_words,
+    decode_raw_field,
+    decode_text,
+)
+from kithmail.mime.headers import repair_header_block
+from kithmail.mime.limits import MAX_MIME_DEPTH, MAX_PART_COUNT, LimitExceededError
+
+MESSAGE_TYPES = frozenset({"message/rfc822", "message/global"})
+FEED_CHUNK_BYTES = 64 * 1024
+# The `email` package splits parameters in quadratic time.
+MAX_MIME_FIELD_LENGTH = 8192
+
+
+class RawFieldPolicy(Compat32):
+    """Returns each field as an unfolded string. Compat32 would replace its 8-bit bytes."""
+
+    def header_fetch_parse(self, name: str, value: str) -> str:
+        return value[:MAX_MIME_FIELD_LENGTH].replace("\r", "").replace("\n", "").strip()
+
+
+RAW_FIELD_POLICY = RawFieldPolicy()
+
+
+class Part(Message):
+    """A MIME entity that enforces the depth and part count limits while the parser builds the tree."""
+
+    def __init__(self, policy: Any = RAW_FIELD_POLICY) -> None:
+        super().__init__(policy)
+        self.depth = 0
+        self.part_counter = count(1)
+
+    def attach(self, payload: Any) -> None:
+        payload.set_parent(self)
+        super().attach(payload)
+
+    def set_parent(self, parent: "Part") -> None:
+        self.depth = parent.depth + 1
+        self.part_counter = parent.part_counter
+        if self.depth > MAX_MIME_DEPTH:
+            raise LimitExceededError("too_complex", f"The MIME depth exceeds {MAX_MIME_DEPTH}.")
+        if next(self.part_counter) > MAX_PART_COUNT:
+            raise LimitExceededError("too_complex", f"The part count exceeds {MAX_PART_COUNT}.")
+
+    def get_content_type(self) -> str:
+        # The parser keeps the exact bytes of an enclosed message only if it does not recognize the type.
+        mime_type = self.mime_type
+        return "application/octet-stream" if mime_type.startswith("message/") else mime_type
+
+    @property
+    def mime_type(self) -> str:
+        return decode_raw_field(super().get_content_type()).partition(" ")[0]
+
+    @property
+    def filename(self) -> str:
+        return self.get_parameter("filename", "content-disposition") or self.get_parameter("name")
+
+    def get_field(self, name: str) -> str:
+        return decode_raw_field(self.get(name, ""))
+
+    def get_parameter(self, name: str, field_name: str = "content-type") -> str:
+        value = self.get_param(name, "", field_name)
+        if isinstance(value, tuple):
+            # RFC 2231 section 4. The `email` package maps each percent-encoded byte to one character.
+            charset, _, text = value
+            return collapse_whitespace(decode_text(text.encode("latin-1", "surrogateescape"), charset))
+        return decode_encoded_words(decode_raw_field(value))
+
+    def decode_content(self) -> bytes:
+        return cast(bytes | None, self.get_payload(decode=True)) or b""
+
+    def iterate_children(self, section: str) -> Iterator[tuple["Part", str]]:
+        """Yield each child of a multipart entity with its section number."""
+        for number, child in enumerate(cast(list[Part], self.get_payload()), start=1):
+            yield child, join_section(section, number)
+
+
+def join_section(section: str, number: int) -> str:
+    return f"{section}.{number}" if section else str(number)
+
+
+def parse_message(raw: bytes, section: str = "", parent: Part | None = None) -> tuple[Part, str]:
+    """Return the root entity of `raw` and its section. `parent` is the part that encloses the message."""
+
+    def create_part(policy: Any = RAW_FIELD_POLICY) -> Part:
+        part = Part(policy)
+        if parent is not None:
+            part.depth, part.part_counter = parent.depth + 1, parent.part_counter
+        return part
+
+    parser = BytesFeedParser(create_part, policy=cast(Any, RAW_FIELD_POLICY))
+    raw = repair_header_block(raw)
+    for offset in range(0, len(raw), FEED_CHUNK_BYTES):
+        parser.feed(raw[offset : offset + FEED_CHUNK_BYTES])
+    root = parser.close()
+    if parent is not None:
+        root.set_parent(parent)
+    return root, section if root.is_multipart() else join_section(section, 1)
