@@ -21,7 +21,9 @@ class LocalResolver:
         local_port = self.port_map.get(port, port)
         is_local_host = host == "localhost" or host.endswith(".example")
         # A listener on a privileged port is a service of the machine, not one of the local servers.
-        return [(LOOPBACK_HOST, local_port)] if is_local_host and local_port >= FIRST_UNPRIVILEGED_PORT else []
+        return (
+            [(LOOPBACK_HOST, local_port)] if is_local_host and local_port >= FIRST_UNPRIVILEGED_PORT else []
+        )
 
     def resolve_srv(self, name: str) -> list[ServiceRecord]:
         return self.srv_records.get(name, [])

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Literal
 
-from pydantic import Field, FilePath, SecretStr, field_validator
+from pydantic import Field, FilePath, IPvAnyNetwork, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 from sqlalchemy import make_url
 
@@ -31,7 +31,16 @@ class VendorServerSettings(BaseSettings):
     smtp_relay_password: SecretStr = SecretStr("")
 
 
-class Settings(DatabaseSettings, VendorServerSettings):
+class OutboundSettings(BaseSettings):
+    # Networks that the gateway may reach in addition to public addresses.
+    outbound_allowed_networks: list[IPvAnyNetwork] = []
+    # Ports and inclusive [first, last] ranges, in addition to the standard ports of each protocol.
+    outbound_allowed_ports: list[int | tuple[int, int]] = []
+    # Certificate authorities in PEM format, trusted in addition to those of the system.
+    outbound_ca_file: FilePath | None = None
+
+
+class Settings(DatabaseSettings, OutboundSettings, VendorServerSettings):
     """Settings of the whole server. Each is read from the environment variable of the same name."""
 
     redis_url: str = Field(repr=False)

@@ -14,7 +14,12 @@ import urllib3
 from requests.adapters import HTTPAdapter
 from urllib3.connection import HTTPSConnection
 
-from kithmail.errors import DestinationRefusedError, InvalidRequestError, ServerUnreachableError, TooLargeError
+from kithmail.errors import (
+    DestinationRefusedError,
+    InvalidRequestError,
+    ServerUnreachableError,
+    TooLargeError,
+)
 from kithmail.gateway.network.outbound import CONNECT_TIMEOUT_SECONDS, OutboundNetwork
 from kithmail.gateway.network.policy import OutboundProtocol
 

@@ -109,7 +109,9 @@ class OutboundNetwork:
         addresses = [(host, port)] if parse_ip_address(host) else self.resolver.resolve_addresses(host, port)
         if not addresses:
             raise ServerUnreachableError(f"The host name {host} cannot be resolved.", details)
-        allowed_addresses = [address for address in addresses if is_address_allowed(self._settings, address[0])]
+        allowed_addresses = [
+            address for address in addresses if is_address_allowed(self._settings, address[0])
+        ]
         if not allowed_addresses:
             raise DestinationRefusedError(f"{host} has no public IP address.", details)
         return allowed_addresses[:MAX_ADDRESS_COUNT]
