@@ -1,0 +1,1 @@
+"""Finds the IMAP and SMTP settings of an e-mail address."""

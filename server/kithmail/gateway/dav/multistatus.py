@@ -1,0 +1,93 @@
+"""Sends PROPFIND and REPORT requests and reads their multistatus responses (RFC 4918 section 13)."""
+
+from dataclasses import dataclass
+from typing import cast
+from xml.etree.ElementTree import Element, SubElement, tostring
+
+from caldav.davclient import DAVClient
+
+from kithmail.gateway.dav.session import DavSession
+from kithmail.gateway.dav.urls import get_decoded_path, resolve_reference
+
+ETAG = "{DAV:}getetag"
+RESOURCE_TYPE = "{DAV:}resourcetype"
+
+
+@dataclass(frozen=True)
+class Resource:
+    url: str
+    # The status line of the whole resource; empty when each property has its own.
+    status: str
+    # The properties that the server found, by tag.
+    properties: dict[str, Element]
+
+    def get_text(self, tag: str) -> str:
+        return (self.properties[tag].text or "").strip() if tag in self.properties else ""
+
+    def find_elements(self, tag: str, descendant_tag: str) -> list[Element]:
+        return list(self.properties[tag].iter(descendant_tag)) if tag in self.properties else []
+
+    def find_url(self, tag: str) -> str | None:
+        hrefs = self.find_elements(tag, "{DAV:}href")
+        return resolve_reference(self.url, hrefs[0].text) if hrefs and hrefs[0].text else None
+
+    def has_type(self, type_tag: str) -> bool:
+        return bool(self.find_elements(RESOURCE_TYPE, type_tag))
+
+
+@dataclass(frozen=True)
+class Multistatus:
+    url: str
+    resources: list[Resource]
+    sync_token: str | None
+
+    def list_objects(self) -> list[Resource]:
+        """Return the resources other than the requested collection and its child collections."""
+        collection_path = get_decoded_path(self.url)
+        return [
+            resource
+            for resource in self.resources
+            if not resource.url.endswith("/") and get_decoded_path(resource.url) != collection_path
+        ]
+
+
+def build_query(
+    root_tag: str, property_tags: list[str], parameters: dict[str, str | None] | None = None
+) -> Element:
+    query = Element(root_tag)
+    for tag, text in (parameters or {}).items():
+        SubElement(query, tag).text = text
+    SubElement(query, "{DAV:}prop").extend([Element(tag) for tag in property_tags])
+    return query
+
+
+def read_resource(response: Element, base_url: str) -> Resource:
+    properties = {
+        element.tag: element
+        for propstat in response.iterfind("{DAV:}propstat")
+        if " 200" in propstat.findtext("{DAV:}status", "")
+        for element in propstat.iterfind("{DAV:}prop/*")
+    }
+    url = resolve_reference(base_url, response.findtext("{DAV:}href", ""))
+    return Resource(url, response.findtext("{DAV:}status", ""), properties)
+
+
+def send_query(session: DavSession, url: str, query: Element, depth: int) -> Multistatus:
+    client = DAVClient(url, headers={"User-Agent": str(session.headers["User-Agent"])})
+    client.session = session
+    send_request = client.propfind if query.tag == "{DAV:}propfind" else client.report
+    # `find_objects_and_props` raises for a forbidden property and for a truncated result, so read the tree.
+    tree = cast(Element, send_request(url, tostring(query, encoding="unicode"), depth).tree)
+    resources = [
+        read_resource(response, session.response_url) for response in tree.iterfind("{DAV:}response")
+    ]
+    return Multistatus(session.response_url, resources, tree.findtext("{DAV:}sync-token", "").strip() or None)
+
+
+def fetch_properties(session: DavSession, url: str, property_tags: list[str], depth: int) -> Multistatus:
+    return send_query(session, url, build_query("{DAV:}propfind", property_tags), depth)
+
+
+def fetch_resource(session: DavSession, url: str, property_tags: list[str]) -> Resource:
+    resources = fetch_properties(session, url, property_tags, depth=0).resources
+    return resources[0] if resources else Resource(url, "", {})
