@@ -36,6 +36,11 @@ def prepare_database(database_url: str) -> None:
     )
 
 
+def drop_database(name: str) -> None:
+    with connect_maintenance_database() as connection:
+        connection.execute(text(f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)'))
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new migrated database, and drop the database afterwards."""
@@ -45,5 +50,4 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(database_url)
         yield database_url
     finally:
-        with connect_maintenance_database() as connection:
-            connection.execute(text(f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)'))
+        drop_database(name)

@@ -14,6 +14,14 @@ def find_free_port() -> int:
         return listener.getsockname()[1]
 
 
+def is_port_free(port: int) -> bool:
+    try:
+        socket.create_server((LOOPBACK_HOST, port)).close()
+    except OSError:
+        return False
+    return True
+
+
 def wait_for_port(port: int, process: subprocess.Popen) -> None:
     """Return when `port` accepts connections. Raise when `process` exits first."""
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
