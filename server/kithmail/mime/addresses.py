@@ -40,6 +40,9 @@ def _parse_field(value: str) -> tuple[Address, ...]:
     addresses: dict[str, Address] = {}
     name_fragments: list[str] = []
     for name, address in pairs:
+        if " " in address and "@" in address and not name and '"' not in address:
+            # The angle brackets are missing: "Jane Doe jane@example.org".
+            name, _, address = address.rpartition(" ")
         if not RECEIVED_ADDRESS.fullmatch(address):
             # An unquoted comma splits "Doe, Jane <jane@example.org>" into two entries.
             if address and not name and "@" not in address:

@@ -20,7 +20,7 @@ MAX_SUFFIX_LENGTH = 12
 
 def build_attachment(part_id: str, filename: str, mime_type: str, size: int) -> Attachment:
     path = PurePosixPath(filename.replace("\\", "/"))
-    path = PurePosixPath(UNSAFE_FILENAME_CHARACTERS.sub("_", path.name).strip(". "))
+    path = PurePosixPath(UNSAFE_FILENAME_CHARACTERS.sub("_", path.name).strip().rstrip(". "))
     if mime_type == GENERIC_TYPE or not MEDIA_TYPE.fullmatch(mime_type):
         mime_type = mimetypes.guess_type(f"file{path.suffix}")[0] or GENERIC_TYPE
     if path.name:

@@ -43,8 +43,10 @@ def render_text(lines: list[Line]) -> str:
 
 
 def build_snippet(lines: list[Line]) -> str:
+    """Return the start of the new text or, in a message without any, of the text that it shows."""
+    content_lines = [line for line in lines if line.region != "attribution" and line.has_text]
     snippet = ""
-    for line in lines:
+    for line in [line for line in content_lines if not line.quote_depth] or content_lines or lines:
         text = DECORATION.sub(" ", PADDING.sub("", line.text))
         snippet = collapse_whitespace(f"{snippet} {text}")
         if len(snippet) >= SNIPPET_LENGTH:

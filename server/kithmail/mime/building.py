@@ -12,11 +12,13 @@ from typing import IO
 
 from kithmail.errors import InvalidRequestError, TooLargeError
 from kithmail.mime.attachments import GENERIC_TYPE, MEDIA_TYPE
+from kithmail.mime.content import TextPart
 from kithmail.mime.decoding import remove_unprintable
-from kithmail.mime.limits import MAX_HTML_TAG_COUNT, MAX_TEXT_LENGTH, LimitExceededError
+from kithmail.mime.limits import LimitExceededError
 from kithmail.mime.outgoing_headers import build_header_fields, format_content_disposition
 from kithmail.mime.sanitizer import sanitize_html
 from kithmail.mime.text_alternative import build_text_alternative
+from kithmail.mime.text_parts import check_text_limits
 from kithmail.mime.urls import normalize_image_url
 from kithmail.records.outgoing import OutgoingAttachment, OutgoingMessage
 
@@ -56,13 +58,12 @@ def build_message(message: OutgoingMessage, contents: list[IO[bytes]], *, includ
 
 
 def _build_alternatives(source: str) -> MIMEMultipart:
-    if len(source) > MAX_TEXT_LENGTH or source.count("<") > MAX_HTML_TAG_COUNT:
-        raise TooLargeError(f"html exceeds {MAX_TEXT_LENGTH} characters or {MAX_HTML_TAG_COUNT} tags.")
     try:
+        check_text_limits([TextPart(source, "html")])
         html = sanitize_html(remove_unprintable(source), normalize_image_url)
         text = build_text_alternative(html)
     except (LimitExceededError, RecursionError) as error:
-        raise TooLargeError("html exceeds the nesting limit.") from error
+        raise TooLargeError(f"html is too large or too deeply nested. {error}") from error
     return MIMEMultipart(
         "alternative", None, [_build_text_part("plain", text), _build_text_part("html", html)]
     )

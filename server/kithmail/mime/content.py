@@ -37,6 +37,7 @@ class TextPart:
     text: str
     format: TextFormat
     role: TextRole = "own"
+    plain_alternative: "TextPart | None" = None
 
 
 def is_content_required(mime_type: str, is_attachment: bool) -> bool:
@@ -86,7 +87,11 @@ class MessageContent:
             self.add_part(child, child_section)
             candidate_parts = self.text_parts[start:]
             del self.text_parts[start:]
-            if candidate_parts and _has_html(candidate_parts) >= _has_html(best_parts):
+            if len(best_parts) == len(candidate_parts) == 1 and _has_html(candidate_parts) > _has_html(
+                best_parts
+            ):
+                best_parts = [replace(candidate_parts[0], plain_alternative=best_parts[0])]
+            elif candidate_parts and _has_html(candidate_parts) >= _has_html(best_parts):
                 best_parts = candidate_parts
         self.text_parts += best_parts
 
@@ -133,7 +138,7 @@ class MessageContent:
             return False
         if mime_type in MESSAGE_TYPES:
             return self._display_enclosed_message(part, section, content)
-        if part.filename and mime_type not in TEXT_TYPES:
+        if (part.filename or mime_type.startswith("message/")) and mime_type not in TEXT_TYPES:
             return False
         role: TextRole = "report" if mime_type in REPORT_TYPES else "own"
         self._add_text(TextPart(decode_text(content, _get_charset(part, content)), _get_format(part), role))

@@ -35,6 +35,9 @@ LAYOUT_TAGS = frozenset({"div", "section", "main", "article", "center"})
 # The keys are class names and ids.
 REGIONS_BY_NAME: dict[str, Region] = {
     "gmail_attr": "attribution",
+    "kithmail_quote": "attribution",
+    "divrplyfwdmsg": "reply_header",
+    "yahoo_quoted": "reply_header",
     "gmail_signature": "signature",
     "moz-signature": "signature",
     "moz-txt-sig": "signature",
@@ -55,6 +58,7 @@ class Context(NamedTuple):
     list_depth: int = 0
     region: Region | None = None
     is_designed: bool = False
+    requires_html: bool = False
     is_text_hidden: bool = False
     preserves_line_breaks: bool = False
 
@@ -95,7 +99,7 @@ def derive_context(parent: Context, element: HtmlElement, style: str) -> Context
         is_prose = element.get("class", "").startswith("moz-")
         changes |= {"kind": "paragraph" if is_prose else "preformatted", "preserves_line_breaks": True}
     elif tag == "table":
-        changes["is_designed"] = True
+        changes |= {"is_designed": True, "requires_html": parent.requires_html or _is_data_table(element)}
 
     for name in _get_names(element):
         if name in REGIONS_BY_NAME and parent.region != "history":
@@ -107,6 +111,16 @@ def derive_context(parent: Context, element: HtmlElement, style: str) -> Context
 
 def _get_names(element: HtmlElement) -> list[str]:
     return f"{element.get('class', '')} {element.get('id', '')}".lower().split()
+
+
+def _is_data_table(table: HtmlElement) -> bool:
+    """A grid with visible borders or column headings holds data. A signature's table has neither."""
+    rows = [row for row in table.findall("tr") + table.findall("*/tr") if len(row) >= 2]
+    if len(rows) < 2:
+        return False
+    has_cell_borders = all("solid" in cell.get("style", "") for cell in rows[0])
+    has_headings = all(cell.tag == "th" for cell in rows[0])
+    return table.get("border", "0") != "0" or has_cell_borders or has_headings
 
 
 def _read_blockquote(parent: Context, element: HtmlElement, style: str) -> dict[str, Any]:

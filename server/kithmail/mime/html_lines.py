@@ -12,7 +12,8 @@ from kithmail.mime.decoding import collapse_whitespace, remove_unprintable
 from kithmail.mime.html_context import HEADING_TAGS, Context, derive_context, get_compact_style, is_hidden
 from kithmail.mime.html_document import parse_html
 from kithmail.mime.images import ImageRegistry
-from kithmail.mime.lines import Line
+from kithmail.mime.limits import MAX_LINE_COUNT, LimitExceededError
+from kithmail.mime.lines import SIGNATURE_DELIMITER, Line
 from kithmail.mime.sanitizer import EMBEDDED_IMAGE
 from kithmail.records.bodies import BlockImage, TextSpan
 
@@ -110,6 +111,9 @@ class LineWriter:
         fragments, self._fragments = self._fragments, []
         if not fragments and not keep_empty:
             return
+        if "".join(text for text, _ in fragments).replace("\N{NO-BREAK SPACE}", " ") == SIGNATURE_DELIMITER:
+            self._append_line(fragments[0][1], [TextSpan(SIGNATURE_DELIMITER, [], None)])
+            return
         while fragments and fragments[-1][0].isspace():
             fragments.pop()
         if not fragments:
@@ -130,6 +134,8 @@ class LineWriter:
             self._append_line(self._contexts[-1], [])
 
     def _append_line(self, context: Context, spans: list[TextSpan]) -> Line:
+        if len(self.lines) >= MAX_LINE_COUNT:
+            raise LimitExceededError("too_large", f"The HTML renders more than {MAX_LINE_COUNT} lines.")
         line = Line(
             text="".join(span.text for span in spans),
             spans=spans,
@@ -138,6 +144,7 @@ class LineWriter:
             list_depth=context.list_depth,
             region=context.region,
             is_designed=context.is_designed,
+            requires_html=context.requires_html,
         )
         self.lines.append(line)
         return line
@@ -146,6 +153,10 @@ class LineWriter:
         source = element.get("src", "")
         width, height = _get_integer(element, "width"), _get_integer(element, "height")
         alt_text = collapse_whitespace(remove_unprintable(element.get("alt", "")))
+        if element.get("data-emoji") or element.get("goomoji"):
+            # Gmail sends an emoji as a remote image whose alternative text is the character.
+            self.write_text(alt_text)
+            return
         remote_url, part_id = self._images.resolve_source(source)
         is_embedded = EMBEDDED_IMAGE.fullmatch(source) is not None
         if not (remote_url or part_id or is_embedded):
@@ -154,6 +165,7 @@ class LineWriter:
         self.end_line()
         line = self._append_line(self._contexts[-1], [])
         line.kind = "image"
+        line.requires_html |= is_embedded
         line.image = None if is_embedded else BlockImage(remote_url, part_id, alt_text, width, height)
 
 

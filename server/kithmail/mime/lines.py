@@ -1,13 +1,14 @@
 """The line model that plain text and HTML share, so that one algorithm separates the quotes of both."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Literal
 
 from kithmail.records.bodies import BlockImage, BlockKind, TextSpan
 
-# What the sending client's markup declares a line to be.
-Region = Literal["attribution", "history", "signature", "forward"]
+# What a line is, according to the sending client's markup or to the text's structure.
+Region = Literal["attribution", "reply_header", "history", "signature", "forward"]
+SIGNATURE_DELIMITER = "-- "
 # Newsletters pad their preview text with these characters.
 INVISIBLE_CHARACTERS = "\u00ad\u034f\u200b\u200c\u200d\u200e\u200f\u2060\ufeff"
 VISIBLE_CHARACTER = re.compile(rf"[^\s{INVISIBLE_CHARACTERS}]")
@@ -24,8 +25,10 @@ class Line:
     list_marker: str | None = None
     image: BlockImage | None = None
     region: Region | None = None
-    # True inside a layout table or another construct that native text cannot reproduce.
+    # True inside a table or a styled container.
     is_designed: bool = False
+    # True for content that blocks cannot represent: a data table, or an image in a "data:" URL.
+    requires_html: bool = False
     # True when format=flowed already joined the line, so that its end is a deliberate break.
     is_flowed: bool = False
 
@@ -36,3 +39,13 @@ class Line:
     @property
     def is_blank(self) -> bool:
         return self.kind not in ("image", "rule") and not self.has_text
+
+    def slice_text(self, start: int, end: int) -> "Line":
+        """Return a copy with the characters from `start` to `end`, in their styles."""
+        spans = []
+        offset = 0
+        for span in self.spans or []:
+            if text := span.text[max(start - offset, 0) : max(end - offset, 0)]:
+                spans.append(replace(span, text=text))
+            offset += len(span.text)
+        return replace(self, text=self.text[start:end], spans=None if self.spans is None else spans)

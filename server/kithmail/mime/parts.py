@@ -8,7 +8,6 @@ from itertools import count
 from typing import Any, cast
 
 from kithmail.mime.decoding import (
-    collapse_whitespace,
     decode_encoded_words,
     decode_raw_field,
     decode_text,
@@ -73,7 +72,7 @@ class Part(Message):
         if isinstance(value, tuple):
             # RFC 2231 section 4. The `email` package maps each percent-encoded byte to one character.
             charset, _, text = value
-            return collapse_whitespace(decode_text(text.encode("latin-1", "surrogateescape"), charset))
+            value = decode_text(text.encode("latin-1", "surrogateescape"), charset)
         return decode_encoded_words(decode_raw_field(value))
 
     def decode_content(self) -> bytes:

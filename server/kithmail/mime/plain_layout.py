@@ -68,7 +68,7 @@ def _is_code_or_table(paragraph: list[Line]) -> bool:
 def _join_wrapped_lines(paragraph: list[Line]) -> Iterator[Line]:
     # A line without a space, such as a URL, can exceed the wrap width.
     wrap_width = max((len(line.text) for line in paragraph if " " in line.text.strip()), default=0)
-    is_wrapped = MIN_WRAP_WIDTH <= wrap_width + 2 * paragraph[0].quote_depth and wrap_width <= MAX_WRAP_WIDTH
+    is_wrapped = wrap_width + 2 * paragraph[0].quote_depth >= MIN_WRAP_WIDTH and wrap_width <= MAX_WRAP_WIDTH
     if not is_wrapped or any(line.is_flowed for line in paragraph):
         yield from paragraph
         return
@@ -78,7 +78,7 @@ def _join_wrapped_lines(paragraph: list[Line]) -> Iterator[Line]:
             paragraph[end - 1].text, paragraph[end].text, wrap_width
         ):
             texts = [paragraph[start].text, *(line.text.lstrip() for line in paragraph[start + 1 : end])]
-            yield Line(" ".join(texts), quote_depth=paragraph[start].quote_depth)
+            yield replace(paragraph[start], text=" ".join(texts))
             start = end
 
 

@@ -4,25 +4,71 @@ import re
 from collections.abc import Iterable, Iterator
 
 from kithmail.mime.content import TextFormat
-from kithmail.mime.lines import Line
+from kithmail.mime.lines import SIGNATURE_DELIMITER, Line
 
 QUOTE_PREFIX = re.compile(r" {0,3}>(?: {0,2}>)* ?")
-SIGNATURE_DELIMITER = "-- "
+# The rest of an attribution that was wrapped before the closing bracket of its address.
+WRAPPED_BRACKET = re.compile(r">[^<>]{0,30}:\s*")
+UNCLOSED_URL = re.compile(r"[(<\[]https?://[^\s()<>\[\]]*$")
+URL_END = re.compile(r"\S*\w/?[)>\]]\W?")
+MAX_URL_LENGTH = 1000
+MIN_OVERFLOW_COLUMN = 72
+MAX_OVERFLOW_LENGTH = 15
 # RFC 4880 section 7.
 CLEARTEXT_HEADER = re.compile(r"\s*-----BEGIN PGP SIGNED MESSAGE-----\r?\n(?:\w+: .*\n)*\r?\n")
 
 
 def convert_text_to_lines(text: str, text_format: TextFormat) -> list[Line]:
-    lines = map(_parse_line, _remove_pgp_armor(text).splitlines())
+    lines = _parse_lines(_remove_pgp_armor(text).splitlines())
     if text_format == "plain":
         return list(lines)
     return list(_join_flowed_lines(lines, deletes_space=text_format == "flowed_delsp"))
 
 
-def _parse_line(text: str) -> Line:
-    if prefix := QUOTE_PREFIX.match(text):
-        return Line(text[prefix.end() :], quote_depth=prefix[0].count(">"))
-    return Line(text)
+def match_quote_prefix(text: str) -> str:
+    match = QUOTE_PREFIX.match(text)
+    # GroupWise encloses its attribution in ">>>".
+    is_enclosed = text.startswith(">>> ") and text.rstrip().endswith(" >>>") and bool(text.strip("> "))
+    return match[0] if match and not is_enclosed else ""
+
+
+def _parse_lines(texts: list[str]) -> Iterator[Line]:
+    depth = 0
+    for index, text in enumerate(texts):
+        prefix = match_quote_prefix(text)
+        if prefix and not depth and _is_false_quote(texts, index):
+            prefix = ""
+        if prefix or not (depth and _is_wrapped_quote(texts, index)):
+            depth = prefix.count(">")
+        yield Line(text[len(prefix) :], quote_depth=depth)
+
+
+def _is_false_quote(texts: list[str], index: int) -> bool:
+    if texts[index].startswith(">From "):
+        # RFC 4155 section 2: an mbox file escapes a line that starts with "From ".
+        return not "".join(texts[index + 1 : index + 2]).startswith(">")
+    preceding_text = "".join(texts[max(index - 2, 0) : index])
+    return bool(WRAPPED_BRACKET.fullmatch(texts[index])) and preceding_text.count("<") > preceding_text.count(
+        ">"
+    )
+
+
+def _is_wrapped_quote(texts: list[str], index: int) -> bool:
+    """Return whether an unmarked line between two quoted ones is the overflow of the first of them."""
+    previous_text, text, next_text = texts[index - 1], texts[index], "".join(texts[index + 1 : index + 2])
+    if not text.strip() or not next_text.startswith(">"):
+        return False
+    if UNCLOSED_URL.search(previous_text[-MAX_URL_LENGTH:]) and URL_END.fullmatch(text):
+        return True
+    if len(previous_text) + 1 + len(text.split()[0]) <= MIN_OVERFLOW_COLUMN:
+        return False
+    if previous_text.endswith("=") and " " not in text:
+        return True
+    if not (previous_text[-1].isalpha() or previous_text.endswith(",")) or not text[0].islower():
+        return False
+    closes_quotation = previous_text.count('"') % 2 == 1 and text.count('"') % 2 == 1
+    is_inside_sentence = len(text) <= MAX_OVERFLOW_LENGTH and next_text.lstrip("> ")[:1].islower()
+    return closes_quotation or (is_inside_sentence and text[-1] not in ".!?")
 
 
 def _remove_pgp_armor(text: str) -> str:

@@ -1,26 +1,24 @@
 """Derives the text/plain alternative of an outgoing message from its HTML."""
 
 from dataclasses import replace
-from itertools import groupby
+from itertools import dropwhile, groupby
 
 from kithmail.mime.blocks import render_text
 from kithmail.mime.html_lines import convert_html_to_lines
 from kithmail.mime.images import ImageRegistry
-from kithmail.mime.lines import Line
-from kithmail.mime.plain_lines import SIGNATURE_DELIMITER
+from kithmail.mime.lines import SIGNATURE_DELIMITER, Line
 
 
 def build_text_alternative(html: str) -> str:
-    lines = [_convert_line(line) for line in convert_html_to_lines(html, ImageRegistry({}))]
-    for index, line in enumerate(lines):
-        if line.region == "signature" and line.has_text and not line.quote_depth:
-            has_own_delimiter = line.text.strip() == SIGNATURE_DELIMITER.strip()
-            lines[index : index + 1] = [
-                Line(),
-                Line(SIGNATURE_DELIMITER),
-                *([] if has_own_delimiter else [line]),
-            ]
-            break
+    lines: list[Line] = []
+    for region, group in groupby(convert_html_to_lines(html, ImageRegistry({})), lambda line: line.region):
+        section = [_convert_line(line) for line in group]
+        if region == "signature" and not section[0].quote_depth:
+            section = list(dropwhile(lambda line: line.text.strip() in ("", "--"), section))
+            lines += [Line(), Line(SIGNATURE_DELIMITER)] if section else []
+        elif region in ("attribution", "forward"):
+            lines.append(Line())
+        lines += section
     return render_text(lines) + "\n"
 
 

@@ -1,0 +1,1 @@
+"""Scores the MIME parser on a directory of sample mail."""

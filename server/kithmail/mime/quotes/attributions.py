@@ -1,0 +1,109 @@
+"""Recognizes the sentence that introduces a quote, such as "On 3 May 2026, Jane wrote:"."""
+
+import re
+from collections.abc import Sequence
+
+from kithmail.mime.quotes.vocabulary import DATE_PREPOSITION, WRITING_VERB
+
+MAX_ATTRIBUTION_LENGTH = 400
+MAX_ATTRIBUTION_LINE_COUNT = 5
+# Two lines that are shorter than this together were not produced by wrapping.
+MIN_WRAPPED_LENGTH = 55
+MAX_NAME_WORD_COUNT = 6
+DATE = re.compile(r"(?<!\d)(?:(?:19|20|25)\d\d|\d{1,2}([./-])\w{1,3}\1\d\d)(?!\d)")
+TIME = re.compile(r"(?<![\d.])\d{1,2}[:.h]\d\d(?!\.?\d)")
+EMAIL_ADDRESS = re.compile(r"\w@[\w-]+\.\w")
+FINAL_ADDRESS = re.compile(r"@[\w.-]+[ >)\]\"]*:?$")
+LEADING_DATE = re.compile(rf"[\W_]*(?:{DATE_PREPOSITION}\b.{{0,28}}?|(?:\S+ ){{0,2}})\d")
+SENTENCE_END = re.compile(
+    r"[a-zа-я]{5}[.!?] +[A-ZА-Я][a-zа-я]* [a-zа-я]{2}|\b(?:I|[Ww]e) (?:wrote|sent|said)"
+)
+BRACKETED_TEXT = re.compile(r'<[^<>]*>|\([^()]*\)|\[[^\[\]]*\]|"[^"]*"|\S+@\S+')
+USENET_REFERENCE = re.compile(r" (?:in message|im Newsbeitrag) news:\S+$")
+
+
+def count_attribution_lines(texts: Sequence[str]) -> int:
+    """Return how many of the leading `texts` form one attribution, or 0."""
+    if not _can_continue(texts):
+        return int(is_attribution(texts[0]))
+    line_count = 0
+    for end in range(1, len(texts) + 1):
+        text = " ".join(texts[:end])
+        remainder = " ".join(texts[1:end])
+        if DATE.search(remainder) and LEADING_DATE.match(remainder) and _has_author(remainder):
+            break
+        is_complete = _is_complete(text)
+        if (is_complete or not line_count) and is_attribution(text):
+            line_count = end
+            if text.endswith(":"):
+                break
+    return line_count
+
+
+def is_attribution(text: str) -> bool:
+    """Return whether `text` is an attribution, given that a marked quote follows it."""
+    if len(text) > MAX_ATTRIBUTION_LENGTH or SENTENCE_END.search(text):
+        return False
+    if is_unambiguous_attribution(text):
+        return True
+    has_leading_date = bool(LEADING_DATE.match(text))
+    if not _is_complete(text):
+        return (
+            has_leading_date and bool(DATE.search(text) and FINAL_ADDRESS.search(text)) and text.endswith(">")
+        )
+    if WRITING_VERB.search(text):
+        return has_leading_date or _is_name(WRITING_VERB.split(text)[0])
+    if FINAL_ADDRESS.search(text):
+        return (has_leading_date and bool(DATE.search(text))) or _is_name(text)
+    return bool(DATE.search(text) and TIME.search(text)) and _is_name(re.split(r"\d", text)[0])
+
+
+def is_unambiguous_attribution(text: str) -> bool:
+    """Return whether only a mail client writes `text`, so that even unmarked lines below it are history."""
+    if len(text) > MAX_ATTRIBUTION_LENGTH or not _is_complete(text):
+        return False
+    detail_count = sum(bool(pattern.search(text)) for pattern in (DATE, TIME, EMAIL_ADDRESS))
+    if text.startswith(">>>"):
+        return detail_count >= 2
+    if not WRITING_VERB.search(text):
+        return detail_count == 3 and bool(LEADING_DATE.match(text) and FINAL_ADDRESS.search(text))
+    author = WRITING_VERB.split(text)[0].strip()
+    if _is_name(author):
+        return detail_count >= 2 or (detail_count == 1 and author.endswith(">"))
+    return detail_count == 3 or (detail_count == 2 and bool(LEADING_DATE.match(text)))
+
+
+def _is_complete(text: str) -> bool:
+    text = text.rstrip(" -*.")
+    if text.endswith((":", ">>>")) or USENET_REFERENCE.search(text):
+        return True
+    ending = text[-20:]
+    return any(match.end() == len(ending) for match in WRITING_VERB.finditer(ending))
+
+
+def _has_author(text: str) -> bool:
+    return bool(WRITING_VERB.search(text) or EMAIL_ADDRESS.search(text))
+
+
+def _can_continue(texts: Sequence[str]) -> bool:
+    """Return whether the first of `texts` can be the start of a wrapped attribution."""
+    if len(texts) < 2 or texts[0].endswith(("!", "?")) or re.search(r"(?:[a-z]{4}|\d)\.$", texts[0]):
+        return False
+    is_wrapped = len(texts[0]) + len(texts[1]) >= MIN_WRAPPED_LENGTH
+    if not (
+        is_wrapped
+        or texts[0].endswith("<")
+        or texts[1].startswith(("<", " "))
+        or WRITING_VERB.match(texts[1])
+    ):
+        return False
+    if LEADING_DATE.match(texts[0]) and DATE.search(texts[0]):
+        return True
+    has_name_and_address = "<" in texts[0] and _is_name(texts[0].partition("<")[0])
+    return has_name_and_address and bool(WRITING_VERB.search(texts[0]) or WRITING_VERB.match(texts[1]))
+
+
+def _is_name(text: str) -> bool:
+    """Return whether `text` is a person's name or handle, as opposed to a part of a sentence."""
+    words = re.findall(r"[^\W\d_][\w.'-]*", BRACKETED_TEXT.sub("", text))
+    return len(words) <= MAX_NAME_WORD_COUNT and sum(word.islower() for word in words) <= 1

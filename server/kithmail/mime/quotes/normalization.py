@@ -1,0 +1,76 @@
+"""Rewrites unusual forms of quoting into the usual one: an attribution above lines with a quote depth."""
+
+import re
+from collections.abc import Iterator
+from itertools import groupby
+
+from kithmail.mime.lines import Line
+from kithmail.mime.plain_lines import match_quote_prefix
+from kithmail.mime.quotes.attributions import DATE, is_attribution, is_unambiguous_attribution
+from kithmail.mime.quotes.markers import normalize_text
+from kithmail.mime.quotes.vocabulary import DATE_PREPOSITION
+
+# Supercite's "Jane> ", a vertical bar, or the indentation of Outlook for Mac.
+ALTERNATIVE_PREFIX = re.compile(r" {0,4}[A-Z][A-Za-z]{0,11}>(?= |$)|\||\t| {4}")
+AMBIGUOUS_PREFIXES = {"|", "\t", "    "}
+ATTRIBUTION_START = re.compile(rf"(?:--- ?)?{DATE_PREPOSITION} (?=.{{0,25}}\d)")
+MAX_SPLIT_LINE_LENGTH = 5000
+
+
+def normalize_quotes(lines: list[Line]) -> list[Line]:
+    lines = [part for line in lines for part in _split_attribution(_read_literal_prefix(line))]
+    return list(_read_alternative_prefixes(lines))
+
+
+def _read_literal_prefix(line: Line) -> Line:
+    """Some clients convert a plain-text reply to HTML with its ">" characters."""
+    is_html_prose = line.spans and line.kind == "paragraph"
+    prefix = match_quote_prefix(line.text) if is_html_prose else ""
+    return _convert_to_quote(line, len(prefix), prefix.count(">")) if prefix else line
+
+
+def _convert_to_quote(line: Line, prefix_length: int, depth: int) -> Line:
+    quoted_line = line.slice_text(prefix_length, len(line.text))
+    quoted_line.quote_depth += depth
+    quoted_line.region = line.region or "history"
+    return quoted_line
+
+
+def _split_attribution(line: Line) -> list[Line]:
+    """Split a line in which the attribution directly follows the new text."""
+    text = line.text
+    if not line.quote_depth and len(text) <= MAX_SPLIT_LINE_LENGTH and text.rstrip().endswith(":"):
+        for match in reversed(list(ATTRIBUTION_START.finditer(text))):
+            attribution = normalize_text(text[match.start() :])
+            if DATE.search(attribution) and is_unambiguous_attribution(attribution):
+                if normalize_text(text[: match.start()]).strip("-_=* "):
+                    return [line.slice_text(0, match.start()), line.slice_text(match.start(), len(text))]
+                break
+    return [line]
+
+
+def _get_alternative_prefix(line: Line) -> str:
+    match = None if line.quote_depth else ALTERNATIVE_PREFIX.match(line.text)
+    return match[0] if match else ""
+
+
+def _read_alternative_prefixes(lines: list[Line]) -> Iterator[Line]:
+    """Prompts, tables and code have these prefixes too, so the prefix alone does not make a quote."""
+    quote_prefixes: set[str] = set()
+    previous_text = ""
+    for prefix, group in groupby(lines, _get_alternative_prefix):
+        run = list(group)
+        if prefix and prefix not in quote_prefixes and _is_quote(run, prefix, normalize_text(previous_text)):
+            quote_prefixes.add(prefix)
+        elif not prefix and any(line.has_text for line in run):
+            quote_prefixes -= AMBIGUOUS_PREFIXES
+        for line in run:
+            yield _convert_to_quote(line, len(prefix), 1) if prefix in quote_prefixes else line
+        previous_text = next((line.text for line in reversed(run) if line.has_text), previous_text)
+
+
+def _is_quote(run: list[Line], prefix: str, introduction: str) -> bool:
+    if prefix not in AMBIGUOUS_PREFIXES:
+        return is_attribution(introduction) or any(line.text.rstrip() == prefix for line in run[:-1])
+    is_indented_further = prefix.isspace() and run[0].text[len(prefix) :].startswith(" ")
+    return not is_indented_further and bool(DATE.search(introduction)) and is_attribution(introduction)
