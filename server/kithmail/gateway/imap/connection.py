@@ -1,0 +1,163 @@
+"""An authenticated IMAP connection and the state of its selected mailbox."""
+
+from collections.abc import Collection, Iterator
+from contextlib import suppress
+from dataclasses import dataclass
+from typing import Any
+
+from imapclient.response_parser import parse_fetch_response, parse_message_list, parse_response
+
+from kithmail.errors import NotFoundError, UidValidityChangedError
+from kithmail.gateway.imap.syntax import encode_mailbox_name, format_uid_set, parse_uid_set
+from kithmail.gateway.imap.transport import ImapTransport, Responses, translate_errors
+from kithmail.records.changes import UidRange, compress_uids
+from kithmail.records.mailboxes import MailboxReference
+
+# RFC 7162 section 4 recommends command lines of at most 8192 bytes, and a UID has up to 10 digits.
+MAX_UIDS_PER_COMMAND = 700
+SEARCH_WINDOW_SIZE = 50_000
+
+FetchItems = dict[bytes, Any]
+
+
+@dataclass
+class SelectedMailbox:
+    name: str
+    uid_validity: int
+    # The value at the time of SELECT, so a lower bound.
+    uid_next: int
+    message_count: int
+    is_read_only: bool
+
+
+def split_uids(uids: Collection[int]) -> Iterator[list[int]]:
+    sorted_uids = sorted(set(uids))
+    for offset in range(0, len(sorted_uids), MAX_UIDS_PER_COMMAND):
+        yield sorted_uids[offset : offset + MAX_UIDS_PER_COMMAND]
+
+
+class ImapConnection:
+    def __init__(self, transport: ImapTransport, capabilities: frozenset[str]) -> None:
+        self.transport = transport
+        self.capabilities = capabilities
+        self.selected: SelectedMailbox | None = None
+        self.completed_command_count = 0
+
+    @property
+    def is_gmail(self) -> bool:
+        return "X-GM-EXT-1" in self.capabilities
+
+    @property
+    def selected_name(self) -> str | None:
+        return self.selected.name if self.selected else None
+
+    def close(self) -> None:
+        # The reply to LOGOUT is not awaited, so that closing never blocks.
+        with suppress(OSError):
+            self.transport.sock.setblocking(False)
+            self.transport.send(b"Z LOGOUT\r\n")
+        self.transport.shutdown()
+
+    def execute(self, command: str, *arguments: str | bytes, **options: Any) -> Responses:
+        responses = self.transport.execute(command, *arguments, **options)
+        self.completed_command_count += 1
+        if self.selected:
+            self._track_selection(self.selected, responses)
+        return responses
+
+    def _track_selection(self, selected: SelectedMailbox, responses: Responses) -> None:
+        # imaplib does not keep the order of EXISTS and EXPUNGE, without which the count is ambiguous.
+        if "UIDVALIDITY" in responses or {"EXISTS", "EXPUNGE"} <= responses.keys():
+            self.selected = None
+        elif "EXISTS" in responses:
+            selected.message_count = int(responses["EXISTS"][-1])
+        else:
+            selected.message_count -= len(responses.get("EXPUNGE", []))
+
+    def poll_selection(self) -> None:
+        """Bring the server's view of the selected mailbox, if there is one, up to date."""
+        if self.transport.state == "SELECTED":
+            try:
+                self.execute("NOOP", refusal_class=NotFoundError)
+            except NotFoundError:
+                self.selected = None
+
+    def select_mailbox(self, name: str) -> SelectedMailbox:
+        """Select the current state of the mailbox `name`."""
+        if self.selected_name == name:
+            self.poll_selection()
+        if self.selected and self.selected.name == name:
+            return self.selected
+        # RFC 3501 section 6.3.1: a failed SELECT leaves no mailbox selected.
+        self.selected, self.transport.state = None, "AUTH"
+        responses = self.execute("SELECT", encode_mailbox_name(name), refusal_class=NotFoundError)
+        self.transport.state = "SELECTED"
+        self.selected = SelectedMailbox(
+            name,
+            uid_validity=int(responses.get("UIDVALIDITY", [1])[-1]) or 1,
+            uid_next=int(responses.get("UIDNEXT", [1])[-1]),
+            message_count=int(responses.get("EXISTS", [0])[-1]),
+            is_read_only="READ-ONLY" in responses,
+        )
+        return self.selected
+
+    def select_reference(self, reference: MailboxReference) -> SelectedMailbox:
+        """Select the mailbox of `reference`, unless its UIDs now name other messages."""
+        if self.selected and self.selected.uid_validity != reference.uid_validity:
+            self.selected = None
+        selected = self.select_mailbox(reference.mailbox)
+        if selected.uid_validity != reference.uid_validity:
+            raise UidValidityChangedError(
+                f"{selected.name!r} has UIDVALIDITY {selected.uid_validity}, not {reference.uid_validity}."
+            )
+        return selected
+
+    def fetch_set(self, uid_set: str, items: str) -> dict[int, FetchItems]:
+        """Return the data by UID. It can include the flags of other messages (RFC 3501 section 7.4.2)."""
+        responses = self.execute("UID", "FETCH", uid_set, f"({items})").get("FETCH", [])
+        with translate_errors():
+            return dict(parse_fetch_response(responses, normalise_times=False, skip_missing_uid=True))
+
+    def fetch_messages(self, uids: Collection[int], items: str) -> dict[int, FetchItems]:
+        """Return `items` and RFC822.SIZE for each of `uids` that exists."""
+        fetched: dict[int, FetchItems] = {}
+        for batch in split_uids(uids):
+            data_by_uid = self.fetch_set(format_uid_set(batch), f"RFC822.SIZE {items}".strip())
+            fetched |= {uid: data_by_uid[uid] for uid in batch if b"RFC822.SIZE" in data_by_uid.get(uid, {})}
+        return fetched
+
+    def search_uids(self, *criteria: str | bytes, literal: bytes | None = None) -> list[int]:
+        return _parse_search(self.execute("UID", "SEARCH", *criteria, literal=literal))
+
+    def search_sequence_numbers(self, criteria: str) -> list[int]:
+        return _parse_search(self.execute("SEARCH", criteria))
+
+    def search_uid_ranges(self, selected: SelectedMailbox, criteria: str) -> list[UidRange]:
+        """Search a whole mailbox of any size."""
+        if "ESEARCH" in self.capabilities:
+            responses = self.execute("UID", "SEARCH", "RETURN (ALL)", criteria)
+            fields = parse_response(responses.get("ESEARCH", []))
+            ranges = parse_uid_set(fields[fields.index(b"ALL") + 1]) if b"ALL" in fields else []
+            return sorted(ranges, key=lambda item: item.first)
+        windows = iterate_sequence_windows(selected.message_count, SEARCH_WINDOW_SIZE)
+        return compress_uids([uid for window in windows for uid in self.search_uids(window, criteria)])
+
+
+def iterate_sequence_windows(last_number: int, size: int) -> Iterator[str]:
+    """Yield sequence sets from `last_number` down to 1. Each is larger than the previous, up to a limit.
+
+    An expunge lowers sequence numbers, so in this order a message can repeat but is never skipped.
+    """
+    while last_number > 0:
+        yield f"{max(last_number - size + 1, 1)}:{last_number}"
+        last_number -= size
+        size = min(size * 2, SEARCH_WINDOW_SIZE)
+
+
+def get_section_content(items: FetchItems, key_prefix: bytes = b"BODY[") -> bytes:
+    """Return the first item whose key has `key_prefix`. Servers differ in how they echo a section name."""
+    return next((value for key, value in items.items() if key.startswith(key_prefix)), None) or b""
+
+
+def _parse_search(responses: Responses) -> list[int]:
+    return [number for line in responses.get("SEARCH", []) for number in parse_message_list([line.strip()])]

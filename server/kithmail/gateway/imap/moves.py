@@ -1,0 +1,73 @@
+"""Moves messages with MOVE (RFC 6851), else with COPY, and determines their new UIDs."""
+
+from collections import defaultdict
+from itertools import islice
+
+from kithmail.gateway.imap.connection import FetchItems, ImapConnection, get_section_content, split_uids
+from kithmail.gateway.imap.mailboxes import fetch_status, find_entry
+from kithmail.gateway.imap.syntax import encode_mailbox_name, expand_ranges, format_uid_set, parse_uid_set
+from kithmail.gateway.imap.updates import delete_uids, select_writable_mailbox
+from kithmail.records.fields import MAX_UID
+from kithmail.records.operations import MovedMessage, MoveRequest, MoveResult
+
+IDENTITY_ITEMS = "BODY.PEEK[HEADER.FIELDS (Message-ID From Date Subject)]"
+
+
+def move_messages(connection: ImapConnection, request: MoveRequest) -> MoveResult:
+    destination_status = fetch_status(connection, request.destination)
+    select_writable_mailbox(connection, request)
+    # A repeated request must not copy the messages that the first one left flagged as deleted.
+    uids = [
+        uid
+        for batch in split_uids(request.uids)
+        for uid in sorted(set(batch) & set(connection.search_uids("UID", format_uid_set(batch), "UNDELETED")))
+    ]
+
+    if not uids or request.destination == request.mailbox:
+        moved_messages = [MovedMessage(uid, uid) for uid in uids]
+    elif "UIDPLUS" in connection.capabilities:
+        moved_messages = _transfer_messages(connection, request, uids)
+    else:
+        originals = connection.fetch_messages(uids, IDENTITY_ITEMS)
+        _transfer_messages(connection, request, uids)
+        connection.select_mailbox(request.destination)
+        new_uids = connection.search_uids("UID", f"{destination_status[b'UIDNEXT']}:{MAX_UID}")
+        moved_messages = _match_copies(originals, connection.fetch_messages(new_uids, IDENTITY_ITEMS))
+    return MoveResult(destination_status.get(b"UIDVALIDITY") or 1, moved_messages)
+
+
+def _transfer_messages(connection: ImapConnection, request: MoveRequest, uids: list[int]) -> list[MovedMessage]:
+    """Return the messages whose new UID the server reports in COPYUID (RFC 4315 section 3)."""
+    # On Gmail, COPY adds a label, whereas removing a message from All Mail can delete it everywhere.
+    keeps_originals = _is_gmail_archive(connection, request.mailbox)
+    command = "MOVE" if "MOVE" in connection.capabilities and not keeps_originals else "COPY"
+    moved_messages: list[MovedMessage] = []
+    for batch in split_uids(uids):
+        responses = connection.execute("UID", command, format_uid_set(batch), encode_mailbox_name(request.destination))
+        if command == "COPY" and not keeps_originals:
+            delete_uids(connection, batch)
+        for response in responses.get("COPYUID", []):
+            uid_sets = [expand_ranges(parse_uid_set(uid_set)) for uid_set in response.split()[1:]]
+            if len(uid_sets) == 2:
+                moved_messages += islice(map(MovedMessage, *uid_sets), len(batch))
+    return moved_messages
+
+
+def _is_gmail_archive(connection: ImapConnection, mailbox: str) -> bool:
+    archive = find_entry(connection, "archive") if connection.is_gmail else None
+    return archive is not None and archive.name == mailbox and r"\all" in archive.attributes
+
+
+def _match_copies(originals: dict[int, FetchItems], copies: dict[int, FetchItems]) -> list[MovedMessage]:
+    copy_uids: defaultdict[tuple[int, bytes], list[int]] = defaultdict(list)
+    for uid, items in copies.items():
+        copy_uids[_get_identity(items)].append(uid)
+    moved_messages = []
+    for uid, items in originals.items():
+        if candidate_uids := copy_uids[_get_identity(items)]:
+            moved_messages.append(MovedMessage(uid, candidate_uids.pop(0)))
+    return moved_messages
+
+
+def _get_identity(items: FetchItems) -> tuple[int, bytes]:
+    return items[b"RFC822.SIZE"], get_section_content(items)

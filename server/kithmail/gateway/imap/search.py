@@ -1,0 +1,59 @@
+"""Finds messages by their text or by their Message-ID."""
+
+import unicodedata
+from contextlib import suppress
+
+from kithmail.errors import OperationRefusedError
+from kithmail.gateway.imap.connection import ImapConnection, get_section_content, iterate_sequence_windows
+from kithmail.gateway.imap.summaries import fetch_summaries
+from kithmail.gateway.imap.syntax import quote_string
+from kithmail.mime import parse_headers
+from kithmail.records.operations import SearchQuery
+from kithmail.records.summaries import MessageSummary
+
+# A server without a full-text index reads every message of a window, so the search starts with a small one.
+FIRST_WINDOW_SIZE = 2000
+MESSAGE_ID_CANDIDATE_COUNT = 20
+
+
+def search_messages(connection: ImapConnection, query: SearchQuery) -> list[MessageSummary]:
+    selected = connection.select_reference(query)
+    words = sorted({word.encode() for word in unicodedata.normalize("NFC", query.text).split()})
+    if not words:
+        return []
+    uids: set[int] = set()
+    for window in iterate_sequence_windows(selected.message_count, FIRST_WINDOW_SIZE):
+        uids |= _search_window(connection, window, words)
+        if len(uids) >= query.limit:
+            break
+    return fetch_summaries(connection, sorted(uids)[-query.limit :])
+
+
+def _search_window(connection: ImapConnection, window: str, words: list[bytes]) -> set[int]:
+    criteria: list[str | bytes] = [window, "UNDELETED"]
+    criteria += [b"TEXT " + quote_string(word) for word in words if word.isascii()]
+    # A non-ASCII word has to be a literal, and imaplib sends one literal per command.
+    results = [
+        set(connection.search_uids("CHARSET UTF-8", *criteria, "TEXT", literal=word))
+        for word in words
+        if not word.isascii()
+    ]
+    return set.intersection(*results) if results else set(connection.search_uids(*criteria))
+
+
+def find_uids_by_message_id(connection: ImapConnection, mailbox: str, message_id: str) -> list[int]:
+    """Select `mailbox`, and return in ascending order the UIDs whose Message-ID is exactly `message_id`."""
+    message_count = connection.select_mailbox(mailbox).message_count
+    if not message_count:
+        return []
+    # A search index can lag behind or match loosely, so the newest messages are candidates too, and
+    # the header of each candidate is compared.
+    newest_window = next(iterate_sequence_windows(message_count, MESSAGE_ID_CANDIDATE_COUNT))
+    uids = connection.search_uids(newest_window, "UNDELETED")
+    with suppress(OperationRefusedError):
+        identifier = quote_string(f"<{message_id}>".encode())
+        uids += connection.search_uids("UNDELETED HEADER Message-ID", identifier)[-MESSAGE_ID_CANDIDATE_COUNT:]
+    candidates = connection.fetch_messages(uids, "BODY.PEEK[HEADER.FIELDS (Message-ID)]")
+    return [
+        uid for uid, items in candidates.items() if parse_headers(get_section_content(items)).message_id == message_id
+    ]

@@ -1,0 +1,51 @@
+"""Rebuilds a message from its headers and text parts, without the content of its attachments."""
+
+from kithmail.gateway.imap.connection import FetchItems
+from kithmail.gateway.imap.structure import BodyPart
+from kithmail.mime import is_content_required
+from kithmail.mime.content import TEXT_TYPES
+
+# A larger part that is not the text of the message, such as winmail.dat, is listed as a file.
+MAX_CONTAINER_BYTES = 12 * 1024 * 1024
+IDENTITY_ENCODINGS = (b"7bit", b"8bit", b"binary")
+
+
+class Skeleton:
+    def __init__(self, root: BodyPart) -> None:
+        self.omitted_part_sizes: dict[str, int] = {}
+        self.content_size = 0
+        # A string names a section to fetch, and bytes are copied.
+        self._segments: list[str | bytes] = ["HEADER"]
+        self._add_content(root)
+
+    @property
+    def sections(self) -> list[str]:
+        return [segment for segment in self._segments if isinstance(segment, str)]
+
+    def assemble_message(self, items: FetchItems) -> bytes:
+        return b"".join(
+            segment if isinstance(segment, bytes) else items.get(f"BODY[{segment}]".encode()) or b""
+            for segment in self._segments
+        )
+
+    def _add_content(self, part: BodyPart) -> None:
+        if part.children:
+            for child in part.children:
+                self._segments += [b"--%b\r\n" % part.boundary, f"{child.section}.MIME"]
+                self._add_content(child)
+                self._segments.append(b"\r\n")
+            self._segments.append(b"--%b--\r\n" % part.boundary)
+        elif not _is_displayed(part):
+            self.omitted_part_sizes[part.section] = part.decoded_size
+        elif part.enclosed and part.encoding in IDENTITY_ENCODINGS:
+            self._segments.append(f"{part.section}.HEADER")
+            self._add_content(part.enclosed)
+        elif part.encoded_size > MAX_CONTAINER_BYTES and part.mime_type not in TEXT_TYPES:
+            self.omitted_part_sizes[part.section] = part.decoded_size
+        else:
+            self._segments.append(part.section)
+            self.content_size += part.encoded_size
+
+
+def _is_displayed(part: BodyPart) -> bool:
+    return is_content_required(part.mime_type, part.is_attachment) or part.filename.lower() == b"winmail.dat"

@@ -1,0 +1,117 @@
+"""Sends IMAP commands and translates their failures to `ApiError`.
+
+`IMAPClient` opens its own socket, which would bypass the outbound network policy, and discards the COPYUID,
+ESEARCH and LIST-STATUS responses. So imaplib frames the commands, and imapclient parses the responses.
+"""
+
+import imaplib
+import re
+import socket
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from typing import Any
+
+from imapclient.exceptions import ProtocolError
+
+from kithmail.errors import ApiError, NotFoundError, OperationRefusedError, ServerUnreachableError
+from kithmail.gateway.endpoint import iterate_chunks
+
+ERROR_DETAILS = {"protocol": "imap"}
+MAX_RESPONSE_BYTES = 32 * 1024 * 1024
+MAX_REPLY_LENGTH = 500
+# The response codes of RFC 5530, and the wording of servers that send none.
+TRANSIENT_REPLY = re.compile(
+    r"\[(UNAVAILABLE|INUSE|SERVERBUG|EXPUNGEISSUED|THROTTLED|LIMIT)\]|try again later|temporar(y|ily) "
+    r"|(too many|maximum number of) [\w ]*(connections|sessions|requests)",
+    re.IGNORECASE,
+)
+MISSING_MAILBOX_REPLY = re.compile(r"\[(NONEXISTENT|TRYCREATE)\]", re.IGNORECASE)
+
+# The untagged responses and response codes of one command by name, in imaplib's format.
+Responses = dict[str, list[Any]]
+
+
+class ConnectionLostError(ServerUnreachableError):
+    """The connection is unusable, and the last command may or may not have been executed."""
+
+
+class TransientRefusalError(ServerUnreachableError):
+    """The server replied that it cannot execute the command at the moment."""
+
+
+def classify_refusal(reply: str, default_class: type[ApiError]) -> ApiError:
+    message = f"The IMAP server replied: {reply[:MAX_REPLY_LENGTH]}"
+    if default_class is OperationRefusedError and MISSING_MAILBOX_REPLY.match(reply):
+        return NotFoundError(message, ERROR_DETAILS)
+    error_class = TransientRefusalError if TRANSIENT_REPLY.search(reply) else default_class
+    return error_class(message, ERROR_DETAILS)
+
+
+@contextmanager
+def translate_errors(refusal_class: type[ApiError] = OperationRefusedError) -> Iterator[None]:
+    try:
+        yield
+    except (imaplib.IMAP4.abort, ProtocolError, OSError, UnicodeError) as error:
+        message = f"The IMAP connection failed: {str(error)[:MAX_REPLY_LENGTH]}"
+        raise ConnectionLostError(message, ERROR_DETAILS) from error
+    except imaplib.IMAP4.error as error:
+        raise classify_refusal(str(error), refusal_class) from error
+
+
+class ImapTransport(imaplib.IMAP4):
+    """imaplib on a socket that is already connected, with a limit on the size of a command's responses."""
+
+    def __init__(self, connected_socket: socket.socket) -> None:
+        self.sock = connected_socket
+        self._remaining_byte_count = MAX_RESPONSE_BYTES
+        super().__init__()
+
+    def open(self, host: str = "", port: int = 0, timeout: float | None = None) -> None:
+        self.attach_socket(self.sock)
+
+    def attach_socket(self, connected_socket: socket.socket) -> None:
+        # A new reader also discards any plaintext that was injected after STARTTLS.
+        self.sock = connected_socket
+        self._reader = connected_socket.makefile("rb")
+
+    def read(self, size: int) -> bytes:
+        self._count_bytes(size)
+        return self._reader.read(size)
+
+    def readline(self) -> bytes:
+        line = self._reader.readline(self._remaining_byte_count + 1)
+        self._count_bytes(len(line))
+        return line
+
+    def _count_bytes(self, byte_count: int) -> None:
+        self._remaining_byte_count -= byte_count
+        if self._remaining_byte_count < 0:
+            raise self.abort(f"the response exceeds {MAX_RESPONSE_BYTES} bytes")
+
+    def send(self, data: Any) -> None:
+        for chunk in iterate_chunks(data):
+            self.sock.sendall(chunk)
+
+    def shutdown(self) -> None:
+        with suppress(OSError), self.sock:
+            self._reader.close()
+
+    def execute(
+        self,
+        command: str,
+        *arguments: str | bytes,
+        literal: bytes | None = None,
+        refusal_class: type[ApiError] = OperationRefusedError,
+    ) -> Responses:
+        """Run one command. `literal` is its last argument. A permanent refusal raises `refusal_class`."""
+        self._remaining_byte_count = MAX_RESPONSE_BYTES
+        self.literal = literal  # type: ignore[assignment]
+        with translate_errors(refusal_class):
+            status, reply = self.xatom(command, *arguments)  # type: ignore[arg-type]
+            if status != "OK":
+                # Only the mailbox size updates of a failed command are of use to the next one.
+                for name in self.untagged_responses.keys() - {"EXISTS", "EXPUNGE"}:
+                    del self.untagged_responses[name]
+                raise self.error(reply[-1].decode(errors="replace"))
+        responses, self.untagged_responses = self.untagged_responses, {}
+        return responses
