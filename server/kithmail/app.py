@@ -6,25 +6,34 @@ from kithmail.database import db
 from kithmail.rate_limits import init_rate_limits
 from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES
 from kithmail.redis_client import init_redis
-from kithmail.settings import Settings
+from kithmail.request_logs import init_request_logs
+from kithmail.settings import Settings, load_settings
+from kithmail.vendor_server.extension import init_vendor_server
 
 MAX_FORM_FIELD_BYTES = 10 * 1024 * 1024
 PREFLIGHT_CACHE_SECONDS = 7200
+ENGINE_OPTIONS = {
+    "pool_pre_ping": True,
+    "hide_parameters": True,
+    "connect_args": {"connect_timeout": 5, "tcp_user_timeout": 20_000, "client_encoding": "utf8"},
+}
 
 
 def create_app(settings: Settings | None = None) -> Flask:
     """Create the application. Without `settings`, they are read from the environment."""
-    settings = settings or Settings()
+    settings = settings or load_settings()
     app = Flask(__name__, static_folder=None)
     app.config.update(
         SQLALCHEMY_DATABASE_URI=settings.database_url,
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
         MAX_FORM_MEMORY_SIZE=MAX_FORM_FIELD_BYTES,
         MAX_CONTENT_LENGTH=MAX_ATTACHMENT_BYTES + MAX_FORM_FIELD_BYTES,
     )
+    init_request_logs(app)
     db.init_app(app)
     init_redis(app, settings)
     init_rate_limits(app, settings)
     CORS(app, origins=settings.cors_origins, max_age=PREFLIGHT_CACHE_SECONDS)
     init_api(app)
+    init_vendor_server(app, settings)
     return app

@@ -8,6 +8,9 @@ import psycopg2.extensions
 from gevent import monkey
 from gevent.socket import wait_read, wait_write
 
+# libpq applies no connect_timeout to a connection that a wait callback drives.
+POSTGRESQL_TIMEOUT_SECONDS = 20
+
 Result = TypeVar("Result")
 
 
@@ -22,7 +25,10 @@ def run_in_native_thread(function: Callable[[], Result]) -> Result:
 def wait_for_postgresql(connection: psycopg2.extensions.connection) -> None:
     while (state := connection.poll()) != psycopg2.extensions.POLL_OK:
         wait_until_ready = wait_read if state == psycopg2.extensions.POLL_READ else wait_write
-        wait_until_ready(connection.fileno())
+        try:
+            wait_until_ready(connection.fileno(), timeout=POSTGRESQL_TIMEOUT_SECONDS)
+        except TimeoutError as error:
+            raise psycopg2.OperationalError("PostgreSQL did not respond in time.") from error
 
 
 def make_psycopg2_cooperative() -> None:

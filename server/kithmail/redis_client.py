@@ -7,7 +7,14 @@ from redis import Redis
 
 from kithmail.settings import Settings
 
-REDIS_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 2, "socket_timeout": 2}
+REDIS_TIMEOUT_SECONDS = 3
+REDIS_OPTIONS: dict[str, Any] = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_keepalive": True,
+    # Each watched vendor account holds a connection, and redis-py allows 100 by default.
+    "max_connections": 10_000,
+}
 
 
 def init_redis(app: Flask, settings: Settings) -> None:

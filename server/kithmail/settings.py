@@ -1,9 +1,12 @@
+import logging
 from datetime import timedelta
 from typing import Literal
 
-from pydantic import Field, FilePath, IPvAnyNetwork, SecretStr, field_validator
-from pydantic_settings import BaseSettings
+from pydantic import Field, FilePath, IPvAnyNetwork, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+
+logger = logging.getLogger(__name__)
 
 
 class DatabaseSettings(BaseSettings):
@@ -43,6 +46,9 @@ class OutboundSettings(BaseSettings):
 class Settings(DatabaseSettings, OutboundSettings, VendorServerSettings):
     """Settings of the whole server. Each is read from the environment variable of the same name."""
 
+    # A validation error would otherwise quote the secrets.
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
     redis_url: str = Field(repr=False)
     # Starts every Redis key, channel and queue name, so that several deployments can share one Redis.
     redis_prefix: str = "kithmail"
@@ -50,3 +56,12 @@ class Settings(DatabaseSettings, OutboundSettings, VendorServerSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
     secret_key: SecretStr = Field(min_length=32)
     cors_origins: list[str] = []
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        # The log formatter omits the message of an exception.
+        logger.critical("The server cannot start: %s", error)
+        raise

@@ -1,10 +1,13 @@
 import secrets
 
 import pytest
+from redis import Redis
 
 from dev.servers.databases import REDIS_URL, create_temporary_database
 from kithmail.app import create_app
 from kithmail.settings import Settings
+
+pytest_plugins = ["tests.vendor_server.fixtures"]
 
 
 @pytest.fixture(scope="session")
@@ -14,11 +17,20 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def settings(database_url, tmp_path_factory):
+def redis_prefix():
+    prefix = f"kithmail-test-{secrets.token_hex(8)}"
+    yield prefix
+    with Redis.from_url(REDIS_URL) as redis:
+        for key in redis.scan_iter(f"*{prefix}*", count=1000):
+            redis.delete(key)
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, redis_prefix, tmp_path_factory):
     return Settings(
         database_url=database_url,
         redis_url=REDIS_URL,
-        redis_prefix=f"kithmail-test-{secrets.token_hex(8)}",
+        redis_prefix=redis_prefix,
         secret_key=secrets.token_hex(),
         blob_storage_url=tmp_path_factory.mktemp("blobs").as_uri(),
         bcrypt_cost=4,
@@ -28,6 +40,12 @@ def settings(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 def app(settings):
     return create_app(settings)
+
+
+@pytest.fixture(scope="session")
+def create_configured_app(settings):
+    """Return a function that creates another application on the same database, with changed settings."""
+    return lambda **changes: create_app(settings.model_copy(update=changes))
 
 
 @pytest.fixture

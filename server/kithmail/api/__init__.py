@@ -3,8 +3,18 @@
 from flask import Flask
 from flask_smorest import Api
 
-from kithmail.api import collections, gateway_sessions, mailboxes, messages, outgoing, profile, sessions
+from kithmail.api import (
+    collections,
+    gateway_sessions,
+    health,
+    mailboxes,
+    messages,
+    outgoing,
+    profile,
+    sessions,
+)
 from kithmail.api.error_responses import ErrorResponse, register_error_handlers
+from kithmail.api.outages import register_outage_handlers
 from kithmail.api.schemas import derive_schema
 
 
@@ -16,7 +26,8 @@ def init_api(app: Flask) -> Api:
     app.config.update(API_TITLE="Kithmail", API_VERSION="1", OPENAPI_VERSION="3.1.0")
     api = KithmailApi(app, spec_kwargs={"security": [{"bearerToken": []}]})
     api.spec.components.security_scheme("bearerToken", {"type": "http", "scheme": "bearer"})
-    for module in (sessions, gateway_sessions, profile, mailboxes, messages, outgoing, collections):
+    for module in (sessions, gateway_sessions, profile, mailboxes, messages, outgoing, collections, health):
         api.register_blueprint(module.blueprint)
     register_error_handlers(app)
+    register_outage_handlers(app)
     return api

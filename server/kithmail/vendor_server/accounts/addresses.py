@@ -1,16 +1,23 @@
 import re
-import unicodedata
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from kithmail.database import db
 from kithmail.vendor_server.accounts.models import AddressRow
 
-SUBADDRESS_TAG = re.compile(r"^([^+@]+)\+[^@]*")
+SUBADDRESS_TAG = re.compile(r"\+[^@]*(?=@)")
 
 
 def normalize_address(email: str) -> str:
-    return unicodedata.normalize("NFC", email.strip().lower())
+    return email.strip().lower()
+
+
+def get_domain(email: str) -> str:
+    return normalize_address(email).rpartition("@")[2]
+
+
+def is_hosted_domain(domain: str) -> bool:
+    return bool(db.session.scalar(select(exists().where(AddressRow.domain == domain))))
 
 
 def find_user_id(email: str) -> int | None:
@@ -20,7 +27,7 @@ def find_user_id(email: str) -> int | None:
 
 def find_recipient_id(email: str) -> int | None:
     """Return the user who receives mail for `email`, which may have a "+tag" (RFC 5233)."""
-    return find_user_id(email) or find_user_id(SUBADDRESS_TAG.sub(r"\1", email))
+    return find_user_id(email) or find_user_id(SUBADDRESS_TAG.sub("", email))
 
 
 def list_addresses(user_id: int) -> list[str]:

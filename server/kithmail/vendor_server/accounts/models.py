@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
@@ -25,6 +25,7 @@ class AddressRow(Model):
     __tablename__ = "addresses"
 
     email: Mapped[str] = mapped_column(primary_key=True)
+    domain: Mapped[str] = mapped_column(index=True)
     user_id: Mapped[UserForeignKey] = mapped_column(index=True)
     is_primary: Mapped[bool]
 
@@ -34,6 +35,6 @@ class SessionRow(Model):
 
     __tablename__ = "sessions"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UserForeignKey] = mapped_column(index=True)
     expires_at: Mapped[datetime]

@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from flask import current_app
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -16,6 +15,8 @@ from kithmail.records.sessions import Session, VendorLogin
 from kithmail.vendor_server.accounts.addresses import normalize_address
 from kithmail.vendor_server.accounts.models import AddressRow, SessionRow, UserRow
 from kithmail.vendor_server.accounts.passwords import hash_password, verify_password
+from kithmail.vendor_server.configuration import get_settings
+from kithmail.vendor_server.notices import commit_and_notify
 
 TOKEN_PREFIX = "vendor"
 WRONG_PASSWORD_MESSAGE = "The e-mail address or the password is wrong."
@@ -38,14 +39,18 @@ def decode_claims(token: str) -> TokenClaims:
 
 def authenticate_token(token: str) -> TokenClaims:
     claims = decode_claims(token)
-    if db.session.scalar(select(SessionRow.id).where(SessionRow.id == claims.session_id)) is None:
+    session_id = db.session.scalar(select(SessionRow.id).where(SessionRow.id == claims.session_id))
+    # Returns the connection to the pool, because the request may still have a slow upload to read.
+    db.session.rollback()
+    if session_id is None:
         raise InvalidTokenError("The session was revoked.")
     return claims
 
 
 def issue_token(user_id: int, session_id: UUID) -> Session:
     jwt = create_access_token(str(user_id), additional_claims={"sid": str(session_id)})
-    return Session(f"{TOKEN_PREFIX}.{jwt}", decode_claims(jwt).expires_at)
+    expires_at = datetime.fromtimestamp(decode_token(jwt, allow_expired=True)["exp"], UTC)
+    return Session(f"{TOKEN_PREFIX}.{jwt}", expires_at)
 
 
 def create_session(login: VendorLogin) -> Session:
@@ -56,7 +61,7 @@ def create_session(login: VendorLogin) -> Session:
     db.session.rollback()
     if user is None:
         # Takes as long as a wrong password, so that the response time does not reveal the address.
-        hash_password(login.password, current_app.config["BCRYPT_COST"])
+        hash_password(login.password, get_settings().bcrypt_cost)
     if user is None or not verify_password(login.password, user.password_hash):
         raise WrongPasswordError(WRONG_PASSWORD_MESSAGE)
     # A password change during the verification would not revoke the new session.
@@ -84,4 +89,9 @@ def renew_session(token: str) -> Session:
 def revoke_session(token: str) -> None:
     claims = authenticate_token(token)
     db.session.execute(delete(SessionRow).where(SessionRow.id == claims.session_id))
+    commit_and_notify([claims.user_id], "sessions")
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(SessionRow).where(SessionRow.expires_at < datetime.now(UTC)))
     db.session.commit()

@@ -3,7 +3,7 @@
 import pytest
 
 # Each names a fixture that returns a function, which creates a `MailAccount` with an empty Inbox.
-ACCOUNT_FACTORIES = {"gateway": "create_gateway_account"}
+ACCOUNT_FACTORIES = {"gateway": "create_gateway_account", "vendor": "create_vendor_account"}
 
 
 @pytest.fixture(params=ACCOUNT_FACTORIES)

@@ -1,0 +1,27 @@
+"""gunicorn reads this file from the working directory. Command-line options override it.
+
+The master process must not import the application: each worker imports it after gevent's monkey patching.
+"""
+
+import os
+
+from gunicorn.workers.base import Worker
+
+from kithmail.structured_logs import build_logging_config
+
+wsgi_app = "kithmail.app:create_app()"
+worker_class = "gevent"
+workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
+# Each connected account holds a WebSocket connection.
+worker_connections = 4000
+graceful_timeout = 30
+# An idle connection delays a graceful shutdown by this many seconds.
+keepalive = 5
+control_socket_disable = True
+logconfig_dict = build_logging_config()
+
+
+def post_worker_init(worker: Worker) -> None:
+    from kithmail.cooperative import make_psycopg2_cooperative
+
+    make_psycopg2_cooperative()

@@ -1,0 +1,1 @@
+"""The calendar, task list and address book of each user."""

@@ -1,0 +1,28 @@
+from datetime import UTC, datetime
+from typing import IO
+
+from sqlalchemy import select
+
+from kithmail.database import db
+from kithmail.mime import build_message
+from kithmail.records.outgoing import OutgoingMessage, SavedDraft
+from kithmail.vendor_server.mail.contents import HEADERS_ADAPTER, store_content
+from kithmail.vendor_server.mail.mailboxes import MAILBOX_NAMES, lock_mailboxes
+from kithmail.vendor_server.mail.models import ContentRow, MessageRow
+from kithmail.vendor_server.mail.writing import append_message, expunge_message
+from kithmail.vendor_server.notices import commit_and_notify
+
+
+def save_draft(user_id: int, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:
+    content_id = store_content(build_message(message, contents, include_bcc=True))
+    [mailbox] = lock_mailboxes([(user_id, MAILBOX_NAMES["drafts"])])
+    statement = select(MessageRow, ContentRow.headers_json).filter_by(mailbox_id=mailbox.id).join(ContentRow)
+    for stored_draft, headers_json in db.session.execute(statement).all():
+        if HEADERS_ADAPTER.validate_json(headers_json).message_id == message.message_id:
+            expunge_message(mailbox, stored_draft)
+
+    draft = MessageRow(content_id=content_id, received_at=datetime.now(UTC), is_seen=True, is_draft=True)
+    append_message(mailbox, draft)
+    saved_draft = SavedDraft(mailbox.name, mailbox.uid_validity, draft.uid)
+    commit_and_notify([user_id], "mail")
+    return saved_draft

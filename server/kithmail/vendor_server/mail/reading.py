@@ -1,0 +1,99 @@
+"""Queries on the messages of one mailbox."""
+
+from dataclasses import replace
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+
+from kithmail.database import db
+from kithmail.errors import NotFoundError
+from kithmail.records.bodies import FetchedBody
+from kithmail.records.changes import MailboxChanges, UidRange, compress_uids
+from kithmail.records.operations import SearchQuery
+from kithmail.records.summaries import MessageHeaders, MessageSummary, SummaryPage, SummaryQuery
+from kithmail.vendor_server.mail.contents import BODY_ADAPTER, HEADERS_ADAPTER, normalize_search_text
+from kithmail.vendor_server.mail.models import ContentRow, MailboxRow, MessageRow
+
+
+def load_headers(headers_json: str, delivered_to: str | None) -> MessageHeaders:
+    headers = HEADERS_ADAPTER.validate_json(headers_json)
+    if delivered_to is None or delivered_to in headers.delivered_to:
+        return headers
+    return replace(headers, delivered_to=[*headers.delivered_to, delivered_to])
+
+
+def select_summaries(
+    mailbox: MailboxRow, conditions: list[ColumnElement[bool]], limit: int
+) -> list[MessageSummary]:
+    rows = db.session.execute(
+        select(MessageRow.__table__, ContentRow.size, ContentRow.headers_json)
+        .join(ContentRow)
+        .where(MessageRow.mailbox_id == mailbox.id, *conditions)
+        .order_by(MessageRow.uid.desc())
+        .limit(limit)
+    )
+    return [
+        MessageSummary(
+            uid=row.uid,
+            headers=load_headers(row.headers_json, row.delivered_to),
+            received_at=row.received_at,
+            size=row.size,
+            is_seen=row.is_seen,
+            is_flagged=row.is_flagged,
+            is_draft=row.is_draft,
+        )
+        for row in rows
+    ]
+
+
+def fetch_summaries(mailbox: MailboxRow, query: SummaryQuery) -> SummaryPage:
+    conditions = [MessageRow.uid >= query.min_uid, MessageRow.uid <= query.max_uid]
+    summaries = select_summaries(mailbox, conditions, query.limit + 1)
+    next_max_uid = summaries[query.limit].uid if len(summaries) > query.limit else None
+    return SummaryPage(summaries[: query.limit], next_max_uid)
+
+
+def search_messages(mailbox: MailboxRow, query: SearchQuery) -> list[MessageSummary]:
+    # Substrings match as in IMAP (RFC 3501 section 6.4.4), also in scripts that have no word separators.
+    words = set(normalize_search_text(query.text).split())
+    conditions = [ContentRow.search_text.contains(word, autoescape=True) for word in words]
+    return select_summaries(mailbox, conditions, query.limit) if words else []
+
+
+def select_existing_uids(mailbox: MailboxRow) -> list[UidRange]:
+    # Consecutive UIDs have the same difference from their row number.
+    offset = MessageRow.uid - func.row_number().over(order_by=MessageRow.uid)
+    uids = select(MessageRow.uid, offset.label("offset")).filter_by(mailbox_id=mailbox.id).subquery()
+    ranges = (
+        select(func.min(uids.c.uid), func.max(uids.c.uid)).group_by(uids.c.offset).order_by(uids.c.offset)
+    )
+    return [UidRange(first, last) for first, last in db.session.execute(ranges)]
+
+
+def fetch_changes(mailbox: MailboxRow, since_modseq: int) -> MailboxChanges:
+    uids = func.array_agg(MessageRow.uid)
+    uid_lists = db.session.execute(
+        select(uids, uids.filter(MessageRow.is_seen), uids.filter(MessageRow.is_flagged)).where(
+            MessageRow.mailbox_id == mailbox.id, MessageRow.modseq > since_modseq
+        )
+    ).one()
+    changed_uids, seen_uids, flagged_uids = (compress_uids(list(uid_list or ())) for uid_list in uid_lists)
+    existing_uids = select_existing_uids(mailbox) if since_modseq else changed_uids
+    return MailboxChanges(existing_uids, changed_uids, seen_uids, flagged_uids)
+
+
+def fetch_bodies(mailbox: MailboxRow, uids: list[int]) -> list[FetchedBody]:
+    rows = db.session.execute(
+        select(MessageRow.uid, ContentRow.body_json)
+        .join(ContentRow)
+        .where(MessageRow.mailbox_id == mailbox.id, MessageRow.uid.in_(uids))
+        .order_by(MessageRow.uid)
+    )
+    return [FetchedBody(uid, BODY_ADAPTER.validate_json(body_json)) for uid, body_json in rows]
+
+
+def get_content_id(mailbox: MailboxRow, uid: int) -> UUID:
+    content_id = db.session.scalar(select(MessageRow.content_id).filter_by(mailbox_id=mailbox.id, uid=uid))
+    if content_id is None:
+        raise NotFoundError(f"The mailbox has no message with UID {uid}.")
+    return content_id

@@ -1,0 +1,1 @@
+"""Mail that users send: submission, the relay queue and bounces."""

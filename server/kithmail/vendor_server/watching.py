@@ -1,0 +1,67 @@
+"""Turns a user's Redis channel into change notices for as long as the session token is valid."""
+
+import time
+from collections.abc import Callable, Iterator
+
+from flask import current_app
+from redis import RedisError
+from redis.client import PubSub
+
+from kithmail.errors import ServerUnreachableError
+from kithmail.records.changes import ChangeNotice
+from kithmail.redis_client import REDIS_TIMEOUT_SECONDS, get_redis
+from kithmail.vendor_server.accounts.sessions import TokenClaims, authenticate_token, decode_claims
+from kithmail.vendor_server.notices import build_channel_name
+
+# Bounds how long a revoked session is watched when its "sessions" notice was lost.
+REAUTHENTICATION_INTERVAL_SECONDS = 300
+UNREACHABLE_MESSAGE = "Redis is unreachable, so changes cannot be watched."
+
+
+def subscribe_to_notices(user_id: int) -> PubSub:
+    subscription: PubSub = get_redis().pubsub()
+    try:
+        subscription.subscribe(build_channel_name(user_id))
+        # Redis delivers only what is published after this confirmation.
+        confirmation = subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS)
+    except RedisError as error:
+        raise ServerUnreachableError(UNREACHABLE_MESSAGE) from error
+    if confirmation is None:
+        raise ServerUnreachableError(UNREACHABLE_MESSAGE)
+    return subscription
+
+
+def read_notices(subscription: PubSub, deadline: float) -> Iterator[ChangeNotice]:
+    """Yield notices until the Unix time `deadline`, or until one of the user's sessions is revoked."""
+    while (timeout := deadline - time.time()) > 0:
+        try:
+            message = subscription.get_message(ignore_subscribe_messages=True, timeout=timeout)
+        except RedisError as error:
+            raise ServerUnreachableError(UNREACHABLE_MESSAGE) from error
+        if message and message["data"] == b"sessions":
+            return
+        if message:
+            yield ChangeNotice(message["data"].decode())
+
+
+def relay_notices(
+    subscription: PubSub, claims: TokenClaims, authenticate: Callable[[], TokenClaims]
+) -> Iterator[ChangeNotice]:
+    with subscription:
+        while True:
+            deadline = min(claims.expires_at.timestamp(), time.time() + REAUTHENTICATION_INTERVAL_SECONDS)
+            yield from read_notices(subscription, deadline)
+            authenticate()
+
+
+def watch_changes(token: str) -> Iterator[ChangeNotice]:
+    """The iterator needs no application context. It raises `InvalidTokenError` when the session ends."""
+    create_app_context = current_app.app_context
+
+    def authenticate() -> TokenClaims:
+        with create_app_context():
+            return authenticate_token(token)
+
+    # Subscribing first leaves no interval in which a revocation would be missed.
+    subscription = subscribe_to_notices(decode_claims(token).user_id)
+    return relay_notices(subscription, authenticate(), authenticate)
