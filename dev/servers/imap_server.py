@@ -93,6 +93,28 @@ class ImapServer(ABC):
             for uid, response in sorted(responses.items())
         ]
 
+    def change_flags(
+        self, email: str, mailbox: str, uids: list[int], add: Sequence[str] = (), remove: Sequence[str] = ()
+    ) -> None:
+        with self.connect(email) as client:
+            client.select_folder(mailbox)
+            client.add_flags(uids, add)
+            client.remove_flags(uids, remove)
+
+    def move_messages(self, email: str, mailbox: str, uids: list[int], destination: str) -> None:
+        with self.connect(email) as client:
+            create_missing_mailboxes(client, [destination])
+            client.select_folder(mailbox)
+            client.copy(uids, destination)
+        self.expunge_messages(email, mailbox, uids)
+
+    def expunge_messages(self, email: str, mailbox: str, uids: list[int]) -> None:
+        r"""Delete `uids`, and like a client without UIDPLUS, every other message that has \Deleted."""
+        with self.connect(email) as client:
+            client.select_folder(mailbox)
+            client.delete_messages(uids)
+            client.expunge()
+
     def change_uid_validity(self, email: str, mailbox: str = "INBOX") -> None:
         """Recreate `mailbox` with its messages in reverse order, so that old UIDs name other messages."""
         messages = reversed(self.list_messages(email, mailbox))

@@ -2,7 +2,7 @@
 
 import logging
 import warnings
-from collections.abc import Collection, Iterator
+from collections.abc import Callable, Collection, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from functools import partial
@@ -52,6 +52,8 @@ class SmtpServer:
     starttls_port: int = 0
     accepted: list[AcceptedMessage] = field(default_factory=list)
     behaviors: dict[str, SmtpBehavior] = field(default_factory=dict)
+    #: Receives each recipient and message, in place of delivery to the users of `imap`.
+    deliver_to_recipient: Callable[[str, bytes], None] | None = None
 
     def authenticate_user(
         self, _server: SMTP, _session: Session, _envelope: Envelope, _mechanism: str, login: LoginPassword
@@ -86,7 +88,9 @@ class SmtpServer:
 
     def _accept_message(self, message: AcceptedMessage, behavior: SmtpBehavior) -> None:
         for recipient in {recipient.lower() for recipient in message.recipients}:
-            if recipient in self.imap.passwords:
+            if self.deliver_to_recipient:
+                self.deliver_to_recipient(recipient, message.raw)
+            elif recipient in self.imap.passwords:
                 self.imap.deliver(recipient, message.raw)
         if behavior.saves_sent_copy:
             self.imap.deliver(message.user, message.raw, "Sent", [r"\Seen"])
