@@ -1,14 +1,15 @@
-"""Reads the iCalendar and vCard text of objects."""
+"""Reads and writes the iCalendar and vCard text of objects."""
 
+from contextlib import suppress
 from urllib.parse import urlsplit
 from xml.etree.ElementTree import SubElement
 
-from kithmail.errors import NotFoundError, OperationRefusedError, TooLargeError
+from kithmail.errors import ConflictError, NotFoundError, OperationRefusedError, TooLargeError
 from kithmail.gateway.dav.dialects import Dialect
 from kithmail.gateway.dav.multistatus import ETAG, build_query, fetch_resource, send_query
 from kithmail.gateway.dav.session import MAX_RESPONSE_BYTES, DavSession
 from kithmail.gateway.dav.urls import build_object_url, get_object_name
-from kithmail.records.collections import CollectionObject
+from kithmail.records.collections import CollectionObject, ObjectDeletion, ObjectWrite
 
 
 def fetch_etag(session: DavSession, object_url: str) -> str:
@@ -59,3 +60,32 @@ def fetch_objects(
     except OperationRefusedError:
         # A control character in one object makes the whole multiget response malformed XML.
         return fetch_individually(session, collection_url, names)
+
+
+def put_object(session: DavSession, collection_url: str, write: ObjectWrite, dialect: Dialect) -> str:
+    """Store the text and return its ETag."""
+    url = build_object_url(collection_url, write.name)
+    precondition = {"If-Match": write.etag.encode()} if write.etag else {"If-None-Match": b"*"}
+    headers = {"Content-Type": dialect.content_type.encode(), **precondition}
+    try:
+        # `DAVClient.put` would rewrite the line endings of the text.
+        etag = session.put(url, data=write.text.encode(), headers=headers).headers.get("ETag")
+    except ConflictError:
+        # RFC 9110 section 13.1.1: the repetition of a write whose response was lost is no conflict.
+        for stored in fetch_objects(session, collection_url, [write.name], dialect):
+            if stored.text.splitlines() == write.text.splitlines():
+                return stored.etag
+        raise
+    # RFC 4791 section 5.3.4: a server that alters the text returns no strong ETag.
+    return etag if etag and not etag.startswith("W/") else fetch_etag(session, url)
+
+
+def delete_object(session: DavSession, collection_url: str, deletion: ObjectDeletion) -> None:
+    url = build_object_url(collection_url, deletion.name)
+    with suppress(NotFoundError):
+        try:
+            session.delete(url, headers={"If-Match": deletion.etag.encode()})
+        except ConflictError:
+            # RFC 9110 section 13.1.1: If-Match also fails for a missing object, for which this call raises.
+            fetch_etag(session, url)
+            raise

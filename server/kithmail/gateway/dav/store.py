@@ -1,11 +1,9 @@
-from contextlib import suppress
 from functools import partial
 
-from kithmail.errors import ConflictError, NotFoundError
 from kithmail.gateway.dav import changes, collections, objects
 from kithmail.gateway.dav.dialects import DIALECTS
 from kithmail.gateway.dav.session import DavSession
-from kithmail.gateway.dav.urls import build_collection_url, build_object_url
+from kithmail.gateway.dav.urls import build_collection_url
 from kithmail.gateway.network import OutboundNetwork
 from kithmail.records.collections import (
     Collection,
@@ -43,23 +41,11 @@ class DavCollectionStore:
             return objects.fetch_objects(session, url, query.names, self._dialect)
 
     def put_object(self, write: ObjectWrite) -> ObjectVersion:
-        url = build_object_url(build_collection_url(self._login.url, write.collection_id), write.name)
-        precondition = {"If-Match": write.etag.encode()} if write.etag else {"If-None-Match": b"*"}
-        headers = {"Content-Type": self._dialect.content_type.encode(), **precondition}
+        url = build_collection_url(self._login.url, write.collection_id)
         with self._open_session() as session:
-            # `DAVClient.put` would rewrite the line endings of the text.
-            etag = session.put(url, data=write.text.encode(), headers=headers).headers.get("ETag")
-            # RFC 4791 section 5.3.4: a server that alters the text returns no strong ETag.
-            if not etag or etag.startswith("W/"):
-                etag = objects.fetch_etag(session, url)
-        return ObjectVersion(write.name, etag)
+            return ObjectVersion(write.name, objects.put_object(session, url, write, self._dialect))
 
     def delete_object(self, deletion: ObjectDeletion) -> None:
-        url = build_object_url(build_collection_url(self._login.url, deletion.collection_id), deletion.name)
-        with self._open_session() as session, suppress(NotFoundError):
-            try:
-                session.delete(url, headers={"If-Match": deletion.etag.encode()})
-            except ConflictError:
-                # RFC 9110 section 13.1.1: If-Match also fails for a missing object, which raises here.
-                objects.fetch_etag(session, url)
-                raise
+        url = build_collection_url(self._login.url, deletion.collection_id)
+        with self._open_session() as session:
+            objects.delete_object(session, url, deletion)
