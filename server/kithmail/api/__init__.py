@@ -4,6 +4,7 @@ from flask import Flask
 from flask_smorest import Api
 
 from kithmail.api import (
+    autoconfig,
     collections,
     gateway_sessions,
     health,
@@ -12,10 +13,24 @@ from kithmail.api import (
     outgoing,
     profile,
     sessions,
+    unsubscribe,
 )
 from kithmail.api.error_responses import ErrorResponse, register_error_handlers
 from kithmail.api.outages import register_outage_handlers
 from kithmail.api.schemas import derive_schema
+
+RESOURCE_MODULES = (
+    sessions,
+    gateway_sessions,
+    autoconfig,
+    profile,
+    mailboxes,
+    messages,
+    outgoing,
+    unsubscribe,
+    collections,
+    health,
+)
 
 
 class KithmailApi(Api):  # type: ignore[misc]
@@ -26,7 +41,7 @@ def init_api(app: Flask) -> Api:
     app.config.update(API_TITLE="Kithmail", API_VERSION="1", OPENAPI_VERSION="3.1.0")
     api = KithmailApi(app, spec_kwargs={"security": [{"bearerToken": []}]})
     api.spec.components.security_scheme("bearerToken", {"type": "http", "scheme": "bearer"})
-    for module in (sessions, gateway_sessions, profile, mailboxes, messages, outgoing, collections, health):
+    for module in RESOURCE_MODULES:
         api.register_blueprint(module.blueprint)
     register_error_handlers(app)
     register_outage_handlers(app)
