@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from flask import Flask, Response, request
 
 from dev.servers.certificates import Certificates
-from dev.servers.https_server import run_https_server
+from dev.servers.http_server import run_http_server
 
 DOCUMENT_TEMPLATE = """<?xml version="1.0" encoding="UTF-8"?>
 <clientConfig version="1.1">
@@ -65,5 +65,5 @@ def run_autoconfig_server(
         unsubscribe_requests.append(UnsubscribeRequest(request.url, body, dict(request.headers)))
         return "Unsubscribed."
 
-    with run_https_server(certificates, app, port) as bound_port:
+    with run_http_server(app, port, ssl_context=certificates.create_server_context()) as bound_port:
         yield AutoconfigServer(bound_port, unsubscribe_requests)

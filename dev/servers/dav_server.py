@@ -15,7 +15,7 @@ import radicale.config
 from werkzeug.test import Client
 
 from dev.servers.certificates import Certificates
-from dev.servers.https_server import run_https_server
+from dev.servers.http_server import run_http_server
 
 CALENDAR_PROPERTIES = """<resourcetype><collection/><C:calendar/></resourcetype>
 <C:supported-calendar-component-set><C:comp name="{}"/></C:supported-calendar-component-set>"""
@@ -113,5 +113,7 @@ def run_dav_server(certificates: Certificates, port: int = 0) -> Iterator[DavSer
             }
         )
         application = radicale.Application(configuration)
-        with run_https_server(certificates, application, port) as bound_port:
+        with run_http_server(
+            application, port, ssl_context=certificates.create_server_context()
+        ) as bound_port:
             yield DavServer(application, users_path, bound_port)
