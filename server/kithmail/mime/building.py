@@ -2,6 +2,7 @@
 
 import base64
 import secrets
+from datetime import UTC, datetime
 from email.charset import QP, Charset
 from email.message import Message
 from email.mime.base import MIMEBase
@@ -27,11 +28,13 @@ SMTP_POLICY = compat32.clone(linesep="\r\n")
 BASE64_CHUNK_BYTES = 57 * 4096
 
 
-def build_message(message: OutgoingMessage, contents: list[IO[bytes]], *, include_bcc: bool) -> bytes:
+def build_message(
+    message: OutgoingMessage, contents: list[IO[bytes]], *, include_bcc: bool, date: datetime | None = None
+) -> bytes:
     """Return 7-bit bytes with CRLF line ends. `contents` has one seekable file per attachment."""
     if len(contents) != len(message.attachments):
         raise InvalidRequestError(f"Expected {len(message.attachments)} files, received {len(contents)}.")
-    fields = build_header_fields(message, include_bcc=include_bcc)
+    fields = build_header_fields(message, date or datetime.now(UTC), include_bcc=include_bcc)
     alternatives = _build_alternatives(message.html)
     # The generator copies a payload several times, so it gets a marker that is replaced afterwards.
     marker = secrets.token_hex(16)

@@ -14,7 +14,8 @@ from kithmail.records.summaries import Address, MessageHeaders
 
 SUMMARY_HEADER_FIELDS = (
     "Message-ID", "In-Reply-To", "References", "From", "Reply-To", "To", "Cc", "Bcc", "X-Original-To",
-    "Delivered-To", "Subject", "Date", "List-Id", "List-Post", "Content-Type",
+    "Delivered-To", "Subject", "Date", "List-Id", "List-Post", "List-Unsubscribe", "Precedence",
+    "Content-Type",
 )  # fmt: skip
 MAX_REFERENCE_COUNT = 100
 MAX_SUBJECT_LENGTH = 1000
@@ -39,6 +40,9 @@ class HeaderFields:
         for name, value in message.raw_items():
             self._values.setdefault(name.lower(), []).append(value)
 
+    def has_field(self, name: str) -> bool:
+        return name in self._values
+
     def get_value(self, name: str) -> str:
         values = self._values.get(name)
         return decode_raw_field(values[0]) if values else ""
@@ -54,7 +58,7 @@ def parse_headers(raw: bytes) -> MessageHeaders:
     message = BytesHeaderParser().parsebytes(header_block)
     if message.defects:
         message = BytesHeaderParser().parsebytes(repair_header_block(header_block))
-    return read_headers(HeaderFields(message))
+    return _read_headers(HeaderFields(message))
 
 
 def repair_header_block(raw: bytes) -> bytes:
@@ -69,7 +73,7 @@ def repair_header_block(raw: bytes) -> bytes:
     return raw if repaired_block == header_block else repaired_block + raw[len(header_block) :]
 
 
-def read_headers(fields: HeaderFields) -> MessageHeaders:
+def _read_headers(fields: HeaderFields) -> MessageHeaders:
     references = _parse_identifiers(fields.get_value("references"))
     # The first reference is the thread's root, and the last ones are the nearest ancestors.
     del references[1 : 1 - MAX_REFERENCE_COUNT]
@@ -92,6 +96,7 @@ def read_headers(fields: HeaderFields) -> MessageHeaders:
         list_id=list_id,
         list_name=list_name,
         list_post=_parse_list_post(fields.get_value("list-post")),
+        is_bulk=fields.has_field("list-unsubscribe") or fields.get_value("precedence").lower() == "bulk",
         has_attachments=fields.get_value("content-type").lower().startswith("multipart/mixed"),
     )
 

@@ -5,7 +5,7 @@ can add a header line, and it encodes long message identifiers, which breaks thr
 """
 
 import re
-from datetime import UTC, datetime
+from datetime import datetime
 from email.header import Header
 from email.utils import format_datetime, formataddr
 from urllib.parse import quote
@@ -22,13 +22,13 @@ PLAIN_FILENAME = re.compile(r"[\w .,()+-]{1,60}", re.ASCII)
 FILENAME_SEGMENT_LENGTH = 60
 
 
-def build_header_fields(message: OutgoingMessage, *, include_bcc: bool) -> dict[str, str]:
+def build_header_fields(message: OutgoingMessage, date: datetime, *, include_bcc: bool) -> dict[str, str]:
     if not MESSAGE_IDENTIFIER.fullmatch(message.message_id):
         raise InvalidRequestError(f"message_id {message.message_id!r} is not a valid message identifier.")
     # Bcc addresses are validated even when the field is left out.
     bcc = _format_addresses(message.bcc)
     fields = {
-        "Date": format_datetime(datetime.now(UTC)),
+        "Date": format_datetime(date),
         "From": _format_addresses([message.sender]),
         "To": _format_addresses(message.to),
         "Cc": _format_addresses(message.cc),

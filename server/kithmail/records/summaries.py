@@ -36,6 +36,8 @@ class MessageHeaders:
     list_id: str | None
     list_name: str | None
     list_post: str | None
+    # True with a List-Unsubscribe field or "Precedence: bulk".
+    is_bulk: bool
     # True for multipart/mixed. The attachment list of the body is authoritative.
     has_attachments: bool
 
