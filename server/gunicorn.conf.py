@@ -4,6 +4,7 @@ The master process must not import the application: each worker imports it after
 """
 
 import os
+import time
 
 from gunicorn.workers.base import Worker
 
@@ -21,7 +22,20 @@ control_socket_disable = True
 logconfig_dict = build_logging_config()
 
 
+def close_websockets_on_shutdown(worker: Worker) -> None:
+    """Make the apps reconnect to another worker, instead of holding this one until `graceful_timeout`."""
+    while worker.alive:
+        time.sleep(1)
+    # The worker keeps accepting connections for up to a second after the signal.
+    while True:
+        worker.wsgi.extensions["socketio"].server.eio.disconnect()
+        time.sleep(1)
+
+
 def post_worker_init(worker: Worker) -> None:
+    import gevent
+
     from kithmail.cooperative import make_psycopg2_cooperative
 
     make_psycopg2_cooperative()
+    gevent.spawn(close_websockets_on_shutdown, worker)

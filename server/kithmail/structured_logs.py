@@ -27,9 +27,9 @@ request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
 
 
 def has_safe_message(record: logging.LogRecord) -> bool:
-    # gunicorn's workers, unlike its master process, quote the bytes of malformed requests.
+    # gunicorn quotes the bytes of a request that it cannot parse, and the URL of one that fails.
     if record.name == "gunicorn.error":
-        return record.module in ("arbiter", "sock")
+        return "request" not in str(record.msg)
     return record.name.startswith("kithmail.") or record.name in LIFECYCLE_LOGGERS
 
 

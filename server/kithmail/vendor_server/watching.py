@@ -2,10 +2,12 @@
 
 import time
 from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 
 from flask import current_app
 from redis import RedisError
 from redis.client import PubSub
+from sqlalchemy.exc import SQLAlchemyError
 
 from kithmail.errors import ServerUnreachableError
 from kithmail.records.changes import ChangeNotice
@@ -15,29 +17,32 @@ from kithmail.vendor_server.notices import build_channel_name
 
 # Bounds how long a revoked session is watched when its "sessions" notice was lost.
 REAUTHENTICATION_INTERVAL_SECONDS = 300
-UNREACHABLE_MESSAGE = "Redis is unreachable, so changes cannot be watched."
+
+
+@contextmanager
+def translate_outage() -> Iterator[None]:
+    """Flask's error handlers, which do this for a request, do not apply to a socket."""
+    try:
+        yield
+    except (RedisError, SQLAlchemyError) as error:
+        raise ServerUnreachableError("PostgreSQL or Redis is unavailable.") from error
 
 
 def subscribe_to_notices(user_id: int) -> PubSub:
     subscription: PubSub = get_redis().pubsub()
-    try:
+    with translate_outage():
         subscription.subscribe(build_channel_name(user_id))
         # Redis delivers only what is published after this confirmation.
-        confirmation = subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS)
-    except RedisError as error:
-        raise ServerUnreachableError(UNREACHABLE_MESSAGE) from error
-    if confirmation is None:
-        raise ServerUnreachableError(UNREACHABLE_MESSAGE)
+        if subscription.get_message(timeout=REDIS_TIMEOUT_SECONDS) is None:
+            raise ServerUnreachableError("Redis did not confirm the subscription.")
     return subscription
 
 
 def read_notices(subscription: PubSub, deadline: float) -> Iterator[ChangeNotice]:
     """Yield notices until the Unix time `deadline`, or until one of the user's sessions is revoked."""
     while (timeout := deadline - time.time()) > 0:
-        try:
+        with translate_outage():
             message = subscription.get_message(ignore_subscribe_messages=True, timeout=timeout)
-        except RedisError as error:
-            raise ServerUnreachableError(UNREACHABLE_MESSAGE) from error
         if message and message["data"] == b"sessions":
             return
         if message:
@@ -59,7 +64,7 @@ def watch_changes(token: str) -> Iterator[ChangeNotice]:
     create_app_context = current_app.app_context
 
     def authenticate() -> TokenClaims:
-        with create_app_context():
+        with translate_outage(), create_app_context():
             return authenticate_token(token)
 
     # Subscribing first leaves no interval in which a revocation would be missed.

@@ -7,6 +7,7 @@ import pytest
 from kithmail.vendor_server.accounts.users import create_user
 from kithmail.vendor_server.mail.delivery import deliver_message
 from tests.contract.mail.mail_account import MailAccount, read_json
+from tests.vendor_server.scripted_relay import run_scripted_relay
 
 PASSWORD = "correct horse battery"
 
@@ -36,6 +37,18 @@ def create_signed_in_user(app):
     return sign_in(app, email)
 
 
+def put_contact(account, full_name="Mara Lind", **fields):
+    text = f"BEGIN:VCARD\r\nVERSION:3.0\r\nUID:mara\r\nFN:{full_name}\r\nEND:VCARD\r\n"
+    write = {"collectionId": "contacts", "name": "mara.vcf", "etag": None, "text": text}
+    return account.post("/collections/write", **(write | fields))
+
+
 @pytest.fixture
 def create_vendor_account(app):
     return lambda: create_signed_in_user(app)
+
+
+@pytest.fixture
+def relay():
+    with run_scripted_relay() as relay:
+        yield relay

@@ -14,7 +14,8 @@ def validate_object(name: str, text: str, kind: ObjectKind) -> None:
         raise InvalidRequestError(f"`name` has {len(name)} characters; the limit is {MAX_NAME_LENGTH}.")
     try:
         roots = list(vobject.readComponents(text.removeprefix("\ufeff"), transform=False, allowQP=True))
-    except VObjectError as error:
+    except (VObjectError, LookupError, ValueError) as error:
+        # vobject does not wrap the errors of a quoted-printable value's charset.
         raise InvalidRequestError(f"`text` is not valid iCalendar or vCard text: {error}") from error
     if len(roots) != 1:
         raise InvalidRequestError(f"`text` has {len(roots)} top-level components; expected 1.")

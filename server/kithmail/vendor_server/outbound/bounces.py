@@ -15,8 +15,8 @@ from kithmail.vendor_server.outbound.relay import RelayOutcome
 
 def describe_failure(recipient: str, outcome: RelayOutcome) -> str:
     if outcome.status == "unknown":
-        return f"Your message may not have reached {recipient}. It was not sent again.\n{outcome.reason}\n"
-    return f"Your message could not be delivered to {recipient}.\n{outcome.reason}\n"
+        return f"Your message may not have reached {recipient}. It was not sent again.\n\n{outcome.reason}\n"
+    return f"Your message could not be delivered to {recipient}.\n\n{outcome.reason}\n"
 
 
 def build_status_part(domain: str, failures: dict[str, RelayOutcome]) -> Message:
