@@ -2,7 +2,10 @@ from flask import Flask
 from flask_cors import CORS
 
 from kithmail.api import init_api
+from kithmail.api.live_updates import init_live_updates
 from kithmail.database import db
+from kithmail.gateway.network import Resolver
+from kithmail.gateway.provider import init_gateway
 from kithmail.rate_limits import init_rate_limits
 from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES
 from kithmail.redis_client import init_redis
@@ -19,7 +22,7 @@ ENGINE_OPTIONS = {
 }
 
 
-def create_app(settings: Settings | None = None) -> Flask:
+def create_app(settings: Settings | None = None, resolver: Resolver | None = None) -> Flask:
     """Create the application. Without `settings`, they are read from the environment."""
     settings = settings or load_settings()
     app = Flask(__name__, static_folder=None)
@@ -34,6 +37,8 @@ def create_app(settings: Settings | None = None) -> Flask:
     init_redis(app, settings)
     init_rate_limits(app, settings)
     CORS(app, origins=settings.cors_origins, max_age=PREFLIGHT_CACHE_SECONDS)
+    init_gateway(app, settings, resolver)
     init_api(app)
+    init_live_updates(app)
     init_vendor_server(app, settings)
     return app

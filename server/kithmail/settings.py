@@ -55,6 +55,9 @@ class Settings(DatabaseSettings, OutboundSettings, VendorServerSettings):
     # The number of reverse proxies in front of the server that append to X-Forwarded-For.
     trusted_proxy_count: int = Field(default=0, ge=0)
     secret_key: SecretStr = Field(min_length=32)
+    # Tokens issued with these keys stay valid until they expire, so that `secret_key` can be rotated.
+    previous_secret_keys: list[SecretStr] = []
+    gateway_token_lifetime: timedelta = timedelta(minutes=25)
     cors_origins: list[str] = []
 
 

@@ -33,7 +33,9 @@ class Endpoint:
 
         def connect(context: ssl.SSLContext) -> Client:
             with ExitStack() as cleanup:
-                tcp_socket = cleanup.enter_context(self.network.open_socket(host, self.settings.port, self.protocol))
+                tcp_socket = cleanup.enter_context(
+                    self.network.open_socket(host, self.settings.port, self.protocol)
+                )
 
                 def upgrade_to_tls() -> socket.socket:
                     return cleanup.enter_context(context.wrap_socket(tcp_socket, server_hostname=host))
@@ -45,7 +47,9 @@ class Endpoint:
                 cleanup.pop_all()
             return client
 
-        return self.network.connect_with_tls(host, self.protocol, self.settings.certificate_fingerprint, connect)
+        return self.network.connect_with_tls(
+            host, self.protocol, self.settings.certificate_fingerprint, connect
+        )
 
     def build_plain_response(self) -> bytes:
         """Return the message of the SASL mechanism PLAIN (RFC 4616 section 2)."""

@@ -32,8 +32,12 @@ class GatewayMailStore:
     imap: Endpoint
     smtp: Endpoint
 
-    def _run_request(self, operation: Callable[[ImapConnection, Request], Result], request: Request) -> Result:
-        return self.pool.run_operation(self.imap, request.mailbox, lambda connection: operation(connection, request))
+    def _run_request(
+        self, operation: Callable[[ImapConnection, Request], Result], request: Request
+    ) -> Result:
+        return self.pool.run_operation(
+            self.imap, request.mailbox, lambda connection: operation(connection, request)
+        )
 
     def get_profile(self) -> AccountProfile:
         return AccountProfile(display_name="", addresses=[self.email.lower()])
@@ -42,7 +46,9 @@ class GatewayMailStore:
         return self.pool.run_operation(self.imap, None, mailboxes.list_mailboxes)
 
     def ensure_mailbox(self, role: MailboxRole) -> Mailbox:
-        return self.pool.run_operation(self.imap, None, lambda connection: mailboxes.ensure_mailbox(connection, role))
+        return self.pool.run_operation(
+            self.imap, None, lambda connection: mailboxes.ensure_mailbox(connection, role)
+        )
 
     def fetch_summaries(self, query: SummaryQuery) -> SummaryPage:
         return self._run_request(summaries.fetch_summary_page, query)
@@ -71,8 +77,12 @@ class GatewayMailStore:
     def expunge_messages(self, selection: MessageSelection) -> None:
         self._run_request(updates.expunge_messages, selection)
 
-    def send_message(self, idempotency_key: str, message: OutgoingMessage, contents: list[IO[bytes]]) -> SendResult:
-        submission = Submission(self.smtp, SentCopy(self.pool, self.imap, message.message_id), message, contents)
+    def send_message(
+        self, idempotency_key: str, message: OutgoingMessage, contents: list[IO[bytes]]
+    ) -> SendResult:
+        submission = Submission(
+            self.smtp, SentCopy(self.pool, self.imap, message.message_id), message, contents
+        )
         return submission.complete_attempt(claim_attempt(self.email, idempotency_key))
 
     def save_draft(self, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:

@@ -52,7 +52,9 @@ class GatewayProvider:
 
     def watch_changes(self, token: str) -> Iterator[ChangeNotice]:
         login, expires_at = self._cipher.read_token(token)
-        return watch_mail(self._create_mail_store(_require_mail_login(login), login.password).imap, expires_at)
+        return watch_mail(
+            self._create_mail_store(_require_mail_login(login), login.password).imap, expires_at
+        )
 
     def _create_mail_store(self, login: MailLogin, password: str) -> GatewayMailStore:
         imap = Endpoint(self._network, "imap", login.imap, password)
@@ -61,7 +63,10 @@ class GatewayProvider:
 
     def _verify_mail_login(self, login: MailLogin, password: str) -> MailLogin:
         login = replace(
-            login, email=login.email.strip(), imap=_normalize_settings(login.imap), smtp=_normalize_settings(login.smtp)
+            login,
+            email=login.email.strip(),
+            imap=_normalize_settings(login.imap),
+            smtp=_normalize_settings(login.smtp),
         )
         store = self._create_mail_store(login, password)
         try:
@@ -77,7 +82,9 @@ class GatewayProvider:
         return login
 
     def _verify_dav_login(self, login: DavLogin, password: str) -> DavLogin:
-        with limit_failed_logins(build_account_key("dav", get_host(normalize_url(login.url)), login.username)):
+        with limit_failed_logins(
+            build_account_key("dav", get_host(normalize_url(login.url)), login.username)
+        ):
             return verify_dav_login(self._network, login, password)
 
 
@@ -93,7 +100,9 @@ def _normalize_settings(settings: ServerSettings) -> ServerSettings:
 
 def init_gateway(app: Flask, settings: Settings, resolver: Resolver | None) -> None:
     network = OutboundNetwork(settings, resolver or DnsResolver())
-    cipher = TokenCipher([settings.secret_key, *settings.previous_secret_keys], settings.gateway_token_lifetime)
+    cipher = TokenCipher(
+        [settings.secret_key, *settings.previous_secret_keys], settings.gateway_token_lifetime
+    )
     provider = GatewayProvider(network, cipher)
     app.extensions.update(outbound_network=network, gateway=provider)
     register_store_provider(app, TOKEN_PREFIX, provider)

@@ -18,7 +18,9 @@ SECTIONS_PER_COMMAND = 100
 
 def fetch_bodies(connection: ImapConnection, query: BodyQuery) -> list[FetchedBody]:
     connection.select_reference(query)
-    sizes = {uid: items[b"RFC822.SIZE"] or 0 for uid, items in connection.fetch_messages(query.uids, "").items()}
+    sizes = {
+        uid: items[b"RFC822.SIZE"] or 0 for uid, items in connection.fetch_messages(query.uids, "").items()
+    }
     small_sizes = {uid: size for uid, size in sizes.items() if size <= SMALL_MESSAGE_BYTES}
 
     bodies: dict[int, MessageBody | None] = {}

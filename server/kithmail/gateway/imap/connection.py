@@ -7,15 +7,15 @@ from typing import Any
 
 from imapclient.response_parser import parse_fetch_response, parse_message_list, parse_response
 
-from kithmail.errors import NotFoundError, UidValidityChangedError
-from kithmail.gateway.imap.syntax import encode_mailbox_name, format_uid_set, parse_uid_set
-from kithmail.gateway.imap.transport import ImapTransport, Responses, translate_errors
+from kithmail.errors import NotFoundError, ServerUnreachableError, UidValidityChangedError
+from kithmail.gateway.imap.syntax import encode_mailbox_name, format_uid_range, format_uid_set, parse_uid_set
+from kithmail.gateway.imap.transport import ERROR_DETAILS, ImapTransport, Responses
 from kithmail.records.changes import UidRange, compress_uids
 from kithmail.records.mailboxes import MailboxReference
 
 # RFC 7162 section 4 recommends command lines of at most 8192 bytes, and a UID has up to 10 digits.
 MAX_UIDS_PER_COMMAND = 700
-SEARCH_WINDOW_SIZE = 50_000
+MAX_WINDOW_SIZE = 50_000
 
 FetchItems = dict[bytes, Any]
 
@@ -114,9 +114,7 @@ class ImapConnection:
 
     def fetch_set(self, uid_set: str, items: str) -> dict[int, FetchItems]:
         """Return the data by UID. It can include the flags of other messages (RFC 3501 section 7.4.2)."""
-        responses = self.execute("UID", "FETCH", uid_set, f"({items})").get("FETCH", [])
-        with translate_errors():
-            return dict(parse_fetch_response(responses, normalise_times=False, skip_missing_uid=True))
+        return _parse_fetch(self.execute("UID", "FETCH", uid_set, f"({items})"))
 
     def fetch_messages(self, uids: Collection[int], items: str) -> dict[int, FetchItems]:
         """Return `items` and RFC822.SIZE for each of `uids` that exists."""
@@ -139,24 +137,44 @@ class ImapConnection:
             fields = parse_response(responses.get("ESEARCH", []))
             ranges = parse_uid_set(fields[fields.index(b"ALL") + 1]) if b"ALL" in fields else []
             return sorted(ranges, key=lambda item: item.first)
-        windows = iterate_sequence_windows(selected.message_count, SEARCH_WINDOW_SIZE)
-        return compress_uids([uid for window in windows for uid in self.search_uids(window, criteria)])
+        uids: list[int] = []
+        for window in self.iterate_uid_windows(selected, selected.message_count, MAX_WINDOW_SIZE):
+            uids += self.search_uids("UID", format_uid_range(window), criteria)
+        return compress_uids(uids)
 
+    def iterate_uid_windows(
+        self, selected: SelectedMailbox, last_number: int, size: int
+    ) -> Iterator[UidRange]:
+        """Yield adjacent UID ranges from the message with the sequence number `last_number` down to UID 1.
 
-def iterate_sequence_windows(last_number: int, size: int) -> Iterator[str]:
-    """Yield sequence sets from `last_number` down to 1. Each is larger than the previous, up to a limit.
-
-    An expunge lowers sequence numbers, so in this order a message can repeat but is never skipped.
-    """
-    while last_number > 0:
-        yield f"{max(last_number - size + 1, 1)}:{last_number}"
-        last_number -= size
-        size = min(size * 2, SEARCH_WINDOW_SIZE)
+        Sequence numbers have no gaps, so the first range has `size` messages however sparse their UIDs are.
+        Each further range has twice as many, up to a limit.
+        """
+        last_uid = None
+        while (last_number := min(last_number, selected.message_count)) > 0:
+            first_number = max(last_number - size + 1, 1)
+            fetched = _parse_fetch(self.execute("FETCH", f"{first_number},{last_number}", "(UID)"))
+            uids = {items[b"SEQ"]: uid for uid, items in fetched.items()}
+            if not {first_number, last_number} <= uids.keys():
+                raise ServerUnreachableError(f"{selected.name!r} changed during the request.", ERROR_DETAILS)
+            first_uid = 1 if first_number == 1 else uids[first_number]
+            last_uid = last_uid or uids[last_number]
+            # An expunge renumbers the messages, after which a window can lie within the previous one.
+            if first_uid <= last_uid:
+                yield UidRange(first_uid, last_uid)
+                last_uid = first_uid - 1
+            last_number, size = first_number - 1, min(size * 2, MAX_WINDOW_SIZE)
 
 
 def get_section_content(items: FetchItems, key_prefix: bytes = b"BODY[") -> bytes:
     """Return the first item whose key has `key_prefix`. Servers differ in how they echo a section name."""
     return next((value for key, value in items.items() if key.startswith(key_prefix)), None) or b""
+
+
+def _parse_fetch(responses: Responses) -> dict[int, FetchItems]:
+    return dict(
+        parse_fetch_response(responses.get("FETCH", []), normalise_times=False, skip_missing_uid=True)
+    )
 
 
 def _parse_search(responses: Responses) -> list[int]:

@@ -52,7 +52,9 @@ class MessageDownload:
 
     def _read_section(self, section: str, size: int) -> bytes:
         if size > MAX_CONTENT_BYTES:
-            raise TooLargeError(f"The part is inside {size} bytes that cannot be streamed; the limit is {MAX_CONTENT_BYTES}.")
+            raise TooLargeError(
+                f"The part is inside {size} bytes that cannot be streamed; the limit is {MAX_CONTENT_BYTES}."
+            )
         return get_section_content(self._fetch_items(f"BODY.PEEK[{section}]"))
 
     def _iterate_chunks(self, section: str) -> Iterator[bytes]:

@@ -10,7 +10,12 @@ from kithmail.errors import ApiError, ServerUnreachableError
 from kithmail.gateway.endpoint import Endpoint
 from kithmail.gateway.imap.connection import ImapConnection
 from kithmail.gateway.imap.login import open_imap_connection
-from kithmail.gateway.imap.transport import ERROR_DETAILS, ConnectionLostError, TransientRefusalError, translate_errors
+from kithmail.gateway.imap.transport import (
+    ERROR_DETAILS,
+    ConnectionLostError,
+    TransientRefusalError,
+    translate_errors,
+)
 
 # Yahoo allows 5 connections per account, and the IDLE watcher takes one more.
 MAX_ACCOUNT_CONNECTION_COUNT = 4

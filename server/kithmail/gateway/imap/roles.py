@@ -70,7 +70,9 @@ def assign_roles(entries: list[ListEntry]) -> dict[str, MailboxRole]:
         candidates += [(role, entry.name) for entry in entries if attribute in entry.attributes]
     names_by_path = {entry.display_name.casefold(): entry.name for entry in reversed(entries)}
     for role, paths in ROLE_NAMES.items():
-        candidates += [(role, names_by_path[path]) for path in map(str.casefold, paths) if path in names_by_path]
+        candidates += [
+            (role, names_by_path[path]) for path in map(str.casefold, paths) if path in names_by_path
+        ]
 
     roles: dict[str, MailboxRole] = {}
     for role, name in candidates:

@@ -4,9 +4,9 @@ import unicodedata
 from contextlib import suppress
 
 from kithmail.errors import OperationRefusedError
-from kithmail.gateway.imap.connection import ImapConnection, get_section_content, iterate_sequence_windows
+from kithmail.gateway.imap.connection import ImapConnection, get_section_content
 from kithmail.gateway.imap.summaries import fetch_summaries
-from kithmail.gateway.imap.syntax import quote_string
+from kithmail.gateway.imap.syntax import format_uid_range, quote_string
 from kithmail.mime import parse_headers
 from kithmail.records.operations import SearchQuery
 from kithmail.records.summaries import MessageSummary
@@ -22,15 +22,15 @@ def search_messages(connection: ImapConnection, query: SearchQuery) -> list[Mess
     if not words:
         return []
     uids: set[int] = set()
-    for window in iterate_sequence_windows(selected.message_count, FIRST_WINDOW_SIZE):
-        uids |= _search_window(connection, window, words)
+    for window in connection.iterate_uid_windows(selected, selected.message_count, FIRST_WINDOW_SIZE):
+        uids |= _search_window(connection, format_uid_range(window), words)
         if len(uids) >= query.limit:
             break
     return fetch_summaries(connection, sorted(uids)[-query.limit :])
 
 
-def _search_window(connection: ImapConnection, window: str, words: list[bytes]) -> set[int]:
-    criteria: list[str | bytes] = [window, "UNDELETED"]
+def _search_window(connection: ImapConnection, uid_set: str, words: list[bytes]) -> set[int]:
+    criteria: list[str | bytes] = ["UID", uid_set, "UNDELETED"]
     criteria += [b"TEXT " + quote_string(word) for word in words if word.isascii()]
     # A non-ASCII word has to be a literal, and imaplib sends one literal per command.
     results = [
@@ -43,17 +43,23 @@ def _search_window(connection: ImapConnection, window: str, words: list[bytes]) 
 
 def find_uids_by_message_id(connection: ImapConnection, mailbox: str, message_id: str) -> list[int]:
     """Select `mailbox`, and return in ascending order the UIDs whose Message-ID is exactly `message_id`."""
-    message_count = connection.select_mailbox(mailbox).message_count
-    if not message_count:
+    selected = connection.select_mailbox(mailbox)
+    if not selected.message_count:
         return []
     # A search index can lag behind or match loosely, so the newest messages are candidates too, and
     # the header of each candidate is compared.
-    newest_window = next(iterate_sequence_windows(message_count, MESSAGE_ID_CANDIDATE_COUNT))
-    uids = connection.search_uids(newest_window, "UNDELETED")
+    window = next(
+        connection.iterate_uid_windows(selected, selected.message_count, MESSAGE_ID_CANDIDATE_COUNT)
+    )
+    uids = connection.search_uids("UID", format_uid_range(window), "UNDELETED")
     with suppress(OperationRefusedError):
         identifier = quote_string(f"<{message_id}>".encode())
-        uids += connection.search_uids("UNDELETED HEADER Message-ID", identifier)[-MESSAGE_ID_CANDIDATE_COUNT:]
+        uids += connection.search_uids("UNDELETED HEADER Message-ID", identifier)[
+            -MESSAGE_ID_CANDIDATE_COUNT:
+        ]
     candidates = connection.fetch_messages(uids, "BODY.PEEK[HEADER.FIELDS (Message-ID)]")
     return [
-        uid for uid, items in candidates.items() if parse_headers(get_section_content(items)).message_id == message_id
+        uid
+        for uid, items in candidates.items()
+        if parse_headers(get_section_content(items)).message_id == message_id
     ]

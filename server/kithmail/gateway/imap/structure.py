@@ -58,7 +58,9 @@ def _parse_part(data: Any, section: str) -> BodyPart:
         section,
         f"multipart/{data[1].decode().lower()}",
         boundary=_parse_parameters(data[2]).get(b"boundary", b""),
-        children=[_parse_part(child, join_section(section, number)) for number, child in enumerate(data[0], 1)],
+        children=[
+            _parse_part(child, join_section(section, number)) for number, child in enumerate(data[0], 1)
+        ],
     )
 
 

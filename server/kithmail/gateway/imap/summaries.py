@@ -2,13 +2,7 @@
 
 from datetime import UTC, datetime
 
-from kithmail.gateway.imap.connection import (
-    FetchItems,
-    ImapConnection,
-    SelectedMailbox,
-    get_section_content,
-    iterate_sequence_windows,
-)
+from kithmail.gateway.imap.connection import FetchItems, ImapConnection, get_section_content
 from kithmail.mime import SUMMARY_HEADER_FIELDS, parse_headers
 from kithmail.records.summaries import MessageSummary, SummaryPage, SummaryQuery
 
@@ -23,28 +17,28 @@ def fetch_summary_page(connection: ImapConnection, query: SummaryQuery) -> Summa
     if query.max_uid - query.min_uid < query.limit:
         return SummaryPage(_fetch_range(connection, query.min_uid, query.max_uid), None)
 
-    uids = _find_highest_uids(connection, selected, query)
-    page_uids = uids[: query.limit]
-    summaries = _fetch_range(connection, page_uids[-1], page_uids[0]) if page_uids else []
-    return SummaryPage(summaries, uids[query.limit] if len(uids) > query.limit else None)
+    is_newest_page = query.max_uid >= selected.uid_next - 1
+    last_number = selected.message_count if is_newest_page else _find_last_sequence_number(connection, query)
+    summaries: list[MessageSummary] = []
+    for index, window in enumerate(connection.iterate_uid_windows(selected, last_number, query.limit)):
+        first_uid, last_uid = max(window.first, query.min_uid), min(window.last, query.max_uid)
+        if first_uid <= last_uid and index == 0:
+            summaries = _fetch_range(connection, first_uid, last_uid)
+        elif first_uid <= last_uid:
+            # Messages of the first window were flagged as deleted or were above `max_uid`.
+            uids = sorted(connection.search_uids(f"UID {first_uid}:{last_uid} UNDELETED"))
+            missing_count = query.limit - len(summaries)
+            first_uid = uids[-missing_count] if len(uids) > missing_count else first_uid
+            summaries += fetch_summaries(connection, uids[-missing_count:])
+        if first_uid == query.min_uid:
+            break
+        if len(summaries) >= query.limit:
+            return SummaryPage(summaries, first_uid - 1)
+    return SummaryPage(summaries, None)
 
 
 def fetch_summaries(connection: ImapConnection, uids: list[int]) -> list[MessageSummary]:
     return _build_summaries(connection.fetch_messages(uids, SUMMARY_ITEMS))
-
-
-def _find_highest_uids(connection: ImapConnection, selected: SelectedMailbox, query: SummaryQuery) -> list[int]:
-    """Return the UIDs of the range in descending order: all of them, or more than `query.limit`."""
-    # Sequence numbers have no gaps, however sparse the UIDs are.
-    is_newest_page = query.max_uid >= selected.uid_next - 1
-    last_number = selected.message_count if is_newest_page else _find_last_sequence_number(connection, query)
-    uids: set[int] = set()
-    for window in iterate_sequence_windows(last_number, query.limit + 1):
-        window_uids = connection.search_uids(window, "UNDELETED")
-        uids.update(uid for uid in window_uids if query.min_uid <= uid <= query.max_uid)
-        if len(uids) > query.limit or any(uid <= query.min_uid for uid in window_uids):
-            break
-    return sorted(uids, reverse=True)
 
 
 def _find_last_sequence_number(connection: ImapConnection, query: SummaryQuery) -> int:

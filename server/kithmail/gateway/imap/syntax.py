@@ -20,11 +20,14 @@ def decode_mailbox_name(name: bytes | int) -> str:
     return str(name if isinstance(name, int) else imap_utf7.decode(name))
 
 
-def format_uid_set(uids: Iterable[int]) -> str:
-    return ",".join(
-        str(item.first) if item.first == item.last else f"{item.first}:{item.last}"
-        for item in compress_uids(list(uids))
+def format_uid_range(uid_range: UidRange) -> str:
+    return (
+        str(uid_range.first) if uid_range.first == uid_range.last else f"{uid_range.first}:{uid_range.last}"
     )
+
+
+def format_uid_set(uids: Iterable[int]) -> str:
+    return ",".join(map(format_uid_range, compress_uids(list(uids))))
 
 
 def parse_uid_set(uid_set: bytes | int) -> list[UidRange]:

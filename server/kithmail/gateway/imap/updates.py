@@ -51,6 +51,8 @@ def save_draft(connection: ImapConnection, message_id: str, raw: bytes) -> Saved
     append_message(connection, drafts.name, r"\Draft \Seen", raw)
     uids = find_uids_by_message_id(connection, drafts.name, message_id)
     if not uids:
-        raise ServerUnreachableError("The IMAP server does not list the draft that it accepted.", ERROR_DETAILS)
+        raise ServerUnreachableError(
+            "The IMAP server does not list the draft that it accepted.", ERROR_DETAILS
+        )
     delete_uids(connection, uids[:-1])
     return SavedDraft(drafts.name, drafts.uid_validity, uids[-1])

@@ -78,15 +78,21 @@ def claim_attempt(account_email: str, idempotency_key: str) -> AttemptClaim:
     claim_id = uuid.uuid4()
     lease = {"claim_id": claim_id, "lease_expires_at": func.now() + LEASE_DURATION}
     with db.engine.begin() as connection:
-        connection.execute(delete(SendAttempt).where(SendAttempt.lease_expires_at < func.now() - RETENTION_PERIOD))
+        connection.execute(
+            delete(SendAttempt).where(SendAttempt.lease_expires_at < func.now() - RETENTION_PERIOD)
+        )
         connection.execute(
             insert(SendAttempt)
             .values(key_hash=key_hash, **lease)
             .on_conflict_do_update(
-                index_elements=[SendAttempt.key_hash], set_=lease, where=SendAttempt.lease_expires_at <= func.now()
+                index_elements=[SendAttempt.key_hash],
+                set_=lease,
+                where=SendAttempt.lease_expires_at <= func.now(),
             )
         )
         row = connection.execute(select(SendAttempt.__table__).filter_by(key_hash=key_hash)).one()
     has_lease = row.claim_id == claim_id
     submitted_at = datetime.now(UTC) if row.state == "pending" else row.submitted_at.astimezone(UTC)
-    return AttemptClaim(key_hash, claim_id, has_lease, row.state, row.refusal_codes, row.is_sent_copy_saved, submitted_at)
+    return AttemptClaim(
+        key_hash, claim_id, has_lease, row.state, row.refusal_codes, row.is_sent_copy_saved, submitted_at
+    )

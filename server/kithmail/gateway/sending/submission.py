@@ -44,7 +44,9 @@ class Submission:
         # The text of a reply usually contains the address, so only its code is stored.
         codes = dict(claim.refusal_codes)
         refusals = self._refusals or {
-            recipient: (codes[index], b"") for index, recipient in enumerate(self._recipients) if index in codes
+            recipient: (codes[index], b"")
+            for index, recipient in enumerate(self._recipients)
+            if index in codes
         }
         return SendResult("sent", describe_refusals(refusals), claim.is_sent_copy_saved)
 
@@ -78,4 +80,4 @@ class Submission:
             claim.save_state("sent")
 
     def _build_raw(self, claim: AttemptClaim, *, include_bcc: bool) -> bytes:
-        return build_message(self._message, self._contents, include_bcc=include_bcc, date=claim.submitted_at)
+        return build_message(self._message, self._contents, include_bcc=include_bcc)

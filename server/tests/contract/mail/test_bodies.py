@@ -1,0 +1,63 @@
+import random
+
+import pytest
+
+from tests.contract.mail.factories import build_raw_message
+from tests.contract.mail.mail_account import read_json
+
+
+def test_returns_a_body_for_each_existing_uid(account):
+    uids = account.add_messages(build_raw_message(text="Grüße"), build_raw_message(text="Second"))
+
+    entries = read_json(account.post_to_mailbox("bodies", uids=[*uids, uids[-1] + 9]))
+
+    assert {entry["uid"]: entry["body"]["visibleText"] for entry in entries} == {
+        uids[0]: "Grüße",
+        uids[1]: "Second",
+    }
+
+
+@pytest.mark.parametrize(
+    ("size", "encoding"),
+    [(0, "base64"), (1000, "base64"), (1_700_000, "base64"), (200_000, "quoted-printable")],
+)
+def test_lists_and_downloads_an_attachment(account, size, encoding):
+    content = random.Random(size).randbytes(size)
+    [uid] = account.add_messages(
+        build_raw_message(text="Attached.", attachments=[("Plän.bin", content)], encoding=encoding)
+    )
+
+    body = account.fetch_body(uid)
+
+    [attachment] = body["attachments"]
+    assert (body["visibleText"], attachment["filename"]) == ("Attached.", "Plän.bin")
+    assert account.download("attachment", uid=uid, partId=attachment["partId"]).data == content
+
+
+def test_downloads_the_source(account):
+    raw = build_raw_message()
+    [uid] = account.add_messages(raw)
+
+    # Delivery may prepend trace fields.
+    assert account.download("source", uid=uid).data.endswith(raw)
+
+
+@pytest.mark.parametrize("part_id", ["7", "2#0", "1] FLAGS BODY[1"])
+def test_reports_a_missing_part(account, part_id):
+    [uid] = account.add_messages(build_raw_message(attachments=[("a.bin", bytes(300_000))]))
+
+    assert account.download("attachment", uid=uid, partId=part_id).json["code"] == "not_found"
+
+
+def test_reports_a_missing_message(account):
+    assert account.download("source", uid=9999).json["code"] == "not_found"
+
+
+def test_fetching_never_sets_the_seen_flag(account):
+    [uid] = account.add_messages(build_raw_message(attachments=[("a.bin", bytes(300_000))]))
+
+    account.fetch_body(uid)
+    account.download("attachment", uid=uid, partId="2")
+    account.download("source", uid=uid)
+
+    assert account.fetch_changes()["seenUids"] == []
