@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './test/e2e/support/chromium';
+
+const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
+const TABLET = { viewport: { width: 1194, height: 834 } };
+
+const SCREENSHOT_VARIANTS = {
+  'phone-light': { ...PHONE, colorScheme: 'light' },
+  'phone-dark': { ...PHONE, colorScheme: 'dark' },
+  'phone-german': { ...PHONE, colorScheme: 'light', locale: 'de-DE' },
+  'tablet-light': { ...TABLET, colorScheme: 'light' },
+  'tablet-dark': { ...TABLET, colorScheme: 'dark' },
+};
+
+export default defineConfig({
+  globalSetup: './test/e2e/support/globalSetup.js',
+  testMatch: '*.spec.js',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions, locale: 'en-US', actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e', use: { viewport: PHONE.viewport } },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, use]) => ({
+      name: `screenshots-${variant}`,
+      testDir: 'test/screenshots',
+      use,
+    })),
+  ],
+});

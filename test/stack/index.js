@@ -1,0 +1,3 @@
+export { connectStack } from './controlClient';
+export { buildMessage } from './messages';
+export { startStack } from './startStack';
