@@ -1,0 +1,54 @@
+/** A person's own From name outranks the name that others use for them, and a later name an earlier one. */
+function rankName(name, isSender, date) {
+  if (name === '') return 0;
+  return isSender ? date : Math.floor(date / 1000);
+}
+
+/** Records the names and the use of the addresses in `messages`. Spam contributes nothing. */
+export function recordCorrespondents(connection, accountId, messages) {
+  const entriesByEmail = new Map();
+  for (const { headers, date, hasSentCopy, visibility } of messages) {
+    if (visibility === 'spam' || visibility === 'draft') continue;
+    for (const address of [headers.sender, ...headers.to, ...headers.cc, ...headers.bcc].filter(Boolean)) {
+      const { email, name } = address;
+      const isSender = address === headers.sender;
+      const entry = entriesByEmail.get(email) ?? {
+        email,
+        name: '',
+        nameRank: 0,
+        lastMessageAt: 0,
+        sentCount: 0,
+      };
+      const nameRank = rankName(name, isSender, date);
+      if (nameRank > entry.nameRank) Object.assign(entry, { name, nameRank });
+      entry.lastMessageAt = Math.max(entry.lastMessageAt, date);
+      if (hasSentCopy && !isSender) entry.sentCount += 1;
+      entriesByEmail.set(email, entry);
+    }
+  }
+  return connection.run(
+    `INSERT INTO correspondents (account_id, email, name, name_rank, last_message_at, sent_count)
+     SELECT ?, value ->> 'email', value ->> 'name', value ->> 'nameRank', value ->> 'lastMessageAt',
+       value ->> 'sentCount'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET name = iif(excluded.name_rank > name_rank, excluded.name, name),
+       name_rank = max(name_rank, excluded.name_rank),
+       last_message_at = max(last_message_at, excluded.last_message_at),
+       sent_count = sent_count + excluded.sent_count`,
+    [accountId, [...entriesByEmail.values()]],
+  );
+}
+
+/**
+ * Returns how to show each of `emails`. `name` is empty when none is known.
+ * @returns {Promise<Map<string, {email: string, name: string, photoUri: string | null}>>}
+ */
+export async function getPeople(connection, emails) {
+  const people = await connection.getAll(
+    `SELECT value AS email, NULL AS photo_uri,
+       coalesce((SELECT name FROM correspondents WHERE email = value ORDER BY name_rank DESC LIMIT 1), '') AS name
+     FROM json_each(?)`,
+    [[...new Set(emails)]],
+  );
+  return new Map(people.map((person) => [person.email, person]));
+}

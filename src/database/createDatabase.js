@@ -1,0 +1,103 @@
+import { convertParameter, convertRow } from './rows';
+
+/**
+ * @typedef {object} DatabaseDriver One SQLite connection. Parameters are positional.
+ * @property {(script: string) => Promise<void>} execute
+ * @property {(sql: string, parameters: unknown[]) => Promise<number>} run Returns the changed row count.
+ * @property {(sql: string, parameters: unknown[]) => Promise<object[]>} getAll
+ * @property {() => Promise<void>} close
+ */
+
+/**
+ * @typedef {object} Connection The first argument of every repository function.
+ * @property {(sql: string, parameters?: unknown[]) => Promise<number>} run
+ * @property {(sql: string, parameters?: unknown[]) => Promise<object[]>} getAll
+ * @property {(sql: string, parameters?: unknown[]) => Promise<object | null>} getFirst
+ * @property {(sql: string, parameters?: unknown[]) => Promise<unknown[]>} getColumn
+ */
+
+/** Stands for every table in a set of changed tables. */
+export const ALL_TABLES = '*';
+
+const WRITE_PATTERN = /\b(INSERT|UPDATE|DELETE)\s+(?:OR\s+\w+\s+)?(?:INTO\s+|FROM\s+)?(\w+)/;
+const READ_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
+
+/** Returns a Connection that records which tables its statements read and change. */
+function createConnection(driver) {
+  const readTables = new Set();
+  const changedTables = new Set();
+
+  function recordStatement(sql, rowCount) {
+    for (const [, table] of sql.matchAll(READ_PATTERN)) readTables.add(table);
+    const [, verb, table] = WRITE_PATTERN.exec(sql) ?? [];
+    // A deletion can cascade to other tables.
+    if (verb && rowCount > 0) changedTables.add(verb === 'DELETE' ? ALL_TABLES : table);
+  }
+
+  async function run(sql, parameters = []) {
+    const rowCount = await driver.run(sql, parameters.map(convertParameter));
+    recordStatement(sql, rowCount);
+    return rowCount;
+  }
+
+  async function getAll(sql, parameters = []) {
+    const rows = await driver.getAll(sql, parameters.map(convertParameter));
+    recordStatement(sql, rows.length);
+    return rows.map(convertRow);
+  }
+
+  return {
+    readTables,
+    changedTables,
+    execute: driver.execute,
+    run,
+    getAll,
+    getFirst: async (sql, parameters) => (await getAll(sql, parameters))[0] ?? null,
+    getColumn: async (sql, parameters) => (await getAll(sql, parameters)).map((row) => Object.values(row)[0]),
+  };
+}
+
+/**
+ * Serializes all access to `driver`, so that no reader sees part of a transaction. A callback of `read` or
+ * `write` must use only the connection that it receives: a nested call would wait for itself.
+ * @param {DatabaseDriver} driver
+ */
+export function createDatabase(driver) {
+  const listeners = new Set();
+  let queueTail = Promise.resolve();
+
+  function enqueueTask(task) {
+    const result = queueTail.then(task);
+    queueTail = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function runTransaction(callback) {
+    const connection = createConnection(driver);
+    let result;
+    await driver.execute('BEGIN IMMEDIATE');
+    try {
+      result = await callback(connection);
+      await driver.execute('COMMIT');
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has rolled back already and ROLLBACK fails.
+      await Promise.allSettled([driver.execute('ROLLBACK')]);
+      throw error;
+    }
+    if (connection.changedTables.size > 0)
+      listeners.forEach((listener) => listener(connection.changedTables));
+    return result;
+  }
+
+  return {
+    read: (callback) => enqueueTask(() => callback(createConnection(driver))),
+    write: (callback) => enqueueTask(() => runTransaction(callback)),
+    close: () => enqueueTask(driver.close),
+
+    /** Calls `listener` with the set of changed tables after each commit. Returns the unsubscribe function. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+/** A message's state is its server copies with its queued operations applied, so a local change wins. */
+import { refreshConversations } from './conversationSummaries';
+import { listLocations } from './locations';
+import { insertOperations, listMessageOperations } from './operations';
+import { groupBy } from '../domain/arrays';
+import { applyOperations, deriveMessageState } from '../domain/messageState';
+
+/** Returns, by message id, the locations that each message has once the queue is replayed. */
+export async function getEffectiveLocations(connection, messageIds) {
+  const locations = groupBy(await listLocations(connection, messageIds), ({ messageId }) => messageId);
+  const operations = groupBy(
+    await listMessageOperations(connection, messageIds),
+    ({ messageId }) => messageId,
+  );
+  return new Map(
+    messageIds.map((id) => [id, applyOperations(locations.get(id) ?? [], operations.get(id) ?? [])]),
+  );
+}
+
+/** Recomputes the state columns of the messages, and the summaries of their conversations. */
+export async function refreshMessageStates(connection, messageIds) {
+  if (messageIds.length === 0) return;
+  const locationsById = await getEffectiveLocations(connection, messageIds);
+  const states = [...locationsById].map(([id, locations]) => ({ id, ...deriveMessageState(locations) }));
+  const conversationIds = await connection.getColumn(
+    `UPDATE messages SET visibility = value ->> 'visibility', is_in_inbox = value ->> 'isInInbox',
+       is_seen = value ->> 'isSeen', is_flagged = value ->> 'isFlagged'
+     FROM json_each(?) WHERE messages.id = value ->> 'id' AND NOT is_local RETURNING conversation_id`,
+    [states],
+  );
+  await refreshConversations(connection, conversationIds);
+}
+
+/**
+ * Queues the operations and applies their local effect. The sync engine replays them after the commit.
+ * @param {{messageId: number, kind: 'seen' | 'flagged' | 'move' | 'expunge', isSet?: boolean,
+ *   sourceMailboxId?: number, destinationMailboxId?: number}[]} operations
+ */
+export async function enqueueOperations(connection, operations) {
+  await insertOperations(connection, operations);
+  await refreshMessageStates(
+    connection,
+    operations.map(({ messageId }) => messageId),
+  );
+}
+
+/** @param {'seen' | 'flagged'} flag */
+export function enqueueFlagChange(connection, messageIds, flag, isSet) {
+  return enqueueOperations(
+    connection,
+    messageIds.map((messageId) => ({ messageId, kind: flag, isSet })),
+  );
+}

@@ -1,0 +1,5 @@
+import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_MAIL } from './createMail';
+
+/** The schema version is the number of applied entries. Append only: never change a released entry. */
+export const MIGRATIONS = [CREATE_ACCOUNTS, CREATE_MAIL];

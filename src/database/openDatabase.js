@@ -1,0 +1,25 @@
+import { createDatabase } from './createDatabase';
+import { MIGRATIONS } from './migrations';
+
+export class NewerDatabaseError extends Error {
+  code = 'newer_database';
+}
+
+/**
+ * Opens the database and applies the missing migrations, each in its own transaction.
+ * @param {import('./createDatabase').DatabaseDriver} driver
+ */
+export async function openDatabase(driver, migrations = MIGRATIONS) {
+  await driver.execute('PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
+  const database = createDatabase(driver);
+  const [version] = await database.read((connection) => connection.getColumn('PRAGMA user_version'));
+  if (version > migrations.length) {
+    throw new NewerDatabaseError(`Schema version ${version} is newer than ${migrations.length}.`);
+  }
+  for (let index = version; index < migrations.length; index += 1) {
+    await database.write((connection) =>
+      connection.execute(`${migrations[index]}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+  return database;
+}

@@ -1,0 +1,40 @@
+/** The queue of flag changes, moves and deletions that have not reached the server. */
+
+const SELECT_OPERATIONS = `SELECT operations.id, message_id, kind, is_set, source_mailbox_id, destination_mailbox_id,
+    destination.role AS destination_role
+  FROM operations LEFT JOIN mailboxes AS destination ON destination.id = destination_mailbox_id`;
+
+export function listQueuedOperations(connection, accountId, limit) {
+  return connection.getAll(
+    `${SELECT_OPERATIONS} WHERE operations.account_id = ? ORDER BY operations.id LIMIT ?`,
+    [accountId, limit],
+  );
+}
+
+export function listMessageOperations(connection, messageIds) {
+  return connection.getAll(
+    `${SELECT_OPERATIONS} WHERE message_id IN (SELECT value FROM json_each(?)) ORDER BY operations.id`,
+    [messageIds],
+  );
+}
+
+/** Appends the operations in order. One whose message no longer exists is skipped. */
+export function insertOperations(connection, operations) {
+  return connection.run(
+    `INSERT INTO operations (account_id, message_id, kind, is_set, source_mailbox_id, destination_mailbox_id)
+     SELECT account_id, messages.id, value ->> 'kind', value ->> 'isSet', value ->> 'sourceMailboxId',
+       value ->> 'destinationMailboxId'
+     FROM json_each(?) CROSS JOIN messages ON messages.id = value ->> 'messageId'`,
+    [operations],
+  );
+}
+
+export function deleteOperations(connection, operationIds) {
+  return connection.run('DELETE FROM operations WHERE id IN (SELECT value FROM json_each(?))', [
+    operationIds,
+  ]);
+}
+
+export function listAccountIdsWithOperations(connection) {
+  return connection.getColumn('SELECT DISTINCT account_id FROM operations');
+}

@@ -1,0 +1,18 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+const DEFAULT_SETTINGS = {
+  /** 'system', 'light' or 'dark'. */
+  appearance: 'system',
+  /** 'system' or a language code of the catalog. */
+  language: 'system',
+  listPaneWidth: 360,
+};
+
+/** Returns a zustand store of the small settings, loaded from and saved to `storage`. */
+export async function loadSettingsStore(storage) {
+  const options = { name: 'settings', storage: createJSONStorage(() => storage), skipHydration: true };
+  const store = createStore(persist(() => DEFAULT_SETTINGS, options));
+  await store.persist.rehydrate();
+  return store;
+}

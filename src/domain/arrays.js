@@ -1,0 +1,17 @@
+/** Like `Map.groupBy`, which Node 20 lacks. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function splitIntoBatches(items, batchSize) {
+  const batchCount = Math.ceil(items.length / batchSize);
+  return Array.from({ length: batchCount }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
