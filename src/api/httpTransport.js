@@ -1,0 +1,113 @@
+import { create as createHttpClient, isAxiosError, isCancel } from 'axios';
+
+import { createApiError } from './ApiError';
+import * as schemas from './generated/schemas';
+import { subscribeToChanges } from './liveUpdates';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+
+/**
+ * @typedef {object} TokenSource
+ * @property {() => Promise<string>} getToken
+ * @property {(token: string) => Promise<void>} discardToken Called with a token that the server rejected.
+ *   Rejects when no other token can be obtained.
+ */
+
+/** @typedef {ReturnType<typeof createHttpTransport>} MailTransport */
+
+/**
+ * Returns the MailTransport of one account. Every method rejects with an ApiError.
+ * @param {{serverUrl: string, tokenSource?: TokenSource, files: object}} options The sign-in calls need no
+ *   `tokenSource`.
+ */
+export function createHttpTransport({ serverUrl, tokenSource, files }) {
+  const client = createHttpClient({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });
+
+  async function sendRequest(config, responseSchema) {
+    try {
+      const response = await client.request({ method: 'post', ...config });
+      return responseSchema?.parse(response.data);
+    } catch (error) {
+      if (!isAxiosError(error) || isCancel(error)) throw error;
+      throw createApiError(error.response?.status, error.response?.data);
+    }
+  }
+
+  /** Calls `send` with the Authorization header, and once more when the server rejects the token. */
+  async function sendWithToken(send) {
+    const token = await tokenSource.getToken();
+    try {
+      return await send(createAuthorizationHeaders(token));
+    } catch (error) {
+      if (error.code !== 'invalid_token') throw error;
+      await tokenSource.discardToken(token);
+      return send(createAuthorizationHeaders(await tokenSource.getToken()));
+    }
+  }
+
+  const getJson = (url, schema) =>
+    sendWithToken((headers) => sendRequest({ method: 'get', url, headers }, schema));
+  const postJson = (url, data, schema) =>
+    sendWithToken((headers) => sendRequest({ url, data, headers }, schema));
+
+  /** @param {{path: string, onProgress?: (byteCount: number) => void, signal?: AbortSignal}} destination */
+  function downloadFile(url, params, destination) {
+    return sendWithToken((headers) =>
+      files.downloadFile({ url: client.getUri({ url, params }), headers, ...destination }),
+    );
+  }
+
+  /** `filePaths` has the content of each entry of `message.attachments`. */
+  function uploadMessage(config, message, filePaths, schema) {
+    return sendWithToken(async (authorizationHeaders) => {
+      const data = new FormData();
+      data.append('message', JSON.stringify(message));
+      for (const filePath of filePaths) data.append('files', await files.createFormPart(filePath));
+      const headers = { ...authorizationHeaders, 'Content-Type': 'multipart/form-data' };
+      return sendRequest({ ...config, data, headers, timeout: UPLOAD_TIMEOUT_MS }, schema);
+    });
+  }
+
+  return {
+    createSession: (login) => sendRequest({ url: '/session', data: login }, schemas.zSession),
+    renewSession: (token) =>
+      sendRequest({ url: '/session/renewal', headers: createAuthorizationHeaders(token) }, schemas.zSession),
+    deleteSession: (token) =>
+      sendRequest({ method: 'delete', url: '/session', headers: createAuthorizationHeaders(token) }),
+    createGatewaySession: (login) => sendRequest({ url: '/gateway/session', data: login }, schemas.zSession),
+    discoverSettings: (email) =>
+      sendRequest({ url: '/gateway/autoconfig', data: { email } }, schemas.zDiscoverSettingsResponse),
+
+    getProfile: () => getJson('/profile', schemas.zGetProfileResponse),
+    listMailboxes: () => getJson('/mailboxes', schemas.zListMailboxesResponse),
+    ensureMailbox: (role) => postJson('/mailboxes', { role }, schemas.zEnsureMailboxResponse),
+    fetchSummaries: (query) => postJson('/messages/summaries', query, schemas.zFetchSummariesResponse),
+    fetchChanges: (query) => postJson('/messages/changes', query, schemas.zFetchChangesResponse),
+    fetchBodies: (query) => postJson('/messages/bodies', query, schemas.zFetchBodiesResponse),
+    searchMessages: (query) => postJson('/messages/search', query, schemas.zSearchMessagesResponse),
+    downloadAttachment: (reference, destination) =>
+      downloadFile('/messages/attachment', reference, destination),
+    downloadSource: (reference, destination) => downloadFile('/messages/source', reference, destination),
+    setFlags: (update) => postJson('/messages/flags', update),
+    moveMessages: (request) => postJson('/messages/move', request, schemas.zMoveMessagesResponse),
+    expungeMessages: (selection) => postJson('/messages/expunge', selection),
+    sendMessage: (idempotencyKey, message, filePaths) =>
+      uploadMessage({ url: '/outbox', params: { idempotencyKey } }, message, filePaths, schemas.zSendResult),
+    saveDraft: (message, filePaths) =>
+      uploadMessage({ url: '/drafts' }, message, filePaths, schemas.zSavedDraft),
+    postUnsubscribe: (url) => postJson('/unsubscribe', { url }),
+
+    listCollections: () => getJson('/collections', schemas.zListCollectionsResponse),
+    syncCollection: (query) => postJson('/collections/changes', query, schemas.zSyncCollectionResponse),
+    fetchObjects: (query) => postJson('/collections/objects', query, schemas.zFetchObjectsResponse),
+    putObject: (write) => postJson('/collections/write', write, schemas.zPutObjectResponse),
+    deleteObject: (deletion) => postJson('/collections/delete', deletion),
+
+    subscribeToChanges: (onChange) => subscribeToChanges({ serverUrl, tokenSource, onChange }),
+  };
+}
+
+function createAuthorizationHeaders(token) {
+  return { Authorization: `Bearer ${token}` };
+}

@@ -1,0 +1,90 @@
+import { backfillAccount } from './backfill';
+import { deleteOrphanedMessages, regroupForIdentities } from './maintenance';
+import { refreshMailboxes } from './refreshMailboxes';
+import { replayOperations } from './replayOperations';
+import { ApiError, isLoginError } from '../../api/ApiError';
+import { markAccountSynced, setAccountState } from '../../database/accounts';
+import { createSerialTask } from '../serialTask';
+
+const NEWEST_BODY_COUNT = 50;
+const PREFETCH_BODY_COUNT = 150;
+
+/**
+ * Syncs one account with two independent tasks, so that new mail and the user's changes never wait for
+ * older mail. Neither task rejects: a failure goes to `updateStatus` as `error`.
+ */
+export function createAccountSync({ database, events, transports, bodyLoader }, accountId, updateStatus) {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const regroupMessages = createSerialTask(() => regroupForIdentities(database, accountId));
+
+  /** Returns true when `task` succeeded. */
+  async function runWithSession(task) {
+    try {
+      if (signal.aborted) return false;
+      await task({
+        database,
+        events,
+        accountId,
+        signal,
+        transport: await transports.getTransport(accountId),
+      });
+      return true;
+    } catch (error) {
+      if (signal.aborted) return false;
+      if (!(error instanceof ApiError)) console.error(`Sync of account ${accountId} failed.`, error);
+      updateStatus({ error });
+      if (isLoginError(error))
+        await database.write((connection) => setAccountState(connection, accountId, 'needsLogin'));
+      return false;
+    }
+  }
+
+  async function announceMessages(messageIds) {
+    // A message is announced even without its snippet.
+    await Promise.allSettled([bodyLoader.loadBodies(messageIds.slice(-NEWEST_BODY_COUNT))]);
+    await events.emit('newMessages', { accountId, messageIds });
+  }
+
+  async function refreshAccount(session) {
+    const refreshAllMailboxes = () => refreshMailboxes(session, announceMessages);
+    await replayOperations(session, refreshAllMailboxes);
+    await refreshAllMailboxes();
+    // Listeners of `newMessages` queue operations, and a resync releases waiting ones.
+    await replayOperations(session, refreshAllMailboxes);
+    await regroupMessages();
+    await deleteOrphanedMessages(database, accountId);
+    await database.write((connection) => markAccountSynced(connection, accountId));
+    updateStatus({ error: null });
+    await events.emit('accountSynced', { accountId });
+  }
+
+  const requestRefresh = createSerialTask(async () => {
+    updateStatus({ isRefreshing: true });
+    const isSuccess = await runWithSession(refreshAccount);
+    updateStatus({ isRefreshing: false });
+    return isSuccess;
+  });
+
+  async function fetchOlderMail(session) {
+    await bodyLoader.prefetchNextBodies(accountId, NEWEST_BODY_COUNT);
+    const hasBackfilled = await backfillAccount(session, (progress) => updateStatus({ progress })).finally(
+      () => updateStatus({ progress: null }),
+    );
+    if (hasBackfilled) await requestRefresh();
+    let hasMoreBodies = true;
+    while (hasMoreBodies && !signal.aborted) {
+      hasMoreBodies = await bodyLoader.prefetchNextBodies(accountId, PREFETCH_BODY_COUNT);
+    }
+  }
+
+  const requestOlderMail = createSerialTask(() => runWithSession(fetchOlderMail));
+
+  /** Resolves when no task of the account is running any more. */
+  async function stopSync() {
+    abortController.abort();
+    await Promise.all([requestRefresh(), requestOlderMail()]);
+  }
+
+  return { requestRefresh, requestOlderMail, regroupMessages, stopSync };
+}

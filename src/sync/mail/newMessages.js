@@ -1,0 +1,43 @@
+import { getMailboxReference } from './mailboxReference';
+import { updateSyncCursors } from '../../database/mailboxes';
+import { storeSummaries } from '../../database/messageStorage';
+
+const PAGE_SIZE = 200;
+
+/** Stores the newest page of a mailbox that has no cursors, and leaves the older UIDs to the backfill. */
+export async function fetchFirstPage({ database, transport }, mailbox, status) {
+  const highestUid = status.uidNext - 1;
+  const query = { ...getMailboxReference(mailbox), minUid: 1, maxUid: highestUid, limit: PAGE_SIZE };
+  const page = status.messageCount > 0 ? await transport.fetchSummaries(query) : { summaries: [] };
+  await database.write(async (connection) => {
+    await storeSummaries(connection, mailbox, page.summaries);
+    await updateSyncCursors(connection, mailbox.id, {
+      highestUid,
+      backfillUid: page.nextMaxUid ?? 0,
+      syncedStatus: status,
+    });
+  });
+}
+
+/** Stores the UIDs above the mailbox's cursor, and returns the ids of the messages that were unknown. */
+export async function fetchNewMessages({ database, transport }, mailbox, status) {
+  const highestUid = status.uidNext - 1;
+  const messageIds = [];
+  let maxUid = highestUid > mailbox.highestUid ? highestUid : null;
+  while (maxUid !== null) {
+    const query = {
+      ...getMailboxReference(mailbox),
+      minUid: mailbox.highestUid + 1,
+      maxUid,
+      limit: PAGE_SIZE,
+    };
+    const { summaries, nextMaxUid } = await transport.fetchSummaries(query);
+    const { newMessageIds } = await database.write(async (connection) => {
+      if (nextMaxUid === null) await updateSyncCursors(connection, mailbox.id, { highestUid });
+      return storeSummaries(connection, mailbox, summaries);
+    });
+    messageIds.unshift(...newMessageIds);
+    maxUid = nextMaxUid;
+  }
+  return messageIds;
+}

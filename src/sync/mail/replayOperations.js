@@ -1,0 +1,148 @@
+import { getMailboxReference } from './mailboxReference';
+import { syncMailboxList } from './refreshMailboxes';
+import { ApiError, isRefusal } from '../../api/ApiError';
+import {
+  deleteLocationRanges,
+  listLocations,
+  setLocationFlag,
+  upsertLocations,
+} from '../../database/locations';
+import { getMailbox, hasIncompleteMailbox } from '../../database/mailboxes';
+import { refreshMessageStates } from '../../database/messageStates';
+import { deleteOperations, listQueuedOperations } from '../../database/operations';
+import { groupBy } from '../../domain/arrays';
+import { convertUidsToRanges } from '../../domain/uidRanges';
+
+const BATCH_SIZE = 400;
+
+const listUids = (locations) => locations.map(({ uid }) => uid);
+const selectMessages = (locations) => ({ ...getMailboxReference(locations[0]), uids: listUids(locations) });
+
+/** Returns the leading operations that differ only in their message, with the copies that they apply to. */
+async function readNextBatch(connection, accountId) {
+  const queued = await listQueuedOperations(connection, accountId, BATCH_SIZE);
+  if (queued.length === 0) return null;
+  const properties = ['kind', 'isSet', 'sourceMailboxId', 'destinationMailboxId'];
+  const endIndex = queued.findIndex((operation) =>
+    properties.some((name) => operation[name] !== queued[0][name]),
+  );
+  const operations = endIndex === -1 ? queued : queued.slice(0, endIndex);
+
+  const { sourceMailboxId } = operations[0];
+  const messageIds = operations.map(({ messageId }) => messageId);
+  const locations = (await listLocations(connection, messageIds)).filter(
+    ({ mailboxId }) => sourceMailboxId === null || mailboxId === sourceMailboxId,
+  );
+  // After a UIDVALIDITY change, a message has no location until the resync reaches it.
+  const locatedIds = new Set(locations.map(({ messageId }) => messageId));
+  if (!messageIds.every((id) => locatedIds.has(id)) && (await hasIncompleteMailbox(connection, accountId)))
+    return null;
+  return { operations, locations };
+}
+
+function finishOperations(database, operations, recordServerState) {
+  return database.write(async (connection) => {
+    await recordServerState?.(connection);
+    await deleteOperations(
+      connection,
+      operations.map(({ id }) => id),
+    );
+    await refreshMessageStates(
+      connection,
+      operations.map(({ messageId }) => messageId),
+    );
+  });
+}
+
+function deleteLocations(connection, locations) {
+  return deleteLocationRanges(connection, locations[0].mailboxId, convertUidsToRanges(listUids(locations)));
+}
+
+async function replayFlagChange({ database, transport }, { operations, locations }) {
+  const { kind: flag, isSet } = operations[0];
+  const locationsByMailboxId = groupBy(locations, ({ mailboxId }) => mailboxId);
+  for (const group of locationsByMailboxId.values()) {
+    await transport.setFlags({ ...selectMessages(group), flag, value: isSet });
+  }
+  await finishOperations(database, operations, async (connection) => {
+    for (const [mailboxId, group] of locationsByMailboxId) {
+      await setLocationFlag(connection, mailboxId, convertUidsToRanges(listUids(group)), flag, isSet);
+    }
+  });
+}
+
+async function replayExpunge({ database, transport }, { operations, locations }) {
+  await transport.expungeMessages(selectMessages(locations));
+  await finishOperations(database, operations, (connection) => deleteLocations(connection, locations));
+}
+
+async function getRemoteDestination(session, mailboxId) {
+  const mailbox = await session.database.read((connection) => getMailbox(connection, mailboxId));
+  if (mailbox.remoteName !== null) return mailbox;
+  await session.transport.ensureMailbox(mailbox.role);
+  const entries = await syncMailboxList(session);
+  const created = entries.find((entry) => entry.mailbox.role === mailbox.role);
+  if (!created)
+    throw new ApiError('operation_refused', `The server has no mailbox with role "${mailbox.role}".`);
+  return created.mailbox;
+}
+
+async function replayMove(session, { operations, locations }, refreshAllMailboxes) {
+  const destination = await getRemoteDestination(session, operations[0].destinationMailboxId);
+  const result = await session.transport.moveMessages({
+    ...selectMessages(locations),
+    destination: destination.remoteName,
+  });
+  const movedMessages = result.destinationUidValidity === destination.uidValidity ? result.movedMessages : [];
+  const locationsByUid = new Map(locations.map((location) => [location.uid, location]));
+  const movedLocations = movedMessages.map(({ sourceUid, destinationUid }) => ({
+    ...locationsByUid.get(sourceUid),
+    uid: destinationUid,
+  }));
+  // The operations stay queued during the refresh, so that later ones find the new UIDs even if it fails.
+  if (movedLocations.length < locations.length) {
+    await refreshAllMailboxes();
+    await finishOperations(session.database, operations);
+    return;
+  }
+  await finishOperations(session.database, operations, async (connection) => {
+    await deleteLocations(connection, locations);
+    await upsertLocations(connection, destination.id, movedLocations);
+  });
+}
+
+const REPLAY_FUNCTIONS = {
+  seen: replayFlagChange,
+  flagged: replayFlagChange,
+  move: replayMove,
+  expunge: replayExpunge,
+};
+
+/**
+ * Sends the account's queued operations to the server in order. A refused operation is rolled back and
+ * reported; any other failure leaves it queued.
+ * @param {() => Promise<void>} refreshAllMailboxes Called when the stored UIDs turn out to be stale.
+ */
+export async function replayOperations(session, refreshAllMailboxes) {
+  const { database, events, accountId } = session;
+  let hasResynced = false;
+  for (;;) {
+    const batch = await database.read((connection) => readNextBatch(connection, accountId));
+    if (!batch) return;
+    const { operations, locations } = batch;
+    try {
+      if (locations.length === 0) await finishOperations(database, operations);
+      else await REPLAY_FUNCTIONS[operations[0].kind](session, batch, refreshAllMailboxes);
+    } catch (error) {
+      if (error.code === 'uid_validity_changed' && !hasResynced) {
+        hasResynced = true;
+        await refreshAllMailboxes();
+      } else if (isRefusal(error)) {
+        await finishOperations(database, operations);
+        await events.emit('operationRefused', { accountId, error });
+      } else {
+        throw error;
+      }
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import { createEventEmitter } from './eventEmitter';
+import { createBodyLoader } from './mail/bodyLoader';
+import { startForegroundMailSync } from './mail/foregroundMailSync';
+import { createMailSync } from './mail/mailSync';
+import { createTransportRegistry } from './transportRegistry';
+import { openDatabase } from '../database/openDatabase';
+import { loadSettingsStore } from '../database/settingsStore';
+import { applyLanguage } from '../i18n';
+
+/** Each starts timers or subscriptions, and returns the function that stops them. */
+const FOREGROUND_TASKS = [startForegroundMailSync];
+
+const runtimesByServices = new WeakMap();
+
+/** Opens the stored data and builds everything that works on it. It needs no UI and starts no work. */
+export async function createRuntime(services) {
+  const settings = await loadSettingsStore(services.settingsStorage);
+  const updateLanguage = ({ language }) => applyLanguage(language, services.getDeviceLocale());
+  updateLanguage(settings.getState());
+  settings.subscribe(updateLanguage);
+
+  const database = await openDatabase(await services.openDatabaseDriver());
+  const runtime = { services, settings, database, events: createEventEmitter() };
+  runtime.transports = createTransportRegistry(runtime);
+  runtime.bodyLoader = createBodyLoader(runtime);
+  runtime.mailSync = createMailSync(runtime);
+  return runtime;
+}
+
+/** Returns the one runtime of `services`, which the UI and the background task share. */
+export async function getSharedRuntime(services) {
+  if (!runtimesByServices.has(services)) runtimesByServices.set(services, createRuntime(services));
+  try {
+    return await runtimesByServices.get(services);
+  } catch (error) {
+    runtimesByServices.delete(services);
+    throw error;
+  }
+}
+
+/** Starts the work that runs while the app is in use. Returns the function that stops it. */
+export function startForegroundTasks(runtime) {
+  const stopFunctions = FOREGROUND_TASKS.map((startTask) => startTask(runtime));
+  return () => stopFunctions.forEach((stop) => stop());
+}
