@@ -1,0 +1,15 @@
+export { default as accounts } from './accounts.json';
+export { default as calendar } from './calendar.json';
+export { default as composer } from './composer.json';
+export { default as contacts } from './contacts.json';
+export { default as content } from './content.json';
+export { default as conversation } from './conversation.json';
+export { default as errors } from './errors.json';
+export { default as folders } from './folders.json';
+export { default as general } from './general.json';
+export { default as list } from './list.json';
+export { default as notifications } from './notifications.json';
+export { default as search } from './search.json';
+export { default as settings } from './settings.json';
+export { default as sources } from './sources.json';
+export { default as tasks } from './tasks.json';

@@ -1,0 +1,19 @@
+import { i18n } from './index';
+
+export function getDisplayName({ name, email }) {
+  return name || email;
+}
+
+/** Returns the given name, also from "Last, First", or the local part of an address that has no name. */
+export function getShortName({ name, email }) {
+  const words = name.split(',').at(-1).trim().split(/\s+/);
+  // A word with a final period is a title or an initial.
+  return words.find((word) => !word.endsWith('.')) || name || email.split('@')[0];
+}
+
+/** `conversation` has the properties that `attachParticipants` adds. */
+export function getConversationTitle({ kind, participants, listName }) {
+  if (kind === 'self') return i18n.t('notesToSelf');
+  if (kind === 'list') return listName;
+  return participants.map(kind === 'direct' ? getDisplayName : getShortName).join(', ');
+}

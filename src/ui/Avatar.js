@@ -1,0 +1,62 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const GRADIENTS = [
+  ['#4F46E5', '#7C3AED'],
+  ['#B45309', '#D97706'],
+  ['#0F766E', '#0D9488'],
+  ['#2563EB', '#1E88D6'],
+  ['#BE185D', '#E0408C'],
+  ['#7C2D12', '#DC5A0C'],
+  ['#047857', '#0B9F6C'],
+  ['#86198F', '#B43BCB'],
+];
+const GRADIENT_START = { x: 0, y: 0 };
+const GRADIENT_END = { x: 1, y: 1 };
+
+function pickGradient(seed) {
+  const hash = [...seed].reduce((sum, character) => (sum * 31 + character.codePointAt(0)) % 9973, 0);
+  return GRADIENTS[hash % GRADIENTS.length];
+}
+
+function getInitial(name) {
+  return name.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase() ?? '@';
+}
+
+/** Shows `photoUri`, else `icon`, else the initial of `name`. The same `seed` always has the same gradient. */
+export const Avatar = memo(function Avatar({ name, seed = name, icon, photoUri, size = 48 }) {
+  const shape = { width: size, height: size, borderRadius: size / 2 };
+  if (photoUri)
+    return <Image aria-hidden alt="" source={{ uri: photoUri }} recyclingKey={seed} style={shape} />;
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={pickGradient(seed)}
+      start={GRADIENT_START}
+      end={GRADIENT_END}
+      style={[styles.avatar, shape]}
+    >
+      {icon ? (
+        <Icon icon={icon} size={size * 0.46} color="onAccent" />
+      ) : (
+        <Text
+          variant="title"
+          color="onAccent"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+        >
+          {getInitial(name)}
+        </Text>
+      )}
+    </LinearGradient>
+  );
+});
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center' },
+});

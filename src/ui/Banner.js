@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { RADII, SIZES, SPACING } from './tokens';
+
+const TONES = {
+  info: { fill: 'surface', content: 'secondaryText' },
+  warning: { fill: 'warningSurface', content: 'warningText' },
+  danger: { fill: 'dangerSurface', content: 'dangerText' },
+};
+
+/** A status line. `action` is `{label, onPress}`; `progress` from 0 to 1 fills the background. */
+export function Banner({ icon, title, message, tone = 'info', action, progress }) {
+  const colors = useColors();
+  const { fill, content } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: colors[fill] }]}
+    >
+      {progress !== undefined && (
+        <View style={[styles.progress, { width: `${100 * progress}%`, backgroundColor: colors.selected }]} />
+      )}
+      <Icon icon={icon} size={18} color={content} />
+      <View style={styles.texts}>
+        <Text variant="subtitle" color={tone === 'info' ? 'text' : content}>
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text variant="preview" color={tone === 'info' ? content : 'text'}>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <Button variant="plain" isCompact style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.touchTarget,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADII.xl,
+    overflow: 'hidden',
+  },
+  progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  action: { maxWidth: '45%' },
+});

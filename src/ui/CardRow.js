@@ -1,0 +1,61 @@
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { SPACING } from './tokens';
+import { Touchable } from './Touchable';
+
+const DESTRUCTIVE_TILE = { color: 'dangerText', fill: 'dangerSurface' };
+
+/**
+ * A row of a Card. It starts with `icon` or the `leading` element. With `onPress` it ends in a chevron,
+ * unless `trailing` replaces that (null shows nothing).
+ */
+export function CardRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  subtitleColor = 'secondaryText',
+  value,
+  onPress,
+  isDestructive,
+  trailing = onPress && !isDestructive && <Icon icon={ArrowRight01Icon} size={18} color="secondaryText" />,
+  ...containerProps
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} style={styles.row} {...containerProps}>
+      {icon ? <IconTile icon={icon} {...(isDestructive && DESTRUCTIVE_TILE)} /> : leading}
+      <View style={styles.texts}>
+        <Text color={isDestructive ? 'dangerText' : 'text'}>{title}</Text>
+        {Boolean(subtitle) && (
+          <Text variant="preview" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="preview" color="secondaryText" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 58,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,17 @@
+import Bookmark02Icon from '@hugeicons/core-free-icons/Bookmark02Icon';
+import Megaphone01Icon from '@hugeicons/core-free-icons/Megaphone01Icon';
+import UserMultiple02Icon from '@hugeicons/core-free-icons/UserMultiple02Icon';
+
+import { Avatar } from './Avatar';
+import { getDisplayName } from '../i18n/names';
+
+const ICONS_BY_KIND = { self: Bookmark02Icon, group: UserMultiple02Icon, list: Megaphone01Icon };
+
+export function PersonAvatar({ person, size }) {
+  return <Avatar name={getDisplayName(person)} seed={person.email} photoUri={person.photoUri} size={size} />;
+}
+
+export function ConversationAvatar({ conversation: { kind, participants, participantKey }, size }) {
+  if (kind === 'direct') return <PersonAvatar person={participants[0]} size={size} />;
+  return <Avatar icon={ICONS_BY_KIND[kind]} seed={participantKey} size={size} />;
+}

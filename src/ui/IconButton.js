@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon';
+import { useColors } from './theme';
+import { RADII, SIZES } from './tokens';
+import { Touchable } from './Touchable';
+
+/** `color` and `fill` are keys of the palette. */
+export function IconButton({
+  icon,
+  label,
+  color,
+  fill,
+  size = SIZES.control,
+  iconSize,
+  style,
+  ...touchableProps
+}) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.button, { width: size, height: size, backgroundColor: colors[fill] }, style]}
+      {...touchableProps}
+    >
+      <Icon icon={icon} size={iconSize} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+});

@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { useColors } from './theme';
+import { RADII, SPACING } from './tokens';
+
+const PULSE_DURATION_MS = 800;
+const TITLE_WIDTHS = ['45%', '30%', '55%', '38%', '50%', '34%', '42%'];
+
+/** Pulses its SkeletonBlock children, and announces them as one loading indicator. */
+export function Skeleton({ style, children }) {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[style, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+export function SkeletonBlock({ width, height = 12, borderRadius = RADII.full, style }) {
+  const colors = useColors();
+  return <View style={[{ width, height, borderRadius, backgroundColor: colors.border }, style]} />;
+}
+
+/** The loading state of a list whose rows have an avatar and two lines. */
+export function ListSkeleton() {
+  return (
+    <Skeleton>
+      {TITLE_WIDTHS.map((titleWidth) => (
+        <View key={titleWidth} style={styles.row}>
+          <SkeletonBlock width={48} height={48} />
+          <View style={styles.lines}>
+            <SkeletonBlock width={titleWidth} />
+            <SkeletonBlock width="85%" height={10} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, height: 72, paddingHorizontal: 28 },
+  lines: { flex: 1, gap: 10 },
+});

@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from './tokens';
+
+/** True for content that the floating tab bar covers. */
+export const TabBarOverlapContext = createContext(false);
+
+export function useIsWideLayout() {
+  return useWindowDimensions().width >= SIZES.wideLayoutWidth;
+}
+
+/** Returns the distance from the top of the screen to the header's controls. */
+export function useTopInset() {
+  return Math.max(useSafeAreaInsets().top + SPACING.xs, SPACING.md);
+}
+
+/** Returns the height that the home indicator and the tab bar cover. */
+export function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(TabBarOverlapContext) ? bottom + SPACING.md + SIZES.tabBar : bottom;
+}

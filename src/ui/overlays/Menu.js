@@ -1,0 +1,106 @@
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { ModalLayer } from './ModalLayer';
+import { Sheet } from './Sheet';
+import { useModalChoice } from './useModalChoice';
+import { CountBadge } from '../CountBadge';
+import { Icon } from '../Icon';
+import { useIsWideLayout } from '../layout';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '../tokens';
+import { Touchable } from '../Touchable';
+
+const POPOVER_WIDTH = 288;
+
+function MenuItem({ item, onPress }) {
+  const styles = useStyles();
+  const { label, description, icon, leading, count, isSelected, isDestructive } = item;
+  const color = isDestructive ? 'dangerText' : 'text';
+  return (
+    <Touchable
+      role="menuitem"
+      aria-label={[label, description, count].filter(Boolean).join(', ')}
+      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={[styles.item, isSelected && styles.selectedItem]}
+    >
+      {icon ? <Icon icon={icon} color={color} /> : leading}
+      <View style={styles.texts}>
+        <Text color={color}>{label}</Text>
+        {Boolean(description) && (
+          <Text variant="preview" color="secondaryText">
+            {description}
+          </Text>
+        )}
+      </View>
+      <CountBadge count={count} />
+      {isSelected && <Icon icon={Tick02Icon} size={20} color="accentText" />}
+    </Touchable>
+  );
+}
+
+/** Opens the popover from `anchor` toward the larger part of the window. */
+function computePopoverPosition({ x, y }, { width, height }) {
+  const left = Math.min(x, width - POPOVER_WIDTH - SIZES.gutter);
+  if (y < height / 2) return { left, top: y, maxHeight: height - y - SPACING.xl };
+  return { left, bottom: height - y, maxHeight: y - SPACING.xl };
+}
+
+export function Menu({ title, items, anchor, onFinish }) {
+  const styles = useStyles();
+  const windowSize = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
+  const { layerProps, chooseValue } = useModalChoice(onFinish);
+  const list = (
+    <View role="menu">
+      {items.map((item, index) => (
+        <MenuItem key={index} item={item} onPress={() => chooseValue(item)} />
+      ))}
+    </View>
+  );
+
+  if (!isWideLayout || !anchor) {
+    return (
+      <Sheet title={title} {...layerProps}>
+        {list}
+      </Sheet>
+    );
+  }
+  return (
+    <ModalLayer label={title} isDimmed={false} {...layerProps}>
+      <ScrollView
+        style={[styles.popover, computePopoverPosition(anchor, windowSize)]}
+        contentContainerStyle={styles.popoverContent}
+      >
+        {list}
+      </ScrollView>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  popover: {
+    position: 'absolute',
+    width: POPOVER_WIDTH,
+    borderRadius: RADII.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.overlay,
+    boxShadow: FLOATING_SHADOW,
+  },
+  popoverContent: { padding: SPACING.sm },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: SIZES.control,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADII.lg,
+  },
+  selectedItem: { backgroundColor: colors.selected },
+  texts: { flex: 1 },
+}));

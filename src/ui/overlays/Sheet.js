@@ -1,0 +1,104 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ModalLayer } from './ModalLayer';
+import { useIsWideLayout } from '../layout';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '../tokens';
+
+/** A bottom sheet, or a centered dialog in a wide layout. See ModalLayer for the props. */
+export function Sheet({ title, children, ...layerProps }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  const heading = Boolean(title) && (
+    <Text variant="dialogTitle" role="heading" aria-level={2} style={styles.title}>
+      {title}
+    </Text>
+  );
+
+  return (
+    <ModalLayer label={title} {...layerProps}>
+      {isWideLayout ? (
+        <ScrollView
+          style={styles.dialog}
+          contentContainerStyle={styles.dialogContent}
+          keyboardShouldPersistTaps="handled"
+        >
+          {heading}
+          {children}
+        </ScrollView>
+      ) : (
+        <BottomSheet
+          // By default the sheet is a single accessibility element, which hides its controls on iOS.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + SPACING.xl}
+          onClose={layerProps.onClose}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={StyleSheet.flatten([
+              styles.sheetContent,
+              { paddingBottom: insets.bottom + SPACING.lg },
+            ])}
+            keyboardShouldPersistTaps="handled"
+          >
+            {heading}
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      )}
+    </ModalLayer>
+  );
+}
+
+function SheetBackground({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.sheetBackground]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  title: { paddingHorizontal: SPACING.md },
+  dialog: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: 420,
+    marginVertical: SPACING.xl,
+    borderRadius: RADII.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    boxShadow: FLOATING_SHADOW,
+  },
+  dialogContent: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.xl },
+  sheetContent: { gap: SPACING.md, paddingHorizontal: SIZES.gutter },
+  sheetBackground: {
+    borderTopLeftRadius: RADII.xl,
+    borderTopRightRadius: RADII.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.md,
+    borderRadius: RADII.full,
+    backgroundColor: `${colors.secondaryText}66`,
+  },
+}));

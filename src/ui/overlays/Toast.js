@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { ColorSchemeContext } from '../theme';
+import { FLOATING_SHADOW, PALETTES, RADII, SIZES, SPACING } from '../tokens';
+
+const VISIBLE_DURATION_MS = 5000;
+
+/** A short notice above the tab bar. It is dark in both color schemes. */
+export function Toast({ toast, onHide }) {
+  const bottom = useSafeAreaInsets().bottom + SIZES.tabBar + SPACING.xl + SPACING.md;
+  const { message, action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(onHide, VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, onHide]);
+
+  function runAction() {
+    onHide();
+    action.onPress();
+  }
+
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
+      <ColorSchemeContext value="dark">
+        <View role="status" style={styles.toast}>
+          <Text variant="preview" style={styles.message}>
+            {message}
+          </Text>
+          {action && <Button variant="plain" isCompact label={action.label} onPress={runAction} />}
+        </View>
+      </ColorSchemeContext>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: SIZES.gutter,
+    right: SIZES.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 420,
+    minHeight: SIZES.control,
+    paddingRight: SPACING.xs,
+    borderRadius: RADII.xl,
+    backgroundColor: PALETTES.dark.selected,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flex: 1, paddingHorizontal: 20, paddingVertical: SPACING.md },
+});
