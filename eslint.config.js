@@ -21,7 +21,16 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['server/', 'dist/', 'build/', 'android/', 'ios/', 'test-results/', '**/.*/']),
+  globalIgnores([
+    'server/',
+    'public/sqlite/',
+    'dist/',
+    'build/',
+    'android/',
+    'ios/',
+    'test-results/',
+    '**/.*/',
+  ]),
   expoConfig,
   {
     rules: {

@@ -1,0 +1,37 @@
+// Date code must not depend on UTC.
+process.env.TZ ??= 'Europe/Berlin';
+
+const IGNORED_PATHS = [
+  '<rootDir>/server/',
+  '<rootDir>/public/',
+  '<rootDir>/dev/.state/',
+  '<rootDir>/bench/.cache/',
+];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/{features,navigation,ui,platform/native}/**/*.test.js'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/mockNativeModules.js'],
+    modulePathIgnorePatterns: IGNORED_PATHS,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: [
+        '<rootDir>/src/{api,database,domain,i18n,sync,platform/web}/**/*.test.js',
+        '<rootDir>/dev/**/*.test.js',
+      ],
+      modulePathIgnorePatterns: IGNORED_PATHS,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,91 @@
+import { QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { createQueryClient, subscribeQueriesToDatabase } from './features/runtime/queries';
+import { RuntimeContext, useIsInForeground, useRuntime, useSetting } from './features/runtime/RuntimeContext';
+import { i18n } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { getSharedRuntime, startForegroundTasks } from './sync/runtime';
+import { ErrorState } from './ui/EmptyState';
+import { OverlayHost } from './ui/overlays/OverlayHost';
+import { ColorSchemeContext } from './ui/theme';
+import { PALETTES } from './ui/tokens';
+
+function ThemedWindow({ appearance = 'system', children }) {
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <SafeAreaView
+        edges={['left', 'right']}
+        style={[styles.window, { backgroundColor: PALETTES[colorScheme].background }]}
+      >
+        {children}
+        <OverlayHost />
+      </SafeAreaView>
+    </ColorSchemeContext>
+  );
+}
+
+function RunningApp() {
+  const runtime = useRuntime();
+  const queryClient = useQueryClient();
+  const isInForeground = useIsInForeground();
+  const [appearance] = useSetting('appearance');
+
+  useEffect(() => subscribeQueriesToDatabase(queryClient, runtime.database), [queryClient, runtime]);
+  useEffect(() => (isInForeground ? startForegroundTasks(runtime) : undefined), [isInForeground, runtime]);
+
+  return (
+    <ThemedWindow appearance={appearance}>
+      <RootNavigator />
+    </ThemedWindow>
+  );
+}
+
+function RuntimeLoader({ services }) {
+  const {
+    data: runtime,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['runtime'],
+    queryFn: () => getSharedRuntime(services),
+    structuralSharing: false,
+  });
+  if (!runtime) return <ThemedWindow>{error && <ErrorState error={error} onRetry={refetch} />}</ThemedWindow>;
+  return (
+    <RuntimeContext value={runtime}>
+      <RunningApp />
+    </RuntimeContext>
+  );
+}
+
+export function App({ services }) {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              <RuntimeLoader services={services} />
+            </QueryClientProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+});

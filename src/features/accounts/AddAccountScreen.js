@@ -1,0 +1,5 @@
+import { Page } from '../../ui/Page';
+
+export function AddAccountScreen({ navigation }) {
+  return <Page title="Add account" onBack={navigation.goBack} />;
+}

@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+
+import { ONBOARDING_SCREENS, SECTIONS, STACK_SCREENS } from './routes';
+import { SectionTabBar } from './SectionTabBar';
+import { useAccounts } from '../features/accounts/useAccounts';
+import { ErrorState } from '../ui/EmptyState';
+import { TabBarOverlapContext } from '../ui/layout';
+import { useColors } from '../ui/theme';
+
+const Stack = createStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+// On the web a card grows with its content unless it has `flex: 1`, and a list would render every row.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const DOCUMENT_TITLE = { formatter: () => 'Kithmail' };
+
+function SectionTabs() {
+  return (
+    <TabBarOverlapContext value>
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <SectionTabBar {...props} />}>
+        {Object.entries(SECTIONS).map(([name, { component }]) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </TabBarOverlapContext>
+  );
+}
+
+export function RootNavigator() {
+  const { background } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  const { data: accounts, error, refetch } = useAccounts();
+  if (!accounts) return error && <ErrorState error={error} onRetry={refetch} />;
+
+  const screens = accounts.length === 0 ? ONBOARDING_SCREENS : { Sections: SectionTabs, ...STACK_SCREENS };
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

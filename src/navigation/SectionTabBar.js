@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { SECTIONS } from './routes';
+import { useListPaneWidth } from '../features/runtime/SplitView';
+import { EdgeFade } from '../ui/EdgeFade';
+import { FloatingSurface } from '../ui/FloatingSurface';
+import { Icon } from '../ui/Icon';
+import { useIsWideLayout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { createThemedStyles } from '../ui/theme';
+import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+
+const TAB_WIDTH = 64;
+
+function SectionTab({ name, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isSelected ? 'accentText' : 'secondaryText';
+  const label = t(`sections.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon icon={SECTIONS[name].icon} size={24} color={color} />
+      <Text variant="metadata" color={color} numberOfLines={1} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** In a wide layout the bar stays under the list pane, so it does not move between sections. */
+export function SectionTabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const listPaneWidth = useListPaneWidth();
+  const isWideLayout = useIsWideLayout();
+  const selectedIndex = state.index;
+  const tabPercentage = 100 / state.routes.length;
+  const indicatorStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${selectedIndex * tabPercentage}%`, { duration: ANIMATION_DURATION_MS }),
+  }));
+
+  function selectRoute(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      style={[
+        styles.container,
+        { width: isWideLayout ? listPaneWidth : '100%', paddingBottom: insets.bottom + SPACING.md },
+      ]}
+    >
+      {!isWideLayout && <EdgeFade edge="bottom" />}
+      <FloatingSurface style={styles.bar}>
+        <View role="tablist" style={[styles.tabs, { width: TAB_WIDTH * state.routes.length }]}>
+          <Animated.View style={[styles.indicator, { width: `${tabPercentage}%` }, indicatorStyle]} />
+          {state.routes.map((route, index) => (
+            <SectionTab
+              key={route.key}
+              name={route.name}
+              isSelected={index === selectedIndex}
+              onPress={() => selectRoute(route)}
+            />
+          ))}
+        </View>
+      </FloatingSurface>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: { maxWidth: '100%', height: SIZES.tabBar, padding: 6, borderWidth: 1, borderColor: colors.border },
+  tabs: { flexShrink: 1, flexDirection: 'row', height: '100%' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: RADII.full,
+    backgroundColor: colors.selected,
+  },
+}));

@@ -1,0 +1,24 @@
+import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
+import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
+
+import { AddAccountScreen } from '../features/accounts/AddAccountScreen';
+import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
+import { MailScreen } from '../features/conversation-list/MailScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+
+/** The sections of the tab bar, in display order. */
+export const SECTIONS = {
+  Mail: { component: MailScreen, icon: BubbleChatIcon },
+  Settings: { component: SettingsScreen, icon: Settings01Icon },
+};
+
+/** The screens that exist while there is no account. */
+export const ONBOARDING_SCREENS = {
+  Welcome: WelcomeScreen,
+  AddFirstAccount: AddAccountScreen,
+};
+
+/** The screens that cover the tab bar. */
+export const STACK_SCREENS = {
+  AddAccount: AddAccountScreen,
+};

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { getDeviceLocale } from './deviceLocale';
+import { createHttpTransport } from '../api/httpTransport';
+
+/** Completes a platform's adapters with the services that are the same on every platform. */
+export function createServices(adapters) {
+  return {
+    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+    settingsStorage: AsyncStorage,
+    createUuid: randomUUID,
+    getDeviceLocale,
+    createTransport: (options) => createHttpTransport({ ...options, files: adapters.files }),
+    ...adapters,
+  };
+}

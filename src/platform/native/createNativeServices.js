@@ -1,0 +1,14 @@
+import { createConnectivity } from './connectivity';
+import { openDatabaseDriver } from './databaseDriver';
+import { lifecycle } from './lifecycle';
+import { secretStore } from './secretStore';
+import { createServices } from '../createServices';
+
+export function createNativeServices() {
+  return createServices({
+    connectivity: createConnectivity(),
+    lifecycle,
+    openDatabaseDriver,
+    secretStore,
+  });
+}

@@ -1,0 +1,16 @@
+import { connectivity } from './connectivity';
+import { openDatabaseDriver } from './databaseDriver';
+import { createMemorySecretStore } from './memorySecretStore';
+import { createServices } from '../createServices';
+
+// A desktop window keeps syncing while it is hidden.
+const lifecycle = { isInForeground: () => true, subscribe: () => () => {} };
+
+export function createWebServices() {
+  return createServices({
+    connectivity,
+    lifecycle,
+    openDatabaseDriver,
+    secretStore: createMemorySecretStore(),
+  });
+}

@@ -1,0 +1,35 @@
+/**
+ * Opens SQLite in the worker of public/database-worker.js.
+ * @returns {Promise<import('../../database/createDatabase').DatabaseDriver>}
+ */
+export async function openDatabaseDriver() {
+  const worker = new Worker('/database-worker.js', { type: 'module' });
+  // The worker answers in the order of the requests.
+  const pendingCalls = [];
+
+  worker.onmessage = ({ data: { result, errorMessage } }) => {
+    const { resolve, reject } = pendingCalls.shift();
+    if (errorMessage === undefined) resolve(result);
+    else reject(new Error(errorMessage));
+  };
+  worker.onerror = () => {
+    pendingCalls.splice(0).forEach(({ reject }) => reject(new Error('The database worker failed to load.')));
+  };
+
+  function callWorker(method, ...parameters) {
+    return new Promise((resolve, reject) => {
+      pendingCalls.push({ resolve, reject });
+      worker.postMessage({ method, parameters });
+    });
+  }
+
+  await callWorker('open');
+  // Without this permission the browser may evict the database when disk space is low.
+  navigator.storage.persist();
+  return {
+    execute: (script) => callWorker('execute', script),
+    run: (sql, parameters) => callWorker('run', sql, parameters),
+    getAll: (sql, parameters) => callWorker('getAll', sql, parameters),
+    close: () => callWorker('close').finally(() => worker.terminate()),
+  };
+}

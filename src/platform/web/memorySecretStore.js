@@ -1,0 +1,9 @@
+/** Keeps secrets until the window closes, because a browser has no keychain. */
+export function createMemorySecretStore() {
+  const secrets = new Map();
+  return {
+    getSecret: async (key) => secrets.get(key) ?? null,
+    setSecret: async (key, secret) => void secrets.set(key, secret),
+    deleteSecret: async (key) => void secrets.delete(key),
+  };
+}

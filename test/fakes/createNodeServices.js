@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import { openNodeDatabaseDriver } from './nodeDatabaseDriver';
+import { createMemorySecretStore } from '../../src/platform/web/memorySecretStore';
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+function createObservableFlag() {
+  const listeners = new Set();
+  let value = true;
+  return {
+    getValue: () => value,
+    setValue(newValue) {
+      value = newValue;
+      listeners.forEach((listener) => listener(value));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/**
+ * Returns services that need no device. The caller supplies `createTransport`. The data lasts as long as the
+ * services, so a second runtime on them acts as a restart of the app.
+ */
+export function createNodeServices(overrides) {
+  const driver = openNodeDatabaseDriver();
+  const online = createObservableFlag();
+  const foreground = createObservableFlag();
+  return {
+    defaultServerUrl: 'https://kithmail.example',
+    settingsStorage: createMemoryStorage(),
+    secretStore: createMemorySecretStore(),
+    createUuid: randomUUID,
+    getDeviceLocale: () => ({
+      languageCodes: ['en'],
+      regionCode: 'GB',
+      uses24HourClock: true,
+      firstWeekday: 1,
+    }),
+    openDatabaseDriver: async () => driver,
+    connectivity: { isOnline: online.getValue, setOnline: online.setValue, subscribe: online.subscribe },
+    lifecycle: {
+      isInForeground: foreground.getValue,
+      setInForeground: foreground.setValue,
+      subscribe: foreground.subscribe,
+    },
+    ...overrides,
+  };
+}

@@ -1,0 +1,20 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, render, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { App } from '../src/App';
+import { useOverlayStore } from '../src/ui/overlays/overlayStore';
+
+export const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
+export const TABLET_WINDOW = { width: 1194, height: 834, scale: 2, fontScale: 1 };
+
+// Query results arrive between the steps of a test, where React expects updates to be wrapped in act().
+notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
+
+/** Renders the whole app on the services of `createTestRuntime`, and returns the simulated user. */
+export function renderApp({ services }, window = PHONE_WINDOW) {
+  useOverlayStore.setState(useOverlayStore.getInitialState());
+  Dimensions.set({ window, screen: window });
+  render(<App services={services} />);
+  return userEvent.setup();
+}
