@@ -28,7 +28,9 @@ def run_tls_proxy(
         target_reader, target_writer = await asyncio.open_connection(
             LOOPBACK_HOST, target_port, ssl=target_context
         )
-        await asyncio.gather(copy_stream(reader, target_writer), copy_stream(target_reader, writer))
+        # Python 3.11 logs a traceback for a connection handler that ends by cancellation.
+        with suppress(asyncio.CancelledError):
+            await asyncio.gather(copy_stream(reader, target_writer), copy_stream(target_reader, writer))
 
     with run_event_loop() as loop:
         yield start_listener(

@@ -1,4 +1,6 @@
 // Other tests trust the stack to prepare and observe the servers, so its control API is tested here.
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from './support/fixtures';
 
 const VCARD = 'BEGIN:VCARD\r\nVERSION:3.0\r\nUID:ada\r\nFN:Ada Byron\r\nN:Byron;Ada;;;\r\nEND:VCARD\r\n';
@@ -11,6 +13,31 @@ async function createGatewaySession(request, stack, { email, password, imap, smt
 async function createVendorHeaders(request, { serverUrl, email, password }) {
   const response = await request.post(`${serverUrl}/session`, { data: { email, password } });
   return { Authorization: `Bearer ${(await response.json()).token}` };
+}
+
+async function createGatewayHeaders(request, stack, account) {
+  return { Authorization: `Bearer ${(await createGatewaySession(request, stack, account)).token}` };
+}
+
+async function sendMessage(request, stack, headers, sender, recipient) {
+  const message = {
+    messageId: `${randomUUID()}@test.example`,
+    sender: { name: '', email: sender.email },
+    to: [{ name: '', email: recipient.email }],
+    cc: [],
+    bcc: [],
+    subject: 'Submitted',
+    html: '<p>Hello</p>',
+    inReplyTo: null,
+    references: [],
+    attachments: [],
+  };
+  const options = {
+    headers,
+    params: { idempotencyKey: randomUUID() },
+    multipart: { message: JSON.stringify(message) },
+  };
+  return (await request.post(`${stack.apiUrl}/outbox`, options)).json();
 }
 
 async function listSubjects(stack, account, mailbox) {
@@ -57,6 +84,44 @@ test('a reply has the threading headers of its parent', async ({ stack, imapAcco
   expect(await stack.listMessages(imapAccount, 'Sent')).toMatchObject([
     { subject: 'Re: Größe', inReplyTo: parent.messageId, references: [parent.messageId] },
   ]);
+});
+
+test('automatic setup finds the local servers', async ({ request, stack, imapAccount }) => {
+  const response = await request.post(`${stack.apiUrl}/gateway/autoconfig`, {
+    data: { email: imapAccount.email },
+  });
+
+  expect(await response.json()).toMatchObject({
+    imap: { host: 'imap.test.example', port: stack.ports.imapTls },
+  });
+});
+
+test('mail from an IMAP account reaches a vendor account', async ({ request, stack, imapAccount }) => {
+  const recipient = await stack.createVendorAccount();
+  const headers = await createGatewayHeaders(request, stack, imapAccount);
+
+  await sendMessage(request, stack, headers, imapAccount, recipient);
+
+  expect(await listSubjects(stack, recipient, 'INBOX')).toEqual(['Submitted']);
+});
+
+test('the worker relays vendor mail to a new IMAP account', async ({ request, stack, vendorAccount }) => {
+  const recipient = { email: `${randomUUID()}@example.org` };
+  const headers = await createVendorHeaders(request, vendorAccount);
+
+  await sendMessage(request, stack, headers, vendorAccount, recipient);
+
+  await expect.poll(() => stack.listSubmissions(vendorAccount)).toHaveLength(1);
+  expect(await listSubjects(stack, recipient, 'INBOX')).toEqual(['Submitted']);
+});
+
+test('the SMTP server refuses a message on request', async ({ request, stack, imapAccount }) => {
+  const headers = await createGatewayHeaders(request, stack, imapAccount);
+  await stack.setSmtpBehavior(imapAccount, { dataReply: '554 5.7.1 Refused' });
+
+  const result = await sendMessage(request, stack, headers, imapAccount, imapAccount);
+
+  expect(result.code).toBe('message_refused');
 });
 
 test('another client changes flags', async ({ stack, imapAccount }) => {
@@ -119,6 +184,15 @@ test('the image log lists the requests of this test', async ({ request, remoteIm
   await request.get(remoteImages.getUrl('banner.png'));
 
   expect(await remoteImages.listRequests()).toEqual(['banner.png']);
+});
+
+test('the unsubscribe log lists one-click requests', async ({ request, stack, imapAccount }) => {
+  const url = `https://letters.work.example/unsubscribe/${randomUUID()}`;
+  const headers = await createGatewayHeaders(request, stack, imapAccount);
+
+  await request.post(`${stack.apiUrl}/unsubscribe`, { headers, data: { url } });
+
+  expect(await stack.listUnsubscribeRequests()).toContain(url);
 });
 
 test('another client writes a DAV object', async ({ stack, davAccount }) => {

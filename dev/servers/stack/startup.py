@@ -81,3 +81,6 @@ def run_stack(config: StackConfig) -> Iterator[RunningStack]:
         smtp.deliver_to_recipient = stack.deliver_to_recipient
         wait_until_ready(config, processes)
         yield stack
+        # The processes shut down concurrently, while `exit_stack` would stop one after another.
+        for process in processes.values():
+            process.terminate()

@@ -10,8 +10,10 @@ from dev.demo.mail import NewsletterUrls, build_demo_mail
 from dev.demo.organizer import build_demo_collections
 from dev.servers.imap_server import Delivery, StoredMessage
 from dev.servers.stack.logins import DEMO_USER_NAME, PASSWORD, VENDOR_DOMAIN, choose_address
+from kithmail.errors import NotFoundError
 from kithmail.records.bodies import MessageReference
 from kithmail.records.collections import ObjectWrite
+from kithmail.records.mailboxes import MailboxRole
 from kithmail.records.sessions import VendorLogin
 from kithmail.records.summaries import MessageSummary, SummaryQuery
 from kithmail.vendor_server.accounts import sessions, users
@@ -21,7 +23,7 @@ from kithmail.vendor_server.mail.delivery import import_message
 from kithmail.vendor_server.mail.mailboxes import MAILBOX_NAMES
 from kithmail.vendor_server.mail.store import VendorMailStore
 
-ROLES_BY_MAILBOX_NAME = {name: role for role, name in MAILBOX_NAMES.items()}
+ROLES_BY_MAILBOX_NAME = {name: role for role, name in MAILBOX_NAMES.items()} | {"Junk": "spam"}
 
 
 class VendorAccounts:
@@ -75,7 +77,7 @@ class VendorAccounts:
                 import_message(
                     email,
                     delivery.raw,
-                    ROLES_BY_MAILBOX_NAME[delivery.mailbox],
+                    get_mailbox_role(delivery.mailbox),
                     is_seen=r"\Seen" in delivery.flags,
                     is_flagged=r"\Flagged" in delivery.flags,
                     received_at=delivery.received_at,
@@ -84,19 +86,27 @@ class VendorAccounts:
     def list_messages(self, email: str, mailbox: str = "INBOX") -> list[StoredMessage]:
         with self._app.app_context():
             store = VendorMailStore(users.get_user_id(email))
-            status = store.ensure_mailbox(ROLES_BY_MAILBOX_NAME[mailbox])
-            query = SummaryQuery(mailbox, status.uid_validity, 1, status.uid_next, status.message_count + 1)
+            status = store.ensure_mailbox(get_mailbox_role(mailbox))
+            query = SummaryQuery(
+                status.name, status.uid_validity, 1, status.uid_next, status.message_count + 1
+            )
             return [
                 StoredMessage(
                     summary.uid,
                     list_flags(summary),
                     b"".join(
-                        store.stream_source(MessageReference(mailbox, status.uid_validity, summary.uid))
+                        store.stream_source(MessageReference(status.name, status.uid_validity, summary.uid))
                     ),
                     summary.received_at,
                 )
                 for summary in reversed(store.fetch_summaries(query).summaries)
             ]
+
+
+def get_mailbox_role(mailbox: str) -> MailboxRole:
+    if mailbox not in ROLES_BY_MAILBOX_NAME:
+        raise NotFoundError(f"A vendor mailbox is one of {', '.join(ROLES_BY_MAILBOX_NAME)}, not {mailbox}.")
+    return ROLES_BY_MAILBOX_NAME[mailbox]
 
 
 def list_flags(summary: MessageSummary) -> list[str]:
