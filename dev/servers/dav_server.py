@@ -3,16 +3,18 @@
 import logging
 import tempfile
 import threading
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from urllib.parse import quote, unquote
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 from xml.etree import ElementTree
 from xml.sax.saxutils import escape
 
 import radicale
 import radicale.config
 from werkzeug.test import Client
+from werkzeug.wsgi import get_path_info
 
 from dev.servers.certificates import Certificates
 from dev.servers.http_server import run_http_server
@@ -29,10 +31,19 @@ xmlns:A="urn:ietf:params:xml:ns:carddav" xmlns:I="http://apple.com/ns/ical/">
 <set><prop><displayname>{display_name}</displayname>{properties}</prop></set></mkcol>"""
 
 
+def decode_request_paths(application: WSGIApplication) -> WSGIApplication:
+    """Radicale expects PATH_INFO as text, whereas PEP 3333 passes its bytes as Latin-1."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        return application(environ | {"PATH_INFO": get_path_info(environ)}, start_response)
+
+    return handle_request
+
+
 class DavServer:
     """Its methods act as another client of the same account."""
 
-    def __init__(self, application: radicale.Application, users_path: Path, port: int) -> None:
+    def __init__(self, application: WSGIApplication, users_path: Path, port: int) -> None:
         self.application = application
         self.port = port
         self.url = f"https://localhost:{port}/"
@@ -112,7 +123,7 @@ def run_dav_server(certificates: Certificates, port: int = 0) -> Iterator[DavSer
                 "web": {"type": "none"},
             }
         )
-        application = radicale.Application(configuration)
+        application = decode_request_paths(radicale.Application(configuration))
         with run_http_server(
             application, port, ssl_context=certificates.create_server_context()
         ) as bound_port:

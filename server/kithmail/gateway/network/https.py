@@ -2,9 +2,7 @@
 
 import io
 import socket
-import threading
-import time
-from contextlib import suppress
+from contextlib import ExitStack
 from functools import partial
 from typing import Any
 from urllib.parse import urlsplit
@@ -20,6 +18,7 @@ from kithmail.errors import (
     ServerUnreachableError,
     TooLargeError,
 )
+from kithmail.gateway.network.deadline import limit_duration
 from kithmail.gateway.network.outbound import CONNECT_TIMEOUT_SECONDS, OutboundNetwork
 from kithmail.gateway.network.policy import OutboundProtocol
 
@@ -35,6 +34,10 @@ class PolicyConnection(HTTPSConnection):
     def connect(self) -> None:
         self.sock = self.adapter.open_socket(self.host, self.port)
         self.is_verified = True
+
+    def request(self, *arguments: Any, **options: Any) -> None:
+        self.adapter.start_deadline(self.sock)
+        super().request(*arguments, **options)
 
 
 class PolicyConnectionPool(urllib3.HTTPSConnectionPool):
@@ -56,13 +59,14 @@ class PolicyAdapter(HTTPAdapter):
         self._open_tls_socket = partial(network.open_tls_socket, protocol=protocol, fingerprint=fingerprint)
         self._timeout = timeout
         self._max_response_bytes = max_response_bytes
-        self._sockets: list[socket.socket] = []
+        self._exchange_stack = ExitStack()
         self._pools: dict[str, PolicyConnectionPool] = {}
 
     def open_socket(self, host: str, port: int) -> socket.socket:
-        tls_socket = self._open_tls_socket(host, port, timeout=min(self._timeout, CONNECT_TIMEOUT_SECONDS))
-        self._sockets.append(tls_socket)
-        return tls_socket
+        return self._open_tls_socket(host, port, timeout=min(self._timeout, CONNECT_TIMEOUT_SECONDS))
+
+    def start_deadline(self, connection: socket.socket) -> None:
+        self._exchange_stack.enter_context(limit_duration(connection, self._timeout))
 
     def get_connection_with_tls_context(
         self, request: requests.PreparedRequest, verify: Any, proxies: Any = None, cert: Any = None
@@ -75,17 +79,9 @@ class PolicyAdapter(HTTPAdapter):
         return self._pools[url.netloc]
 
     def send(self, request: requests.PreparedRequest, *arguments: Any, **options: Any) -> requests.Response:
-        # A socket timeout applies to each read, so it does not stop a server that sends single bytes.
-        deadline = time.monotonic() + self._timeout
-        timer = threading.Timer(self._timeout, self._shut_down_sockets)
-        timer.start()
-        try:
+        with self._exchange_stack:
             response = super().send(request, timeout=self._timeout)
             body = self._read_body(response)
-        finally:
-            timer.cancel()
-        if time.monotonic() >= deadline:
-            raise requests.Timeout(request=request)
         response.raw = urllib3.HTTPResponse(body, preload_content=False)
         return response
 
@@ -103,12 +99,6 @@ class PolicyAdapter(HTTPAdapter):
                 raise TooLargeError(f"The server's response exceeds {self._max_response_bytes} bytes.")
         body.seek(0)
         return body
-
-    def _shut_down_sockets(self) -> None:
-        for tls_socket in self._sockets:
-            # `SSLSocket.shutdown` disables encryption first, while another thread may still be writing.
-            with suppress(OSError):
-                socket.socket.shutdown(tls_socket, socket.SHUT_RDWR)
 
 
 class PolicySession(requests.Session):
@@ -138,5 +128,5 @@ class PolicySession(requests.Session):
             return super().request(*arguments, **options)
         except ValueError:
             raise InvalidRequestError("The URL is malformed.") from None
-        except (requests.RequestException, urllib3.exceptions.HTTPError) as error:
+        except (requests.RequestException, urllib3.exceptions.HTTPError, TimeoutError) as error:
             raise ServerUnreachableError(f"The HTTPS request failed: {type(error).__name__}.") from None

@@ -14,6 +14,7 @@ from kithmail.errors import (
     ServerUnreachableError,
     TlsUnavailableError,
 )
+from kithmail.gateway.network.deadline import limit_duration
 from kithmail.gateway.network.hosts import normalize_host, parse_ip_address
 from kithmail.gateway.network.policy import OutboundProtocol, is_address_allowed, is_port_allowed
 from kithmail.gateway.network.resolver import Resolver, SocketAddress
@@ -68,7 +69,10 @@ class OutboundNetwork:
         """Connect with implicit TLS."""
 
         def connect(context: ssl.SSLContext) -> ssl.SSLSocket:
-            with self.open_socket(host, port, protocol, timeout) as tcp_socket:
+            with (
+                self.open_socket(host, port, protocol, timeout) as tcp_socket,
+                limit_duration(tcp_socket, timeout),
+            ):
                 return context.wrap_socket(tcp_socket, server_hostname=normalize_host(host))
 
         return self.connect_with_tls(host, protocol, fingerprint, connect)
