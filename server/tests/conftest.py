@@ -9,7 +9,7 @@ from dev.servers.resolver import LocalResolver
 from kithmail.app import create_app
 from kithmail.settings import Settings
 
-pytest_plugins = ["tests.gateway.fixtures", "tests.vendor_server.fixtures"]
+pytest_plugins = ["tests.gateway.fixtures", "tests.network.fixtures", "tests.vendor_server.fixtures"]
 
 
 @pytest.fixture(scope="session")
