@@ -34,7 +34,7 @@ Test logins, all with the password ${logins.password}
   IMAP/SMTP    ${logins.imap.join(', ')}
                Automatic setup, or localhost with IMAP ${ports.imapTls} (SSL) and SMTP ${ports.smtpStarttls} (STARTTLS)
   Vendor       ${logins.vendor.join(', ')} at http://${networkHost ?? 'localhost'}:${ports.api}
-  Stand-in     ${logins.standIn.email} at ${logins.standIn.serverUrl}
+  Stand-in     ${logins.vendor[0]} at ${logins.standInUrl} (a vendor server that fails on request)
   Cal/CardDAV  ${logins.dav} at ${davUrl}
 `;
 }

@@ -30,7 +30,9 @@ def create_vendor_account() -> dict[str, Any]:
 
 @blueprint.post("/vendor-stand-ins")
 def start_vendor_stand_in() -> dict[str, str]:
-    return get_stack().start_vendor_stand_in()
+    """Start a stand-in for a new account, so that its faults affect no other test."""
+    account = get_stack().vendor_accounts.create_account()
+    return {**account, "serverUrl": get_stack().start_vendor_stand_in(account["email"])}
 
 
 @blueprint.post("/dav-accounts")

@@ -88,10 +88,8 @@ class RunningStack:
             for name, text in collection.objects.items():
                 self.dav.put_object(username, collection.id, name, text)
 
-    def start_vendor_stand_in(self, port: int = 0) -> dict[str, str]:
-        """Start a stand-in with a new account, so that its faults affect no other test."""
-        account = self.vendor_accounts.create_account()
-        token = self.vendor_accounts.create_token(account["email"], PASSWORD)
-        app = VendorStandIn(PASSWORD, account["serverUrl"], token).create_app()
-        port = self.exit_stack.enter_context(run_http_server(app, port))
-        return {**account, "serverUrl": format_url(port)}
+    def start_vendor_stand_in(self, email: str, port: int = 0) -> str:
+        """Start a stand-in in front of the vendor account `email`, and return its URL."""
+        token = self.vendor_accounts.create_token(email, PASSWORD)
+        app = VendorStandIn(PASSWORD, format_url(self.config.ports.api), token).create_app()
+        return format_url(self.exit_stack.enter_context(run_http_server(app, port)))
