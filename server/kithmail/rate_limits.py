@@ -3,6 +3,7 @@
 import hashlib
 from collections.abc import Iterator
 from contextlib import contextmanager
+from ipaddress import IPv6Network
 
 from flask import Flask, current_app
 from flask_limiter import Limiter
@@ -20,7 +21,17 @@ FAILURES_PER_CLIENT = parse("100 per 15 minutes")
 FAILURES_PER_ACCOUNT = parse("100 per hour")
 LOGIN_LIMIT_MESSAGE = "Too many failed sign-in attempts. Try again later."
 
-limiter = Limiter(key_func=get_remote_address)
+
+def get_client_key() -> str:
+    address = get_remote_address().removeprefix("::ffff:")
+    try:
+        # RFC 6177: one subscriber controls at least a /64.
+        return str(IPv6Network((address, 64), strict=False))
+    except ValueError:
+        return address
+
+
+limiter = Limiter(key_func=get_client_key)
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
@@ -43,11 +54,11 @@ def limit_failed_logins(account: str) -> Iterator[None]:
     `account` is a normalized identifier of the target account. Redis receives only its hash.
     """
     prefix = f"{current_app.config['RATELIMIT_KEY_PREFIX']}/login"
-    client_address = get_remote_address()
+    client_key = get_client_key()
     account_hash = hashlib.sha256(account.encode()).hexdigest()
     counters = [
-        (FAILURES_PER_CLIENT_AND_ACCOUNT, f"{prefix}/{client_address}/{account_hash}"),
-        (FAILURES_PER_CLIENT, f"{prefix}/{client_address}"),
+        (FAILURES_PER_CLIENT_AND_ACCOUNT, f"{prefix}/{client_key}/{account_hash}"),
+        (FAILURES_PER_CLIENT, f"{prefix}/{client_key}"),
         (FAILURES_PER_ACCOUNT, f"{prefix}/{account_hash}"),
     ]
 

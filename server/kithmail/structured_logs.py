@@ -27,9 +27,9 @@ request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
 
 
 def has_safe_message(record: logging.LogRecord) -> bool:
-    # gunicorn quotes the bytes of a request that it cannot parse, and the URL of one that fails.
+    # gunicorn quotes URLs in debug records, and the bytes of a request that it cannot handle.
     if record.name == "gunicorn.error":
-        return "request" not in str(record.msg)
+        return record.levelno > logging.DEBUG and "request" not in str(record.msg)
     return record.name.startswith("kithmail.") or record.name in LIFECYCLE_LOGGERS
 
 
@@ -73,7 +73,10 @@ def build_logging_config() -> dict[str, Any]:
         "formatters": {"json": {"()": JsonFormatter}},
         "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
         "root": {"level": "WARNING", "handlers": ["stderr"]},
-        "loggers": {name: {"level": level, "propagate": True} for name in ("kithmail", *LIFECYCLE_LOGGERS)},
+        "loggers": {
+            "gunicorn.access": {"level": "WARNING"},
+            **{name: {"level": level, "propagate": True} for name in ("kithmail", *LIFECYCLE_LOGGERS)},
+        },
     }
 
 

@@ -52,3 +52,13 @@ def create_vendor_account(app):
 def relay():
     with run_scripted_relay() as relay:
         yield relay
+
+
+@pytest.fixture
+def account(create_vendor_account):
+    return create_vendor_account()
+
+
+@pytest.fixture
+def recipient(create_vendor_account):
+    return create_vendor_account()

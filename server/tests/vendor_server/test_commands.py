@@ -77,15 +77,25 @@ def test_user_cannot_be_deleted_through_an_alias(run_command, account):
     assert "is an alias" in run_command("users", "delete", alias, "--yes").output
 
 
-def test_reparse_replaces_the_stored_body(app, run_command, account):
-    [uid] = account.add_messages(build_raw_message(text="Lunch?"))
+def store_outdated_message(app, account):
+    account.deliver(build_raw_message(text="Lunch?"))
     with app.app_context():
-        db.session.execute(update(ContentRow).values(body_json="{}"))
+        db.session.execute(update(ContentRow).values(headers_json="{}", body_json="{}", search_text=""))
         db.session.commit()
+
+
+def test_message_stored_by_an_earlier_version_is_readable_before_a_reparse(app, account):
+    store_outdated_message(app, account)
+
+    assert (account.list_subjects(), account.fetch_body(1)["visibleText"]) == (["Hello"], "Lunch?")
+
+
+def test_reparse_replaces_the_stored_columns(app, run_command, account):
+    store_outdated_message(app, account)
 
     run_command("reparse-messages")
 
-    assert account.fetch_body(uid)["visibleText"] == "Lunch?"
+    assert len(account.post_to_mailbox("search", text="lunch", limit=1).json) == 1
 
 
 def test_finish_restore_changes_uid_validity(app, run_command, account):

@@ -1,11 +1,14 @@
-"""Parses a message once, when it is stored, so that reads need neither the blob nor the parser."""
+"""Parses a message once, when it is stored, so that reads need neither the blob nor the parser.
+
+A record that an earlier version stored with other fields is parsed from its blob until `reparse_contents`.
+"""
 
 import unicodedata
 from datetime import timedelta
 from typing import IO, Any
 from uuid import UUID, uuid4
 
-from pydantic import TypeAdapter
+from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import delete, exists, func, insert, select, text, update
 
 from kithmail.database import db
@@ -75,6 +78,20 @@ def open_content(content_id: UUID) -> IO[bytes]:
 def read_content(content_id: UUID) -> bytes:
     with open_content(content_id) as file:
         return file.read()
+
+
+def load_headers(content_id: UUID, headers_json: str) -> MessageHeaders:
+    try:
+        return HEADERS_ADAPTER.validate_json(headers_json)
+    except ValidationError:
+        return parse_headers(read_content(content_id))
+
+
+def load_body(content_id: UUID, body_json: str) -> MessageBody:
+    try:
+        return BODY_ADAPTER.validate_json(body_json)
+    except ValidationError:
+        return parse_body(read_content(content_id))
 
 
 def reparse_contents() -> int:

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from kithmail.database import db
 from kithmail.mime import build_message
 from kithmail.records.outgoing import OutgoingMessage, SavedDraft
-from kithmail.vendor_server.mail.contents import HEADERS_ADAPTER, store_content
+from kithmail.vendor_server.mail.contents import load_headers, store_content
 from kithmail.vendor_server.mail.mailboxes import MAILBOX_NAMES, lock_mailboxes
 from kithmail.vendor_server.mail.models import ContentRow, MessageRow
 from kithmail.vendor_server.mail.writing import append_message, expunge_message
@@ -18,7 +18,7 @@ def save_draft(user_id: int, message: OutgoingMessage, contents: list[IO[bytes]]
     [mailbox] = lock_mailboxes([(user_id, MAILBOX_NAMES["drafts"])])
     statement = select(MessageRow, ContentRow.headers_json).filter_by(mailbox_id=mailbox.id).join(ContentRow)
     for stored_draft, headers_json in db.session.execute(statement).all():
-        if HEADERS_ADAPTER.validate_json(headers_json).message_id == message.message_id:
+        if load_headers(stored_draft.content_id, headers_json).message_id == message.message_id:
             expunge_message(mailbox, stored_draft)
 
     draft = MessageRow(content_id=content_id, received_at=datetime.now(UTC), is_seen=True, is_draft=True)

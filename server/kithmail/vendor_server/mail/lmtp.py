@@ -38,7 +38,7 @@ class DeliveryHandler:
 
     def __init__(self, app: Flask) -> None:
         self._app = app
-        self._deliveries: set[asyncio.Task[None]] = set()
+        self._delivery_count = 0
         self._is_stopping = False
 
     async def handle_RCPT(  # noqa: N802
@@ -53,12 +53,13 @@ class DeliveryHandler:
         if self._is_stopping:
             return "451 4.3.2 Shutting down"
         raw = envelope.original_content or b""
-        delivery = asyncio.create_task(
-            self._run_in_thread(lambda: deliver_to_recipients(envelope.rcpt_tos, raw))
-        )
-        self._deliveries.add(delivery)
-        delivery.add_done_callback(self._deliveries.discard)
-        await delivery
+        self._delivery_count += 1
+        try:
+            await self._run_in_thread(lambda: deliver_to_recipients(envelope.rcpt_tos, raw))
+        except Exception as error:  # noqa: BLE001 - aiosmtpd ends the transaction only if this returns
+            return await self.handle_exception(error)
+        finally:
+            self._delivery_count -= 1
         logger.info("Delivered %d bytes to %d recipients.", len(raw), len(envelope.rcpt_tos))
         return "250 2.0.0 Delivered"
 
@@ -69,7 +70,8 @@ class DeliveryHandler:
 
     async def finish_deliveries(self) -> None:
         self._is_stopping = True
-        await asyncio.gather(*self._deliveries, return_exceptions=True)
+        while self._delivery_count:
+            await asyncio.sleep(0.05)
 
     async def _run_in_thread(self, function: Callable[[], Result]) -> Result:
         def run_in_app_context() -> Result:

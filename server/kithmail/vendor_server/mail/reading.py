@@ -11,12 +11,11 @@ from kithmail.records.bodies import FetchedBody
 from kithmail.records.changes import MailboxChanges, UidRange, compress_uids
 from kithmail.records.operations import SearchQuery
 from kithmail.records.summaries import MessageHeaders, MessageSummary, SummaryPage, SummaryQuery
-from kithmail.vendor_server.mail.contents import BODY_ADAPTER, HEADERS_ADAPTER, normalize_search_text
+from kithmail.vendor_server.mail.contents import load_body, load_headers, normalize_search_text
 from kithmail.vendor_server.mail.models import ContentRow, MailboxRow, MessageRow
 
 
-def load_headers(headers_json: str, delivered_to: str | None) -> MessageHeaders:
-    headers = HEADERS_ADAPTER.validate_json(headers_json)
+def add_envelope_recipient(headers: MessageHeaders, delivered_to: str | None) -> MessageHeaders:
     if delivered_to is None or delivered_to in headers.delivered_to:
         return headers
     return replace(headers, delivered_to=[*headers.delivered_to, delivered_to])
@@ -35,7 +34,7 @@ def select_summaries(
     return [
         MessageSummary(
             uid=row.uid,
-            headers=load_headers(row.headers_json, row.delivered_to),
+            headers=add_envelope_recipient(load_headers(row.content_id, row.headers_json), row.delivered_to),
             received_at=row.received_at,
             size=row.size,
             is_seen=row.is_seen,
@@ -84,12 +83,12 @@ def fetch_changes(mailbox: MailboxRow, since_modseq: int) -> MailboxChanges:
 
 def fetch_bodies(mailbox: MailboxRow, uids: list[int]) -> list[FetchedBody]:
     rows = db.session.execute(
-        select(MessageRow.uid, ContentRow.body_json)
+        select(MessageRow.uid, ContentRow.id, ContentRow.body_json)
         .join(ContentRow)
         .where(MessageRow.mailbox_id == mailbox.id, MessageRow.uid.in_(uids))
         .order_by(MessageRow.uid)
     )
-    return [FetchedBody(uid, BODY_ADAPTER.validate_json(body_json)) for uid, body_json in rows]
+    return [FetchedBody(uid, load_body(content_id, body_json)) for uid, content_id, body_json in rows]
 
 
 def get_content_id(mailbox: MailboxRow, uid: int) -> UUID:

@@ -3,6 +3,7 @@
 import hashlib
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
+from functools import partial
 from typing import IO
 
 from sqlalchemy.dialects.postgresql import insert
@@ -74,10 +75,9 @@ def store_submission(
     if find_recipient_id(sender) != user_id:
         raise MessageRefusedError(f"{sender} is not an address of this account.")
     routes = route_recipients(message)
-    content_id = store_content(build_message(message, contents, include_bcc=False))
-    sent_content_id = (
-        store_content(build_message(message, contents, include_bcc=True)) if message.bcc else content_id
-    )
+    build_raw = partial(build_message, message, contents, date=datetime.now(UTC))
+    content_id = store_content(build_raw(include_bcc=False))
+    sent_content_id = store_content(build_raw(include_bcc=True)) if message.bcc else content_id
     if not claim_idempotency_key(user_id, key_hash, routes.refused_addresses):
         return
 
