@@ -1,10 +1,12 @@
 """Fetches and parses message bodies: small messages whole, large ones without their attachments."""
 
 from collections.abc import Iterator
+from contextlib import suppress
 
+from kithmail.errors import NotFoundError, OperationRefusedError
 from kithmail.gateway.imap.connection import FetchItems, ImapConnection, get_section_content
 from kithmail.gateway.imap.skeleton import Skeleton
-from kithmail.gateway.imap.structure import parse_structure
+from kithmail.gateway.imap.structure import fetch_structure
 from kithmail.mime import build_placeholder_body, parse_body
 from kithmail.mime.limits import MAX_PART_COUNT
 from kithmail.records.bodies import BodyQuery, FetchedBody, MessageBody
@@ -23,13 +25,20 @@ def fetch_bodies(connection: ImapConnection, query: BodyQuery) -> list[FetchedBo
     }
     small_sizes = {uid: size for uid, size in sizes.items() if size <= SMALL_MESSAGE_BYTES}
 
-    bodies: dict[int, MessageBody | None] = {}
+    bodies: dict[int, MessageBody] = {}
     for batch in _split_by_size(small_sizes):
-        for uid, items in connection.fetch_messages(batch, "BODY.PEEK[]").items():
-            bodies[uid] = parse_body(get_section_content(items))
-    for uid, items in connection.fetch_messages(sizes.keys() - small_sizes.keys(), "BODYSTRUCTURE").items():
-        bodies[uid] = _fetch_large_body(connection, uid, items)
-    return [FetchedBody(uid, body) for uid in dict.fromkeys(query.uids) if (body := bodies.get(uid))]
+        # One unreadable message fails the command, after which the messages are fetched one by one.
+        with suppress(OperationRefusedError):
+            for uid, items in connection.fetch_messages(batch, "BODY.PEEK[]").items():
+                bodies[uid] = parse_body(get_section_content(items))
+    for uid in sizes.keys() - bodies.keys():
+        try:
+            bodies[uid] = _fetch_single_body(connection, uid, sizes[uid])
+        except OperationRefusedError:
+            bodies[uid] = build_placeholder_body("unparseable")
+        except NotFoundError:
+            continue
+    return [FetchedBody(uid, bodies[uid]) for uid in dict.fromkeys(query.uids) if uid in bodies]
 
 
 def _split_by_size(sizes: dict[int, int]) -> Iterator[list[int]]:
@@ -44,31 +53,25 @@ def _split_by_size(sizes: dict[int, int]) -> Iterator[list[int]]:
     yield batch
 
 
-def _fetch_large_body(connection: ImapConnection, uid: int, description: FetchItems) -> MessageBody | None:
-    """Return None when the message was expunged after its `description` was fetched."""
-    root = parse_structure(description.get(b"BODYSTRUCTURE"))
+def _fetch_single_body(connection: ImapConnection, uid: int, size: int) -> MessageBody:
+    root = fetch_structure(connection, uid)
     parts = list(root.iterate_parts()) if root else []
     if len(parts) > MAX_PART_COUNT:
         return build_placeholder_body("too_complex")
-    if root is None or any(part.children and not part.boundary for part in parts):
-        if description[b"RFC822.SIZE"] > MAX_CONTENT_BYTES:
+    if root and all(part.boundary for part in parts if part.children):
+        skeleton = Skeleton(root)
+        if skeleton.content_size > MAX_CONTENT_BYTES:
             return build_placeholder_body("too_large")
-        items = _fetch_sections(connection, uid, [""])
-        return parse_body(get_section_content(items)) if items else None
-
-    skeleton = Skeleton(root)
-    if skeleton.content_size > MAX_CONTENT_BYTES:
+        if raw := skeleton.assemble_message(_fetch_sections(connection, uid, skeleton.sections)):
+            return parse_body(raw, skeleton.omitted_part_sizes)
+    if size > MAX_CONTENT_BYTES:
         return build_placeholder_body("too_large")
-    items = _fetch_sections(connection, uid, skeleton.sections)
-    return parse_body(skeleton.assemble_message(items), skeleton.omitted_part_sizes) if items else None
+    return parse_body(get_section_content(_fetch_sections(connection, uid, [""])))
 
 
-def _fetch_sections(connection: ImapConnection, uid: int, sections: list[str]) -> FetchItems | None:
+def _fetch_sections(connection: ImapConnection, uid: int, sections: list[str]) -> FetchItems:
     items: FetchItems = {}
     for offset in range(0, len(sections), SECTIONS_PER_COMMAND):
         batch = sections[offset : offset + SECTIONS_PER_COMMAND]
-        fetched = connection.fetch_messages([uid], " ".join(f"BODY.PEEK[{section}]" for section in batch))
-        if uid not in fetched:
-            return None
-        items |= fetched[uid]
+        items |= connection.fetch_message(uid, " ".join(f"BODY.PEEK[{section}]" for section in batch))
     return items

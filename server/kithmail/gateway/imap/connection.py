@@ -124,6 +124,12 @@ class ImapConnection:
             fetched |= {uid: data_by_uid[uid] for uid in batch if b"RFC822.SIZE" in data_by_uid.get(uid, {})}
         return fetched
 
+    def fetch_message(self, uid: int, items: str) -> FetchItems:
+        fetched = self.fetch_messages([uid], items)
+        if uid not in fetched:
+            raise NotFoundError(f"The mailbox has no message with UID {uid}.")
+        return fetched[uid]
+
     def search_uids(self, *criteria: str | bytes, literal: bytes | None = None) -> list[int]:
         return _parse_search(self.execute("UID", "SEARCH", *criteria, literal=literal))
 

@@ -2,12 +2,12 @@
 
 from kithmail.gateway.imap.connection import FetchItems
 from kithmail.gateway.imap.structure import BodyPart
+from kithmail.gateway.imap.transfer_encodings import IDENTITY_ENCODINGS
 from kithmail.mime import is_content_required
 from kithmail.mime.content import TEXT_TYPES
 
 # A larger part that is not the text of the message, such as winmail.dat, is listed as a file.
 MAX_CONTAINER_BYTES = 12 * 1024 * 1024
-IDENTITY_ENCODINGS = (b"7bit", b"8bit", b"binary")
 
 
 class Skeleton:
@@ -16,22 +16,28 @@ class Skeleton:
         self.content_size = 0
         # A string names a section to fetch, and bytes are copied.
         self._segments: list[str | bytes] = ["HEADER"]
+        self._non_empty_sections: list[str] = []
         self._add_content(root)
 
     @property
     def sections(self) -> list[str]:
         return [segment for segment in self._segments if isinstance(segment, str)]
 
-    def assemble_message(self, items: FetchItems) -> bytes:
+    def assemble_message(self, items: FetchItems) -> bytes | None:
+        """Return None when the server's sections contradict its BODYSTRUCTURE."""
+        contents = {section: items.get(f"BODY[{section}]".encode()) or b"" for section in self.sections}
+        if not all(contents[section] for section in self._non_empty_sections):
+            return None
         return b"".join(
-            segment if isinstance(segment, bytes) else items.get(f"BODY[{segment}]".encode()) or b""
-            for segment in self._segments
+            contents[segment] if isinstance(segment, str) else segment for segment in self._segments
         )
 
     def _add_content(self, part: BodyPart) -> None:
         if part.children:
             for child in part.children:
                 self._segments += [b"--%b\r\n" % part.boundary, f"{child.section}.MIME"]
+                if child.filename:
+                    self._non_empty_sections.append(f"{child.section}.MIME")
                 self._add_content(child)
                 self._segments.append(b"\r\n")
             self._segments.append(b"--%b--\r\n" % part.boundary)
@@ -42,8 +48,9 @@ class Skeleton:
             self._add_content(part.enclosed)
         elif part.encoded_size > MAX_CONTAINER_BYTES and part.mime_type not in TEXT_TYPES:
             self.omitted_part_sizes[part.section] = part.decoded_size
-        else:
+        elif part.encoded_size:
             self._segments.append(part.section)
+            self._non_empty_sections.append(part.section)
             self.content_size += part.encoded_size
 
 

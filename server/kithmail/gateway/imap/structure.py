@@ -4,8 +4,12 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 from typing import Any
 
+from imapclient.exceptions import ProtocolError
 from imapclient.response_types import BodyData
 
+from kithmail.errors import OperationRefusedError
+from kithmail.gateway.imap.connection import ImapConnection
+from kithmail.gateway.imap.transport import RESPONSE_SHAPE_ERRORS
 from kithmail.mime.parts import join_section
 
 # The index of the disposition follows the fields that only some media types have.
@@ -39,15 +43,15 @@ class BodyPart:
             yield from child.iterate_parts()
 
 
-def parse_structure(body_data: Any) -> BodyPart | None:
-    """Return the root part, or None when the server's description is malformed."""
+def fetch_structure(connection: ImapConnection, uid: int) -> BodyPart | None:
+    """Return the root part, or None when the server cannot describe the message or does so incorrectly."""
     try:
-        return _parse_root(body_data, "")
-    except (AttributeError, IndexError, TypeError, ValueError, RecursionError):
+        return parse_structure(connection.fetch_message(uid, "BODYSTRUCTURE")[b"BODYSTRUCTURE"])
+    except (*RESPONSE_SHAPE_ERRORS, ProtocolError, RecursionError, OperationRefusedError):
         return None
 
 
-def _parse_root(data: Any, section: str) -> BodyPart:
+def parse_structure(data: Any, section: str = "") -> BodyPart:
     return _parse_part(data, section if data.is_multipart else join_section(section, 1))
 
 
@@ -70,7 +74,7 @@ def _parse_leaf(data: Any, section: str) -> BodyPart:
     enclosed = None
     disposition_index = TEXT_DISPOSITION_INDEX if mime_type.startswith("text/") else BASIC_DISPOSITION_INDEX
     if mime_type == "message/rfc822" and isinstance(data[7], tuple):
-        enclosed = _parse_root(BodyData.create(data[ENCLOSED_STRUCTURE_INDEX]), section)
+        enclosed = parse_structure(BodyData.create(data[ENCLOSED_STRUCTURE_INDEX]), section)
         disposition_index = MESSAGE_DISPOSITION_INDEX
 
     has_disposition = len(data) > disposition_index and isinstance(data[disposition_index], tuple)

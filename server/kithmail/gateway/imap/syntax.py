@@ -15,8 +15,10 @@ def encode_mailbox_name(name: str) -> bytes:
     return quote_string(imap_utf7.encode(name))
 
 
-def decode_mailbox_name(name: bytes | int) -> str:
-    # imapclient parses an unquoted name such as 2024 as a number.
+def decode_mailbox_name(name: bytes | int | None) -> str:
+    # imapclient parses the unquoted names NIL and 2024 as None and as a number.
+    if name is None:
+        return "NIL"
     return str(name if isinstance(name, int) else imap_utf7.decode(name))
 
 

@@ -5,6 +5,7 @@ ESEARCH and LIST-STATUS responses. So imaplib frames the commands, and imapclien
 """
 
 import imaplib
+import logging
 import re
 import socket
 from collections.abc import Iterator
@@ -26,9 +27,13 @@ TRANSIENT_REPLY = re.compile(
     re.IGNORECASE,
 )
 MISSING_MAILBOX_REPLY = re.compile(r"\[(NONEXISTENT|TRYCREATE)\]", re.IGNORECASE)
+# imapclient checks the syntax of a response, but not the number and the types of its fields.
+RESPONSE_SHAPE_ERRORS = (AttributeError, LookupError, TypeError, ValueError)
 
 # The untagged responses and response codes of one command by name, in imaplib's format.
 Responses = dict[str, list[Any]]
+
+logger = logging.getLogger(__name__)
 
 
 class ConnectionLostError(ServerUnreachableError):
@@ -51,11 +56,14 @@ def classify_refusal(reply: str, default_class: type[ApiError]) -> ApiError:
 def translate_errors(refusal_class: type[ApiError] = OperationRefusedError) -> Iterator[None]:
     try:
         yield
-    except (imaplib.IMAP4.abort, ProtocolError, OSError, UnicodeError) as error:
+    except (imaplib.IMAP4.abort, ProtocolError, OSError) as error:
         message = f"The IMAP connection failed: {str(error)[:MAX_REPLY_LENGTH]}"
         raise ConnectionLostError(message, ERROR_DETAILS) from error
     except imaplib.IMAP4.error as error:
         raise classify_refusal(str(error), refusal_class) from error
+    except RESPONSE_SHAPE_ERRORS as error:
+        logger.exception("An IMAP response has an unexpected shape.")
+        raise ConnectionLostError("The IMAP server sent a malformed response.", ERROR_DETAILS) from error
 
 
 class ImapTransport(imaplib.IMAP4):

@@ -16,6 +16,8 @@ SYSTEM_FLAGS: dict[MessageFlag, str] = {"seen": r"\Seen", "flagged": r"\Flagged"
 
 
 def select_writable_mailbox(connection: ImapConnection, reference: MailboxReference) -> None:
+    # RFC 2180 section 3.4: a selection can follow its mailbox through a rename, so it is made again.
+    connection.selected = None
     # Some servers answer OK to a STORE that they ignore.
     if connection.select_reference(reference).is_read_only:
         raise OperationRefusedError(f"The mailbox {reference.mailbox!r} is read-only.", ERROR_DETAILS)

@@ -80,4 +80,4 @@ class Submission:
             claim.save_state("sent")
 
     def _build_raw(self, claim: AttemptClaim, *, include_bcc: bool) -> bytes:
-        return build_message(self._message, self._contents, include_bcc=include_bcc)
+        return build_message(self._message, self._contents, include_bcc=include_bcc, date=claim.submitted_at)

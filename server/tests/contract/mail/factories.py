@@ -3,7 +3,7 @@ from email.message import EmailMessage
 from email.policy import SMTP
 
 
-def build_raw_message(subject="Hello", text="Lunch at noon?", attachments=(), encoding="base64"):
+def build_raw_message(subject="Hello", text="Lunch at noon?", attachments=()):
     """Return an incoming message. `attachments` has (filename, content) pairs."""
     message = EmailMessage(policy=SMTP)
     message["From"] = "Mara Lind <mara@home.example>"
@@ -13,7 +13,7 @@ def build_raw_message(subject="Hello", text="Lunch at noon?", attachments=(), en
     message["Message-ID"] = f"<{uuid.uuid4().hex}@home.example>"
     message.set_content(text)
     for filename, content in attachments:
-        message.add_attachment(content, "application", "octet-stream", filename=filename, cte=encoding)
+        message.add_attachment(content, "application", "octet-stream", filename=filename)
     return message.as_bytes()
 
 

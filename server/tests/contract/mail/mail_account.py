@@ -80,8 +80,11 @@ class MailAccount:
         query = {"idempotencyKey": idempotency_key or uuid.uuid4().hex}
         return self.request("POST", "/outbox", query_string=query, data=build_form(message, files))
 
+    def post_draft(self, message, files=()):
+        return self.request("POST", "/drafts", data=build_form(message, files))
+
     def save_draft(self, message, files=()):
-        return read_json(self.request("POST", "/drafts", data=build_form(message, files)))
+        return read_json(self.post_draft(message, files))
 
 
 def build_form(message, files):
