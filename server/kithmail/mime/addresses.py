@@ -7,13 +7,17 @@ from functools import lru_cache
 import idna
 
 from kithmail.errors import InvalidRequestError
-from kithmail.mime.decoding import decode_encoded_words
+from kithmail.mime.decoding import decode_encoded_words, escape_encoded_words
 from kithmail.records.summaries import Address
 
 # Where Python has strict parsing, it discards a whole field because of one malformed address.
 LENIENT_PARSING = {"strict": False} if getattr(email.utils, "supports_strict_parsing", False) else {}
+# The `email` package parses a group in quadratic time.
+MAX_FIELD_LENGTH = 64 * 1024
 MAX_CACHED_FIELD_LENGTH = 300
 RECEIVED_ADDRESS = re.compile(r'(?:"[^"]+"|[^\s@<>"]+)@[^\s@<>"]+')
+# In "boss@example.org <other@example.net>", the first address is only a display name.
+UNQUOTED_NAME_WITH_ADDRESS = re.compile(r'("(?:\\.|[^"\\])*+"?)|(?<![^,])[^",:;<>()@]*+@[^",:;<>()]*+(?=<)')
 ATOM = r"[A-Za-z0-9!#$%&'*+/=?^_`{|}~-]+"
 # RFC 5321 sections 4.1.2 and 4.5.3.1.3.
 LOCAL_PART = re.compile(rf'{ATOM}(?:\.{ATOM})*|"[ !#-\[\]-~]+"')
@@ -25,13 +29,16 @@ def parse_addresses(value: str) -> list[Address]:
     if not value:
         return []
     parse_field = _parse_cached_field if len(value) <= MAX_CACHED_FIELD_LENGTH else _parse_field
-    return list(parse_field(value))
+    return list(parse_field(value[:MAX_FIELD_LENGTH]))
 
 
 def _parse_field(value: str) -> tuple[Address, ...]:
     if "@" not in value:
         # Some senders encode the address together with the name.
         value = decode_encoded_words(value)
+    value = UNQUOTED_NAME_WITH_ADDRESS.sub(
+        lambda match: match[1] or f'"{match[0]}"', escape_encoded_words(value)
+    )
     try:
         pairs = email.utils.getaddresses([value], **LENIENT_PARSING)
     except RecursionError:

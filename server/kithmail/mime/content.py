@@ -110,17 +110,14 @@ class MessageContent:
             size = len(content)
             if mime_type in MESSAGE_TYPES and not filename:
                 filename = f"{parse_headers(content).subject.replace('/', '_') or 'message'}.eml"
-        self._add_attachment(
-            build_attachment(section, filename, mime_type, size), part.get_field("content-id")
-        )
-        if location := part.get_field("content-location"):
-            self.part_ids_by_url.setdefault(location, section)
+        attachment = build_attachment(section, filename, mime_type, size)
+        self._add_attachment(attachment, part.get_field("content-id"), part.get_field("content-location"))
 
-    def _add_attachment(self, attachment: Attachment, content_id: str) -> None:
+    def _add_attachment(self, attachment: Attachment, content_id: str, location: str = "") -> None:
         self.attachments.append(attachment)
-        self.part_ids_by_url.setdefault(
-            f"cid:{content_id.strip('<> ') or attachment.filename}", attachment.part_id
-        )
+        if attachment.mime.startswith(("image/", GENERIC_TYPE)):
+            for url in filter(None, [f"cid:{content_id.strip('<> ') or attachment.filename}", location]):
+                self.part_ids_by_url.setdefault(url, attachment.part_id)
 
     def _display_content(self, part: Part, section: str, content: bytes) -> bool:
         """Add what the body displays of `part`. Return False when the part is to be listed as a file."""

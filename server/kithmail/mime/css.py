@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Callable, Iterable
+from functools import lru_cache
 
 import tinycss2
 from tinycss2.ast import Node
@@ -19,19 +20,27 @@ ALLOWED_FUNCTIONS = frozenset({
 })  # fmt: skip
 IMAGE_PROPERTIES = frozenset({"background", "background-image", "list-style", "list-style-image"})
 REMOVED_PROPERTY_PREFIXES = ("behavior", "-moz-binding", "mso-", "animation")
+MAX_CACHED_STYLE_LENGTH = 1000
+MAX_CACHED_SHEET_LENGTH = 32 * 1024
 DISPLAY_NONE = re.compile(r"display\s*:\s*none", re.IGNORECASE)
 BLOCK_TYPES = frozenset({"() block", "[] block", "{} block"})
 
 
 def sanitize_style_sheet(css: str, rewrite_image: ImageRewriter) -> str:
-    rules = tinycss2.parse_stylesheet(css[:MAX_CSS_LENGTH], skip_comments=True, skip_whitespace=True)
     # An unescaped "<" could close the style element.
-    return _sanitize_rules(rules, rewrite_image).replace("<", "\\3c ")
+    return _sanitize_rules(_parse_style_sheet(css), rewrite_image).replace("<", "\\3c ")
 
 
 def sanitize_style_attribute(css: str, rewrite_image: ImageRewriter) -> str:
-    tokens = tinycss2.parse_component_value_list(css[:MAX_CSS_LENGTH], skip_comments=True)
-    return _sanitize_declarations(tokens, rewrite_image)
+    if len(css) <= MAX_CACHED_STYLE_LENGTH and "url" not in css.lower():
+        return _sanitize_style_without_images(css)
+    return _sanitize_declarations(css[:MAX_CSS_LENGTH], rewrite_image)
+
+
+# Mail from one template repeats its style attributes, and tokenizing them dominates the sanitizer's time.
+@lru_cache(maxsize=4096)
+def _sanitize_style_without_images(css: str) -> str:
+    return _sanitize_declarations(css, lambda source: None)
 
 
 def find_hidden_selectors(css: str) -> set[str]:
@@ -40,10 +49,19 @@ def find_hidden_selectors(css: str) -> set[str]:
         return set()
     return {
         selector.strip()
-        for rule in tinycss2.parse_stylesheet(css[:MAX_CSS_LENGTH], skip_comments=True)
+        for rule in _parse_style_sheet(css)
         if rule.type == "qualified-rule" and DISPLAY_NONE.search(tinycss2.serialize(rule.content))
         for selector in tinycss2.serialize(rule.prelude).split(",")
     }
+
+
+def _parse_style_sheet(css: str) -> list[Node]:
+    parse_rules = _parse_cached_rules if len(css) <= MAX_CACHED_SHEET_LENGTH else tinycss2.parse_stylesheet
+    return list(parse_rules(css[:MAX_CSS_LENGTH], skip_comments=True, skip_whitespace=True))
+
+
+# Text extraction and sanitizing read the same style sheet.
+_parse_cached_rules = lru_cache(maxsize=8)(tinycss2.parse_stylesheet)
 
 
 def _sanitize_rules(rules: Iterable[Node], rewrite_image: ImageRewriter) -> str:
@@ -66,9 +84,9 @@ def _sanitize_rules(rules: Iterable[Node], rewrite_image: ImageRewriter) -> str:
     return "".join(output)
 
 
-def _sanitize_declarations(tokens: list[Node], rewrite_image: ImageRewriter) -> str:
+def _sanitize_declarations(css: str | list[Node], rewrite_image: ImageRewriter) -> str:
     output = []
-    for declaration in tinycss2.parse_blocks_contents(tokens, skip_comments=True, skip_whitespace=True):
+    for declaration in tinycss2.parse_blocks_contents(css, skip_comments=True, skip_whitespace=True):
         if declaration.type != "declaration" or declaration.lower_name.startswith(REMOVED_PROPERTY_PREFIXES):
             continue
         if value := _sanitize_value(declaration, rewrite_image):

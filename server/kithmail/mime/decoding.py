@@ -29,6 +29,7 @@ UNPRINTABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800
 # RFC 2047 section 6.2: white space between adjacent encoded words is not displayed.
 ENCODED_WORD = r"=\?[\w.:*-]{1,60}\?[bq]\?[ ->@-~]*\?="
 ENCODED_WORD_RUN = re.compile(rf"{ENCODED_WORD}(?:\s*{ENCODED_WORD}){{0,200}}", re.ASCII | re.IGNORECASE)
+ESCAPED_DELIMITERS = {code: f"={code:02X}" for code in b'()<>[]:;@,"'}
 
 
 def remove_unprintable(text: str) -> str:
@@ -60,6 +61,11 @@ def decode_encoded_words(value: str) -> str:
     if "=?" not in value:
         return value
     return collapse_whitespace(ENCODED_WORD_RUN.sub(_decode_word_run, value))
+
+
+def escape_encoded_words(value: str) -> str:
+    """Encode the address delimiters that senders leave in an encoded name against RFC 2047 section 5."""
+    return ENCODED_WORD_RUN.sub(lambda match: match[0].translate(ESCAPED_DELIMITERS), value)
 
 
 def _decode_word_run(match: re.Match[str]) -> str:

@@ -82,7 +82,8 @@ def is_hidden(element: HtmlElement, style: str, hidden_selectors: set[str]) -> b
 def derive_context(parent: Context, element: HtmlElement, style: str) -> Context:
     tag = str(element.tag)
     changes = _read_style(parent, tag, style) if style else {}
-    if tag in STYLES_BY_TAG:
+    # Google Docs wraps pasted text in a b element of normal weight.
+    if tag in STYLES_BY_TAG and not (tag == "b" and "font-weight:normal" in style):
         changes["styles"] = tuple(sorted({*changes.get("styles", parent.styles), STYLES_BY_TAG[tag]}))
     elif tag == "a":
         changes["href"] = normalize_link_url(remove_unprintable(element.get("href", "")))

@@ -1,10 +1,8 @@
-"""Parses HTML into a tree whose depth is bounded."""
+"""Parses HTML into a tree."""
 
 import re
 
 from lxml import etree, html
-
-from kithmail.mime.limits import MAX_HTML_DEPTH, LimitExceededError
 
 # Browsers display what follows these tags, such as a list's footer. libxml2 discards it.
 DOCUMENT_END_TAG = re.compile(r"</(?:body|html)\s*>", re.IGNORECASE)
@@ -17,11 +15,13 @@ def parse_html(source: str) -> html.HtmlElement:
     root: html.HtmlElement | None = etree.fromstring(
         DOCUMENT_END_TAG.sub("", source).encode() or b" ", parser
     )
-    if root is None:
-        return html.Element("html")
-    depth = 0
-    for event, _ in etree.iterwalk(root, events=("start", "end")):
-        depth += 1 if event == "start" else -1
-        if depth > MAX_HTML_DEPTH:
-            raise LimitExceededError("too_complex", f"The HTML depth exceeds {MAX_HTML_DEPTH}.")
-    return root
+    return html.Element("html") if root is None else root
+
+
+def collect_style_sheets(root: html.HtmlElement) -> str:
+    sheets = []
+    for element in root.iter("style"):
+        css = (element.text or "").strip().removeprefix("<!--").removesuffix("-->")
+        media = element.get("media", "all")
+        sheets.append(css if media in ("", "all", "screen") else f"@media {media}{{{css}}}")
+    return "\n".join(sheets)

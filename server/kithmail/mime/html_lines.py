@@ -10,7 +10,7 @@ from lxml.html import HtmlElement
 from kithmail.mime.css import find_hidden_selectors
 from kithmail.mime.decoding import collapse_whitespace, remove_unprintable
 from kithmail.mime.html_context import HEADING_TAGS, Context, derive_context, get_compact_style, is_hidden
-from kithmail.mime.html_document import parse_html
+from kithmail.mime.html_document import collect_style_sheets, parse_html
 from kithmail.mime.images import ImageRegistry
 from kithmail.mime.limits import MAX_LINE_COUNT, LimitExceededError
 from kithmail.mime.lines import SIGNATURE_DELIMITER, Line
@@ -29,7 +29,7 @@ SMALL_INTEGER = re.compile(r"\s*([0-9]{1,5})(?:px)?\s*")
 
 def convert_html_to_lines(source: str, images: ImageRegistry) -> list[Line]:
     root = parse_html(source)
-    hidden_selectors = find_hidden_selectors("\n".join(element.text or "" for element in root.iter("style")))
+    hidden_selectors = find_hidden_selectors(collect_style_sheets(root))
     writer = LineWriter(images)
     walker = etree.iterwalk(root, events=("start", "end"))
     hidden_element = None

@@ -1,7 +1,7 @@
 """The line model that plain text and HTML share, so that one algorithm separates the quotes of both."""
 
 import re
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from typing import Literal
 
 from kithmail.records.bodies import BlockImage, BlockKind, TextSpan
@@ -31,14 +31,14 @@ class Line:
     requires_html: bool = False
     # True when format=flowed already joined the line, so that its end is a deliberate break.
     is_flowed: bool = False
+    has_text: bool = field(init=False)
 
-    @property
-    def has_text(self) -> bool:
-        return VISIBLE_CHARACTER.search(self.text) is not None
+    def __post_init__(self) -> None:
+        self.has_text = VISIBLE_CHARACTER.search(self.text) is not None
 
     @property
     def is_blank(self) -> bool:
-        return self.kind not in ("image", "rule") and not self.has_text
+        return not self.has_text and self.kind not in ("image", "rule")
 
     def slice_text(self, start: int, end: int) -> "Line":
         """Return a copy with the characters from `start` to `end`, in their styles."""

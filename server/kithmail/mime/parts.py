@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from email.feedparser import BytesFeedParser
 from email.message import Message
 from email.policy import Compat32
+from functools import cached_property
 from itertools import count
 from typing import Any, cast
 
@@ -12,20 +13,28 @@ from kithmail.mime.decoding import (
     decode_raw_field,
     decode_text,
 )
-from kithmail.mime.headers import repair_header_block
-from kithmail.mime.limits import MAX_MIME_DEPTH, MAX_PART_COUNT, LimitExceededError
+from kithmail.mime.headers import HEADER_END, repair_header_block
+from kithmail.mime.limits import (
+    MAX_HEADER_BYTES,
+    MAX_MESSAGE_LINE_COUNT,
+    MAX_MIME_DEPTH,
+    MAX_PART_COUNT,
+    LimitExceededError,
+)
 
 MESSAGE_TYPES = frozenset({"message/rfc822", "message/global"})
 FEED_CHUNK_BYTES = 64 * 1024
 # The `email` package splits parameters in quadratic time.
 MAX_MIME_FIELD_LENGTH = 8192
+MAX_PARAMETER_COUNT = 100
 
 
 class RawFieldPolicy(Compat32):
     """Returns each field as an unfolded string. Compat32 would replace its 8-bit bytes."""
 
     def header_fetch_parse(self, name: str, value: str) -> str:
-        return value[:MAX_MIME_FIELD_LENGTH].replace("\r", "").replace("\n", "").strip()
+        segments = value[:MAX_MIME_FIELD_LENGTH].split(";")
+        return ";".join(segments[:MAX_PARAMETER_COUNT]).replace("\r", "").replace("\n", "").strip()
 
 
 RAW_FIELD_POLICY = RawFieldPolicy()
@@ -56,11 +65,20 @@ class Part(Message):
         mime_type = self.mime_type
         return "application/octet-stream" if mime_type.startswith("message/") else mime_type
 
+    def get_param(
+        self, param: str, failobj: Any = None, header: str = "content-type", unquote: bool = True
+    ) -> Any:
+        try:
+            return super().get_param(param, failobj, header, unquote)
+        except TypeError:
+            # The `email` package fails on a parameter that occurs both with and without a section number.
+            return failobj
+
     @property
     def mime_type(self) -> str:
         return decode_raw_field(super().get_content_type()).partition(" ")[0]
 
-    @property
+    @cached_property
     def filename(self) -> str:
         return self.get_parameter("filename", "content-disposition") or self.get_parameter("name")
 
@@ -97,6 +115,10 @@ def parse_message(raw: bytes, section: str = "", parent: Part | None = None) -> 
             part.depth, part.part_counter = parent.depth + 1, parent.part_counter
         return part
 
+    if len(raw) > MAX_HEADER_BYTES and not HEADER_END.search(raw, 0, MAX_HEADER_BYTES):
+        raise LimitExceededError("too_large", f"The header exceeds {MAX_HEADER_BYTES} bytes.")
+    if max(raw.count(b"\n"), raw.count(b"\r")) > MAX_MESSAGE_LINE_COUNT:
+        raise LimitExceededError("too_large", f"The message exceeds {MAX_MESSAGE_LINE_COUNT} lines.")
     parser = BytesFeedParser(create_part, policy=cast(Any, RAW_FIELD_POLICY))
     raw = repair_header_block(raw)
     for offset in range(0, len(raw), FEED_CHUNK_BYTES):

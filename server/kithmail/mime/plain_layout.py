@@ -9,12 +9,14 @@ from unicodedata import east_asian_width
 from kithmail.mime.lines import Line
 
 LIST_ITEM = re.compile(r"( {0,8})([-*•]|\d{1,2}[.)]) {1,3}(?=\S)")
+DASHED_NAME = re.compile(r"- \w+")
 PATCH_START = re.compile(r"diff -|Index: \S+$|@@ -\d|--- \S+/|\+\+\+ \S")
 PATCH_LINE = re.compile(
     r"[-+ \t\\]|@@ |index |={20}|(?:new|deleted|old) (?:file )?mode|similarity |rename |$"
 )
-# A column gap, a table border, a diffstat row, or the end of a statement in a C-like language.
-CODE_OR_TABLE = re.compile(r"[^\s.!?](?: {3,}| *\t)\s*+\S|^\s*[|+].*[|+]$| \| +\d+ [+-]*$|(?:[{}]|\);)$|^\$ ")
+# A shell prompt, a table border, a diffstat row, or the end of a statement in a C-like language.
+CODE_OR_TABLE = re.compile(r"\$ |\s*[|+].*[|+]$|.*(?:[{}]|\);)$|[^|]*+\| +\d+ [+-]*$")
+COLUMN_GAP = re.compile(r"   (?<=[^\s.!?]   )|\t")
 RULE = re.compile(r"\s*([-_=*~])\1{7,}\s*")
 FIELD_LABEL = re.compile(r"[A-ZА-Я][\w-]{0,20} ?: |\[\d+\]")
 # Clients and editors wrap between these columns.
@@ -36,9 +38,15 @@ def format_plain_lines(lines: list[Line]) -> list[Line]:
             output += paragraph
         elif _is_code_or_table(paragraph):
             output += [replace(line, kind="preformatted") for line in paragraph]
+        elif len(paragraph) == 1 and DASHED_NAME.fullmatch(paragraph[0].text) and not _ends_with_list(output):
+            output += paragraph
         else:
             output += map(_classify_line, _join_wrapped_lines(paragraph))
     return output
+
+
+def _ends_with_list(lines: list[Line]) -> bool:
+    return any(line.list_marker or line.text.endswith(":") for line in lines[-2:])
 
 
 def _mark_patches_and_fences(lines: list[Line]) -> None:
@@ -56,7 +64,7 @@ def _is_code_or_table(paragraph: list[Line]) -> bool:
     if LIST_ITEM.match(paragraph[0].text):
         return False
     matching_count = sum(
-        line.text.startswith(("\t", "    ")) or bool(CODE_OR_TABLE.search(line.text))
+        line.text.startswith("    ") or bool(COLUMN_GAP.search(line.text) or CODE_OR_TABLE.match(line.text))
         for line in paragraph
         if len(line.text) <= 2 * MAX_WRAP_WIDTH
     )

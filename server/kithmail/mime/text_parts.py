@@ -3,6 +3,7 @@
 import re
 
 from kithmail.mime.content import TextPart
+from kithmail.mime.html_limits import check_html_structure
 from kithmail.mime.html_lines import convert_html_to_lines
 from kithmail.mime.images import ImageRegistry
 from kithmail.mime.limits import MAX_HTML_TAG_COUNT, MAX_LINE_COUNT, MAX_TEXT_LENGTH, LimitExceededError
@@ -43,6 +44,9 @@ def check_text_limits(parts: list[TextPart]) -> None:
     tag_count = sum(part.text.count("<") for part in parts if part.format == "html")
     if tag_count > MAX_HTML_TAG_COUNT:
         raise LimitExceededError("too_complex", f"The HTML exceeds {MAX_HTML_TAG_COUNT} tags.")
+    for part in parts:
+        if part.format == "html":
+            check_html_structure(part.text)
 
 
 def _separate_part(

@@ -11,10 +11,12 @@ WEB_URL = re.compile(r"https?://", re.IGNORECASE)
 # The WHATWG URL parser ignores these characters.
 IGNORED_URL_CHARACTERS = re.compile(r"[\t\r\n]")
 BARE_URL = re.compile(
-    r"(?<![\w@.+-])(?:(?P<web>(?:https?://|www\.)\w[^\s<>\"\u3000-\u303f\uff00-\uff65]*)"
+    r"(?<![\w@.+-])(?:(?P<web>(?:https?://|www\.)(?u:\w)[^\s<>\"\u3000-\u303f\uff00-\uff65]*)"
     r"|[\w.+-]{1,64}@[a-z0-9-]{1,63}(?:\.[a-z0-9-]{1,63}){0,8}\.[a-z]{2,24}\b)",
     re.IGNORECASE | re.ASCII,
 )
+# Once the app has substituted a URL into markup, these would read as a placeholder or a character reference.
+SUBSTITUTION_HAZARD = re.compile(r"kithmail-\w+:|&(?=#|\w+;|(?:quot|amp|lt|gt)(?![a-z0-9=]))", re.IGNORECASE)
 TRAILING_PUNCTUATION = ".,;:!?'*»”’…"
 OPENING_BRACKETS = {")": "(", "]": "[", "}": "{"}
 
@@ -35,8 +37,8 @@ def normalize_image_url(url: str) -> str | None:
     link_url = normalize_link_url(url)
     if link_url is None or not WEB_URL.match(link_url):
         return None
-    # An encoded colon keeps a placeholder out of a URL that the app substitutes for another one.
-    return re.sub(r"(?i)(kithmail-\w+):", r"\1%3A", quote(link_url, safe="%/:?#[]@!$&*+,;=~"))
+    encoded_url = quote(link_url, safe="%/:?#[]@!$&*+,;=~")
+    return SUBSTITUTION_HAZARD.sub(lambda match: quote(match[0]), encoded_url)
 
 
 def link_bare_urls(span: TextSpan) -> list[TextSpan]:

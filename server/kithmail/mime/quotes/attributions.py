@@ -9,16 +9,22 @@ MAX_ATTRIBUTION_LENGTH = 400
 MAX_ATTRIBUTION_LINE_COUNT = 5
 # Two lines that are shorter than this together were not produced by wrapping.
 MIN_WRAPPED_LENGTH = 55
-MAX_NAME_WORD_COUNT = 6
+MAX_NAME_WORD_COUNT = 8
+NAME_PARTICLES = frozenset({"van", "der", "den", "von", "de", "da", "dos", "del", "la", "via"})
 DATE = re.compile(r"(?<!\d)(?:(?:19|20|25)\d\d|\d{1,2}([./-])\w{1,3}\1\d\d)(?!\d)")
 TIME = re.compile(r"(?<![\d.])\d{1,2}[:.h]\d\d(?!\.?\d)")
 EMAIL_ADDRESS = re.compile(r"\w@[\w-]+\.\w")
 FINAL_ADDRESS = re.compile(r"@[\w.-]+[ >)\]\"]*:?$")
 LEADING_DATE = re.compile(rf"[\W_]*(?:{DATE_PREPOSITION}\b.{{0,28}}?|(?:\S+ ){{0,2}})\d")
-SENTENCE_END = re.compile(
-    r"[a-zа-я]{5}[.!?] +[A-ZА-Я][a-zа-я]* [a-zа-я]{2}|\b(?:I|[Ww]e) (?:wrote|sent|said)"
+LEADING_PREPOSITION = re.compile(rf"{DATE_PREPOSITION}\b")
+FINAL_TIME = re.compile(r"\d:\d\d(?: [AP]M)?(?: [+-]\d{4})?(?: \(?[A-Z]{3,4}\)?)?,?$")
+BRACKETED_ADDRESS = re.compile(r"(?:[<(]|\[mailto:) ?[^\s<>()]+@")
+# A sentence boundary, the first person, or four lower-case words in a row.
+PROSE = re.compile(
+    r"[a-zа-я]{5}[.!?] +[A-ZА-Я][a-zа-я]* [a-zа-я]{2}|\b(?:I|[Ww]e) +[a-z:]"
+    r"|(?<!\S)(?:[a-zß-ÿа-я]{2,}[ :]+){4}"
 )
-BRACKETED_TEXT = re.compile(r'<[^<>]*>|\([^()]*\)|\[[^\[\]]*\]|"[^"]*"|\S+@\S+')
+BRACKETED_TEXT = re.compile(r'^In (?:message|article) |<[^<>]*>|\([^()]*\)|\[[^\[\]]*\]|"[^"]*"|\S+@\S+')
 USENET_REFERENCE = re.compile(r" (?:in message|im Newsbeitrag) news:\S+$")
 
 
@@ -30,7 +36,7 @@ def count_attribution_lines(texts: Sequence[str]) -> int:
     for end in range(1, len(texts) + 1):
         text = " ".join(texts[:end])
         remainder = " ".join(texts[1:end])
-        if DATE.search(remainder) and LEADING_DATE.match(remainder) and _has_author(remainder):
+        if DATE.search(remainder) and DATE.search(texts[0]) and _has_author(remainder):
             break
         is_complete = _is_complete(text)
         if (is_complete or not line_count) and is_attribution(text):
@@ -42,35 +48,48 @@ def count_attribution_lines(texts: Sequence[str]) -> int:
 
 def is_attribution(text: str) -> bool:
     """Return whether `text` is an attribution, given that a marked quote follows it."""
-    if len(text) > MAX_ATTRIBUTION_LENGTH or SENTENCE_END.search(text):
+    if len(text) > MAX_ATTRIBUTION_LENGTH or _is_prose(text):
         return False
     if is_unambiguous_attribution(text):
         return True
     has_leading_date = bool(LEADING_DATE.match(text))
+    has_timestamp = bool(DATE.search(text) and TIME.search(text))
+    has_date_and_address = has_leading_date and bool(DATE.search(text) and FINAL_ADDRESS.search(text))
     if not _is_complete(text):
-        return (
-            has_leading_date and bool(DATE.search(text) and FINAL_ADDRESS.search(text)) and text.endswith(">")
+        return (has_date_and_address and text.endswith(">")) or (
+            has_timestamp and bool(WRITING_VERB.search(text))
         )
     if WRITING_VERB.search(text):
-        return has_leading_date or _is_name(WRITING_VERB.split(text)[0])
+        return has_leading_date or has_timestamp or _is_name(WRITING_VERB.split(text)[0])
     if FINAL_ADDRESS.search(text):
-        return (has_leading_date and bool(DATE.search(text))) or _is_name(text)
-    return bool(DATE.search(text) and TIME.search(text)) and _is_name(re.split(r"\d", text)[0])
+        return has_date_and_address or _is_name(text)
+    return has_timestamp and _is_name(re.split(r"\d", text)[0])
 
 
 def is_unambiguous_attribution(text: str) -> bool:
     """Return whether only a mail client writes `text`, so that even unmarked lines below it are history."""
-    if len(text) > MAX_ATTRIBUTION_LENGTH or not _is_complete(text):
+    if len(text) > MAX_ATTRIBUTION_LENGTH or not _is_complete(text) or _is_prose(text):
         return False
     detail_count = sum(bool(pattern.search(text)) for pattern in (DATE, TIME, EMAIL_ADDRESS))
+    has_leading_date = bool(LEADING_DATE.match(text))
     if text.startswith(">>>"):
         return detail_count >= 2
-    if not WRITING_VERB.search(text):
-        return detail_count == 3 and bool(LEADING_DATE.match(text) and FINAL_ADDRESS.search(text))
-    author = WRITING_VERB.split(text)[0].strip()
+    verb = WRITING_VERB.search(text)
+    if verb is None:
+        address = BRACKETED_ADDRESS.search(text)
+        return (
+            detail_count == 3
+            and address is not None
+            and (has_leading_date or _is_name(text[: address.start()]))
+        )
+    author = text[: verb.start()].strip()
     if _is_name(author):
         return detail_count >= 2 or (detail_count == 1 and author.endswith(">"))
-    return detail_count == 3 or (detail_count == 2 and bool(LEADING_DATE.match(text)))
+    return detail_count == 3 or (detail_count == 2 and has_leading_date)
+
+
+def _is_prose(text: str) -> bool:
+    return PROSE.search(WRITING_VERB.sub("", BRACKETED_TEXT.sub("_", text))) is not None
 
 
 def _is_complete(text: str) -> bool:
@@ -89,6 +108,8 @@ def _can_continue(texts: Sequence[str]) -> bool:
     """Return whether the first of `texts` can be the start of a wrapped attribution."""
     if len(texts) < 2 or texts[0].endswith(("!", "?")) or re.search(r"(?:[a-z]{4}|\d)\.$", texts[0]):
         return False
+    if LEADING_PREPOSITION.match(texts[0]) and DATE.search(texts[0]) and FINAL_TIME.search(texts[0]):
+        return True
     is_wrapped = len(texts[0]) + len(texts[1]) >= MIN_WRAPPED_LENGTH
     if not (
         is_wrapped
@@ -100,10 +121,15 @@ def _can_continue(texts: Sequence[str]) -> bool:
     if LEADING_DATE.match(texts[0]) and DATE.search(texts[0]):
         return True
     has_name_and_address = "<" in texts[0] and _is_name(texts[0].partition("<")[0])
-    return has_name_and_address and bool(WRITING_VERB.search(texts[0]) or WRITING_VERB.match(texts[1]))
+    return has_name_and_address and bool(
+        DATE.search(texts[0].partition(">")[2])
+        or WRITING_VERB.search(texts[0])
+        or WRITING_VERB.match(texts[1])
+    )
 
 
 def _is_name(text: str) -> bool:
     """Return whether `text` is a person's name or handle, as opposed to a part of a sentence."""
     words = re.findall(r"[^\W\d_][\w.'-]*", BRACKETED_TEXT.sub("", text))
-    return len(words) <= MAX_NAME_WORD_COUNT and sum(word.islower() for word in words) <= 1
+    lower_case_count = sum(word.islower() and word not in NAME_PARTICLES for word in words)
+    return len(words) <= MAX_NAME_WORD_COUNT and lower_case_count <= 1

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from kithmail.mime.quotes.attributions import DATE, EMAIL_ADDRESS, TIME
+from kithmail.mime.quotes.attributions import BRACKETED_ADDRESS, DATE, EMAIL_ADDRESS, TIME
 from kithmail.mime.quotes.vocabulary import FIELD_LABELS
 
 MAX_HEADER_BLOCK_LINE_COUNT = 30
@@ -11,7 +11,6 @@ MAX_CONTINUATION_COUNT = 2
 # Asterisks are the plain-text form of a bold label.
 FIELD = re.compile(r"[*|]? ?([^\W\d_][^:*<>@/,]{0,24}?) ?\*?:(?!//)")
 EMBEDDED_LABEL = re.compile(r"([A-ZА-Я][a-zа-я]{1,12}) ?: ")
-BRACKETED_ADDRESS = re.compile(r"(?:<|\[mailto:)[^\s<>]+@")
 
 
 def count_header_block_lines(texts: Sequence[str]) -> int:
@@ -20,6 +19,8 @@ def count_header_block_lines(texts: Sequence[str]) -> int:
     if not first_field or not (_get_role(first_field[1]) or BRACKETED_ADDRESS.search(texts[0])):
         return 0
     fields, line_count = _read_fields(texts)
+    if _is_patch_header(fields):
+        return 0
     if _get_role(first_field[1]):
         return line_count if _has_known_fields(fields) else 0
     return line_count if _has_header_structure(fields) else 0
@@ -55,6 +56,11 @@ def _read_fields(texts: Sequence[str]) -> tuple[list[tuple[str | None, str]], in
     return fields, line_count
 
 
+def _is_patch_header(fields: list[tuple[str | None, str]]) -> bool:
+    """The output of `git format-patch` starts with From, Date and Subject, and it is new text."""
+    return any("[PATCH" in text for _, text in fields) and all(role != "to" for role, _ in fields)
+
+
 def _has_known_fields(fields: list[tuple[str | None, str]]) -> bool:
     """An itinerary also has From, To and Date, but neither a subject nor an address in those fields."""
     roles = {role for role, _ in fields}
@@ -66,6 +72,8 @@ def _has_known_fields(fields: list[tuple[str | None, str]]) -> bool:
         return {"from", "date", "subject"} <= roles or {"from", "to", "subject"} <= roles
     # Yahoo's text part has all fields on one line.
     roles |= set(map(_get_role, EMBEDDED_LABEL.findall(fields[0][1])))
+    if {"from", "to"} <= roles and BRACKETED_ADDRESS.search(fields[0][1]):
+        return True
     return "date" in roles or {"from", "subject"} <= roles
 
 

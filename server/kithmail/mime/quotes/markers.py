@@ -17,8 +17,10 @@ from kithmail.mime.quotes.vocabulary import FORWARDED_MESSAGE, ORIGINAL_MESSAGE
 
 FORMAT_CHARACTERS = re.compile(rf"[{INVISIBLE_CHARACTERS}\u202a-\u202e\u2066-\u2069]")
 # Every marker has one of these in its first line, which lets most lines skip all other patterns.
-MARKER_HINT = re.compile(r"[:@]|\d\d|[-_=—]{2}|wrote")
-TITLED_SEPARATOR = re.compile(r"[*# ]*(?:[-_=—]{2,}|#-) ?([^-_=—].{2,100}?) ?(?:[-_=—]{2,}|-#)")
+MARKER_HINT = re.compile(r"[:@]|\d\d|[-_=‐—]{2}|wrote|Original")
+# Matching is slow, and a pasted log makes every line a candidate. Later lines stay visible.
+MAX_CANDIDATE_COUNT = 2000
+TITLED_SEPARATOR = re.compile(r"[*# ]*(?:[-_=‐—]{2,}|#-) ?([^-_=‐—].{2,100}?) ?(?:[-_=‐—]{2,}|-#)")
 
 # attribution: introduces lines that have quote markers. history: introduces unmarked lines, up to the end.
 MarkerKind = Literal["attribution", "history", "forward"]
@@ -32,8 +34,8 @@ class Marker:
 
 
 def normalize_text(text: str) -> str:
-    text = FORMAT_CHARACTERS.sub("", text[: 2 * MAX_ATTRIBUTION_LENGTH])
-    return collapse_whitespace(text).replace("：", ":")
+    text = text[: 2 * MAX_ATTRIBUTION_LENGTH]
+    return collapse_whitespace(text if text.isascii() else FORMAT_CHARACTERS.sub("", text).replace("：", ":"))
 
 
 def annotate_markers(lines: list[Line]) -> list[Marker]:
@@ -65,19 +67,26 @@ class MarkerFinder:
     def __init__(self, lines: list[Line]) -> None:
         self.texts = [normalize_text(line.text) for line in lines]
         self._lines = lines
+        self._candidate_count = 0
 
     def match_marker(self, start: int) -> Marker | None:
+        self._candidate_count += 1
+        if self._candidate_count > MAX_CANDIDATE_COUNT:
+            return None
         text = self.texts[start]
         separator = TITLED_SEPARATOR.match(text)
-        if separator or text.endswith(":"):
+        is_bare_title = ORIGINAL_MESSAGE.fullmatch(text.rstrip(" :")) is not None
+        if separator or is_bare_title or text.endswith(":"):
             title = separator[1] if separator else text
             block_end = self._match_header_block(self._skip_blank_lines(start + 1))
             # Gmail uses its attribution markup with a separator only in a forward.
             is_gmail_forward = separator and self._lines[start].region == "attribution"
-            if separator and ORIGINAL_MESSAGE.search(title):
+            if (separator and ORIGINAL_MESSAGE.search(title)) or (is_bare_title and block_end):
                 return self._build_marker(start, block_end or start + 1, is_unambiguous=True)
             if is_gmail_forward or ((separator or block_end) and FORWARDED_MESSAGE.search(title)):
                 return Marker("forward", start, block_end or start + 1)
+            if separator and block_end:
+                return self._build_marker(start, block_end, is_unambiguous=True)
         if end := self._match_header_block(start):
             return self._build_marker(start, end, is_unambiguous=True)
         texts = self._get_window(start, MAX_ATTRIBUTION_LINE_COUNT)

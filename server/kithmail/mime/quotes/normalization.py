@@ -2,18 +2,25 @@
 
 import re
 from collections.abc import Iterator
-from itertools import groupby
+from itertools import groupby, pairwise
 
-from kithmail.mime.lines import Line
+from kithmail.mime.lines import INVISIBLE_CHARACTERS, Line
 from kithmail.mime.plain_lines import match_quote_prefix
-from kithmail.mime.quotes.attributions import DATE, is_attribution, is_unambiguous_attribution
+from kithmail.mime.quotes.attributions import (
+    DATE,
+    MAX_ATTRIBUTION_LENGTH,
+    is_attribution,
+    is_unambiguous_attribution,
+)
 from kithmail.mime.quotes.markers import normalize_text
-from kithmail.mime.quotes.vocabulary import DATE_PREPOSITION
+from kithmail.mime.quotes.vocabulary import DATE_PREPOSITION, WRITING_VERB
 
 # Supercite's "Jane> ", a vertical bar, or the indentation of Outlook for Mac.
 ALTERNATIVE_PREFIX = re.compile(r" {0,4}[A-Z][A-Za-z]{0,11}>(?= |$)|\||\t| {4}")
 AMBIGUOUS_PREFIXES = {"|", "\t", "    "}
 ATTRIBUTION_START = re.compile(rf"(?:--- ?)?{DATE_PREPOSITION} (?=.{{0,25}}\d)")
+ATTRIBUTION_END = re.compile(rf"(?:{WRITING_VERB.pattern})\s?:")
+CONTENT_CHARACTER = re.compile(rf"[^-_=*\s{INVISIBLE_CHARACTERS}]")
 MAX_SPLIT_LINE_LENGTH = 5000
 
 
@@ -37,15 +44,25 @@ def _convert_to_quote(line: Line, prefix_length: int, depth: int) -> Line:
 
 
 def _split_attribution(line: Line) -> list[Line]:
-    """Split a line in which the attribution directly follows the new text."""
+    """Give an attribution a line of its own when it shares one with the new text or with the quote."""
     text = line.text
-    if not line.quote_depth and len(text) <= MAX_SPLIT_LINE_LENGTH and text.rstrip().endswith(":"):
-        for match in reversed(list(ATTRIBUTION_START.finditer(text))):
-            attribution = normalize_text(text[match.start() :])
-            if DATE.search(attribution) and is_unambiguous_attribution(attribution):
-                if normalize_text(text[: match.start()]).strip("-_=* "):
-                    return [line.slice_text(0, match.start()), line.slice_text(match.start(), len(text))]
+    if line.quote_depth or ":" not in text or len(text) > MAX_SPLIT_LINE_LENGTH or not DATE.search(text):
+        return [line]
+    ending = ATTRIBUTION_END.search(text)
+    end = ending.end() if ending else len(text)
+    starts = [
+        match.start() for match in ATTRIBUTION_START.finditer(text, max(end - MAX_ATTRIBUTION_LENGTH, 0), end)
+    ]
+    for start in reversed(starts):
+        attribution = normalize_text(text[start:end])
+        if DATE.search(attribution) and is_unambiguous_attribution(attribution):
+            has_text_before = CONTENT_CHARACTER.search(text, 0, start)
+            has_text_after = CONTENT_CHARACTER.search(text, end)
+            # Without an address, a sentence that continues may be the author's own account of a message.
+            if has_text_after and "@" not in attribution:
                 break
+            offsets = {0, start if has_text_before else 0, end if has_text_after else 0, len(text)}
+            return [line.slice_text(*bounds) for bounds in pairwise(sorted(offsets))]
     return [line]
 
 

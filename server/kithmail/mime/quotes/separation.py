@@ -11,6 +11,7 @@ from kithmail.mime.quotes.signatures import annotate_signatures
 from kithmail.mime.quotes.vocabulary import FORWARD_SUBJECT, INLINE_ANSWER_NOTICE, SIGN_OFF
 
 SEPARATOR = re.compile(r"\s*[-_=*~—]{2,}\s*")
+FULL_NAME = re.compile(r"[A-ZА-Я]\w+(?: [A-ZА-Я][\w.-]*){1,2}(?<!\.)|[-–—~] ?[A-ZА-Я]\w+")
 MAX_SHORT_LINE_LENGTH = 45
 MAX_SIGN_OFF_LINE_COUNT = 4
 
@@ -35,11 +36,10 @@ def separate_quotes(lines: list[Line], subject: str, *, follows_text: bool) -> t
         for line in head:
             line.region = None if line.region == "signature" else line.region
 
-    segments = _build_segments(head)
-    if all(segment.is_quote for segment in segments) and not follows_text:
+    if not follows_text and not any(_is_new(line) and not _is_separator(line) for line in head):
         return lines[:history_start], lines[history_start:]
     collapsed_indexes = {index for index, line in enumerate(head) if _is_signature(line)}
-    for segment in _select_collapsed_segments(segments):
+    for segment in _select_collapsed_segments(_build_segments(head)):
         collapsed_indexes.update(range(_skip_separators(head, segment.indexes[0]), segment.indexes[-1] + 1))
     visible = [line for index, line in enumerate(head) if index not in collapsed_indexes or line.is_blank]
     collapsed = [line for index, line in enumerate(head) if index in collapsed_indexes or line.is_blank]
@@ -71,9 +71,15 @@ def _find_boundaries(lines: list[Line], *, has_forward_subject: bool) -> tuple[i
 
 def _has_answer_below(lines: list[Line]) -> bool:
     new_lines = [line for line in lines if not line.is_blank and not _is_quoted(line)]
-    return _is_greeting(new_lines) or bool(
-        INLINE_ANSWER_NOTICE.search(" ".join(line.text for line in new_lines))
-    )
+    if _is_greeting(new_lines) or _is_introduction(new_lines[-1]):
+        return True
+    return INLINE_ANSWER_NOTICE.search(" ".join(line.text for line in new_lines)) is not None
+
+
+def _is_introduction(line: Line) -> bool:
+    """Return whether `line` is a sentence with which the author presents the lines below it."""
+    text = line.text.strip()
+    return text.endswith(":") and " " in text and text.rstrip(" \N{NO-BREAK SPACE}:")[-1:].isalpha()
 
 
 def _build_segments(lines: list[Line]) -> list[Segment]:
@@ -87,7 +93,8 @@ def _build_segments(lines: list[Line]) -> list[Segment]:
 def _select_collapsed_segments(segments: list[Segment]) -> list[Segment]:
     segments = list(segments)
     collapsed = []
-    if len(segments) >= 3 and not segments[-1].is_quote and _is_closing(segments[-1].lines):
+    ends_with_text = len(segments) >= 3 and not segments[-1].is_quote
+    if ends_with_text and (_is_closing(segments[-1].lines) or _is_top_post(segments)):
         segments.pop()
     if segments and segments[-1].is_quote and _is_history(segments):
         collapsed.append(segments.pop())
@@ -106,7 +113,7 @@ def _is_history(segments: list[Segment]) -> bool:
         return True
     first_line = quote.lines[0]
     has_reply_markup = first_line.spans is None or first_line.region == "history"
-    is_introduced = len(segments) > 1 and segments[-2].lines[-1].text.rstrip().endswith(":")
+    is_introduced = len(segments) > 1 and _is_introduction(segments[-2].lines[-1])
     # A depth of 3 on its own is the prompt of a pasted Python session.
     is_prompt = all(line.quote_depth == 3 for line in quote.lines)
     return has_reply_markup and not is_introduced and not is_prompt
@@ -120,6 +127,17 @@ def _is_closing(lines: list[Line]) -> bool:
     if len(texts) > MAX_SIGN_OFF_LINE_COUNT or any(len(text) > MAX_SHORT_LINE_LENGTH for text in texts):
         return False
     return bool(SIGN_OFF.match(texts[0]))
+
+
+def _is_top_post(segments: list[Segment]) -> bool:
+    """Return whether the only quote is a whole message, so that the text below it is not an inline answer."""
+    quote = segments[1]
+    if len(segments) != 3 or not _is_attributed(quote):
+        return False
+    is_untrimmed = quote.lines[-1].quote_depth > 1 or any(
+        line.text.strip() == "--" or SIGN_OFF.fullmatch(line.text.strip()) for line in quote.lines
+    )
+    return is_untrimmed or FULL_NAME.fullmatch(segments[2].lines[0].text.strip()) is not None
 
 
 def _is_greeting(lines: list[Line]) -> bool:

@@ -11,7 +11,8 @@ def _compile_alternatives(template: str, alternatives: str) -> re.Pattern[str]:
 WRITING_VERB = _compile_alternatives(
     r"\b(?:%s)(?!\w)|写道|寫道|書きました|のメッセージ|のメール|작성|เขียนว่า|लिखा",
     r"""
-    wrote|writes|sent|said|quoting|a écrit|schrieb|schreibt|geschrieben|zitat von|schreef|geschreven|citeren
+    wrote|writes|(?:sent|said)(?=:$)|^quoting|^excerpts from|a écrit|schrieb|schreibt|geschrieben|zitat von
+    schreef|(?:het volgende )?geschreven|citeren
     escribió|escreveu|va escriure|ha escrit|ha scritto|scrisse|a scris|skrev|skriver|skrifaði|kirjoitti
     kirjutas|rašė|rakstīja|napisał(?:a|\(-?a\))?|pisze|nap[ií]?sal(?:a|\(a\))?|napisao(?:/la)?|írta|yazdı
     έγραψε|(?:на)?писал(?:а|\(а\))?|пишет|пише|написав|написа|đã viết|menulis|كتب|نوشت|כתבה?|מאת
