@@ -24,6 +24,7 @@ module.exports = defineConfig([
   globalIgnores([
     'server/',
     'public/sqlite/',
+    'dev/public/',
     'dist/',
     'build/',
     'android/',
