@@ -45,7 +45,7 @@ class ChangeRelay:
                     self._server.emit("changed", asdict(notice), to=session_id)
         finally:
             if self._watchers.pop(session_id, None):
-                self._server.server.disconnect(session_id)
+                self._server.server.disconnect(session_id)  # type: ignore[attr-defined]
 
 
 def _get_session_id() -> str:
@@ -54,7 +54,7 @@ def _get_session_id() -> str:
 
 
 def init_live_updates(app: Flask) -> None:
-    server = SocketIO(
+    server = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
         # HTTP long-polling would need sticky sessions.

@@ -64,7 +64,7 @@ def test_skeleton_omits_the_attachment_of_a_forwarded_message():
 
 def test_malformed_structure_falls_back_to_the_whole_message(account, imap_proxy):
     [uid] = account.add_messages(build_raw_message(text="Readable", attachments=[("a.bin", LARGE_CONTENT)]))
-    imap_proxy.replacements[r"BODYSTRUCTURE .*\r"] = 'BODYSTRUCTURE ("text"))\r'
+    imap_proxy.replacements['(?i)"octet-stream"'] = "NIL"
 
     assert account.fetch_body(uid)["visibleText"] == "Readable"
 

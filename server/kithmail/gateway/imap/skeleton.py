@@ -8,6 +8,8 @@ from kithmail.mime.content import TEXT_TYPES
 
 # A larger part that is not the text of the message, such as winmail.dat, is listed as a file.
 MAX_CONTAINER_BYTES = 12 * 1024 * 1024
+# RFC 2046 section 5.1: only a part of these types can have an empty header.
+DEFAULT_TYPES = ("text/plain", "message/rfc822")
 
 
 class Skeleton:
@@ -36,7 +38,7 @@ class Skeleton:
         if part.children:
             for child in part.children:
                 self._segments += [b"--%b\r\n" % part.boundary, f"{child.section}.MIME"]
-                if child.filename:
+                if child.mime_type not in DEFAULT_TYPES:
                     self._non_empty_sections.append(f"{child.section}.MIME")
                 self._add_content(child)
                 self._segments.append(b"\r\n")
