@@ -12,7 +12,7 @@ CHUNK_BYTES = 64 * 1024
 
 
 async def copy_stream(reader: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None:
-    with closing(writer), suppress(ConnectionError):
+    with closing(writer), suppress(ConnectionError, ssl.SSLError):
         while chunk := await reader.read(CHUNK_BYTES):
             writer.write(chunk)
             await writer.drain()
