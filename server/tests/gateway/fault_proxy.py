@@ -12,6 +12,7 @@ class FaultProxy:
     def __init__(self, loop, upstream_port, server_context=None, client_context=None):
         self.commands = []
         self.response_byte_count = 0
+        self.closed_connection_count = 0
         # Pattern -> replacement, applied to each line of the server.
         self.replacements = {}
         # When set, the connection is cut in place of the next line of the server that matches.
@@ -72,6 +73,7 @@ class FaultProxy:
             task.cancel()
         client_writer.transport.abort()
         server_writer.transport.abort()
+        self.closed_connection_count += 1
 
     async def _forward_commands(self, reader, client_writer, server_writer):
         with suppress(OSError):
