@@ -3,6 +3,7 @@ import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 
 import { AddAccountScreen } from '../features/accounts/AddAccountScreen';
 import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
+import { ConversationScreen } from '../features/conversation/ConversationScreen';
 import { MailScreen } from '../features/conversation-list/MailScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 
@@ -20,5 +21,6 @@ export const ONBOARDING_SCREENS = {
 
 /** The screens that cover the tab bar. */
 export const STACK_SCREENS = {
+  Conversation: ConversationScreen,
   AddAccount: AddAccountScreen,
 };

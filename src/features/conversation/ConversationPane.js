@@ -1,0 +1,56 @@
+import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dimensions } from 'react-native';
+
+import { ConversationView } from './ConversationView';
+import {
+  clearOpenConversation,
+  navigateToOpenConversation,
+  useOpenConversationStore,
+} from './useOpenConversation';
+import { EmptyState } from '../../ui/EmptyState';
+import { SIZES } from '../../ui/tokens';
+
+/** While its screen has the focus, the pane shows the open conversation and hands it over on rotation. */
+function usePaneRegistration(paneKey) {
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      useOpenConversationStore.setState({ paneKey, isPaneFocused: true });
+      const removeListener = navigation.addListener('beforeRemove', clearOpenConversation);
+      // The pane unmounts in a narrow window, so an effect of the layout change would never run.
+      const subscription = Dimensions.addEventListener('change', ({ window: { width } }) => {
+        const isOpen = useOpenConversationStore.getState().conversationId !== null;
+        if (isOpen && width < SIZES.wideLayoutWidth) navigateToOpenConversation(navigation, false);
+      });
+      return () => {
+        useOpenConversationStore.setState({ isPaneFocused: false });
+        removeListener();
+        subscription.remove();
+      };
+    }, [navigation, paneKey]),
+  );
+}
+
+/** The detail pane of a SplitView whose list opens conversations. */
+export function ConversationPane() {
+  const { t } = useTranslation('conversation');
+  const route = useRoute();
+  const { conversationId, messageId, visibility, requestId, paneKey } = useOpenConversationStore();
+  usePaneRegistration(route.key);
+
+  if (conversationId === null || paneKey !== route.key) {
+    return (
+      <EmptyState icon={BubbleChatIcon} title={t('noSelection.title')} message={t('noSelection.message')} />
+    );
+  }
+  return (
+    <ConversationView
+      key={requestId}
+      target={{ conversationId, messageId, visibility }}
+      onClose={clearOpenConversation}
+    />
+  );
+}
