@@ -7,6 +7,8 @@ const DEFAULT_SETTINGS = {
   /** 'system' or a language code of the catalog. */
   language: 'system',
   listPaneWidth: 360,
+  /** The account that the conversation list shows, or null for all accounts. */
+  selectedAccountId: null,
 };
 
 /** Returns a zustand store of the small settings, loaded from and saved to `storage`. */

@@ -1,0 +1,66 @@
+import { buildMessageFilter } from './listViews';
+import { attachParticipants } from '../conversations';
+
+/** These views read the conversation summaries. The others aggregate their messages. */
+const SUMMARY_CONDITIONS = {
+  main: "state = 'active'",
+  unread: 'unread_count > 0',
+  archive: "state = 'archived'",
+};
+
+/** Builds the query for the ordered `(conversation_id, message_id, unread_count)` entries of `view`. */
+async function buildEntryQuery(connection, view) {
+  const { kind, accountId } = view;
+  if (kind in SUMMARY_CONDITIONS) {
+    return {
+      sql: `SELECT id AS conversation_id, last_message_id AS message_id, unread_count, is_pinned AS pin_rank
+        FROM conversations
+        WHERE ${SUMMARY_CONDITIONS[kind]} AND account_id = coalesce(?, account_id)
+        ORDER BY is_pinned DESC, last_message_at DESC, last_message_id DESC`,
+      parameters: [accountId],
+    };
+  }
+  const { condition, parameters } = await buildMessageFilter(connection, view);
+  return {
+    // With max(), SQLite takes a bare column from the row that has the maximum.
+    sql: `SELECT conversation_id, id AS message_id, sum(NOT is_seen) AS unread_count, 0 AS pin_rank, max(date)
+      FROM messages WHERE ${condition} AND account_id = coalesce(?, account_id)
+      GROUP BY +conversation_id ORDER BY max(date) DESC`,
+    parameters: [...parameters, accountId],
+  };
+}
+
+/** Spam contributes no correspondent names, so an unknown sender is named by the row's own message. */
+function applySenderName(row) {
+  const participants = row.participants.map((person) =>
+    person.name === '' && person.email === row.sender?.email ? { ...person, name: row.sender.name } : person,
+  );
+  return { ...row, participants };
+}
+
+/**
+ * Returns the first `limit` conversations of `view`, each with the latest message that the view contains.
+ * @param {import('./listViews').ListView} view
+ */
+export async function listConversationRows(connection, view, limit) {
+  const { sql, parameters } = await buildEntryQuery(connection, view);
+  const rows = await connection.getAll(
+    `SELECT conversations.id, conversations.account_id, conversations.participant_key, state, is_pinned, is_muted,
+       conversations.receiving_address, color, entry.unread_count, message_id, date, is_outgoing,
+       has_attachments, has_body, snippet, headers_json -> 'sender' AS sender_json,
+       headers_json ->> 'subject' AS subject
+     FROM (${sql} LIMIT ?) AS entry
+       CROSS JOIN conversations ON conversations.id = entry.conversation_id
+       CROSS JOIN messages ON messages.id = message_id
+       LEFT JOIN identities ON identities.account_id = conversations.account_id
+         AND address = iif(visibility = 'feed', conversations.receiving_address, messages.receiving_address)
+     ORDER BY pin_rank DESC, date DESC, message_id DESC`,
+    [...parameters, limit],
+  );
+  return (await attachParticipants(connection, rows)).map(applySenderName);
+}
+
+export async function listUnreadConversationIds(connection, view) {
+  const { sql, parameters } = await buildEntryQuery(connection, view);
+  return connection.getColumn(`SELECT conversation_id FROM (${sql}) WHERE unread_count > 0`, parameters);
+}
