@@ -34,7 +34,7 @@ FORM_BODY = {"required": True, "content": {"multipart/form-data": {"schema": Out
 def parse_outgoing_form() -> tuple[OutgoingMessage, list[IO[bytes]]]:
     try:
         message: OutgoingMessage = derive_schema(OutgoingMessage)().loads(request.form.get("message", ""))
-    except (ValidationError, ValueError) as error:
+    except (RecursionError, ValidationError, ValueError) as error:
         raise InvalidRequestError(f"The form field `message` is invalid: {error}") from error
 
     contents = [file.stream for file in request.files.getlist("files")]

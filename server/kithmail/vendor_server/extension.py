@@ -1,13 +1,10 @@
-import hmac
-
 from flask import Flask
-from flask_jwt_extended import JWTManager
-from jwt import Key
 
 from kithmail.authentication import register_store_provider
 from kithmail.settings import Settings
 from kithmail.vendor_server.accounts.commands import users_group
 from kithmail.vendor_server.accounts.sessions import TOKEN_PREFIX
+from kithmail.vendor_server.accounts.signing_keys import init_signing_keys
 from kithmail.vendor_server.blob_storage import create_blob_storage
 from kithmail.vendor_server.commands import finish_restore, reparse_messages, run_lmtp
 from kithmail.vendor_server.provider import VendorStoreProvider
@@ -18,14 +15,7 @@ def init_vendor_server(app: Flask, settings: Settings) -> None:
     app.extensions["vendor_server_settings"] = settings
     if settings.blob_storage_url:
         app.extensions["blob_storage"] = create_blob_storage(settings.blob_storage_url)
-    # The gateway uses SECRET_KEY too, so the signing key is derived from it.
-    signing_key = hmac.digest(settings.secret_key.get_secret_value().encode(), b"vendor session", "sha256")
-    app.config.update(
-        JWT_SECRET_KEY=Key.load(signing_key.hex(), "HS256"),
-        JWT_ACCESS_TOKEN_EXPIRES=settings.session_lifetime,
-        JWT_COOKIE_CSRF_PROTECT=False,
-    )
-    JWTManager(app)
+    init_signing_keys(app, settings)
     init_tasks(app, settings)
     register_store_provider(app, TOKEN_PREFIX, VendorStoreProvider())
     for command in (users_group, run_lmtp, reparse_messages, finish_restore):

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import jwt
 import pytest
+from pydantic import SecretStr
 from sqlalchemy import update
 
 from kithmail.database import db
@@ -134,3 +135,16 @@ def test_cleanup_deletes_only_expired_sessions(app, account, recipient):
         delete_expired_sessions()
 
     assert [get_profile_status(account), get_profile_status(recipient)] == [401, 200]
+
+
+@pytest.mark.parametrize(("is_old_key_kept", "expected_status"), [(True, 200), (False, 401)])
+def test_token_survives_a_key_rotation_only_while_its_key_is_kept(
+    create_configured_app, settings, account, is_old_key_kept, expected_status
+):
+    previous_secret_keys = [settings.secret_key] if is_old_key_kept else []
+    rotated_app = create_configured_app(
+        secret_key=SecretStr("n" * 64), previous_secret_keys=previous_secret_keys
+    )
+    account.client = rotated_app.test_client()
+
+    assert get_profile_status(account) == expected_status

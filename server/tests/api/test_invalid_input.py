@@ -1,0 +1,51 @@
+import pytest
+
+from tests.contract.mail.factories import build_outgoing_message
+from tests.vendor_server.fixtures import put_contact
+
+REQUESTS = {
+    "email": lambda account, text: account.post("/session", email=text, password="password"),
+    "password": lambda account, text: account.post("/session", email=account.email, password=text),
+    "search text": lambda account, text: account.post_to_mailbox("search", text=text, limit=1),
+    "list item": lambda account, text: account.post(
+        "/collections/objects", collectionId="tasks", names=[text]
+    ),
+    "object text": put_contact,
+    "html": lambda account, text: account.send(
+        build_outgoing_message(account.email, account.email, html=text)
+    ),
+    "nested field": lambda account, text: account.send(
+        build_outgoing_message(account.email, to=[{"name": text, "email": account.email}])
+    ),
+    "field name": lambda account, text: account.request("POST", "/mailboxes", json={text: 1}),
+}
+MALFORMED_DOCUMENTS = {"deeply nested": "[" * 100_000, "huge integer": "1" * 5000, "truncated": "{"}
+
+
+@pytest.mark.parametrize("text", ["a\x00", "a\ud83d"], ids=["NUL", "lone surrogate"])
+@pytest.mark.parametrize("location", REQUESTS)
+def test_string_that_cannot_be_stored_is_refused(account, location, text):
+    assert REQUESTS[location](account, text).json["code"] == "invalid_request"
+
+
+def test_surrogate_pair_is_accepted(account):
+    assert put_contact(account, "Mara \N{GRINNING FACE}").status_code == 200
+
+
+@pytest.mark.parametrize("name", MALFORMED_DOCUMENTS)
+def test_malformed_json_body_is_refused(client, name):
+    response = client.post("/session", data=MALFORMED_DOCUMENTS[name], content_type="application/json")
+
+    assert response.json["code"] == "invalid_request"
+
+
+@pytest.mark.parametrize("name", MALFORMED_DOCUMENTS)
+def test_malformed_json_form_field_is_refused(account, name):
+    response = account.request("POST", "/drafts", data={"message": MALFORMED_DOCUMENTS[name]})
+
+    assert response.json["code"] == "invalid_request"
+
+
+@pytest.mark.parametrize("uids", [[1] * 100_000, "1" * 11_000_000], ids=["values", "bytes"])
+def test_oversized_json_body_is_refused(account, uids):
+    assert account.post_to_mailbox("expunge", uids=uids).json["code"] == "too_large"
