@@ -7,23 +7,13 @@ import sys
 import unicodedata
 from pathlib import Path
 
+from dev.inspect.message import read_message
 from kithmail.mime import extract_attachment, parse_body, parse_headers
 
 MIN_REPLY_PASS_RATE = 0.97
-CONTENT_TYPES_BY_SUFFIX = {
-    ".txt": b"text/plain; charset=utf-8",
-    ".html": b"text/html; charset=utf-8",
-    ".tnef": b"application/ms-tnef; name=winmail.dat",
-}
 REMOTE_SOURCE = re.compile(
     r"""(?:\b(?:src|srcset|background)=|url\(|@import)\W*(?:https?:)?//""", re.IGNORECASE
 )
-
-
-def read_message(path: Path) -> bytes:
-    """Return the file as a message, with a header added to a bare body."""
-    content_type = CONTENT_TYPES_BY_SUFFIX.get(path.suffix)
-    return (b"Content-Type: %s\r\n\r\n" % content_type if content_type else b"") + path.read_bytes()
 
 
 def normalize_text(text: str) -> str:

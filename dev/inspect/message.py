@@ -10,6 +10,11 @@ from typing import Any
 from kithmail.mime import MAX_MESSAGE_BYTES, parse_body, parse_headers
 from kithmail.records.bodies import Block, MessageBody, TextSpan
 
+CONTENT_TYPES_BY_SUFFIX = {
+    ".txt": b"text/plain; charset=utf-8",
+    ".html": b"text/html; charset=utf-8",
+    ".tnef": b"application/ms-tnef; name=winmail.dat",
+}
 ERRORS_BY_STATUS = {
     "unparseable": "The message cannot be parsed.",
     "too_large": "The message exceeds the size limit.",
@@ -19,10 +24,18 @@ TAGS_BY_STYLE = {"bold": "b", "italic": "i", "underline": "u", "strikethrough": 
 TAGS_BY_KIND = {"paragraph": "p", "heading": "h2", "list_item": "li", "preformatted": "pre"}
 
 
+def read_message(path: Path) -> bytes:
+    """Return the file as a message, with a header added to a bare body."""
+    with path.open("rb") as stream:
+        raw = stream.read(MAX_MESSAGE_BYTES + 1)
+    content_type = CONTENT_TYPES_BY_SUFFIX.get(path.suffix)
+    is_bare_body = content_type and parse_headers(raw).message_id is None
+    return b"Content-Type: %s\r\n\r\n%s" % (content_type, raw) if is_bare_body else raw
+
+
 def inspect_message(file: str) -> dict[str, Any]:
     try:
-        with Path(file).open("rb") as stream:
-            raw = stream.read(MAX_MESSAGE_BYTES + 1)
+        raw = read_message(Path(file))
     except OSError as error:
         return {"file": file, "error": error.strerror}
     headers, body = parse_headers(raw), parse_body(raw)

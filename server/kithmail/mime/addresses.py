@@ -17,7 +17,7 @@ MAX_FIELD_LENGTH = 64 * 1024
 MAX_CACHED_FIELD_LENGTH = 300
 RECEIVED_ADDRESS = re.compile(r'(?:"[^"]+"|[^\s@<>"]+)@[^\s@<>"]+')
 # In "boss@example.org <other@example.net>", the first address is only a display name.
-UNQUOTED_NAME_WITH_ADDRESS = re.compile(r'("(?:\\.|[^"\\])*+"?)|(?<![^,])[^",:;<>()@]*+@[^",:;<>()]*+(?=<)')
+UNQUOTED_NAME_WITH_ADDRESS = re.compile(r'("(?:\\.|[^"\\])*"?)|(?<![^,])[^",:;<>()@]*+@[^",:;<>()]*+(?=<)')
 ATOM = r"[A-Za-z0-9!#$%&'*+/=?^_`{|}~-]+"
 # RFC 5321 sections 4.1.2 and 4.5.3.1.3.
 LOCAL_PART = re.compile(rf'{ATOM}(?:\.{ATOM})*|"[ !#-\[\]-~]+"')

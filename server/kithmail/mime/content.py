@@ -22,6 +22,7 @@ SIGNATURE_TYPES = frozenset(
     {"application/pgp-signature", "application/pkcs7-signature", "application/x-pkcs7-signature"}
 )
 SMIME_TYPES = frozenset({"application/pkcs7-mime", "application/x-pkcs7-mime"})
+HTML_DOCUMENT_START = re.compile(rb"\s*<(?:!doctype )?html[\s>]", re.IGNORECASE)
 META_CHARSET = re.compile(rb"<meta[^<>]{1,200}charset=[\"']?([\w-]+)", re.IGNORECASE)
 # Each level of enclosure is parsed again, so messages beyond this total are listed as files.
 MAX_EXPANDED_BYTES = 8 * 1024 * 1024
@@ -138,7 +139,9 @@ class MessageContent:
         if (part.filename or mime_type.startswith("message/")) and mime_type not in TEXT_TYPES:
             return False
         role: TextRole = "report" if mime_type in REPORT_TYPES else "own"
-        self._add_text(TextPart(decode_text(content, _get_charset(part, content)), _get_format(part), role))
+        self._add_text(
+            TextPart(decode_text(content, _get_charset(part, content)), _get_format(part, content), role)
+        )
         return True
 
     def _add_text(self, text_part: TextPart) -> None:
@@ -187,8 +190,8 @@ def _get_charset(part: Part, content: bytes) -> str:
     return charset
 
 
-def _get_format(part: Part) -> TextFormat:
-    if part.mime_type == "text/html":
+def _get_format(part: Part, content: bytes) -> TextFormat:
+    if part.mime_type == "text/html" or ("content-type" not in part and HTML_DOCUMENT_START.match(content)):
         return "html"
     if part.get_parameter("format").lower() != "flowed":
         return "plain"

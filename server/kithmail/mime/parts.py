@@ -1,5 +1,6 @@
 """The MIME tree of a message, with IMAP section numbers (RFC 3501 section 6.4.5)."""
 
+import binascii
 from collections.abc import Iterator
 from email.feedparser import BytesFeedParser
 from email.message import Message
@@ -8,6 +9,7 @@ from functools import cached_property
 from itertools import count
 from typing import Any, cast
 
+from kithmail.mime.base64_runs import Base64Runs
 from kithmail.mime.decoding import (
     decode_encoded_words,
     decode_raw_field,
@@ -43,10 +45,11 @@ RAW_FIELD_POLICY = RawFieldPolicy()
 class Part(Message):
     """A MIME entity that enforces the depth and part count limits while the parser builds the tree."""
 
-    def __init__(self, policy: Any = RAW_FIELD_POLICY) -> None:
+    def __init__(self, policy: Any, runs: Base64Runs) -> None:
         super().__init__(policy)
         self.depth = 0
         self.part_counter = count(1)
+        self._runs = runs
 
     def attach(self, payload: Any) -> None:
         payload.set_parent(self)
@@ -94,7 +97,15 @@ class Part(Message):
         return decode_encoded_words(decode_raw_field(value))
 
     def decode_content(self) -> bytes:
-        return cast(bytes | None, self.get_payload(decode=True)) or b""
+        if self._runs.is_empty or self.get_field("content-transfer-encoding").lower() != "base64":
+            return self._runs.restore_runs(cast(bytes | None, self.get_payload(decode=True)) or b"")
+        # The decoder ignores surplus padding.
+        encoded = self._runs.restore_runs(f"{self.get_payload()}==".encode("ascii", "ignore"))
+        try:
+            return binascii.a2b_base64(encoded)
+        except binascii.Error:
+            # Truncated content can end in a single character, which is less than a byte.
+            return binascii.a2b_base64(encoded.rstrip(b"=\r\n") + b"A==")
 
     def iterate_children(self, section: str) -> Iterator[tuple["Part", str]]:
         """Yield each child of a multipart entity with its section number."""
@@ -108,9 +119,10 @@ def join_section(section: str, number: int) -> str:
 
 def parse_message(raw: bytes, section: str = "", parent: Part | None = None) -> tuple[Part, str]:
     """Return the root entity of `raw` and its section. `parent` is the part that encloses the message."""
+    runs = Base64Runs()
 
     def create_part(policy: Any = RAW_FIELD_POLICY) -> Part:
-        part = Part(policy)
+        part = Part(policy, runs)
         if parent is not None:
             part.depth, part.part_counter = parent.depth + 1, parent.part_counter
         return part
@@ -120,7 +132,7 @@ def parse_message(raw: bytes, section: str = "", parent: Part | None = None) -> 
     if max(raw.count(b"\n"), raw.count(b"\r")) > MAX_MESSAGE_LINE_COUNT:
         raise LimitExceededError("too_large", f"The message exceeds {MAX_MESSAGE_LINE_COUNT} lines.")
     parser = BytesFeedParser(create_part, policy=cast(Any, RAW_FIELD_POLICY))
-    raw = repair_header_block(raw)
+    raw = repair_header_block(runs.remove_runs(raw))
     for offset in range(0, len(raw), FEED_CHUNK_BYTES):
         parser.feed(raw[offset : offset + FEED_CHUNK_BYTES])
     root = parser.close()

@@ -2,6 +2,7 @@
 
 import base64
 import struct
+import tracemalloc
 
 from kithmail.mime import parse_body
 from kithmail.records.outgoing import OutgoingAddress, OutgoingMessage
@@ -57,6 +58,15 @@ def parse_html(html, *fields):
 
 def parse_designed_html(html):
     return parse_html(f'<table width="600"><tr><td><p>Spring catalog</p>{html}</td></tr></table>')
+
+
+def measure_peak_memory(function):
+    """Return the result of `function` and the most bytes that it had allocated at once."""
+    tracemalloc.start()
+    try:
+        return function(), tracemalloc.get_traced_memory()[1]
+    finally:
+        tracemalloc.stop()
 
 
 def get_block_texts(blocks):

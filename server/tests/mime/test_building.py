@@ -1,6 +1,5 @@
 import email
 import email.policy
-import tracemalloc
 from datetime import UTC, datetime
 from io import BytesIO
 
@@ -9,7 +8,7 @@ import pytest
 from kithmail.errors import InvalidRequestError
 from kithmail.mime import build_message, parse_body, parse_headers
 from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES, OutgoingAddress, OutgoingAttachment
-from tests.mime.factories import build_outgoing_message
+from tests.mime.factories import build_outgoing_message, measure_peak_memory
 
 SIGNATURE = '<div class="kithmail_signature"><p>Ada Byron</p></div>'
 QUOTE = (
@@ -128,8 +127,6 @@ def test_refuses_missing_attachment_content():
 
 def test_holds_one_copy_of_large_attachment():
     content = bytes(MAX_ATTACHMENT_BYTES)
-    tracemalloc.start()
-    raw = build_raw([content], attachments=[OutgoingAttachment("video.mp4", "video/mp4")])
-    _, peak_bytes = tracemalloc.get_traced_memory()
-    tracemalloc.stop()
+    attachments = [OutgoingAttachment("video.mp4", "video/mp4")]
+    raw, peak_bytes = measure_peak_memory(lambda: build_raw([content], attachments=attachments))
     assert peak_bytes < 1.3 * len(raw)

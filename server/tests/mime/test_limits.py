@@ -1,7 +1,14 @@
 import pytest
 
 from kithmail.mime import limits, parse_body
-from tests.mime.factories import build_file_part, build_multipart, build_part, parse_html, parse_text
+from tests.mime.factories import (
+    build_file_part,
+    build_multipart,
+    build_part,
+    measure_peak_memory,
+    parse_html,
+    parse_text,
+)
 
 
 def build_nested_multipart(depth):
@@ -13,6 +20,13 @@ def build_nested_multipart(depth):
 
 def test_refuses_oversized_message():
     assert parse_body(build_part(bytes(limits.MAX_MESSAGE_BYTES), "image/png")).status == "too_large"
+
+
+def test_large_attachment_needs_less_than_two_copies_of_message():
+    raw = build_multipart("mixed", build_file_part(bytes(5_000_000), "video/mp4"))
+    body, peak_bytes = measure_peak_memory(lambda: parse_body(raw))
+    assert body.attachments[0].size == 5_000_000
+    assert peak_bytes < 2 * len(raw)
 
 
 def test_refuses_oversized_header():

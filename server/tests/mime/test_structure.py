@@ -1,3 +1,5 @@
+import random
+
 import pytest
 
 from kithmail.errors import NotFoundError
@@ -154,6 +156,30 @@ def test_returns_calendar_text():
     )
     body = parse_body(raw)
     assert (body.visible_text, body.calendar_text) == ("Join us", "BEGIN:VCALENDAR")
+
+
+def test_displays_html_document_without_content_type():
+    assert parse_body(b"Subject: Report\r\n\r\n<html><p>Done</p></html>").visible_text == "Done"
+
+
+@pytest.mark.parametrize("line_end", [b"\n", b"\r\n"])
+@pytest.mark.parametrize("size", [57 * 5000, 57 * 5000 + 1])
+def test_extracts_large_file(size, line_end):
+    content = random.Random(0).randbytes(size)
+    raw = build_multipart("mixed", build_file_part(content, "image/png"), PDF_PART)
+    assert extract_attachment(line_end.join(raw.splitlines()), "1") == content
+
+
+def test_extracts_truncated_large_file():
+    raw = build_file_part(bytes(57 * 1000), "image/png") + b"A"
+    assert extract_attachment(raw, "1").startswith(bytes(57 * 1000))
+
+
+def test_keeps_base64_lines_of_attached_message():
+    enclosed = build_file_part(bytes(57 * 1000), "image/png", "Subject: Grüße").rstrip()
+    assert (
+        extract_attachment(build_multipart("mixed", build_part(enclosed, "message/rfc822")), "1") == enclosed
+    )
 
 
 def test_displays_multipart_without_its_boundary():
