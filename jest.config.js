@@ -3,7 +3,7 @@ process.env.TZ ??= 'Europe/Berlin';
 
 const IGNORED_PATHS = [
   '<rootDir>/server/',
-  '<rootDir>/public/',
+  '<rootDir>/(dev/)?public/',
   '<rootDir>/dev/.state/',
   '<rootDir>/bench/.cache/',
 ];
@@ -29,6 +29,13 @@ module.exports = {
         '<rootDir>/src/{api,database,domain,i18n,sync,platform/web}/**/*.test.js',
         '<rootDir>/dev/**/*.test.js',
       ],
+      modulePathIgnorePatterns: IGNORED_PATHS,
+    },
+    {
+      displayName: 'integration',
+      testMatch: ['<rootDir>/test/integration/**/*.test.js'],
+      globalSetup: '<rootDir>/test/integration/support/globalSetup.js',
+      globalTeardown: '<rootDir>/test/integration/support/globalTeardown.js',
       modulePathIgnorePatterns: IGNORED_PATHS,
     },
     createPlatformProject('ios'),
