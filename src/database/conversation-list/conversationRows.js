@@ -1,23 +1,34 @@
 import { buildMessageFilter } from './listViews';
 import { attachParticipants } from '../conversations';
 
-/** These views read the conversation summaries. The others aggregate their messages. */
-const SUMMARY_CONDITIONS = {
-  main: "state = 'active'",
-  unread: 'unread_count > 0',
-  archive: "state = 'archived'",
-};
+/** Returns the filter of a view that the conversation summaries can answer, or null. */
+function buildSummaryFilter({ kind, folderId, conversationIds }) {
+  switch (kind) {
+    case 'main':
+      return folderId
+        ? { condition: "state = 'active' AND folder_id = ?", parameters: [folderId] }
+        : { condition: "state = 'active'", parameters: [] };
+    case 'unread':
+      return { condition: 'unread_count > 0', parameters: [] };
+    case 'archive':
+      return { condition: "state = 'archived'", parameters: [] };
+    case 'selection':
+      return { condition: 'id IN (SELECT value FROM json_each(?))', parameters: [conversationIds] };
+    default:
+      return null;
+  }
+}
 
 /** Builds the query for the ordered `(conversation_id, message_id, unread_count)` entries of `view`. */
 async function buildEntryQuery(connection, view) {
-  const { kind, accountId } = view;
-  if (kind in SUMMARY_CONDITIONS) {
+  const { accountId } = view;
+  const summaryFilter = buildSummaryFilter(view);
+  if (summaryFilter) {
     return {
       sql: `SELECT id AS conversation_id, last_message_id AS message_id, unread_count, is_pinned AS pin_rank
-        FROM conversations
-        WHERE ${SUMMARY_CONDITIONS[kind]} AND account_id = coalesce(?, account_id)
+        FROM conversations WHERE ${summaryFilter.condition} AND account_id = coalesce(?, account_id)
         ORDER BY is_pinned DESC, last_message_at DESC, last_message_id DESC`,
-      parameters: [accountId],
+      parameters: [...summaryFilter.parameters, accountId],
     };
   }
   const { condition, parameters } = await buildMessageFilter(connection, view);

@@ -2,14 +2,19 @@ import { getEffectiveLocations } from '../messageStates';
 
 /**
  * @typedef {object} ListView What a conversation list shows.
- * @property {'main' | 'unread' | 'archive' | 'starred' | 'trash' | 'spam' | 'mailbox'} kind
+ * @property {'main' | 'unread' | 'archive' | 'starred' | 'trash' | 'spam' | 'mailbox' | 'selection'} kind
  * @property {number | null} [accountId] Absent for all accounts.
  * @property {number | null} [folderId] A dialogue folder of the main list.
- * @property {number} [mailboxId]
+ * @property {number} [mailboxId] For the kind 'mailbox'.
+ * @property {number[]} [conversationIds] For the kind 'selection'.
  */
+
+/** Selects the Inbox messages of a conversation wherever a view is expected. */
+export const INBOX_SCOPE = { kind: 'inbox' };
 
 // SQLite uses the partial index messages_outside_feed only when the query repeats its condition.
 const MESSAGE_CONDITIONS = {
+  inbox: 'is_in_inbox',
   starred: "messages.is_flagged AND +visibility = 'feed'",
   spam: "visibility <> 'feed' AND visibility = 'spam'",
   trash: "visibility <> 'feed' AND visibility = 'trash'",

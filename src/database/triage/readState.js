@@ -1,0 +1,37 @@
+/** Marks conversations read or unread. Each action returns a Reversal. */
+import { listViewMessages } from './copies';
+import { groupBy } from '../../domain/arrays';
+import { listUnreadConversationIds } from '../conversation-list/conversationRows';
+import { INBOX_SCOPE } from '../conversation-list/listViews';
+import { enqueueFlagChange } from '../messageStates';
+
+/** Returns the messages that the unread count of a row in `view` covers. */
+function listCountedMessages(connection, conversationIds, view) {
+  const countsInbox = view.kind === 'main' || view.kind === 'unread';
+  return listViewMessages(connection, conversationIds, countsInbox ? INBOX_SCOPE : view);
+}
+
+async function changeSeenFlag(connection, messages, isSeen) {
+  const messageIds = messages.filter((message) => message.isSeen !== isSeen).map(({ id }) => id);
+  await enqueueFlagChange(connection, messageIds, 'seen', isSeen);
+  return { operations: messageIds.map((messageId) => ({ kind: 'seen', messageId, isSet: !isSeen })) };
+}
+
+export async function markConversationsRead(connection, conversationIds, view) {
+  return changeSeenFlag(connection, await listCountedMessages(connection, conversationIds, view), true);
+}
+
+/** Marks the latest message of each conversation. */
+export async function markConversationsUnread(connection, conversationIds, view) {
+  const messages = await listCountedMessages(connection, conversationIds, view);
+  const groups = [...groupBy(messages, ({ conversationId }) => conversationId).values()];
+  return changeSeenFlag(
+    connection,
+    groups.map((group) => group.at(-1)),
+    false,
+  );
+}
+
+export async function markViewRead(connection, view) {
+  return markConversationsRead(connection, await listUnreadConversationIds(connection, view), view);
+}
