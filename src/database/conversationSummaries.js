@@ -1,4 +1,5 @@
 /** Maintains conversation rows. Each derived column costs one index lookup, whatever the history's length. */
+import { sortConversations } from './dialogue-folders/folders';
 
 const INITIAL_ACTIVE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -41,6 +42,7 @@ export async function refreshConversations(connection, conversationIds) {
      WHERE id IN (SELECT value FROM json_each(?))`,
     [[...new Set(conversationIds)]],
   );
+  await sortConversations(connection, conversationIds);
 }
 
 /**

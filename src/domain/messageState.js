@@ -9,7 +9,8 @@
 
 /**
  * @typedef {object} Operation A change that has not reached the server yet.
- * @property {'seen' | 'flagged' | 'move' | 'expunge'} kind
+ * @property {'seen' | 'flagged' | 'move' | 'expunge'} kind A move takes one copy, so that copies which
+ *   share Trash can return to different mailboxes.
  * @property {boolean} isSet The new value of the flag.
  * @property {number | null} sourceMailboxId
  * @property {number | null} destinationMailboxId
@@ -25,7 +26,10 @@ function applyOperation(locations, operation) {
       return locations.map((location) => ({ ...location, isFlagged: operation.isSet }));
     case 'move': {
       const destination = { mailboxId: operation.destinationMailboxId, role: operation.destinationRole };
-      return locations.map((location) => (isInSource(location) ? { ...location, ...destination } : location));
+      const movedLocation = locations.find(isInSource);
+      return locations.map((location) =>
+        location === movedLocation ? { ...location, ...destination } : location,
+      );
     }
     case 'expunge':
       return locations.filter((location) => !isInSource(location));

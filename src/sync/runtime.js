@@ -1,4 +1,5 @@
 import { createEventEmitter } from './eventEmitter';
+import { startFolderSorting } from './folderSorting';
 import { createBodyLoader } from './mail/bodyLoader';
 import { startForegroundMailSync } from './mail/foregroundMailSync';
 import { createMailSync } from './mail/mailSync';
@@ -8,7 +9,7 @@ import { loadSettingsStore } from '../database/settingsStore';
 import { applyLanguage } from '../i18n';
 
 /** Each starts timers or subscriptions, and returns the function that stops them. */
-const FOREGROUND_TASKS = [startForegroundMailSync];
+const FOREGROUND_TASKS = [startForegroundMailSync, startFolderSorting];
 
 const runtimesByServices = new WeakMap();
 

@@ -25,6 +25,10 @@ CREATE TABLE conversations (
   archived_at INTEGER NOT NULL,
   is_pinned INTEGER NOT NULL DEFAULT 0,
   is_muted INTEGER NOT NULL DEFAULT 0,
+  -- Set by "Mark as spam"; see matchesSpamRecord.
+  is_spam_recorded INTEGER NOT NULL DEFAULT 0,
+  -- The first dialogue folder that matches.
+  folder_id INTEGER,
   -- The remaining columns are derived from the messages.
   state TEXT NOT NULL DEFAULT 'hidden' CHECK (state IN ('active', 'archived', 'hidden')),
   receiving_address TEXT,
@@ -33,8 +37,10 @@ CREATE TABLE conversations (
   unread_count INTEGER NOT NULL DEFAULT 0,
   UNIQUE (account_id, participant_key)
 ) STRICT;
-CREATE INDEX conversations_by_state ON conversations (state, is_pinned, last_message_at);
-CREATE INDEX conversations_unread ON conversations (account_id) WHERE unread_count > 0;
+CREATE INDEX conversations_by_state
+  ON conversations (state, is_pinned, last_message_at, last_message_id, account_id, folder_id);
+CREATE INDEX conversations_unread ON conversations (folder_id, account_id, unread_count) WHERE unread_count > 0;
+CREATE INDEX conversations_spam_recorded ON conversations (account_id) WHERE is_spam_recorded;
 CREATE INDEX conversations_merged ON conversations (merged_into_id) WHERE merged_into_id IS NOT NULL;
 
 CREATE TABLE messages (
@@ -73,6 +79,7 @@ CREATE INDEX messages_in_inbox ON messages (conversation_id, is_seen) WHERE is_i
 CREATE INDEX messages_outgoing ON messages (conversation_id, visibility, date) WHERE is_outgoing;
 CREATE INDEX messages_outside_feed ON messages (visibility, date) WHERE visibility <> 'feed';
 CREATE INDEX messages_flagged ON messages (date) WHERE is_flagged;
+CREATE INDEX messages_filed_unread ON messages (visibility, account_id) WHERE NOT is_seen AND NOT is_in_inbox;
 CREATE INDEX messages_without_body ON messages (account_id, date) WHERE NOT has_body;
 
 CREATE TABLE message_ancestors (

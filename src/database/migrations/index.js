@@ -1,5 +1,6 @@
 import { CREATE_ACCOUNTS } from './createAccounts';
 import { CREATE_MAIL } from './createMail';
+import { CREATE_ORGANIZATION } from './createOrganization';
 
 /** The schema version is the number of applied entries. Append only: never change a released entry. */
-export const MIGRATIONS = [CREATE_ACCOUNTS, CREATE_MAIL];
+export const MIGRATIONS = [CREATE_ACCOUNTS, CREATE_MAIL, CREATE_ORGANIZATION];

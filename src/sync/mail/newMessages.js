@@ -1,8 +1,15 @@
 import { getMailboxReference } from './mailboxReference';
 import { updateSyncCursors } from '../../database/mailboxes';
 import { storeSummaries } from '../../database/messageStorage';
+import { divertRecordedSpam } from '../../database/triage/spam';
 
 const PAGE_SIZE = 200;
+
+/** Returns the ids of the messages that were unknown and stay in `mailbox`. */
+async function storePage(connection, mailbox, summaries) {
+  const { newMessageIds } = await storeSummaries(connection, mailbox, summaries);
+  return mailbox.role === 'inbox' ? divertRecordedSpam(connection, newMessageIds) : newMessageIds;
+}
 
 /** Stores the newest page of a mailbox that has no cursors, and leaves the older UIDs to the backfill. */
 export async function fetchFirstPage({ database, transport }, mailbox, status) {
@@ -10,7 +17,7 @@ export async function fetchFirstPage({ database, transport }, mailbox, status) {
   const query = { ...getMailboxReference(mailbox), minUid: 1, maxUid: highestUid, limit: PAGE_SIZE };
   const page = status.messageCount > 0 ? await transport.fetchSummaries(query) : { summaries: [] };
   await database.write(async (connection) => {
-    await storeSummaries(connection, mailbox, page.summaries);
+    await storePage(connection, mailbox, page.summaries);
     await updateSyncCursors(connection, mailbox.id, {
       highestUid,
       backfillUid: page.nextMaxUid ?? 0,
@@ -32,9 +39,9 @@ export async function fetchNewMessages({ database, transport }, mailbox, status)
       limit: PAGE_SIZE,
     };
     const { summaries, nextMaxUid } = await transport.fetchSummaries(query);
-    const { newMessageIds } = await database.write(async (connection) => {
+    const newMessageIds = await database.write(async (connection) => {
       if (nextMaxUid === null) await updateSyncCursors(connection, mailbox.id, { highestUid });
-      return storeSummaries(connection, mailbox, summaries);
+      return storePage(connection, mailbox, summaries);
     });
     messageIds.unshift(...newMessageIds);
     maxUid = nextMaxUid;

@@ -87,7 +87,14 @@ async function getRemoteDestination(session, mailboxId) {
   return created.mailbox;
 }
 
-async function replayMove(session, { operations, locations }, refreshAllMailboxes) {
+function takeCopyPerOperation({ operations, locations }) {
+  const copiesByMessageId = groupBy(locations, ({ messageId }) => messageId);
+  return operations.flatMap(({ messageId }) => copiesByMessageId.get(messageId)?.shift() ?? []);
+}
+
+async function replayMove(session, batch, refreshAllMailboxes) {
+  const { operations } = batch;
+  const locations = takeCopyPerOperation(batch);
   const destination = await getRemoteDestination(session, operations[0].destinationMailboxId);
   const result = await session.transport.moveMessages({
     ...selectMessages(locations),
