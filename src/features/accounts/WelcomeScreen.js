@@ -1,16 +1,69 @@
-import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
+import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ACCOUNT_KIND_ICONS } from './accountKinds';
+import { WelcomeBackground, WelcomeIllustration } from './WelcomeIllustration';
 import { Button } from '../../ui/Button';
-import { Page } from '../../ui/Page';
+import { IconButton } from '../../ui/IconButton';
+import { useBottomInset, useTopInset } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SIZES, SPACING } from '../../ui/tokens';
 
 export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation('accounts');
+  const top = useTopInset();
+  const insets = { paddingTop: top + SIZES.control, paddingBottom: useBottomInset() + SPACING.xl };
   return (
-    <Page title="Kithmail">
-      <Button
-        icon={Mail01Icon}
-        label="Add IMAP/SMTP account"
-        onPress={() => navigation.navigate('AddFirstAccount')}
+    <View style={styles.screen}>
+      <WelcomeBackground />
+      <ScrollView contentContainerStyle={[styles.content, insets]} alwaysBounceVertical={false}>
+        <WelcomeIllustration />
+        <Text variant="welcome" role="heading" maxFontSizeMultiplier={1.5}>
+          Kithmail
+        </Text>
+        <Text color="secondaryText" style={styles.tagline}>
+          {t('welcome.tagline')}
+        </Text>
+        <View style={styles.actions}>
+          {Object.entries(ACCOUNT_KIND_ICONS).map(([kind, icon]) => (
+            <Button
+              key={kind}
+              icon={icon}
+              variant={kind === 'imap' ? 'primary' : 'secondary'}
+              label={t(`add.${kind}`)}
+              onPress={() => navigation.navigate('AddFirstAccount', { kind })}
+              testID={`add-${kind}-account`}
+            />
+          ))}
+        </View>
+        <Text variant="caption" color="secondaryText" style={styles.privacy}>
+          {t('welcome.privacy')}
+        </Text>
+      </ScrollView>
+      <IconButton
+        icon={Settings01Icon}
+        label={t('gateway.title')}
+        color="secondaryText"
+        onPress={() => navigation.navigate('Gateway')}
+        style={[styles.gatewayButton, { top }]}
       />
-    </Page>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    paddingHorizontal: SPACING.xl,
+  },
+  tagline: { marginTop: SPACING.sm, fontSize: 17, lineHeight: 24 },
+  actions: { gap: SPACING.md, marginTop: 30, marginBottom: 20 },
+  privacy: { marginBottom: SPACING.lg, textAlign: 'center' },
+  gatewayButton: { position: 'absolute', right: SIZES.gutter },
+});

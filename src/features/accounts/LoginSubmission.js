@@ -1,0 +1,48 @@
+import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
+import { useTranslation } from 'react-i18next';
+
+import { CertificateDetails } from './CertificateDetails';
+import { MAIL_PROTOCOLS } from '../../domain/accountForms';
+import { describeError } from '../../i18n/describeError';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+
+/** Explains a failed login. With `onTrustCertificate` it also shows an invalid certificate. */
+export function LoginError({ error, onTrustCertificate }) {
+  const { t } = useTranslation('accounts');
+  const { protocol, provider, fingerprint } = error.details ?? {};
+  const { title, message } = describeError(error);
+  const cause = provider ? t(`providers.${provider.requirement}.message`, { provider: provider.name }) : message;
+  const server = MAIL_PROTOCOLS.includes(protocol) && !provider ? `${t(`servers.${protocol}`)}: ` : '';
+  return (
+    <>
+      <Banner tone="danger" icon={Alert02Icon} title={title} message={server + cause} />
+      {Boolean(fingerprint) && onTrustCertificate && (
+        <CertificateDetails certificate={error.details} onTrust={() => onTrustCertificate(error.details)} />
+      )}
+    </>
+  );
+}
+
+/** The end of a login form: its error and "Test & Save". `login` is the result of `useLoginMutation`. */
+export function LoginSubmission({ form, login, error = login.error }) {
+  const { t } = useTranslation('accounts');
+
+  function trustCertificate({ protocol, host, fingerprint }) {
+    // The error has the ASCII form of an internationalized host name, and the form has the typed one.
+    form.setValue(`${protocol}.trustedCertificate`, { host: login.variables?.[protocol].host ?? host, fingerprint });
+    login.submit();
+  }
+
+  return (
+    <>
+      {error && <LoginError error={error} onTrustCertificate={trustCertificate} />}
+      <Button
+        label={t('testAndSave')}
+        isBusy={login.isPending || login.isSuccess}
+        onPress={login.submit}
+        testID="test-and-save"
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+
+import { useGatewayUrl } from './useAccounts';
+import { buildServerFieldValues, emailSchema, MAIL_PROTOCOLS } from '../../domain/accountForms';
+import { refuseDuplicateAccount } from '../../sync/accounts/addAccount';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+/** Looks up the servers of the form's address and fills them in. The result lapses when the address changes. */
+export function useSettingsDiscovery(form) {
+  const runtime = useRuntime();
+  const serverUrl = useGatewayUrl();
+  const { data: email } = emailSchema.safeParse(useWatch({ control: form.control, name: 'email' }));
+  const { dirtyFields, defaultValues } = form.formState;
+
+  const discovery = useMutation({
+    async mutationFn(address) {
+      await refuseDuplicateAccount(runtime, address);
+      return runtime.services.createTransport({ serverUrl }).discoverSettings(address);
+    },
+    meta: { hasInlineError: true },
+  });
+
+function fillServerFields(settings, address) {
+      const servers = buildServerFieldValues(address, settings);
+      // Correcting a typo in the address keeps the server fields that the user edited.
+      const untouchedFields = MAIL_PROTOCOLS.flatMap((protocol) =>
+        Object.entries(servers[protocol])
+          .filter(([name]) => dirtyFields[protocol]?.[name] !== true)
+          .map(([name, value]) => [`${protocol}.${name}`, value]),
+      );
+      form.reset({ ...defaultValues, ...servers }, { keepValues: true, keepDirty: true });
+      untouchedFields.forEach(([name, value]) => form.setValue(name, value));
+    }
+
+  async function discoverSettings() {
+    if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    // A callback of `mutate` runs only for the latest call, so a slow earlier lookup fills in nothing.
+    discovery.mutate(emailSchema.parse(form.getValues('email')), { onSuccess: fillServerFields });
+  }
+
+  const { data: settings, error, isPending } = discovery.variables === email ? discovery : {};
+  return { settings, error, isPending, discoverSettings };
+}

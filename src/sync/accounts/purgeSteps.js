@@ -1,0 +1,10 @@
+import { deleteCredential } from './signOut';
+
+/**
+ * Each step is `(runtime, account) => Promise` and deletes what no foreign key to `accounts` reaches. The steps
+ * run before the account's rows are deleted, and again after an interrupted removal.
+ */
+export const PURGE_STEPS = [
+  // The keychain entry.
+  ({ services }, account) => deleteCredential(services, account),
+];
