@@ -6,5 +6,6 @@ import { registerApp } from '../src/registerApp';
 registerApp({
   ...createWebServices(),
   defaultServerUrl: getDevServerUrl(window.location.host),
+  allowsHttpServers: true,
   secretStore: localStorageSecretStore,
 });

@@ -70,6 +70,7 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
   }
 
   return {
+    checkHealth: () => sendRequest({ method: 'get', url: '/health/ready' }),
     createSession: (login) => sendRequest({ url: '/session', data: login }, schemas.zSession),
     renewSession: (token) =>
       sendRequest({ url: '/session/renewal', headers: createAuthorizationHeaders(token) }, schemas.zSession),

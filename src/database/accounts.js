@@ -4,11 +4,13 @@ const ACCOUNT_COLUMNS = `id, kind, email, display_name, server_url, imap_json, s
   created_at, last_sync_at`;
 
 export function listAccounts(connection) {
-  return connection.getAll(`SELECT ${ACCOUNT_COLUMNS} FROM accounts ORDER BY id`);
+  return connection.getAll(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE NOT is_removed ORDER BY id`);
 }
 
 export function getAccount(connection, accountId) {
-  return connection.getFirst(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE id = ?`, [accountId]);
+  return connection.getFirst(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE id = ? AND NOT is_removed`, [
+    accountId,
+  ]);
 }
 
 /** Inserts the account with its primary identity, and returns the stored account. */
@@ -33,9 +35,28 @@ export function setAccountState(connection, accountId, state) {
   ]);
 }
 
+/** A sync that ends after a sign-out leaves the account signed out. */
 export function markAccountSynced(connection, accountId) {
-  return connection.run("UPDATE accounts SET state = 'active', last_sync_at = ? WHERE id = ?", [
-    Date.now(),
-    accountId,
+  return connection.run(
+    "UPDATE accounts SET state = 'active', last_sync_at = ? WHERE id = ? AND state <> 'needsLogin'",
+    [Date.now(), accountId],
+  );
+}
+
+/** Stores the server settings of a login that succeeded. */
+export function activateAccount(connection, { id, imap, smtp }) {
+  return connection.run("UPDATE accounts SET state = 'active', imap_json = ?, smtp_json = ? WHERE id = ?", [
+    imap,
+    smtp,
+    id,
   ]);
+}
+
+export function setDisplayName(connection, accountId, displayName) {
+  return connection.run('UPDATE accounts SET display_name = ? WHERE id = ?', [displayName, accountId]);
+}
+
+/** Returns the ids of the accounts that use the gateway. */
+export function setGatewayUrl(connection, url) {
+  return connection.getColumn("UPDATE accounts SET server_url = ? WHERE kind = 'imap' RETURNING id", [url]);
 }

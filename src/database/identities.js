@@ -1,9 +1,15 @@
+import { findIdentity } from '../domain/identities';
 import { pickNextColor } from '../domain/identityColors';
+
+const SUGGESTION_SAMPLE_SIZE = 500;
+const MAX_SUGGESTION_COUNT = 5;
 
 /** Lists the identities of all accounts. An account's primary address precedes its aliases. */
 export function listIdentities(connection) {
   return connection.getAll(
-    'SELECT id, account_id, address, color, signature FROM identities WHERE NOT is_removed ORDER BY account_id, id',
+    `SELECT id, account_id, address, color, signature FROM identities
+     WHERE NOT is_removed AND account_id IN (SELECT id FROM accounts WHERE NOT is_removed)
+     ORDER BY account_id, id`,
   );
 }
 
@@ -47,4 +53,35 @@ export function markIdentityRegrouped(connection, { id, isRemoved }) {
     id,
     isRemoved,
   ]);
+}
+
+export function setIdentityColor(connection, { id, color }) {
+  return connection.run('UPDATE identities SET color = ? WHERE id = ?', [color, id]);
+}
+
+export function setIdentitySignature(connection, { id, signature }) {
+  return connection.run('UPDATE identities SET signature = ? WHERE id = ?', [signature, id]);
+}
+
+/**
+ * Lists the Delivered-To addresses of the newest Inbox mail that were never identities, most frequent first.
+ * List mail is skipped, because a list server adds its own address as Delivered-To.
+ */
+export async function listAliasSuggestions(connection, accountId) {
+  const knownAddresses = new Set(
+    await connection.getColumn('SELECT address FROM identities WHERE account_id = ?', [accountId]),
+  );
+  const candidates = await connection.getAll(
+    `SELECT recipient.value AS address, count(DISTINCT messages.id) AS message_count
+     FROM messages, json_each(headers_json, '$.deliveredTo') AS recipient
+     WHERE headers_json ->> 'listPost' IS NULL AND messages.id IN (
+       SELECT message_id FROM locations
+       WHERE mailbox_id = (SELECT id FROM mailboxes WHERE account_id = ? AND role = 'inbox')
+       ORDER BY uid DESC LIMIT ?)
+     GROUP BY address ORDER BY message_count DESC, address`,
+    [accountId, SUGGESTION_SAMPLE_SIZE],
+  );
+  return candidates
+    .filter(({ address }) => !findIdentity(address, knownAddresses))
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -7,6 +7,8 @@ const DEFAULT_SETTINGS = {
   /** 'system' or a language code of the catalog. */
   language: 'system',
   listPaneWidth: 360,
+  /** The Kithmail server that the user chose, or null for that of the build. */
+  gatewayUrl: null,
   /** The account that the conversation list shows, or null for all accounts. */
   selectedAccountId: null,
 };

@@ -3,7 +3,7 @@ import { parseOneAddress } from 'email-addresses';
 import { z } from 'zod';
 
 const DEFAULT_PORTS = { imap: { ssl: 993, starttls: 143 }, smtp: { ssl: 465, starttls: 587 } };
-const MAX_LINE_LENGTH = 254;
+export const MAX_LINE_LENGTH = 254;
 const HOST_PATTERN = /^([\p{L}\p{M}\p{N}_-]+(\.[\p{L}\p{M}\p{N}_-]+)*|[\da-f]*(:[\da-f]*){2,7})$/u;
 
 export const MAIL_PROTOCOLS = Object.keys(DEFAULT_PORTS);
@@ -82,7 +82,12 @@ function toServerFieldValues({ host, port, security, username, certificateFinger
 export function buildServerFieldValues(email, settings) {
   const buildValues = (protocol) =>
     toServerFieldValues(
-      settings?.[protocol] ?? { host: '', port: DEFAULT_PORTS[protocol].ssl, security: 'ssl', username: email },
+      settings?.[protocol] ?? {
+        host: '',
+        port: DEFAULT_PORTS[protocol].ssl,
+        security: 'ssl',
+        username: email,
+      },
     );
   return { imap: buildValues('imap'), smtp: buildValues('smtp') };
 }

@@ -29,6 +29,7 @@ function SectionTab({ name, isSelected, onPress }) {
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
+      testID={`section-${name}`}
     >
       <Icon icon={SECTIONS[name].icon} size={24} color={color} />
       <Text variant="metadata" color={color} numberOfLines={1} allowFontScaling={false}>

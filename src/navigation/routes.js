@@ -2,10 +2,12 @@ import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 
 import { AddAccountScreen } from '../features/accounts/AddAccountScreen';
+import { GatewayScreen } from '../features/accounts/GatewayScreen';
+import { SignInScreen } from '../features/accounts/SignInScreen';
 import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
 import { ConversationScreen } from '../features/conversation/ConversationScreen';
 import { MailScreen } from '../features/conversation-list/MailScreen';
-import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SettingsPageScreen, SettingsScreen } from '../features/settings/SettingsScreen';
 
 /** The sections of the tab bar, in display order. */
 export const SECTIONS = {
@@ -17,10 +19,14 @@ export const SECTIONS = {
 export const ONBOARDING_SCREENS = {
   Welcome: WelcomeScreen,
   AddFirstAccount: AddAccountScreen,
+  Gateway: GatewayScreen,
 };
 
 /** The screens that cover the tab bar. */
 export const STACK_SCREENS = {
   Conversation: ConversationScreen,
   AddAccount: AddAccountScreen,
+  SignIn: SignInScreen,
+  Gateway: GatewayScreen,
+  SettingsPage: SettingsPageScreen,
 };

@@ -2,7 +2,7 @@ import { ApiError, isTransientError } from '../api/ApiError';
 
 const EXPIRY_MARGIN_MS = 60_000;
 
-async function getRequiredSecret(secretStore, credentialRef) {
+export async function getRequiredSecret(secretStore, credentialRef) {
   const secret = await secretStore.getSecret(credentialRef);
   if (secret === null) throw new ApiError('signed_out', `The keychain has no entry "${credentialRef}".`);
   return secret;

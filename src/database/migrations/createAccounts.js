@@ -11,6 +11,8 @@ CREATE TABLE accounts (
   -- The keychain key of the password or the vendor session.
   credential_ref TEXT NOT NULL,
   state TEXT NOT NULL DEFAULT 'active' CHECK (state IN ('active', 'needsLogin', 'error')),
+  -- Set while the account's data is being deleted.
+  is_removed INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
   last_sync_at INTEGER
 ) STRICT;

@@ -7,6 +7,7 @@ export function getGatewayUrl({ settings, services }) {
 
 /** Moves the existing IMAP accounts, and those added later, to the gateway at `url`. */
 export async function changeGatewayUrl({ settings, services, database, transports, mailSync }, url) {
+  await services.createTransport({ serverUrl: url }).checkHealth();
   const accountIds = await database.write((connection) => setGatewayUrl(connection, url));
   settings.setState({ gatewayUrl: url === services.defaultServerUrl ? null : url });
   for (const accountId of accountIds) {

@@ -1,0 +1,20 @@
+/** The statuses that deserve a banner, most urgent first. */
+const BANNER_PRIORITY = ['signedOut', 'certificateInvalid', 'offline', 'failed', 'backfilling'];
+
+/**
+ * Returns the one thing to say about an account.
+ * @param {import('../sync/mail/mailSync').SyncStatus | undefined} syncStatus
+ */
+export function getAccountStatus(account, syncStatus, isOnline) {
+  if (account.state === 'needsLogin') return 'signedOut';
+  if (!isOnline) return 'offline';
+  if (syncStatus?.error)
+    return syncStatus.error.code === 'certificate_invalid' ? 'certificateInvalid' : 'failed';
+  if (syncStatus?.progress) return 'backfilling';
+  return syncStatus?.isRefreshing || account.lastSyncAt === null ? 'refreshing' : 'upToDate';
+}
+
+/** Returns the entry whose `status` the banner shows, or undefined. */
+export function findMostUrgentEntry(entries) {
+  return BANNER_PRIORITY.flatMap((status) => entries.filter((entry) => entry.status === status))[0];
+}

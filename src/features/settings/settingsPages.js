@@ -1,0 +1,24 @@
+import { AboutPage, AboutRow } from './AboutPage';
+import { ColorMapPage, ColorMapRow } from './ColorMapPage';
+import { AppearanceRow, GatewayRow, LanguageRow } from './preferenceRows';
+import { SignaturePage, SignatureRow } from './SignaturePage';
+
+/**
+ * The rows of Settings by group, in display order.
+ * - `Row` renders a CardRow, and passes it the `onPress` that it receives.
+ * - `Page` renders a Page, and passes it the `onBack` that it receives, which is absent in the split view.
+ *   A row without a `Page` handles its own press.
+ */
+export const SETTINGS_GROUPS = {
+  accounts: [],
+  mail: [
+    { name: 'colors', Row: ColorMapRow, Page: ColorMapPage },
+    { name: 'signature', Row: SignatureRow, Page: SignaturePage },
+  ],
+  app: [
+    { name: 'appearance', Row: AppearanceRow },
+    { name: 'language', Row: LanguageRow },
+    { name: 'gateway', Row: GatewayRow },
+    { name: 'about', Row: AboutRow, Page: AboutPage },
+  ],
+};
