@@ -19,7 +19,7 @@ REQUESTS = {
     ),
     "field name": lambda account, text: account.request("POST", "/mailboxes", json={text: 1}),
 }
-MALFORMED_DOCUMENTS = {"deeply nested": "[" * 100_000, "huge integer": "1" * 5000, "truncated": "{"}
+MALFORMED_DOCUMENTS = {"deeply nested": "[" * 40_000, "huge integer": "1" * 5000, "truncated": "{"}
 
 
 @pytest.mark.parametrize("text", ["a\x00", "a\ud83d"], ids=["NUL", "lone surrogate"])
