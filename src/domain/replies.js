@@ -19,7 +19,7 @@ export function isAddressedToUser({ to, cc }, identityAddresses) {
 }
 
 /** RFC 5322 section 3.6.2: Reply-To replaces From. A list that puts its own address there is not the author. */
-function listAuthors({ replyTo, sender, listPost }, identityAddresses) {
+export function listAuthors({ replyTo, sender, listPost }, identityAddresses) {
   const replyAddresses = listOtherAddresses(replyTo, identityAddresses).filter(
     ({ email }) => email !== listPost,
   );
@@ -81,4 +81,14 @@ export function computeReply(message, { identityAddresses, accountEmail }, mode 
     // RFC 5322 section 3.6.4: the parent's ancestors, oldest first, and then the parent.
     references: [...listAncestorIds(headers).reverse(), headers.messageId].filter(Boolean),
   };
+}
+
+/** Returns true when a reply to all of `message` reaches more people than a reply to its sender. */
+export function hasReplyAllRecipients(message, identityAddresses) {
+  const countRecipients = (mode) =>
+    listOtherEmails(
+      Object.values(selectRecipients(message, identityAddresses, mode)).flat(),
+      identityAddresses,
+    ).length;
+  return countRecipients('all') > countRecipients('sender');
 }

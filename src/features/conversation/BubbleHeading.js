@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getSenderName } from './messageLabels';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { RADII, SPACING } from '../../ui/tokens';
+
+export function BubbleHeading({ message, subject, hasSenderName, isPrivate }) {
+  const { t } = useTranslation('conversation');
+  const styles = useStyles();
+  return (
+    <>
+      {(hasSenderName || isPrivate) && (
+        <View style={styles.senderLine}>
+          {hasSenderName && (
+            <Text variant="label" color="accentText" numberOfLines={1}>
+              {getSenderName(message)}
+            </Text>
+          )}
+          {isPrivate && (
+            <View style={styles.privateBadge}>
+              <Text variant="metadata" color="warningText" style={styles.privateLabel}>
+                {t('bubble.onlyToYou')}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
+      {subject !== '' && (
+        <Text variant="subtitle" color={message.isOutgoing ? 'onAccent' : 'text'} numberOfLines={4}>
+          {subject}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  senderLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  privateBadge: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 1,
+    borderRadius: RADII.full,
+    backgroundColor: colors.warningSurface,
+  },
+  privateLabel: { fontWeight: '600' },
+}));

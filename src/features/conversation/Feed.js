@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+
+import { FeedRow } from './FeedRow';
+import { JumpButton } from './JumpButton';
+import { useFeedScroll } from './useFeedScroll';
+import { useBottomInset } from '../../ui/layout';
+
+// On the web, 'on-drag' would also blur the reply bar when the feed follows a new message.
+const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
+
+/** Calls `onChange` after each render in which `value` differs from its previous one. */
+function useChangeEffect(value, onChange) {
+  const previousValueRef = useRef(value);
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    if (previousValueRef.current !== value) handleChange();
+    previousValueRef.current = value;
+  }, [value]);
+}
+
+/** The scrolling messages. `topInset` and `bottomInset` are the heights of the controls that float above them. */
+export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached, onJumpToEnd }) {
+  const { conversation, messageIds, messagesById, bodiesById, start, latestMessage, hasNewerMessages } = feed;
+  const listRef = useRef(null);
+  const safeAreaInset = useBottomInset();
+  const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
+  const startIndex = messageIds.indexOf(start.cursor.id);
+  const [initialScrollIndex] = useState(startIndex >= 0 ? startIndex : messageIds.length - 1);
+  const { isFarFromEnd, pinToEnd, releasePin, restorePin, scrollProps } = useFeedScroll(listRef, startIndex);
+  const isNearEnd = !isFarFromEnd && !hasNewerMessages;
+  const scrollToEnd = hasNewerMessages ? onJumpToEnd : pinToEnd;
+
+  useChangeEffect(latestMessage.id, () => (isNearEnd || latestMessage.isLocal) && scrollToEnd());
+  useChangeEffect(bottomInset, restorePin);
+
+  function renderRow({ item: messageId, index }) {
+    const message = messagesById[messageId];
+    const isStart = index === startIndex;
+    return (
+      <FeedRow
+        message={message}
+        body={bodiesById[messageId]}
+        previousMessage={messagesById[messageIds[index - 1] ?? feed.precedingMessageId]}
+        parent={messagesById[message.parentId]}
+        conversationKind={conversation.kind}
+        participantKey={conversation.participantKey}
+        identityAddresses={identityAddresses}
+        unreadCount={isStart ? start.unreadCount : 0}
+        isHighlighted={isStart && start.isHighlighted}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.feed} onStartShouldSetResponderCapture={releasePin}>
+        <FlashList
+          ref={listRef}
+          data={messageIds}
+          keyExtractor={String}
+          renderItem={renderRow}
+          initialScrollIndex={initialScrollIndex}
+          onStartReached={onStartReached}
+          onStartReachedThreshold={1}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1}
+          // FlashList scrolls past top padding to reach a row, which would put that row under the header.
+          contentContainerStyle={[styles.content, { rowGap: topInset, paddingBottom: bottomInset }]}
+          scrollIndicatorInsets={{ top: topInset, bottom: bottomInset }}
+          automaticallyAdjustsScrollIndicatorInsets={false}
+          renderScrollComponent={KeyboardChatScrollView}
+          offset={safeAreaInset}
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+          keyboardShouldPersistTaps="handled"
+          {...scrollProps}
+        />
+      </View>
+      {!isNearEnd && <JumpButton feed={feed} bottom={bottomInset} onPress={scrollToEnd} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  feed: { flex: 1 },
+  // `startRenderingFromBottom` ignores the insets, and would put a short feed under the reply bar.
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { BubbleHeading } from './BubbleHeading';
+import { BubbleMetadata } from './BubbleMetadata';
+import { getSenderName } from './messageLabels';
+import { SwipeToReply } from './SwipeToReply';
+import { useMessageMenu } from './useMessageMenu';
+import { formatTime } from '../../i18n/formats';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { RADII, SPACING } from '../../ui/tokens';
+import { createMenuTriggerProps } from '../../ui/Touchable';
+
+const MAX_BUBBLE_WIDTH = 640;
+
+/**
+ * Gives screen readers and keyboards the bubble's menu. It lies behind the content, because an accessible
+ * ancestor would hide the links and tiles inside the bubble.
+ */
+function AccessibleMenuButton({ message, items, onOpenMenu }) {
+  const { t } = useTranslation('conversation');
+  const styles = useStyles();
+  const label = t(message.isOutgoing ? 'bubble.outgoingLabel' : 'bubble.incomingLabel', {
+    sender: getSenderName(message),
+    time: formatTime(message.date),
+  });
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-haspopup="menu"
+      accessibilityActions={items.map((item) => ({ name: item.label, label: item.label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        items.find((item) => item.label === nativeEvent.actionName)?.onPress()
+      }
+      onPress={onOpenMenu}
+      onAccessibilityTap={onOpenMenu}
+      {...createMenuTriggerProps(onOpenMenu)}
+      style={styles.menuButton}
+    />
+  );
+}
+
+export function MessageBubble({
+  message,
+  body,
+  subject,
+  identityAddresses,
+  hasSenderName,
+  isPrivate,
+  isHighlighted,
+}) {
+  const styles = useStyles();
+  const { isOutgoing } = message;
+  const { items, openMenu, selectReply } = useMessageMenu(message, body, identityAddresses);
+  return (
+    <SwipeToReply onReply={selectReply}>
+      <View style={[styles.column, isOutgoing && styles.outgoingColumn]}>
+        <Pressable
+          role="article"
+          accessible={false}
+          tabIndex={-1}
+          {...createMenuTriggerProps(openMenu)}
+          style={[
+            styles.bubble,
+            isOutgoing ? styles.outgoingBubble : styles.incomingBubble,
+            isHighlighted && styles.highlightedBubble,
+          ]}
+        >
+          <AccessibleMenuButton message={message} items={items} onOpenMenu={openMenu} />
+          <BubbleHeading
+            message={message}
+            subject={subject}
+            hasSenderName={hasSenderName}
+            isPrivate={isPrivate}
+          />
+          <Text color={isOutgoing ? 'onAccent' : 'text'}>{body?.visibleText}</Text>
+          <BubbleMetadata
+            message={message}
+            identityAddresses={identityAddresses}
+            hasSenderName={hasSenderName}
+          />
+        </Pressable>
+      </View>
+    </SwipeToReply>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  column: { alignItems: 'flex-start', width: '86%', maxWidth: MAX_BUBBLE_WIDTH },
+  outgoingColumn: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  bubble: {
+    gap: 2,
+    maxWidth: '100%',
+    paddingHorizontal: 13,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.lg,
+    cursor: 'auto',
+  },
+  incomingBubble: { borderBottomLeftRadius: RADII.xs, backgroundColor: colors.surface },
+  outgoingBubble: { borderBottomRightRadius: RADII.xs, backgroundColor: colors.accentFill },
+  highlightedBubble: { boxShadow: `0 0 0 2px ${colors.background}, 0 0 0 4px ${colors.accentText}` },
+  menuButton: { position: 'absolute', inset: 0, borderRadius: RADII.lg, cursor: 'auto' },
+}));

@@ -1,0 +1,54 @@
+import ArrowTurnBackwardIcon from '@hugeicons/core-free-icons/ArrowTurnBackwardIcon';
+import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
+import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
+import MailOpen01Icon from '@hugeicons/core-free-icons/MailOpen01Icon';
+import MailReplyAll01Icon from '@hugeicons/core-free-icons/MailReplyAll01Icon';
+import StarIcon from '@hugeicons/core-free-icons/StarIcon';
+import StarOffIcon from '@hugeicons/core-free-icons/StarOffIcon';
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasReplyAllRecipients } from '../../domain/replies';
+import { showMenu } from '../../ui/overlays/overlayStore';
+
+/** Holds the result of `useMessageActions`, so that the bubbles of a feed share one set of mutations. */
+export const MessageActionsContext = createContext(null);
+
+/** `selectReply` is undefined for a message in Spam or Trash, which cannot be answered. */
+export function useMessageMenu(message, body, identityAddresses) {
+  const { t } = useTranslation('conversation');
+  const actions = useContext(MessageActionsContext);
+  const { isFlagged, isSeen, isLocal, isOutgoing } = message;
+  const canReply = message.visibility === 'feed';
+
+  const items = [
+    canReply && {
+      label: t('menu.reply'),
+      icon: ArrowTurnBackwardIcon,
+      onPress: () => actions.selectReply({ message, mode: 'sender' }),
+    },
+    canReply &&
+      hasReplyAllRecipients(message, identityAddresses) && {
+        label: t('menu.replyAll'),
+        icon: MailReplyAll01Icon,
+        onPress: () => actions.selectReply({ message, mode: 'all' }),
+      },
+    !isLocal && {
+      label: t(isFlagged ? 'menu.removeStar' : 'menu.star'),
+      icon: isFlagged ? StarOffIcon : StarIcon,
+      onPress: () => actions.setFlag({ message, flag: 'flagged', isSet: !isFlagged }),
+    },
+    !isOutgoing && {
+      label: t(isSeen ? 'menu.markUnread' : 'menu.markRead'),
+      icon: isSeen ? Mail01Icon : MailOpen01Icon,
+      onPress: () => actions.setFlag({ message, flag: 'seen', isSet: !isSeen }),
+    },
+    { label: t('menu.details'), icon: InformationCircleIcon, onPress: () => actions.showDetails(message) },
+  ].filter(Boolean);
+
+  return {
+    items,
+    openMenu: (event) => showMenu({ items, event }),
+    selectReply: canReply ? () => actions.selectReply({ message, mode: 'default' }) : undefined,
+  };
+}
