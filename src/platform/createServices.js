@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { getDeviceLocale } from './deviceLocale';
+import { haptics } from './haptics';
 import { createHttpTransport } from '../api/httpTransport';
 
 /** Completes a platform's adapters with the services that are the same on every platform. */
@@ -11,6 +12,7 @@ export function createServices(adapters) {
     settingsStorage: AsyncStorage,
     createUuid: randomUUID,
     getDeviceLocale,
+    haptics,
     createTransport: (options) => createHttpTransport({ ...options, files: adapters.files }),
     ...adapters,
   };

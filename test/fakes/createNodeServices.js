@@ -41,6 +41,7 @@ export function createNodeServices(overrides) {
     settingsStorage: createMemoryStorage(),
     secretStore: createMemorySecretStore(),
     createUuid: randomUUID,
+    haptics: { playImpact: async () => {} },
     getDeviceLocale: () => ({
       languageCodes: ['en'],
       regionCode: 'GB',
