@@ -7,7 +7,7 @@ from typing import Literal
 from kithmail.records.bodies import BlockImage, BlockKind, TextSpan
 
 # What a line is, according to the sending client's markup or to the text's structure.
-Region = Literal["attribution", "reply_header", "history", "signature", "forward"]
+Region = Literal["attribution", "reply_header", "history", "signature", "forward", "fenced_code"]
 SIGNATURE_DELIMITER = "-- "
 # Newsletters pad their preview text with these characters.
 INVISIBLE_CHARACTERS = "\u00ad\u034f\u200b\u200c\u200d\u200e\u200f\u2060\ufeff"

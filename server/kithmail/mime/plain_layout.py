@@ -28,7 +28,7 @@ WRAP_TOLERANCE = 4
 
 def format_plain_lines(lines: list[Line]) -> list[Line]:
     lines = [replace(line, text=line.text.rstrip()) if line.text[-1:].isspace() else line for line in lines]
-    _mark_patches_and_fences(lines)
+    _mark_patches(lines)
     output: list[Line] = []
     for (kind, has_text, _), group in groupby(
         lines, lambda line: (line.kind, line.has_text, line.quote_depth)
@@ -49,15 +49,13 @@ def _ends_with_list(lines: list[Line]) -> bool:
     return any(line.list_marker or line.text.endswith(":") for line in lines[-2:])
 
 
-def _mark_patches_and_fences(lines: list[Line]) -> None:
+def _mark_patches(lines: list[Line]) -> None:
     for _, group in groupby(lines, lambda line: line.quote_depth):
-        is_in_patch = is_in_fence = False
+        is_in_patch = False
         for line in group:
-            is_fence = line.text.startswith("```") and line.text.count("```") == 1
             is_in_patch = bool(PATCH_START.match(line.text) or (is_in_patch and PATCH_LINE.match(line.text)))
-            if is_in_patch or is_in_fence or is_fence:
+            if is_in_patch:
                 line.kind = "preformatted"
-            is_in_fence ^= is_fence
 
 
 def _is_code_or_table(paragraph: list[Line]) -> bool:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Iterator
+from dataclasses import replace
 
 from kithmail.mime.content import TextFormat
 from kithmail.mime.lines import SIGNATURE_DELIMITER, Line
@@ -9,6 +10,8 @@ from kithmail.mime.lines import SIGNATURE_DELIMITER, Line
 QUOTE_PREFIX = re.compile(r" {0,3}>(?: {0,2}>)* ?")
 # The rest of an attribution that was wrapped before the closing bracket of its address.
 WRAPPED_BRACKET = re.compile(r">[^<>]{0,30}:\s*")
+# An mbox file's escape of "From " (RFC 4155 section 2), a comparison, or an emoticon.
+LITERAL_BRACKET = re.compile(r">(?:From |[\d=_.:])")
 UNCLOSED_URL = re.compile(r"[(<\[]https?://[^\s()<>\[\]]*$")
 URL_END = re.compile(r"\S*\w/?[)>\]]\W?")
 MAX_URL_LENGTH = 1000
@@ -34,7 +37,12 @@ def match_quote_prefix(text: str) -> str:
 
 def _parse_lines(texts: list[str]) -> Iterator[Line]:
     depth = 0
+    fenced_indexes = _find_fenced_indexes(texts)
     for index, text in enumerate(texts):
+        if index in fenced_indexes:
+            depth = 0
+            yield Line(text, kind="preformatted", region="fenced_code")
+            continue
         prefix = match_quote_prefix(text)
         if prefix and not depth and _is_false_quote(texts, index):
             prefix = ""
@@ -43,9 +51,17 @@ def _parse_lines(texts: list[str]) -> Iterator[Line]:
         yield Line(text[len(prefix) :], quote_depth=depth)
 
 
+def _find_fenced_indexes(texts: list[str]) -> set[int]:
+    fences = [index for index, text in enumerate(texts) if text.startswith("```") and text.count("```") == 1]
+    return {
+        index
+        for start, end in zip(fences[::2], fences[1::2], strict=False)
+        for index in range(start, end + 1)
+    }
+
+
 def _is_false_quote(texts: list[str], index: int) -> bool:
-    if texts[index].startswith(">From "):
-        # RFC 4155 section 2: an mbox file escapes a line that starts with "From ".
+    if LITERAL_BRACKET.match(texts[index]):
         return not "".join(texts[index + 1 : index + 2]).startswith(">")
     preceding_text = "".join(texts[max(index - 2, 0) : index])
     return bool(WRAPPED_BRACKET.fullmatch(texts[index])) and preceding_text.count("<") > preceding_text.count(
@@ -93,7 +109,7 @@ def _join_flowed_lines(lines: Iterable[Line], *, deletes_space: bool) -> Iterato
         is_continued = text.endswith(" ") and text != SIGNATURE_DELIMITER and not text.isspace()
         fragments.append(text[:-1] if is_continued and deletes_space else text)
         if not is_continued:
-            yield Line("".join(fragments), quote_depth=quote_depth, is_flowed=len(fragments) > 1)
+            yield replace(line, text="".join(fragments), is_flowed=len(fragments) > 1)
             fragments = []
     if fragments:
         yield Line("".join(fragments), quote_depth=quote_depth, is_flowed=True)

@@ -11,6 +11,9 @@ UNAMBIGUOUS_ATTRIBUTIONS = [
     "On Mon, Jan 4, 2027 at 9:05\u202fAM Ivo Marsh of the Rowing Club <\nivo@example.net> wrote:",
     "On Mon, Jan 4, 2027 at 9:05 AM Ivo Marsh of the Club <ivo@example.net\n> wrote:",
     "On Monday, January 4, 2027, 9:05 AM, Ivo Marsh of the Northern Rowing\nClub <ivo@example.net>\nwrote:",
+    f"On Mon, Jan 4,\n2027 at 9:05 AM {AUTHOR} wrote:",
+    "On Mon, Jan 4, 2027\nat 9:05 AM, Ivo Marsh\n<ivo@example.net>\nwrote:",
+    "On Mon, Jan 4, 2027 at 9:05 AM, the rowing club support team <ivo@example.net> wrote:",
     "On 1/4/27 09:05, Ivo Marsh wrote:",
     "On Jan 4, 2027, at 9:05 AM, Marsh Rowing Supplies Inc. <ivo@example.net> wrote:",
     "At Mon, 04 Jan 2027 09:05:00 +0100,\nIvo Marsh wrote:",
@@ -164,6 +167,10 @@ def test_collapses_history_above_closing(closing):
     [
         "Part one\n\n________________________________\n\nPart two",
         "Part one\n--\nPart two",
+        "Notes\n\nMeeting 4 Jan 2027 09:05 with Ivo (ivo@example.net):\nBuy oars",
+        f"Example\n```\n> prompt\n{ATTRIBUTION}\n-- \noutput\n```\nDoes it help?",
+        "It got\n>100 views",
+        f'It shows "{ATTRIBUTION}" at the top.\nWhy?',
         "My trip:\n\nFrom: Oslo\nTo: Bergen\nDate: 4 January 2027 09:05\n\nCan you meet me?",
         "Use this route.\n\nFrom: ada@example.org\nTo: ivo@example.net\n\nDoes it work?",
         "New request\n\nEmail: ivo@example.net\nName: Ivo\nDate: 4 January 2027 09:05\nMessage: Call me",
@@ -227,6 +234,10 @@ def test_keeps_postscript_below_signature():
     assert (
         parse_text(f"{ANSWER}\n-- \nAda\n\nP.S. Bring oars.").visible_text == f"{ANSWER}\n\nP.S. Bring oars."
     )
+
+
+def test_keeps_text_far_below_signature():
+    assert parse_text(f"{ANSWER}\n-- \nAda\n\n\nBring oars.").visible_text == f"{ANSWER}\n\nBring oars."
 
 
 def test_snippet_has_only_new_text():

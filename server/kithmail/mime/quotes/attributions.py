@@ -17,8 +17,10 @@ EMAIL_ADDRESS = re.compile(r"\w@[\w-]+\.\w")
 FINAL_ADDRESS = re.compile(r"@[\w.-]+[ >)\]\"]*:?$")
 LEADING_DATE = re.compile(rf"[\W_]*(?:{DATE_PREPOSITION}\b.{{0,28}}?|(?:\S+ ){{0,2}})\d")
 LEADING_PREPOSITION = re.compile(rf"{DATE_PREPOSITION}\b")
+TIMESTAMP_REMAINDER = re.compile(r"(?:20\d\d,? )?(?:[a-zà]{1,3} )?\d\d?:\d\d")
+SENTENCE_END = re.compile(r"(?:[!?]|[a-z]{4}\.|\d\.)$")
 FINAL_TIME = re.compile(r"\d:\d\d(?: [AP]M)?(?: [+-]\d{4})?(?: \(?[A-Z]{3,4}\)?)?,?$")
-BRACKETED_ADDRESS = re.compile(r"(?:[<(]|\[mailto:) ?[^\s<>()]+@")
+BRACKETED_ADDRESS = re.compile(r"(?:<|\[mailto:) ?[^\s<>()]+@")
 # A sentence boundary, the first person, or four lower-case words in a row.
 PROSE = re.compile(
     r"[a-zа-я]{5}[.!?] +[A-ZА-Я][a-zа-я]* [a-zа-я]{2}|\b(?:I|[Ww]e) +[a-z:]"
@@ -89,6 +91,10 @@ def is_unambiguous_attribution(text: str) -> bool:
 
 
 def _is_prose(text: str) -> bool:
+    before_bracket, _, ending = text.rpartition(">")
+    if WRITING_VERB.fullmatch(ending.strip(" :")) and (time := TIME.search(before_bracket)):
+        # What stands between the time and the address is a display name, which can be any text.
+        text = text[: time.end()]
     return PROSE.search(WRITING_VERB.sub("", BRACKETED_TEXT.sub("_", text))) is not None
 
 
@@ -106,26 +112,21 @@ def _has_author(text: str) -> bool:
 
 def _can_continue(texts: Sequence[str]) -> bool:
     """Return whether the first of `texts` can be the start of a wrapped attribution."""
-    if len(texts) < 2 or texts[0].endswith(("!", "?")) or re.search(r"(?:[a-z]{4}|\d)\.$", texts[0]):
+    if len(texts) < 2 or SENTENCE_END.search(texts[0]):
         return False
-    if LEADING_PREPOSITION.match(texts[0]) and DATE.search(texts[0]) and FINAL_TIME.search(texts[0]):
-        return True
-    is_wrapped = len(texts[0]) + len(texts[1]) >= MIN_WRAPPED_LENGTH
-    if not (
-        is_wrapped
-        or texts[0].endswith("<")
-        or texts[1].startswith(("<", " "))
-        or WRITING_VERB.match(texts[1])
-    ):
+    first, second = texts[:2]
+    if LEADING_PREPOSITION.match(first) and LEADING_DATE.match(first):
+        is_inside_timestamp = not TIME.search(first) and TIMESTAMP_REMAINDER.match(second)
+        if is_inside_timestamp or (DATE.search(first) and FINAL_TIME.search(first)):
+            return True
+    is_split_at_author = first.endswith("<") or second.startswith(("<", " ")) or WRITING_VERB.match(second)
+    if len(first) + len(second) < MIN_WRAPPED_LENGTH and not is_split_at_author:
         return False
-    if LEADING_DATE.match(texts[0]) and DATE.search(texts[0]):
+    if LEADING_DATE.match(first) and DATE.search(first):
         return True
-    has_name_and_address = "<" in texts[0] and _is_name(texts[0].partition("<")[0])
-    return has_name_and_address and bool(
-        DATE.search(texts[0].partition(">")[2])
-        or WRITING_VERB.search(texts[0])
-        or WRITING_VERB.match(texts[1])
-    )
+    name, bracket, remainder = first.partition("<")
+    has_date_or_verb = DATE.search(remainder.partition(">")[2]) or WRITING_VERB.search(first)
+    return bool(bracket and _is_name(name) and (has_date_or_verb or WRITING_VERB.match(second)))
 
 
 def _is_name(text: str) -> bool:

@@ -66,7 +66,7 @@ def _has_known_fields(fields: list[tuple[str | None, str]]) -> bool:
     roles = {role for role, _ in fields}
     has_address = any(role in ("from", "to") and EMAIL_ADDRESS.search(text) for role, text in fields)
     if not has_address:
-        has_outlook_order = [role for role, _ in fields[:3]] == ["from", "date", "to"]
+        has_outlook_order = [role for role, _ in fields[:2]] == ["from", "date"]
         if has_outlook_order and DATE.search(fields[1][1]) and TIME.search(fields[1][1]):
             return True
         return {"from", "date", "subject"} <= roles or {"from", "to", "subject"} <= roles

@@ -17,7 +17,7 @@ from kithmail.mime.quotes.vocabulary import FORWARDED_MESSAGE, ORIGINAL_MESSAGE
 
 FORMAT_CHARACTERS = re.compile(rf"[{INVISIBLE_CHARACTERS}\u202a-\u202e\u2066-\u2069]")
 # Every marker has one of these in its first line, which lets most lines skip all other patterns.
-MARKER_HINT = re.compile(r"[:@]|\d\d|[-_=‐—]{2}|wrote|Original")
+MARKER_HINT = re.compile(r"[:@]|\d|[-_=‐—]{2}|wrote|Original")
 # Matching is slow, and a pasted log makes every line a candidate. Later lines stay visible.
 MAX_CANDIDATE_COUNT = 2000
 TITLED_SEPARATOR = re.compile(r"[*# ]*(?:[-_=‐—]{2,}|#-) ?([^-_=‐—].{2,100}?) ?(?:[-_=‐—]{2,}|-#)")
@@ -45,7 +45,7 @@ def annotate_markers(lines: list[Line]) -> list[Marker]:
     previous = Line()
     for index, line in enumerate(lines):
         text = finder.texts[index]
-        if not text:
+        if not text or line.region == "fenced_code":
             continue
         is_inside_quote = line.quote_depth and previous.quote_depth
         if not is_inside_quote and not (markers and index < markers[-1].end):

@@ -21,6 +21,7 @@ AMBIGUOUS_PREFIXES = {"|", "\t", "    "}
 ATTRIBUTION_START = re.compile(rf"(?:--- ?)?{DATE_PREPOSITION} (?=.{{0,25}}\d)")
 ATTRIBUTION_END = re.compile(rf"(?:{WRITING_VERB.pattern})\s?:")
 CONTENT_CHARACTER = re.compile(rf"[^-_=*\s{INVISIBLE_CHARACTERS}]")
+QUOTATION_MARKS = tuple("\"'`“„«")
 MAX_SPLIT_LINE_LENGTH = 5000
 
 
@@ -58,8 +59,8 @@ def _split_attribution(line: Line) -> list[Line]:
         if DATE.search(attribution) and is_unambiguous_attribution(attribution):
             has_text_before = CONTENT_CHARACTER.search(text, 0, start)
             has_text_after = CONTENT_CHARACTER.search(text, end)
-            # Without an address, a sentence that continues may be the author's own account of a message.
-            if has_text_after and "@" not in attribution:
+            # A sentence that continues may be the author's own account of a message.
+            if has_text_after and ("@" not in attribution or text[:start].endswith(QUOTATION_MARKS)):
                 break
             offsets = {0, start if has_text_before else 0, end if has_text_after else 0, len(text)}
             return [line.slice_text(*bounds) for bounds in pairwise(sorted(offsets))]

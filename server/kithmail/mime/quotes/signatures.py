@@ -10,11 +10,14 @@ POSTSCRIPT = re.compile(r"\s*P\.? ?(?:P\.? ?)?S\b", re.IGNORECASE)
 
 
 def annotate_signatures(lines: list[Line]) -> None:
-    """Set the region of each signature's lines. A quote or a postscript ends a signature."""
+    """Set the region of each signature's lines. A quote, a postscript or a wide gap ends a signature."""
     signatures: list[list[Line]] = []
     is_open = is_in_postscript = False
+    blank_line_count = 0
     for line in lines:
-        if line.quote_depth or line.region == "attribution":
+        # In HTML, the margins of two adjacent paragraphs are two blank lines.
+        blank_line_count = blank_line_count + 1 if line.is_blank and line.spans is None else 0
+        if line.quote_depth or line.region in ("attribution", "fenced_code") or blank_line_count >= 2:
             is_open = False
         elif line.text == SIGNATURE_DELIMITER:
             is_open, is_in_postscript = True, False
