@@ -24,6 +24,7 @@ export function ServerFields({ form, protocol }) {
     name: `${protocol}.${name}`,
     label: t(`fields.${name}`),
     'aria-label': getAccessibleLabel(name),
+    testID: `${protocol}-${name}-field`,
   });
 
   function changeSecurity(security) {

@@ -35,6 +35,7 @@ export function ServerSettings({ form, title, isInitiallyEditing }) {
             subtitle={[host, port, SECURITY_LABELS[security]].join(' · ')}
             trailing={<Icon icon={PencilEdit01Icon} size={18} color="accentText" label={t('general:edit')} />}
             onPress={() => setIsEditing(true)}
+            testID={`${protocol}-summary`}
           />
         );
       })}

@@ -49,3 +49,17 @@ export async function addVendorAccount(page, { email, password, serverUrl }) {
   await submitPassword(page, password);
   await waitUntilFormCloses(page);
 }
+
+/** Opens the Settings row `name`, or the page of the first account for 'account'. */
+export async function openSettingsPage(page, name) {
+  await page.getByTestId('section-Settings').click();
+  await page.getByTestId(`settings-${name}`).getByRole('button').first().click();
+}
+
+/** Replaces the found IMAP `host` or `port`. */
+export async function editImapServer(page, values) {
+  await page.getByTestId('imap-summary').click();
+  for (const [name, value] of Object.entries(values)) {
+    await page.getByTestId(`imap-${name}-field`).fill(String(value));
+  }
+}
