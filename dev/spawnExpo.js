@@ -1,15 +1,20 @@
 const { spawn } = require('node:child_process');
 
-const { ROOT_DIRECTORY } = require('./spawnStack');
+const DEFAULT_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Without a terminal, Expo need not download its debugger or announce itself over Bonjour.
+  EXPO_UNSTABLE_HEADLESS: process.stdin.isTTY ? '0' : '1',
+};
 
 /**
- * Starts the Expo CLI without a shell in between, so that the returned process receives signals itself.
+ * Starts the Expo CLI in dev/, without a shell in between, so that the returned process receives signals.
  * @param {string[]} expoArguments
  */
 function spawnExpo(expoArguments) {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
-    cwd: ROOT_DIRECTORY,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+    cwd: __dirname,
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env },
     stdio: 'inherit',
   });
 }

@@ -4,7 +4,7 @@ const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { createInterface } = require('node:readline');
 
-const ROOT_DIRECTORY = path.dirname(require.resolve('../package.json'));
+const ROOT_DIRECTORY = path.dirname(__dirname);
 const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt';

@@ -60,7 +60,7 @@ async function runUntilStopped() {
   if (!description || isStopping) return stack.exited;
   console.log(formatInstructions(description, networkHost));
 
-  const expo = spawnExpo(['start', 'dev', '--port', port, ...process.argv.slice(2)]);
+  const expo = spawnExpo(['start', '--port', port, ...process.argv.slice(2)]);
   stack.exited.then(() => expo.kill());
   const [expoExitCode] = await once(expo, 'exit');
   const stackExitCode = await stack.stop();

@@ -10,7 +10,7 @@ const CONTROL_PORT_OFFSET = 2;
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.state/web');
 
 async function exportWebBuild() {
-  const expo = spawnExpo(['export', 'dev', '--platform', 'web', '--output-dir', WEB_DIRECTORY]);
+  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY]);
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with status ${exitCode}.`);
 }
