@@ -11,9 +11,11 @@ from contextlib import contextmanager
 from pathlib import Path
 from string import Template
 
+from imapclient.exceptions import LoginError
+
 from dev.servers.certificates import Certificates
 from dev.servers.imap_server import ImapServer, create_missing_mailboxes
-from dev.servers.ports import find_free_port, wait_for_port
+from dev.servers.ports import find_free_port, wait_for_port, wait_until
 from dev.servers.processes import run_process
 
 CONFIG_TEMPLATE_PATH = Path(__file__).with_name("dovecot.conf")
@@ -38,7 +40,24 @@ class DovecotServer(ImapServer):
 
     def _store_password(self, email: str, password: str) -> None:
         encoded_password = base64.b64encode(password.encode()).decode()
-        (self.directory / "users" / email).write_text(f"{email}:{{PLAIN.BASE64}}{encoded_password}\n")
+        path = self.directory / "users" / email
+        previous_mtime = path.stat().st_mtime if path.exists() else 0
+        path.write_text(f"{email}:{{PLAIN.BASE64}}{encoded_password}\n")
+        # Dovecot detects a change by the modification time in whole seconds.
+        os.utime(path, (previous_mtime + 1, previous_mtime + 1))
+
+    def set_password(self, email: str, password: str) -> None:
+        is_existing_user = email in self.passwords
+        super().set_password(email, password)
+        if is_existing_user:
+            wait_until(lambda: self._accepts_login(email), f"Dovecot to reread the password of {email}")
+
+    def _accepts_login(self, email: str) -> bool:
+        try:
+            with self.connect(email):
+                return True
+        except LoginError:
+            return False
 
     def _recreate_mailbox(self, email: str, mailbox: str) -> None:
         shutil.rmtree(self.get_maildir(email, mailbox))

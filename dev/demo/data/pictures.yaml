@@ -65,7 +65,7 @@ shapes.png:
   gradient: ['#ff5c1c', '#ff6a24']
   shapes:
     - { type: rectangle, left: 0.5, top: 0, right: 1, bottom: 0.5, color: '#fff1dc' }
-    - { type: rectangle, left: 0.75, top: 0.5, right: 1, bottom: 1, color: '#17171a' }
+    - { type: rectangle, left: 0.75, top: 0.5, right: 1, bottom: 1, color: '#ffc23d' }
     - { type: circle, x: 0.5, y: 0.5, radius: 0.2, color: '#1f3fd6' }
     - { type: circle, x: 0.875, y: 0.25, radius: 0.07, color: '#ff5c1c' }
     - { type: circle, x: 0.14, y: 0.76, radius: 0.07, color: '#fff1dc' }

@@ -21,5 +21,7 @@ def create_demo_accounts(stack: RunningStack) -> dict[str, Any]:
         "imap": [stack.imap_accounts.create_account(demo=demo)["email"] for demo in ("work", "home")],
         "vendor": [account["email"] for account in VENDOR_ACCOUNTS],
         "dav": stack.create_dav_account("sam", demo=True)["username"],
-        "standInUrl": stack.start_vendor_stand_in(VENDOR_ACCOUNTS[0]["email"], stack.config.ports.vendor_stand_in),
+        "standInUrl": stack.start_vendor_stand_in(
+            VENDOR_ACCOUNTS[0]["email"], stack.config.ports.vendor_stand_in
+        ),
     }
