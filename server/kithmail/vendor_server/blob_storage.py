@@ -6,8 +6,6 @@ from typing import IO, Protocol
 from urllib.parse import urlsplit
 from urllib.request import url2pathname
 
-import boto3
-from botocore.config import Config
 from flask import current_app
 
 from kithmail.errors import OperationRefusedError
@@ -54,6 +52,10 @@ class S3BlobStorage:
     """boto3 reads the endpoint and the credentials from the standard AWS_* environment variables."""
 
     def __init__(self, bucket: str, key_prefix: str) -> None:
+        # A process that uses no S3 saves the memory and the startup time of these modules.
+        import boto3
+        from botocore.config import Config
+
         config = Config(connect_timeout=5, read_timeout=30, retries={"mode": "standard"})
         self._client = boto3.Session().client("s3", config=config)
         self._bucket = bucket

@@ -26,3 +26,14 @@ def test_search_matches_literal_substrings_in_any_case(account, text, expected_c
     account.deliver(build_raw_message("Hauptstraße", "明日の会議です 50% off", [("Budget.xlsx", b"1")]))
 
     assert len(account.post_to_mailbox("search", text=text, limit=10).json) == expected_count
+
+
+def test_incremental_changes_list_the_uids_that_remain_after_moves_and_deletions(account):
+    account.add_messages(*build_raw_messages("1", "2", "3", "4", "5"))
+    modseq = account.get_mailbox()["highestModseq"]
+
+    account.move([1, 3], "archive")
+    account.post_to_mailbox("expunge", uids=[5, 6])
+    account.post_to_mailbox("move", "archive", uids=[1], destination="INBOX")
+
+    assert account.fetch_changes(modseq)["existingUids"] == [2, 4, 6]

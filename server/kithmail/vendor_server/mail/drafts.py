@@ -9,17 +9,22 @@ from kithmail.records.outgoing import OutgoingMessage, SavedDraft
 from kithmail.vendor_server.mail.contents import load_headers, store_content
 from kithmail.vendor_server.mail.mailboxes import MAILBOX_NAMES, lock_mailboxes
 from kithmail.vendor_server.mail.models import ContentRow, MessageRow
-from kithmail.vendor_server.mail.writing import append_message, expunge_message
+from kithmail.vendor_server.mail.writing import append_message, expunge_messages
 from kithmail.vendor_server.notices import commit_and_notify
 
 
 def save_draft(user_id: int, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:
     content_id = store_content(build_message(message, contents, include_bcc=True))
     [mailbox] = lock_mailboxes([(user_id, MAILBOX_NAMES["drafts"])])
-    statement = select(MessageRow, ContentRow.headers_json).filter_by(mailbox_id=mailbox.id).join(ContentRow)
-    for stored_draft, headers_json in db.session.execute(statement).all():
-        if load_headers(stored_draft.content_id, headers_json).message_id == message.message_id:
-            expunge_message(mailbox, stored_draft)
+    rows = db.session.execute(
+        select(MessageRow.uid, ContentRow.id, ContentRow.headers_json)
+        .join(ContentRow)
+        .where(MessageRow.mailbox_id == mailbox.id)
+    )
+    replaced_uids = [
+        row.uid for row in rows if load_headers(row.id, row.headers_json).message_id == message.message_id
+    ]
+    expunge_messages(mailbox, replaced_uids)
 
     draft = MessageRow(content_id=content_id, received_at=datetime.now(UTC), is_seen=True, is_draft=True)
     append_message(mailbox, draft)

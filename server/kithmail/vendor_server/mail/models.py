@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, Text, UniqueConstraint, func
+from sqlalchemy.dialects.postgresql import INT8MULTIRANGE
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kithmail.database import Model
@@ -28,6 +29,8 @@ class MailboxRow(Model):
     highest_modseq: Mapped[Counter] = mapped_column(default=1)
     message_count: Mapped[int] = mapped_column(default=0)
     unseen_count: Mapped[int] = mapped_column(default=0)
+    # Every other UID below `uid_next` exists. Only SQL expressions use this column.
+    removed_uids: Mapped[object] = mapped_column(INT8MULTIRANGE, server_default="{}", deferred=True)
 
 
 class ContentRow(Model):

@@ -60,13 +60,10 @@ def search_messages(mailbox: MailboxRow, query: SearchQuery) -> list[MessageSumm
 
 
 def select_existing_uids(mailbox: MailboxRow) -> list[UidRange]:
-    # Consecutive UIDs have the same difference from their row number.
-    offset = MessageRow.uid - func.row_number().over(order_by=MessageRow.uid)
-    uids = select(MessageRow.uid, offset.label("offset")).filter_by(mailbox_id=mailbox.id).subquery()
-    ranges = (
-        select(func.min(uids.c.uid), func.max(uids.c.uid)).group_by(uids.c.offset).order_by(uids.c.offset)
-    )
-    return [UidRange(first, last) for first, last in db.session.execute(ranges)]
+    assigned_uids = func.multirange(func.int8range(1, MailboxRow.uid_next))
+    statement = select(func.unnest(assigned_uids.op("-")(MailboxRow.removed_uids)))
+    ranges = db.session.scalars(statement.where(MailboxRow.id == mailbox.id))
+    return [UidRange(uid_range.lower, uid_range.upper - 1) for uid_range in ranges]
 
 
 def fetch_changes(mailbox: MailboxRow, since_modseq: int) -> MailboxChanges:

@@ -83,16 +83,14 @@ class VendorMailStore:
 
     def move_messages(self, request: MoveRequest) -> MoveResult:
         source, destination = self._lock_mailboxes(request, request.destination)
-        messages = writing.load_messages(source, request.uids)
-        moved_messages = [writing.move_message(source, destination, message) for message in messages]
+        moved_messages = writing.move_messages(source, destination, request.uids)
         result = MoveResult(destination.uid_validity, moved_messages)
         commit_and_notify([self.user_id], "mail")
         return result
 
     def expunge_messages(self, selection: MessageSelection) -> None:
         [mailbox] = self._lock_mailboxes(selection)
-        for message in writing.load_messages(mailbox, selection.uids):
-            writing.expunge_message(mailbox, message)
+        writing.expunge_messages(mailbox, selection.uids)
         commit_and_notify([self.user_id], "mail")
 
     def send_message(

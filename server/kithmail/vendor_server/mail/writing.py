@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import literal, select
 
 from kithmail.database import db
 from kithmail.records.operations import MessageFlag, MovedMessage
@@ -30,17 +30,28 @@ def append_message(mailbox: MailboxRow, message: MessageRow) -> None:
     db.session.add(message)
 
 
-def move_message(source: MailboxRow, destination: MailboxRow, message: MessageRow) -> MovedMessage:
-    source_uid = message.uid
+def record_removal(mailbox: MailboxRow, messages: Sequence[MessageRow]) -> None:
+    for message in messages:
+        update_counters(mailbox, message, -1)
+    uid_ranges = ",".join(f"[{message.uid},{message.uid}]" for message in messages)
+    mailbox.removed_uids = MailboxRow.removed_uids.op("+")(literal(f"{{{uid_ranges}}}"))
+
+
+def move_messages(source: MailboxRow, destination: MailboxRow, uids: list[int]) -> list[MovedMessage]:
+    messages = load_messages(source, uids)
+    source_uids = [message.uid for message in messages]
     if source is not destination:
-        update_counters(source, message, -1)
-        append_message(destination, message)
-    return MovedMessage(source_uid, message.uid)
+        record_removal(source, messages)
+        for message in messages:
+            append_message(destination, message)
+    return [MovedMessage(uid, message.uid) for uid, message in zip(source_uids, messages, strict=True)]
 
 
-def expunge_message(mailbox: MailboxRow, message: MessageRow) -> None:
-    update_counters(mailbox, message, -1)
-    db.session.delete(message)
+def expunge_messages(mailbox: MailboxRow, uids: list[int]) -> None:
+    messages = load_messages(mailbox, uids)
+    record_removal(mailbox, messages)
+    for message in messages:
+        db.session.delete(message)
 
 
 def set_flag(mailbox: MailboxRow, message: MessageRow, flag: MessageFlag, value: bool) -> None:
