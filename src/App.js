@@ -40,6 +40,7 @@ function RunningApp() {
   const isInForeground = useIsInForeground();
   const [appearance] = useSetting('appearance');
 
+  useEffect(() => void runtime.services.applyAppearance(appearance), [appearance, runtime]);
   useEffect(() => subscribeQueriesToDatabase(queryClient, runtime.database), [queryClient, runtime]);
   useEffect(() => (isInForeground ? startForegroundTasks(runtime) : undefined), [isInForeground, runtime]);
 

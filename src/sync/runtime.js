@@ -1,3 +1,4 @@
+import { resumeAccountRemovals } from './accounts/removeAccount';
 import { createEventEmitter } from './eventEmitter';
 import { startFolderSorting } from './folderSorting';
 import { createBodyLoader } from './mail/bodyLoader';
@@ -9,7 +10,7 @@ import { loadSettingsStore } from '../database/settingsStore';
 import { applyLanguage } from '../i18n';
 
 /** Each starts timers or subscriptions, and returns the function that stops them. */
-const FOREGROUND_TASKS = [startForegroundMailSync, startFolderSorting];
+const FOREGROUND_TASKS = [resumeAccountRemovals, startForegroundMailSync, startFolderSorting];
 
 const runtimesByServices = new WeakMap();
 

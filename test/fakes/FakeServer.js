@@ -1,6 +1,6 @@
 import { FakeMailStore } from './FakeMailStore';
 import { ApiError } from '../../src/api/ApiError';
-import { SAM } from '../factories';
+import { buildAccount, SAM } from '../factories';
 
 export const FAKE_PASSWORD = 'correct horse';
 
@@ -11,6 +11,12 @@ export const UNTRUSTED_CERTIFICATE = {
   issuer: 'CN=Unknown CA',
   expiresAt: '2030-01-01T00:00:00+00:00',
   fingerprint: 'ab'.repeat(32),
+};
+
+export const UNTRUSTED_SMTP_CERTIFICATE = {
+  ...UNTRUSTED_CERTIFICATE,
+  protocol: 'smtp',
+  fingerprint: 'cd'.repeat(32),
 };
 
 const SESSION_LIFETIME_MS = 60 * 60 * 1000;
@@ -34,6 +40,9 @@ export class FakeServer {
   /** Every call so far, as `{method, parameters}`. */
   calls = [];
   hasUntrustedCertificate = false;
+  hasUntrustedSmtpCertificate = false;
+  /** Overrides properties of the result of `discoverSettings`. */
+  discoveredSettings = {};
   #storesByEmail = new Map();
   #errorsByMethod = new Map();
   #gatesByMethod = new Map();
@@ -60,6 +69,8 @@ export class FakeServer {
   createTransport = ({ tokenSource }) => {
     const openMailStore = async () => this.getMailStore(await tokenSource.getToken());
     const handlers = {
+      checkHealth: () => undefined,
+      discoverSettings: (email) => this.#discoverSettings(email),
       createSession: ({ email, password }) => this.#createSession(email, password),
       renewSession: (token) => this.#createSession(token, FAKE_PASSWORD),
       deleteSession: () => undefined,
@@ -86,6 +97,11 @@ export class FakeServer {
     return handler(...parameters);
   }
 
+  #discoverSettings(email) {
+    const { imap, smtp } = buildAccount({ email });
+    return { imap, smtp, source: 'autoconfig', provider: null, ...this.discoveredSettings };
+  }
+
   #createSession(email, password) {
     if (password !== FAKE_PASSWORD) throw new ApiError('wrong_password', 'The server refused the login.');
     return { token: email, expiresAt: new Date(Date.now() + SESSION_LIFETIME_MS).toISOString() };
@@ -95,6 +111,10 @@ export class FakeServer {
     const { certificateFingerprint } = mail?.imap ?? dav;
     if (this.hasUntrustedCertificate && certificateFingerprint !== UNTRUSTED_CERTIFICATE.fingerprint) {
       throw new ApiError('certificate_invalid', 'The issuer is unknown.', UNTRUSTED_CERTIFICATE);
+    }
+    const isSmtpTrusted = mail?.smtp.certificateFingerprint === UNTRUSTED_SMTP_CERTIFICATE.fingerprint;
+    if (this.hasUntrustedSmtpCertificate && mail?.shouldTestSmtp && !isSmtpTrusted) {
+      throw new ApiError('certificate_invalid', 'The issuer is unknown.', UNTRUSTED_SMTP_CERTIFICATE);
     }
     return this.#createSession(mail?.email ?? dav.username, password);
   }

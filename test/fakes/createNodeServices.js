@@ -40,6 +40,7 @@ export function createNodeServices(overrides) {
     defaultServerUrl: 'https://kithmail.example',
     settingsStorage: createMemoryStorage(),
     secretStore: createMemorySecretStore(),
+    applyAppearance: () => {},
     createUuid: randomUUID,
     haptics: { playImpact: async () => {} },
     getDeviceLocale: () => ({

@@ -1,3 +1,4 @@
+import { applyAppearance } from './appearance';
 import { createConnectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { lifecycle } from './lifecycle';
@@ -6,6 +7,7 @@ import { createServices } from '../createServices';
 
 export function createNativeServices() {
   return createServices({
+    applyAppearance,
     connectivity: createConnectivity(),
     lifecycle,
     openDatabaseDriver,

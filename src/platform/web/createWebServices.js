@@ -1,3 +1,4 @@
+import { applyAppearance } from './appearance';
 import { connectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { createMemorySecretStore } from './memorySecretStore';
@@ -8,6 +9,7 @@ const lifecycle = { isInForeground: () => true, subscribe: () => () => {} };
 
 export function createWebServices() {
   return createServices({
+    applyAppearance,
     connectivity,
     lifecycle,
     openDatabaseDriver,

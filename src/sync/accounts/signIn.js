@@ -9,7 +9,7 @@ export async function testMailLogin(services, { serverUrl, email, imap, smtp }, 
 
 /** Replaces the login of `account`. Its sync stops first, so that a late refusal cannot sign it out again. */
 async function replaceLogin({ database, transports, mailSync }, account, saveCredential) {
-  mailSync.stopAccount(account.id);
+  await mailSync.stopAccount(account.id);
   await saveCredential();
   await database.write((connection) => activateAccount(connection, account));
   transports.discardTransport(account.id);
