@@ -1,0 +1,134 @@
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { ApiError } from '../../api/ApiError';
+import { ensureRoleMailbox } from '../../database/mailboxes';
+import { enqueueFlagChange, enqueueOperations } from '../../database/messageStates';
+
+let context;
+let messageId;
+
+beforeEach(async () => {
+  context = await createTestRuntime();
+  context.mailStore.addMessage({ subject: 'Target' });
+  context.mailStore.addMessage({ subject: 'Other' });
+  await context.syncMail();
+  [{ id: messageId }] = await context.queryRows('SELECT min(id) AS id FROM messages');
+});
+
+function queueFlag(flag) {
+  return context.database.write((connection) => enqueueFlagChange(connection, [messageId], flag, true));
+}
+
+function queueMove(sourceRole, destinationRole) {
+  return context.database.write(async (connection) => {
+    const source = await ensureRoleMailbox(connection, context.account.id, sourceRole);
+    const destination = await ensureRoleMailbox(connection, context.account.id, destinationRole);
+    await enqueueOperations(connection, [
+      { messageId, kind: 'move', sourceMailboxId: source.id, destinationMailboxId: destination.id },
+    ]);
+  });
+}
+
+async function readMessage() {
+  const [message] = await context.queryRows('SELECT is_seen, is_in_inbox FROM messages WHERE id = ?', [
+    messageId,
+  ]);
+  return message;
+}
+
+function listServerSubjects(mailbox, predicate = () => true) {
+  return context.mailStore
+    .getMailbox(mailbox)
+    .messages.filter(predicate)
+    .map(({ headers }) => headers.subject);
+}
+
+test('an operation takes effect locally before it is replayed', async () => {
+  await queueMove('inbox', 'archive');
+
+  expect(await readMessage()).toMatchObject({ isInInbox: false });
+});
+
+test("a queued flag change wins over the server's flags", async () => {
+  context.mailStore.setFlags({ mailbox: 'INBOX', uids: [1], flag: 'flagged', value: true });
+  const fetchChanges = context.mailStore.fetchChanges.bind(context.mailStore);
+  context.mailStore.fetchChanges = (query) => queueFlag('seen').then(() => fetchChanges(query));
+  context.server.failCalls('setFlags', 'server_unreachable');
+
+  await context.syncMail();
+
+  expect(await readMessage()).toMatchObject({ isSeen: true });
+});
+
+test('the first move creates a missing role mailbox', async () => {
+  await queueMove('inbox', 'archive');
+
+  await context.syncMail();
+
+  expect(listServerSubjects('Archive')).toEqual(['Target']);
+});
+
+test('an operation stays queued while the server is unreachable', async () => {
+  await queueFlag('seen');
+  const stopFailing = context.server.failCalls('*', 'server_unreachable');
+  await context.syncMail();
+  stopFailing();
+
+  await context.syncMail();
+
+  expect(listServerSubjects('INBOX', ({ isSeen }) => isSeen)).toEqual(['Target']);
+});
+
+test('a refused operation is rolled back', async () => {
+  context.server.failCalls('moveMessages', 'operation_refused');
+  await queueMove('inbox', 'archive');
+
+  await context.syncMail();
+
+  expect(await readMessage()).toMatchObject({ isInInbox: true });
+});
+
+test('a refused operation is reported', async () => {
+  const reportedCodes = [];
+  context.runtime.events.subscribe('operationRefused', ({ error }) => reportedCodes.push(error.code));
+  context.server.failCalls('moveMessages', 'operation_refused');
+  await queueMove('inbox', 'archive');
+
+  await context.syncMail();
+
+  expect(reportedCodes).toEqual(['operation_refused']);
+});
+
+test('a refused operation does not block the next one', async () => {
+  context.server.failCalls('moveMessages', 'operation_refused');
+  await queueMove('inbox', 'archive');
+  await queueFlag('seen');
+
+  await context.syncMail();
+
+  expect(listServerSubjects('INBOX', ({ isSeen }) => isSeen)).toEqual(['Target']);
+});
+
+test('an operation does not touch the message that took its UID', async () => {
+  await queueMove('inbox', 'trash');
+  context.mailStore.renumberMailbox('INBOX');
+
+  await context.syncMail();
+
+  expect(listServerSubjects('Trash')).toEqual(['Target']);
+});
+
+test('an operation follows a move whose response was lost', async () => {
+  const moveMessages = context.mailStore.moveMessages.bind(context.mailStore);
+  context.mailStore.moveMessages = (request) => {
+    context.mailStore.moveMessages = moveMessages;
+    moveMessages(request);
+    throw new ApiError('server_unreachable', 'The response was lost.');
+  };
+  await queueMove('inbox', 'archive');
+  await queueMove('archive', 'trash');
+
+  await context.syncMail();
+  await context.syncMail();
+
+  expect(listServerSubjects('Trash')).toEqual(['Target']);
+});
