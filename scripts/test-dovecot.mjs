@@ -7,7 +7,10 @@ const HIDDEN_CAPABILITY_LISTS = [
   'CONDSTORE QRESYNC MOVE UIDPLUS ESEARCH LIST-STATUS NOTIFY SPECIAL-USE',
 ];
 
-const SUITES = [['run', 'test:server', '--', '-q', '-k', 'gateway', 'tests/contract/mail', 'tests/gateway']];
+const SUITES = [
+  ['run', 'test:server', '--', '-q', '-k', 'gateway', 'tests/contract/mail', 'tests/gateway'],
+  ['run', 'test:integration'],
+];
 
 for (const hiddenCapabilities of HIDDEN_CAPABILITY_LISTS) {
   console.log(`Dovecot, hidden capabilities: ${hiddenCapabilities || 'none'}`);
