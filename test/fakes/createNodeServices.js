@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createMemoryFiles } from './createMemoryFiles';
 import { openNodeDatabaseDriver } from './nodeDatabaseDriver';
 import { createMemorySecretStore } from '../../src/platform/web/memorySecretStore';
 
@@ -42,6 +43,7 @@ export function createNodeServices(overrides) {
     secretStore: createMemorySecretStore(),
     applyAppearance: () => {},
     createUuid: randomUUID,
+    files: createMemoryFiles(),
     haptics: { playImpact: async () => {} },
     getDeviceLocale: () => ({
       languageCodes: ['en'],

@@ -1,14 +1,17 @@
 import { applyAppearance } from './appearance';
 import { createConnectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
+import { fileDriver } from './fileDriver';
 import { lifecycle } from './lifecycle';
 import { secretStore } from './secretStore';
 import { createServices } from '../createServices';
+import { createFileStore } from '../fileStore';
 
 export function createNativeServices() {
   return createServices({
     applyAppearance,
     connectivity: createConnectivity(),
+    files: createFileStore(fileDriver),
     lifecycle,
     openDatabaseDriver,
     secretStore,

@@ -1,8 +1,10 @@
 import { applyAppearance } from './appearance';
 import { connectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
+import { fileDriver } from './fileDriver';
 import { createMemorySecretStore } from './memorySecretStore';
 import { createServices } from '../createServices';
+import { createFileStore } from '../fileStore';
 
 // A desktop window keeps syncing while it is hidden.
 const lifecycle = { isInForeground: () => true, subscribe: () => () => {} };
@@ -11,6 +13,7 @@ export function createWebServices() {
   return createServices({
     applyAppearance,
     connectivity,
+    files: createFileStore(fileDriver),
     lifecycle,
     openDatabaseDriver,
     secretStore: createMemorySecretStore(),

@@ -1,4 +1,5 @@
 import { deleteCredential } from './signOut';
+import { deleteAccountDownloads } from '../attachments';
 
 /**
  * Each step is `(runtime, account) => Promise` and deletes what no foreign key to `accounts` reaches. The steps
@@ -7,4 +8,5 @@ import { deleteCredential } from './signOut';
 export const PURGE_STEPS = [
   // The keychain entry.
   ({ services }, account) => deleteCredential(services, account),
+  deleteAccountDownloads,
 ];
