@@ -59,6 +59,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
       <View style={styles.feed} onStartShouldSetResponderCapture={releasePin}>
         <FlashList
           ref={listRef}
+          testID="feed"
           data={messageIds}
           keyExtractor={String}
           renderItem={renderRow}

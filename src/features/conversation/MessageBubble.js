@@ -36,7 +36,6 @@ function AccessibleMenuButton({ message, items, onOpenMenu }) {
       }
       onPress={onOpenMenu}
       onAccessibilityTap={onOpenMenu}
-      {...createMenuTriggerProps(onOpenMenu)}
       style={styles.menuButton}
     />
   );
@@ -101,5 +100,5 @@ const useStyles = createThemedStyles((colors) => ({
   incomingBubble: { borderBottomLeftRadius: RADII.xs, backgroundColor: colors.surface },
   outgoingBubble: { borderBottomRightRadius: RADII.xs, backgroundColor: colors.accentFill },
   highlightedBubble: { boxShadow: `0 0 0 2px ${colors.background}, 0 0 0 4px ${colors.accentText}` },
-  menuButton: { position: 'absolute', inset: 0, borderRadius: RADII.lg, cursor: 'auto' },
+  menuButton: { position: 'absolute', inset: 0, borderRadius: RADII.lg, pointerEvents: 'none' },
 }));

@@ -1,4 +1,4 @@
-import ArrowTurnBackwardIcon from '@hugeicons/core-free-icons/ArrowTurnBackwardIcon';
+import ReplyIcon from '@hugeicons/core-free-icons/ReplyIcon';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
@@ -23,7 +23,7 @@ function ReplyIndicator({ distance }) {
   return (
     <View style={styles.indicatorTrack}>
       <Animated.View style={[styles.indicator, animatedStyle]}>
-        <Icon icon={ArrowTurnBackwardIcon} size={20} color="accentText" />
+        <Icon icon={ReplyIcon} size={20} color="accentText" />
       </Animated.View>
     </View>
   );
@@ -55,7 +55,7 @@ export function SwipeToReply({ onReply, children }) {
     });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y" userSelect="auto" enableContextMenu>
+    <GestureDetector gesture={gesture} touchAction="pan-y" userSelect="auto">
       <View collapsable={false}>
         {hasBeenSwiped && <ReplyIndicator distance={distance} />}
         <Animated.View style={animatedStyle}>{children}</Animated.View>
