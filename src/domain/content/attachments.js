@@ -24,12 +24,17 @@ const TEXT_MIME = /^text\/(?!html|rtf|calendar|(x-)?vcard)|^message\/|^applicati
 
 const removeParameters = (mime) => mime.split(';')[0].trim().toLowerCase();
 
+/** `extension` includes its dot, or is empty. */
+export function splitFilename(filename) {
+  const extension = filename.match(EXTENSION)?.[0] ?? '';
+  return { stem: filename.slice(0, filename.length - extension.length), extension };
+}
+
 /** Returns `filename` as one path segment that is valid on every platform. */
 export function sanitizeFilename(filename) {
-  const name = filename.replace(UNSAFE_FILENAME_CHARACTERS, '_').trim();
-  const extension = name.match(EXTENSION)?.[0] ?? '';
-  const stem = name.slice(0, name.length - extension.length).replace(/^\.+/, '');
-  return `${[...stem].slice(0, MAX_STEM_LENGTH).join('') || 'attachment'}${extension}`;
+  const { stem, extension } = splitFilename(filename.replace(UNSAFE_FILENAME_CHARACTERS, '_').trim());
+  const safeStem = [...stem.replace(/^\.+/, '')].slice(0, MAX_STEM_LENGTH).join('');
+  return `${safeStem || 'attachment'}${extension}`;
 }
 
 /** Returns a key of MIME_PATTERNS, or 'document'. */
@@ -38,8 +43,9 @@ export function getFileKind(mime) {
   return Object.keys(MIME_PATTERNS).find((kind) => MIME_PATTERNS[kind].test(type)) ?? 'document';
 }
 
-/** Returns 'image' or 'text' for a file that the app displays itself, otherwise null. */
+/** Returns 'image', 'pdf' or 'text' for a file that the app can display itself, otherwise null. */
 export function getPreviewKind(mime) {
-  if (getFileKind(mime) === 'image') return 'image';
+  const kind = getFileKind(mime);
+  if (kind === 'image' || kind === 'pdf') return kind;
   return TEXT_MIME.test(removeParameters(mime)) ? 'text' : null;
 }

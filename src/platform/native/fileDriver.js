@@ -9,7 +9,7 @@ import { pickAssets } from '../documentPicker';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 const getRoot = (path) => (path.split('/')[0] === 'drafts' ? Paths.document : Paths.cache);
-const getFile = (path) => new File(getRoot(path), path);
+export const getFile = (path) => new File(getRoot(path), path);
 const getDirectory = (path) => new Directory(getRoot(path), path);
 
 function prepareDestination(path) {
