@@ -19,7 +19,12 @@ export function ProgressRing({ fraction, size, children }) {
       <View style={styles.ring}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.selected} />
-          <Circle {...circle} stroke={colors.accentText} strokeLinecap="round" strokeDasharray={[arcLength, circumference]} />
+          <Circle
+            {...circle}
+            stroke={colors.accentText}
+            strokeLinecap="round"
+            strokeDasharray={[arcLength, circumference]}
+          />
         </Svg>
       </View>
       {children}

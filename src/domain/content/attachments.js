@@ -6,6 +6,7 @@ const UNSAFE_FILENAME_CHARACTERS = /[\x00-\x1f/\\<>:"|?*#%[\]{}^`\u202a-\u202e\u
 const EXTENSION = /\.[a-z0-9]{1,12}$/i;
 // A file name has at most 255 bytes, and a code point at most 4.
 const MAX_STEM_LENGTH = 60;
+const MAX_INLINE_BYTE_COUNT = 5 * 1024 * 1024;
 
 // The first match wins. SVG is not an image here, because it can contain scripts and remote references.
 const MIME_PATTERNS = {
@@ -48,4 +49,9 @@ export function getPreviewKind(mime) {
   const kind = getFileKind(mime);
   if (kind === 'image' || kind === 'pdf') return kind;
   return TEXT_MIME.test(removeParameters(mime)) ? 'text' : null;
+}
+
+/** Returns true for a part that downloads without a tap and displays inside the body. Any other part gets a tile. */
+export function canLoadInline({ isInline, size }) {
+  return isInline && size <= MAX_INLINE_BYTE_COUNT;
 }

@@ -7,7 +7,8 @@ const MAX_IMAGE_HEIGHT = 360;
 const DEFAULT_ASPECT_RATIO = 3 / 2;
 
 const countWrappedLines = (line) => Math.max(Math.ceil(line.length / LINE_LENGTH), 1);
-const getBlockText = ({ spans }) => spans.map(({ text }) => text).join('');
+
+export const joinSpanTexts = (spans) => spans.map(({ text }) => text).join('');
 
 /** Estimates the number of lines that `text` takes in a phone's bubble. */
 export function estimateLineCount(text) {
@@ -31,7 +32,7 @@ function findCutOffset(text, maxLineCount) {
 }
 
 function truncateBlock(block, maxLineCount) {
-  let remainingLength = findCutOffset(getBlockText(block), maxLineCount);
+  let remainingLength = findCutOffset(joinSpanTexts(block.spans), maxLineCount);
   const spans = [];
   for (const span of block.spans) {
     if (remainingLength <= 0) break;
@@ -44,7 +45,7 @@ function truncateBlock(block, maxLineCount) {
 function takeLines(blocks, maxLineCount) {
   let remainingCount = maxLineCount;
   for (const [index, block] of blocks.entries()) {
-    const lineCount = estimateLineCount(getBlockText(block));
+    const lineCount = estimateLineCount(joinSpanTexts(block.spans));
     if (lineCount > remainingCount) {
       const partialBlocks = remainingCount > 0 ? [truncateBlock(block, remainingCount)] : [];
       return { visibleBlocks: [...blocks.slice(0, index), ...partialBlocks], isFolded: true };
@@ -68,6 +69,7 @@ export function foldBlocks(blocks, maxLineCount) {
 export function fitImage(declaredSize, naturalSize, maxWidth) {
   const completeSize = [declaredSize, naturalSize].find((size) => size?.width && size.height);
   const aspectRatio = completeSize ? completeSize.width / completeSize.height : DEFAULT_ASPECT_RATIO;
-  const width = declaredSize.width || (declaredSize.height ?? 0) * aspectRatio || naturalSize?.width || maxWidth;
+  const width =
+    declaredSize.width || (declaredSize.height ?? 0) * aspectRatio || naturalSize?.width || maxWidth;
   return { width: Math.min(width, maxWidth, MAX_IMAGE_HEIGHT * aspectRatio), aspectRatio };
 }

@@ -31,10 +31,12 @@ function selectLightRules(styleSheet) {
  *   the `data:` URI of each loaded inline attachment by part id.
  */
 export function buildHtmlDocument({ html, remoteImageUrls }, { areImagesAllowed, partUris = {}, isDark }) {
-  const content = html.replace(STYLE_SHEET, selectLightRules).replace(IMAGE_PLACEHOLDER, (_match, index, partId) => {
-    const uri = partId ? partUris[partId] : areImagesAllowed && remoteImageUrls[index];
-    return uri || BLOCKED_IMAGE_URI;
-  });
+  const content = html
+    .replace(STYLE_SHEET, selectLightRules)
+    .replace(IMAGE_PLACEHOLDER, (_match, index, partId) => {
+      const uri = partId ? partUris[partId] : areImagesAllowed && remoteImageUrls[index];
+      return uri || BLOCKED_IMAGE_URI;
+    });
   const styles = [
     DEFAULT_STYLES,
     LEADING_BACKGROUND.test(html.replace(STYLE_SHEET, '')) ? '' : PADDING_STYLES,

@@ -30,7 +30,8 @@ background:rgba(128,128,128,.14) url("${IMAGE_ICON_URI}") center/min(28px,60%) m
 export const PADDING_STYLES = 'body{padding:12px}';
 
 /** Inverting keeps the contrast of every color pair, and the rotation restores the hues. */
-export const DARK_STYLES = 'html{background:#141414!important}body{filter:invert(.92) hue-rotate(180deg)!important}';
+export const DARK_STYLES =
+  'html{background:#141414!important}body{filter:invert(.92) hue-rotate(180deg)!important}';
 
 const FIXED_WIDTH = /\bwidth(?:="|:)(\d{3,4})(?:px|")/g;
 const MAX_FIXED_WIDTH_COUNT = 100;

@@ -64,7 +64,11 @@ export function findLinkText(html, href) {
     .filter(({ url }) => url && url.hostname === target?.hostname);
   const exactLinks = links.filter(({ url }) => url.href === target.href);
   return (exactLinks.length > 0 ? exactLinks : links)
-    .map(({ node }) => listDescendants(node).map(({ value }) => value ?? '').join(''))
+    .map(({ node }) =>
+      listDescendants(node)
+        .map(({ value }) => value ?? '')
+        .join(''),
+    )
     .join(' ');
 }
 

@@ -55,13 +55,23 @@ const FILE_ICONS = {
 function describeStatus(t, size, { isDownloading, fraction, error }) {
   if (error) return t('attachment.failed', { cause: describeError(error).title });
   const total = formatByteCount(size);
-  return isDownloading ? t('attachment.progress', { loaded: formatByteCount(size * fraction), total }) : total;
+  return isDownloading
+    ? t('attachment.progress', { loaded: formatByteCount(size * fraction), total })
+    : total;
 }
 
 function Thumbnail({ uri }) {
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return null;
-  return <Image source={{ uri }} accessibilityLabel="" cachePolicy="memory" onError={() => setHasFailed(true)} style={styles.thumbnail} />;
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      onError={() => setHasFailed(true)}
+      style={styles.thumbnail}
+    />
+  );
 }
 
 /** A long name is shortened before its extension, which tells the user what they are about to open. */
@@ -81,7 +91,15 @@ function Filename({ filename }) {
  * A file that downloads and opens on a press. The file of a draft has `attachment.localPath` and `onRemove`.
  * `fill` is a key of the palette. Give each attachment's tile its own `key`.
  */
-export function AttachmentTile({ messageId, attachment, onRemove, fill = 'background', hasThumbnail, style }) {
+export function AttachmentTile({
+  messageId,
+  attachment,
+  onRemove,
+  onLongPress,
+  fill = 'background',
+  hasThumbnail,
+  style,
+}) {
   const { t } = useTranslation('content');
   const colors = useColors();
   const navigation = useNavigation();
@@ -117,6 +135,7 @@ export function AttachmentTile({ messageId, attachment, onRemove, fill = 'backgr
       <Touchable
         aria-label={`${isDownloading ? t('attachment.cancel', { filename }) : filename}, ${status}`}
         onPress={isDownloading ? download.cancelDownload : downloadAndOpen}
+        onLongPress={onLongPress}
       >
         {hasThumbnail && file?.imageUri && <Thumbnail uri={file.imageUri} />}
         <View style={styles.row}>
@@ -134,11 +153,15 @@ export function AttachmentTile({ messageId, attachment, onRemove, fill = 'backgr
             </Text>
           </View>
           <View style={styles.indicator}>
-            {!trailingAction && !isDownloading && <Icon icon={error ? RefreshIcon : Download04Icon} size={20} />}
+            {!trailingAction && !isDownloading && (
+              <Icon icon={error ? RefreshIcon : Download04Icon} size={20} />
+            )}
           </View>
         </View>
       </Touchable>
-      {trailingAction && <IconButton {...trailingAction} size={SIZES.touchTarget} iconSize={20} style={styles.action} />}
+      {trailingAction && (
+        <IconButton {...trailingAction} size={SIZES.touchTarget} iconSize={20} style={styles.action} />
+      )}
     </View>
   );
 }

@@ -14,14 +14,24 @@ export function ImagePreview({ path, label }) {
   const { t } = useTranslation('content');
   const { files } = useRuntime().services;
   const [hasFailed, setHasFailed] = useState(false);
-  const { data: uri, error, refetch } = useQuery({
+  const {
+    data: uri,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: [FILE_QUERY_KEY, 'imageUri', path],
     queryFn: () => files.getImageUri(path),
     gcTime: 0,
   });
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (hasFailed) {
-    return <EmptyState icon={ImageNotFound01Icon} title={t('preview.failedTitle')} message={t('preview.failedMessage')} />;
+    return (
+      <EmptyState
+        icon={ImageNotFound01Icon}
+        title={t('preview.failedTitle')}
+        message={t('preview.failedMessage')}
+      />
+    );
   }
   return (
     <ZoomView>

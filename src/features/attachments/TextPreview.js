@@ -39,7 +39,9 @@ export function TextPreview({ path }) {
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <TextSkeleton style={styles.note} />;
   if (data.sections.length === 0) {
-    return <EmptyState icon={File02Icon} title={t('preview.emptyTitle')} message={t('preview.emptyMessage')} />;
+    return (
+      <EmptyState icon={File02Icon} title={t('preview.emptyTitle')} message={t('preview.emptyMessage')} />
+    );
   }
   const truncationNote = (
     <Text variant="subtitle" color="secondaryText" style={styles.note}>

@@ -53,14 +53,24 @@ export function ZoomView({ children }) {
         <View
           collapsable={false}
           style={styles.viewport}
-          onLayout={({ nativeEvent: { layout } }) => viewport.set({ width: layout.width, height: layout.height })}
+          onLayout={({ nativeEvent: { layout } }) =>
+            viewport.set({ width: layout.width, height: layout.height })
+          }
         >
           <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>
       <FloatingSurface style={styles.controls}>
-        <IconButton icon={SearchMinusIcon} label={t('preview.zoomOut')} onPress={() => zoomAtCenter(1 / ZOOM_STEP)} />
-        <IconButton icon={SearchAddIcon} label={t('preview.zoomIn')} onPress={() => zoomAtCenter(ZOOM_STEP)} />
+        <IconButton
+          icon={SearchMinusIcon}
+          label={t('preview.zoomOut')}
+          onPress={() => zoomAtCenter(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          icon={SearchAddIcon}
+          label={t('preview.zoomIn')}
+          onPress={() => zoomAtCenter(ZOOM_STEP)}
+        />
       </FloatingSurface>
     </View>
   );

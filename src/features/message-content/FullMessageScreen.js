@@ -1,0 +1,89 @@
+import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
+import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ImagesHiddenBanner } from './ImagesHiddenBanner';
+import { MessageHtml } from './MessageHtml';
+import { useContentMenuItems } from './useContentMenuItems';
+import { useImageAccess } from './useImageAccess';
+import { getBodies } from '../../database/bodies';
+import { getMessages } from '../../database/messages';
+import { EmptyState, ErrorState } from '../../ui/EmptyState';
+import { HeaderButton } from '../../ui/Header';
+import { showMenu } from '../../ui/overlays/overlayStore';
+import { createThemedStyles } from '../../ui/theme';
+import { RADII, SIZES, SPACING } from '../../ui/tokens';
+import { ViewerFrame } from '../attachments/ViewerFrame';
+import { useDatabaseQuery } from '../runtime/queries';
+
+function FullMessage({ message, body }) {
+  const { t } = useTranslation('content');
+  const styles = useStyles();
+  const { access, loadOnce, allowSender } = useImageAccess(message, body);
+  const items = useContentMenuItems(message, body);
+  const menuButton = (
+    <HeaderButton
+      icon={MoreVerticalIcon}
+      label={t('general:moreActions')}
+      onPress={(event) => showMenu({ items, event })}
+    />
+  );
+  return (
+    <ViewerFrame title={message.headers.subject || t('fullMessage')} actions={menuButton}>
+      <View style={styles.column}>
+        {access === 'ask' && (
+          <ImagesHiddenBanner
+            imageCount={body.remoteImageUrls.length}
+            onLoadOnce={loadOnce}
+            onAllowSender={allowSender}
+            style={styles.banner}
+          />
+        )}
+        <View style={styles.document}>
+          <MessageHtml
+            key={message.id}
+            message={message}
+            body={body}
+            areImagesAllowed={access === 'allowed'}
+          />
+        </View>
+      </View>
+    </ViewerFrame>
+  );
+}
+
+export function FullMessageScreen({ route }) {
+  const { t } = useTranslation('content');
+  const { messageId } = route.params;
+  const { data, error, refetch } = useDatabaseQuery(
+    ['fullMessage', messageId],
+    async (connection) => ({
+      message: (await getMessages(connection, [messageId]))[0],
+      body: (await getBodies(connection, [messageId])).get(messageId),
+    }),
+    // A cached message could have moved to Spam, where its images must not load.
+    { gcTime: 0 },
+  );
+  if (data?.body?.html) return <FullMessage {...data} />;
+  return (
+    <ViewerFrame title={data ? t('fullMessage') : ''}>
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {data && <EmptyState icon={Mail01Icon} title={t('missing.title')} message={t('missing.message')} />}
+    </ViewerFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.pageWidth,
+    gap: SPACING.sm,
+    paddingHorizontal: SIZES.gutter,
+    paddingBottom: SIZES.gutter,
+  },
+  banner: { borderRadius: RADII.lg, backgroundColor: colors.surface },
+  document: { flex: 1, borderRadius: RADII.lg, overflow: 'hidden', backgroundColor: colors.surface },
+}));

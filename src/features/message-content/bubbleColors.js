@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+/** Each value is a key of the palette. */
+export const BUBBLE_COLORS = {
+  incoming: { text: 'text', secondaryText: 'secondaryText', accent: 'accentText' },
+  outgoing: { text: 'onAccent', secondaryText: 'onAccent', accent: 'onAccent' },
+};
+
+export const BubbleColorsContext = createContext(BUBBLE_COLORS.incoming);
+
+export function useBubbleColors() {
+  return useContext(BubbleColorsContext);
+}

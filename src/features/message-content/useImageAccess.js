@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+
+import { listImagePermissions, setImagePermission } from '../../database/imagePermissions';
+import { decideImageAccess } from '../../domain/content/imagePolicy';
+import { showErrorToast } from '../../ui/overlays/overlayStore';
+import { useDatabaseQuery } from '../runtime/queries';
+import { useRuntime, useSetting } from '../runtime/RuntimeContext';
+
+/** True by message id after "Load once", until the app restarts. */
+export const useLoadedOnceStore = create(() => ({}));
+
+export function useImagePermissions(options) {
+  return useDatabaseQuery(['imagePermissions'], listImagePermissions, { gcTime: Infinity, ...options });
+}
+
+/**
+ * `access` is a result of `decideImageAccess`, or null while the permissions load or the body has no remote image.
+ * `allowSender` and `blockSender` are undefined where they do not apply.
+ */
+export function useImageAccess(message, body) {
+  const { database } = useRuntime();
+  const [defaultPolicy] = useSetting('imagePolicy');
+  const isLoadedOnce = useLoadedOnceStore((state) => Boolean(state[message.id]));
+  const hasRemoteImages = body?.remoteImageUrls.length > 0;
+  const { data: permissions } = useImagePermissions({ enabled: hasRemoteImages });
+  if (!hasRemoteImages || !permissions) return { access: null };
+
+  const senderEmail = message.headers.sender?.email.toLowerCase();
+  const senderPolicy = permissions.find((permission) => permission.senderEmail === senderEmail)?.policy;
+  const isSpam = message.visibility === 'spam';
+  const setSenderPolicy = (policy) =>
+    database
+      .write((connection) => setImagePermission(connection, { senderEmail, policy }))
+      .catch(showErrorToast);
+  return {
+    access: decideImageAccess({ isLoadedOnce, isSpam, senderPolicy, defaultPolicy }),
+    loadOnce: () => useLoadedOnceStore.setState({ [message.id]: true }),
+    // Anyone can forge the sender of spam.
+    allowSender: senderEmail && !isSpam ? () => setSenderPolicy('always') : undefined,
+    blockSender:
+      senderEmail && senderPolicy !== 'never'
+        ? () => setSenderPolicy('never').then(() => useLoadedOnceStore.setState({ [message.id]: false }))
+        : undefined,
+  };
+}

@@ -1,0 +1,6 @@
+/** Keeps the app's address from the hosts of remote images and links. */
+export function disableReferrer() {
+  document.head.append(
+    Object.assign(document.createElement('meta'), { name: 'referrer', content: 'no-referrer' }),
+  );
+}
