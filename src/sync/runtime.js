@@ -1,16 +1,26 @@
 import { resumeAccountRemovals } from './accounts/removeAccount';
+import { createDraftSync } from './drafts/draftSync';
+import { startForegroundDraftSync } from './drafts/foregroundDraftSync';
 import { createEventEmitter } from './eventEmitter';
 import { startFolderSorting } from './folderSorting';
 import { createBodyLoader } from './mail/bodyLoader';
 import { startForegroundMailSync } from './mail/foregroundMailSync';
 import { createMailSync } from './mail/mailSync';
+import { startForegroundOutbox } from './outbox/foregroundOutbox';
+import { createOutbox } from './outbox/outbox';
 import { createTransportRegistry } from './transportRegistry';
 import { openDatabase } from '../database/openDatabase';
 import { loadSettingsStore } from '../database/settingsStore';
 import { applyLanguage } from '../i18n';
 
 /** Each starts timers or subscriptions, and returns the function that stops them. */
-const FOREGROUND_TASKS = [resumeAccountRemovals, startForegroundMailSync, startFolderSorting];
+const FOREGROUND_TASKS = [
+  resumeAccountRemovals,
+  startForegroundMailSync,
+  startFolderSorting,
+  startForegroundOutbox,
+  startForegroundDraftSync,
+];
 
 const runtimesByServices = new WeakMap();
 
@@ -26,6 +36,8 @@ export async function createRuntime(services) {
   runtime.transports = createTransportRegistry(runtime);
   runtime.bodyLoader = createBodyLoader(runtime);
   runtime.mailSync = createMailSync(runtime);
+  runtime.outbox = createOutbox(runtime);
+  runtime.draftSync = createDraftSync(runtime);
   return runtime;
 }
 

@@ -15,3 +15,16 @@ export function createSerialTask(task) {
     return waitingRun;
   };
 }
+
+/** Like `createSerialTask`, with independent runs of `task(key)` for each key. */
+export function createSerialTasksByKey(task) {
+  const tasksByKey = new Map();
+  return function requestRun(key) {
+    if (!tasksByKey.has(key))
+      tasksByKey.set(
+        key,
+        createSerialTask(() => task(key)),
+      );
+    return tasksByKey.get(key)();
+  };
+}

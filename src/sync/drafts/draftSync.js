@@ -1,0 +1,83 @@
+import { ensureAttachmentFiles } from './attachmentFiles';
+import { discardDrafts } from './discardDrafts';
+import { ApiError } from '../../api/ApiError';
+import { listAccounts } from '../../database/accounts';
+import { getDraft, getDraftSender } from '../../database/composing/drafts';
+import {
+  beginDraftUpload,
+  expungeObsoleteDrafts,
+  findDraftIdsRemovedOnServer,
+  finishDraftUpload,
+  listDraftIdsToUpload,
+  listObsoleteServerKeys,
+} from '../../database/composing/serverDrafts';
+import { MAX_ATTACHMENT_BYTES, sumAttachmentSizes } from '../../domain/composing/drafts';
+import { buildOutgoingMessage, createMessageId } from '../../domain/composing/outgoingMessage';
+import { createSerialTasksByKey } from '../serialTask';
+
+async function prepareUpload(connection, accountId, draftId, uuid) {
+  const draft = await getDraft(connection, draftId);
+  if (draft?.accountId !== accountId || sumAttachmentSizes(draft.attachments) > MAX_ATTACHMENT_BYTES)
+    return null;
+  const serverKey = await beginDraftUpload(connection, draftId, createMessageId(uuid, draft.senderAddress));
+  if (!serverKey) return null;
+  return { draft, message: buildOutgoingMessage(draft, await getDraftSender(connection, draft), serverKey) };
+}
+
+async function uploadDraft(runtime, accountId, draftId) {
+  const { database, services, transports } = runtime;
+  const upload = await database.write((connection) =>
+    prepareUpload(connection, accountId, draftId, services.createUuid()),
+  );
+  if (!upload) return;
+  const { draft, message } = upload;
+  try {
+    const transport = await transports.getTransport(accountId);
+    const serverCopy = await transport.saveDraft(
+      message,
+      await ensureAttachmentFiles(runtime, draft.attachments),
+    );
+    await database.write((connection) => finishDraftUpload(connection, draft, message.messageId, serverCopy));
+  } catch (error) {
+    // The device keeps the draft, and the next run uploads it again.
+    if (!(error instanceof ApiError)) console.error(`Upload of draft ${draftId} failed.`, error);
+  }
+}
+
+/** Exchanges drafts with each account's Drafts mailbox. */
+export function createDraftSync(runtime) {
+  const { database, events, mailSync, services } = runtime;
+  const editors = new Set();
+
+  const requestAccountRun = createSerialTasksByKey(async (accountId) => {
+    const obsoleteKeys = await database.read((connection) => listObsoleteServerKeys(connection, accountId));
+    const draftIds = await database.read((connection) => listDraftIdsToUpload(connection, accountId));
+    if (obsoleteKeys.length + draftIds.length === 0 || !services.connectivity.isOnline()) return;
+    // The refresh finds the copies of earlier uploads, and versions that another client has saved.
+    if (!(await mailSync.refreshAccount(accountId))) return;
+    await database.write((connection) => expungeObsoleteDrafts(connection, accountId, obsoleteKeys));
+    for (const draftId of draftIds) await uploadDraft(runtime, accountId, draftId);
+  });
+
+  events.subscribe('accountSynced', ({ accountId }) =>
+    discardDrafts(runtime, async (connection) => {
+      const draftIds = await findDraftIdsRemovedOnServer(connection, accountId);
+      return draftIds.filter((draftId) => ![...editors].some((editor) => editor.draftId === draftId));
+    }),
+  );
+
+  return {
+    /** Uploads changed drafts, and queues the deletion of the server copies of sent and discarded ones. */
+    async syncDrafts() {
+      const accounts = await database.read(listAccounts);
+      await Promise.all(accounts.map(({ id }) => requestAccountRun(id)));
+    },
+
+    /** Keeps the draft while it is being edited, whatever other clients do. Returns the release function. */
+    retainDraft(draftId) {
+      const editor = { draftId };
+      editors.add(editor);
+      return () => void editors.delete(editor);
+    },
+  };
+}
