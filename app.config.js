@@ -3,12 +3,15 @@ const { version } = require('./package.json');
 module.exports = {
   name: 'Kithmail',
   slug: 'kithmail',
-  scheme: 'kithmail',
+  scheme: ['kithmail', 'mailto'],
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.kithmail', supportsTablet: true },
-  android: { package: 'app.kithmail' },
+  android: {
+    package: 'app.kithmail',
+    intentFilters: [{ action: 'SENDTO', category: ['DEFAULT'], data: [{ scheme: 'mailto' }] }],
+  },
   web: { output: 'single' },
   plugins: ['expo-localization', 'expo-secure-store', 'expo-sqlite'],
 };

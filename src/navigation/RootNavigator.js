@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { ONBOARDING_SCREENS, SECTIONS, STACK_SCREENS } from './routes';
 import { SectionTabBar } from './SectionTabBar';
 import { useAccounts } from '../features/accounts/useAccounts';
+import { useMailtoLinks } from '../features/composer/useMailtoLinks';
 import { ErrorState } from '../ui/EmptyState';
 import { TabBarOverlapContext } from '../ui/layout';
 import { useColors } from '../ui/theme';
@@ -18,6 +19,7 @@ const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE = { formatter: () => 'Kithmail' };
 
 function SectionTabs() {
+  useMailtoLinks();
   return (
     <TabBarOverlapContext value>
       <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <SectionTabBar {...props} />}>

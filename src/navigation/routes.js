@@ -5,8 +5,11 @@ import { AddAccountScreen } from '../features/accounts/AddAccountScreen';
 import { GatewayScreen } from '../features/accounts/GatewayScreen';
 import { SignInScreen } from '../features/accounts/SignInScreen';
 import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
+import { ComposerScreen } from '../features/composer/ComposerScreen';
+import { DraftsScreen } from '../features/composer/DraftsScreen';
 import { ConversationScreen } from '../features/conversation/ConversationScreen';
 import { MailScreen } from '../features/conversation-list/MailScreen';
+import { OutboxScreen } from '../features/outbox/OutboxScreen';
 import { SettingsPageScreen, SettingsScreen } from '../features/settings/SettingsScreen';
 
 /** The sections of the tab bar, in display order. */
@@ -25,6 +28,9 @@ export const ONBOARDING_SCREENS = {
 /** The screens that cover the tab bar. */
 export const STACK_SCREENS = {
   Conversation: ConversationScreen,
+  Composer: ComposerScreen,
+  Drafts: DraftsScreen,
+  Outbox: OutboxScreen,
   AddAccount: AddAccountScreen,
   SignIn: SignInScreen,
   Gateway: GatewayScreen,

@@ -29,6 +29,20 @@ function createObservableFlag() {
   };
 }
 
+/** `openUrl` before the first subscription acts as the URL of a cold start. */
+function createIncomingLinks() {
+  const initialUrls = [];
+  let currentListener = null;
+  return {
+    openUrl: (url) => (currentListener ? currentListener(url) : initialUrls.push(url)),
+    subscribe(listener) {
+      currentListener = listener;
+      queueMicrotask(() => initialUrls.splice(0).forEach((url) => listener(url)));
+      return () => (currentListener = null);
+    },
+  };
+}
+
 /**
  * Returns services that need no device. The caller supplies `createTransport`. The data lasts as long as the
  * services, so a second runtime on them acts as a restart of the app.
@@ -53,6 +67,7 @@ export function createNodeServices(overrides) {
     }),
     openDatabaseDriver: async () => driver,
     connectivity: { isOnline: online.getValue, setOnline: online.setValue, subscribe: online.subscribe },
+    incomingLinks: createIncomingLinks(),
     lifecycle: {
       isInForeground: foreground.getValue,
       setInForeground: foreground.setValue,

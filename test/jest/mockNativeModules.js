@@ -34,3 +34,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+// The text of this input is the editor's markup.
+jest.mock('react-native-enriched-html', () => {
+  const { TextInput } = jest.requireActual('react-native');
+  function EnrichedTextInput({ accessibilityLabel, defaultValue, onFocus, onChangeHtml }) {
+    const reportHtml = (value) => onChangeHtml({ nativeEvent: { value } });
+    return <TextInput {...{ accessibilityLabel, defaultValue, onFocus }} onChangeText={reportHtml} />;
+  }
+  return { EnrichedTextInput };
+});

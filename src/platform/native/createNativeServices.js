@@ -2,6 +2,7 @@ import { applyAppearance } from './appearance';
 import { createConnectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
+import { createIncomingLinks } from './incomingLinks';
 import { lifecycle } from './lifecycle';
 import { secretStore } from './secretStore';
 import { createServices } from '../createServices';
@@ -12,6 +13,7 @@ export function createNativeServices() {
     applyAppearance,
     connectivity: createConnectivity(),
     files: createFileStore(fileDriver),
+    incomingLinks: createIncomingLinks(),
     lifecycle,
     openDatabaseDriver,
     secretStore,

@@ -2,6 +2,7 @@ import { applyAppearance } from './appearance';
 import { connectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
+import { incomingLinks } from './incomingLinks';
 import { createMemorySecretStore } from './memorySecretStore';
 import { createServices } from '../createServices';
 import { createFileStore } from '../fileStore';
@@ -14,6 +15,7 @@ export function createWebServices() {
     applyAppearance,
     connectivity,
     files: createFileStore(fileDriver),
+    incomingLinks,
     lifecycle,
     openDatabaseDriver,
     secretStore: createMemorySecretStore(),

@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dismissRefusedRecipients } from '../../database/composing/outboxItems';
+import { discardDraft } from '../../sync/drafts/discardDrafts';
+import { markItemSent, resendItem, retryItem, withdrawItem } from '../../sync/outbox/itemActions';
+import { requestConfirmation, showToast } from '../../ui/overlays/overlayStore';
+import { useOpenComposer } from '../composer/useOpenComposer';
+import { useIsOnline, useRuntime } from '../runtime/RuntimeContext';
+
+/** Returns a function that turns an item back into a draft. It resolves with false when that did not happen. */
+export function useWithdrawItem() {
+  const { t } = useTranslation('composer');
+  const runtime = useRuntime();
+
+  return async function withdrawWithConfirmation(item) {
+    let outcome = await withdrawItem(runtime, item.id);
+    if (outcome === 'possiblySent') {
+      if (!(await requestConfirmation(t('outbox.possiblySent', { returnObjects: true })))) return false;
+      outcome = await withdrawItem(runtime, item.id, { isDuplicateRiskAccepted: true });
+    }
+    if (outcome !== 'withdrawn') showToast({ message: t(`outbox.tooLate.${outcome}`) });
+    return outcome === 'withdrawn';
+  };
+}
+
+function useIsBefore(time) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    if (now >= time) return undefined;
+    const timer = setTimeout(() => setNow(time), Math.max(0, time - Date.now()));
+    return () => clearTimeout(timer);
+  }, [now, time]);
+  return now < time;
+}
+
+/** Returns the `{label, onPress}` of each action that the item's state allows. */
+export function useOutboxItemActions(item) {
+  const { t } = useTranslation('composer');
+  const runtime = useRuntime();
+  const isOnline = useIsOnline();
+  const openComposer = useOpenComposer();
+  const withdrawWithConfirmation = useWithdrawItem();
+  const isInUndoPeriod = useIsBefore(item.undoUntil);
+  const { mutate: runAction } = useMutation({ mutationFn: (action) => action() });
+  const confirmAction = (key, options) =>
+    requestConfirmation({ ...t(key, { returnObjects: true }), ...options });
+
+  const actions = {
+    retry: () => retryItem(runtime, item.id),
+    markSent: () => markItemSent(runtime, item.id),
+    dismiss: () => runtime.database.write((connection) => dismissRefusedRecipients(connection, item.id)),
+    async undo() {
+      // A reply returns to the reply bar by itself.
+      if ((await withdrawWithConfirmation(item)) && !item.isReply) openComposer({ draftId: item.draftId });
+    },
+    async edit() {
+      if (await withdrawWithConfirmation(item)) openComposer({ draftId: item.draftId });
+    },
+    async sendAgain() {
+      if (await confirmAction('outbox.confirmSendAgain')) await resendItem(runtime, item.id);
+    },
+    async discard() {
+      const isConfirmed = await confirmAction('outbox.confirmDiscard', { isDestructive: true });
+      if (isConfirmed && (await withdrawWithConfirmation(item))) await discardDraft(runtime, item.draftId);
+    },
+  };
+
+  const canRetryEarly = item.lastError && isOnline && item.isSignedIn;
+  const namesByState = {
+    queued: isInUndoPeriod ? ['undo'] : [canRetryEarly && 'retry', 'edit', 'discard'].filter(Boolean),
+    sending: [],
+    sent: ['dismiss'],
+    failed: ['retry', 'edit', 'discard'],
+    deliveryUnknown: ['sendAgain', 'markSent', 'edit', 'discard'],
+  };
+  return namesByState[item.state].map((name) => ({
+    label: t(`outbox.actions.${name}`),
+    onPress: () => runAction(actions[name]),
+  }));
+}
