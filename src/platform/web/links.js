@@ -4,3 +4,8 @@ export function disableReferrer() {
     Object.assign(document.createElement('meta'), { name: 'referrer', content: 'no-referrer' }),
   );
 }
+
+/** expo-linking would navigate the app's own tab. */
+export async function openUrl(url) {
+  window.open(url, '_blank', 'noopener,noreferrer');
+}
