@@ -7,6 +7,7 @@ import { ONBOARDING_SCREENS, SECTIONS, STACK_SCREENS } from './routes';
 import { SectionTabBar } from './SectionTabBar';
 import { useAccounts } from '../features/accounts/useAccounts';
 import { useMailtoLinks } from '../features/composer/useMailtoLinks';
+import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
 import { ErrorState } from '../ui/EmptyState';
 import { TabBarOverlapContext } from '../ui/layout';
 import { useColors } from '../ui/theme';
@@ -20,6 +21,7 @@ const DOCUMENT_TITLE = { formatter: () => 'Kithmail' };
 
 function SectionTabs() {
   useMailtoLinks();
+  useNotificationTaps();
   return (
     <TabBarOverlapContext value>
       <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <SectionTabBar {...props} />}>

@@ -4,6 +4,7 @@
  * - `accountSynced` `{accountId}`: a refresh succeeded.
  * - `operationRefused` `{accountId, error}`: a queued operation was rolled back.
  * - `collectionsChanged` `{accountId}`: the server reported a calendar, task or contact change.
+ * - `notificationPermissionChanged`: the user answered the permission prompt.
  */
 export function createEventEmitter() {
   const subscriptions = new Set();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeNotifications } from './createFakeNotifications';
 import { createMemoryFiles } from './createMemoryFiles';
 import { openNodeDatabaseDriver } from './nodeDatabaseDriver';
 import { createMemorySecretStore } from '../../src/platform/web/memorySecretStore';
@@ -59,6 +60,7 @@ export function createNodeServices(overrides) {
     createUuid: randomUUID,
     files: createMemoryFiles(),
     haptics: { playImpact: async () => {} },
+    notifications: createFakeNotifications(),
     getDeviceLocale: () => ({
       languageCodes: ['en'],
       regionCode: 'GB',

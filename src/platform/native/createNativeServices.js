@@ -4,6 +4,7 @@ import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
 import { createIncomingLinks } from './incomingLinks';
 import { lifecycle } from './lifecycle';
+import { createNotifications } from './notifications';
 import { secretStore } from './secretStore';
 import { createServices } from '../createServices';
 import { createFileStore } from '../fileStore';
@@ -15,6 +16,7 @@ export function createNativeServices() {
     files: createFileStore(fileDriver),
     incomingLinks: createIncomingLinks(),
     lifecycle,
+    notifications: createNotifications(),
     openDatabaseDriver,
     secretStore,
   });

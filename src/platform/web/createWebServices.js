@@ -4,6 +4,7 @@ import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
 import { incomingLinks } from './incomingLinks';
 import { createMemorySecretStore } from './memorySecretStore';
+import { createNotifications } from './notifications';
 import { createServices } from '../createServices';
 import { createFileStore } from '../fileStore';
 
@@ -17,6 +18,7 @@ export function createWebServices() {
     files: createFileStore(fileDriver),
     incomingLinks,
     lifecycle,
+    notifications: createNotifications(),
     openDatabaseDriver,
     secretStore: createMemorySecretStore(),
   });
