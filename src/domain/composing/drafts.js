@@ -1,5 +1,6 @@
 import { convertLinesToText } from './lines';
 import { isValidAddress, listRecipients, RECIPIENT_FIELDS } from './recipients';
+import { sanitizeFilename } from '../content/attachments';
 
 /**
  * @typedef {object} DraftAttachment
@@ -68,9 +69,13 @@ export function reviseDraft(draft, changes) {
   return { ...draft, ...changes, revision: draft.revision + 1 };
 }
 
-/** The path has no part of the file's name but its extension, because a sender chooses that name. */
+export function getDraftDirectory(accountId) {
+  return `drafts/${accountId}`;
+}
+
+/** The file keeps its name, which the share sheet shows. */
 export function createAttachmentPath(accountId, uuid, filename) {
-  return `drafts/${accountId}/${uuid}${/\.\w{1,10}$/.exec(filename)?.[0] ?? ''}`;
+  return `${getDraftDirectory(accountId)}/${uuid}/${sanitizeFilename(filename)}`;
 }
 
 export function sumAttachmentSizes(attachments) {

@@ -1,5 +1,6 @@
 import { deleteCredential } from './signOut';
 import { deleteAccountDownloads } from '../attachments';
+import { deleteAccountDraftFiles } from '../drafts/attachmentFiles';
 
 /**
  * Each step is `(runtime, account) => Promise` and deletes what no foreign key to `accounts` reaches. The steps
@@ -9,4 +10,5 @@ export const PURGE_STEPS = [
   // The keychain entry.
   ({ services }, account) => deleteCredential(services, account),
   deleteAccountDownloads,
+  deleteAccountDraftFiles,
 ];
