@@ -13,7 +13,9 @@ export async function addTestAccount({ database, services }, overrides) {
 /** Returns a runtime on real SQLite and a FakeServer, by default with Sam's account and its `mailStore`. */
 export async function createTestRuntime({ hasAccount = true } = {}) {
   const server = new FakeServer();
-  const services = createNodeServices({ createTransport: server.createTransport });
+  const services = createNodeServices({
+    createTransport: (options) => server.createTransport({ ...options, files: services.files }),
+  });
   const runtime = await getSharedRuntime(services);
   const account = hasAccount ? await addTestAccount(runtime) : null;
   return {

@@ -6,6 +6,8 @@ const DEFAULT_SETTINGS = {
   appearance: 'system',
   /** 'system' or a language code of the catalog. */
   language: 'system',
+  /** 'ask' or 'always': whether remote images load for a sender without a permission. */
+  imagePolicy: 'ask',
   listPaneWidth: 360,
   /** The Kithmail server that the user chose, or null for that of the build. */
   gatewayUrl: null,

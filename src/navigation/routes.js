@@ -7,9 +7,12 @@ import { SignInScreen } from '../features/accounts/SignInScreen';
 import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
 import { ComposerScreen } from '../features/composer/ComposerScreen';
 import { DraftsScreen } from '../features/composer/DraftsScreen';
+import { AttachmentPreviewScreen } from '../features/attachments/AttachmentPreviewScreen';
 import { ConversationScreen } from '../features/conversation/ConversationScreen';
 import { MailScreen } from '../features/conversation-list/MailScreen';
 import { OutboxScreen } from '../features/outbox/OutboxScreen';
+import { FullMessageScreen } from '../features/message-content/FullMessageScreen';
+import { MessageSourceScreen } from '../features/message-content/MessageSourceScreen';
 import { SettingsPageScreen, SettingsScreen } from '../features/settings/SettingsScreen';
 
 /** The sections of the tab bar, in display order. */
@@ -28,6 +31,9 @@ export const ONBOARDING_SCREENS = {
 /** The screens that cover the tab bar. */
 export const STACK_SCREENS = {
   Conversation: ConversationScreen,
+  FullMessage: FullMessageScreen,
+  MessageSource: MessageSourceScreen,
+  AttachmentPreview: AttachmentPreviewScreen,
   Composer: ComposerScreen,
   Drafts: DraftsScreen,
   Outbox: OutboxScreen,

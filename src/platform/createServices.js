@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { openURL } from 'expo-linking';
 
 import { getDeviceLocale } from './deviceLocale';
 import { haptics } from './haptics';
@@ -10,6 +12,8 @@ export function createServices(adapters) {
   return {
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
     settingsStorage: AsyncStorage,
+    copyText: setStringAsync,
+    openUrl: openURL,
     createUuid: randomUUID,
     getDeviceLocale,
     haptics,

@@ -20,6 +20,7 @@ export class FakeMailStore {
   mailboxes = new Map();
   /** The outgoing messages that were submitted, by idempotency key. */
   sentMessages = new Map();
+  unsubscribeUrls = [];
   #changeListeners = new Set();
 
   constructor(email) {
@@ -113,6 +114,19 @@ export class FakeMailStore {
 
   fetchBodies(selection) {
     return this.#selectMessages(selection).map(({ uid, body }) => ({ uid, body }));
+  }
+
+  /** Returns the text of an attachment, or of the raw message without a `partId`. */
+  getContent({ uid, partId, ...reference }) {
+    const [message] = this.#selectMessages({ ...reference, uids: [uid] });
+    if (!message) throw new ApiError('not_found', `There is no message with UID ${uid}.`);
+    const { headers, body } = message;
+    if (!partId) return `Subject: ${headers.subject}\r\n\r\n${body.visibleText}`;
+    return `Content of ${body.attachments.find((attachment) => attachment.partId === partId).filename}`;
+  }
+
+  postUnsubscribe(url) {
+    this.unsubscribeUrls.push(url);
   }
 
   searchMessages({ text, ...reference }) {

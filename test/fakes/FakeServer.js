@@ -28,6 +28,7 @@ const MAIL_METHODS = [
   'fetchChanges',
   'fetchBodies',
   'searchMessages',
+  'postUnsubscribe',
   'setFlags',
   'moveMessages',
   'expungeMessages',
@@ -66,7 +67,7 @@ export class FakeServer {
   }
 
   /** The `createTransport` service. A token is the account's address. */
-  createTransport = ({ tokenSource }) => {
+  createTransport = ({ tokenSource, files }) => {
     const openMailStore = async () => this.getMailStore(await tokenSource.getToken());
     const handlers = {
       checkHealth: () => undefined,
@@ -78,6 +79,12 @@ export class FakeServer {
     };
     for (const method of MAIL_METHODS) {
       handlers[method] = async (...parameters) => (await openMailStore())[method](...parameters);
+    }
+    for (const method of ['downloadAttachment', 'downloadSource']) {
+      handlers[method] = async (reference, { path, signal }) => {
+        if (signal?.aborted) throw new Error(`The download of "${path}" was aborted.`);
+        await files.writeText(path, (await openMailStore()).getContent(reference));
+      };
     }
     const methods = Object.entries(handlers).map(([method, handler]) => [
       method,

@@ -52,6 +52,8 @@ export function createNodeServices(overrides) {
   const driver = openNodeDatabaseDriver();
   const online = createObservableFlag();
   const foreground = createObservableFlag();
+  const openedUrls = [];
+  const copiedTexts = [];
   return {
     defaultServerUrl: 'https://kithmail.example',
     settingsStorage: createMemoryStorage(),
@@ -59,6 +61,12 @@ export function createNodeServices(overrides) {
     applyAppearance: () => {},
     createUuid: randomUUID,
     files: createMemoryFiles(),
+    // A host component, whose props a test reads.
+    HtmlView: 'HtmlView',
+    openedUrls,
+    openUrl: async (url) => void openedUrls.push(url),
+    copiedTexts,
+    copyText: async (text) => void copiedTexts.push(text),
     haptics: { playImpact: async () => {} },
     notifications: createFakeNotifications(),
     getDeviceLocale: () => ({

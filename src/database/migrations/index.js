@@ -1,7 +1,14 @@
 import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_IMAGE_PERMISSIONS } from './createImagePermissions';
 import { CREATE_MAIL } from './createMail';
 import { CREATE_ORGANIZATION } from './createOrganization';
 import { CREATE_OUTBOX } from './createOutbox';
 
 /** The schema version is the number of applied entries. Append only: never change a released entry. */
-export const MIGRATIONS = [CREATE_ACCOUNTS, CREATE_MAIL, CREATE_ORGANIZATION, CREATE_OUTBOX];
+export const MIGRATIONS = [
+  CREATE_ACCOUNTS,
+  CREATE_MAIL,
+  CREATE_IMAGE_PERMISSIONS,
+  CREATE_ORGANIZATION,
+  CREATE_OUTBOX,
+];

@@ -3,6 +3,8 @@ import { connectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
 import { incomingLinks } from './incomingLinks';
+import { HtmlView } from './HtmlView';
+import { disableReferrer, openUrl } from './links';
 import { createMemorySecretStore } from './memorySecretStore';
 import { createNotifications } from './notifications';
 import { createServices } from '../createServices';
@@ -12,13 +14,16 @@ import { createFileStore } from '../fileStore';
 const lifecycle = { isInForeground: () => true, subscribe: () => () => {} };
 
 export function createWebServices() {
+  disableReferrer();
   return createServices({
     applyAppearance,
     connectivity,
     files: createFileStore(fileDriver),
     incomingLinks,
+    HtmlView,
     lifecycle,
     notifications: createNotifications(),
+    openUrl,
     openDatabaseDriver,
     secretStore: createMemorySecretStore(),
   });
