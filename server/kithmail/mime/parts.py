@@ -1,6 +1,5 @@
 """The MIME tree of a message, with IMAP section numbers (RFC 3501 section 6.4.5)."""
 
-import binascii
 from collections.abc import Iterator
 from email.feedparser import BytesFeedParser
 from email.message import Message
@@ -9,7 +8,7 @@ from functools import cached_property
 from itertools import count
 from typing import Any, cast
 
-from kithmail.mime.base64_runs import Base64Runs
+from kithmail.mime.base64_runs import Base64Runs, decode_base64_segments
 from kithmail.mime.decoding import (
     decode_encoded_words,
     decode_raw_field,
@@ -98,14 +97,10 @@ class Part(Message):
 
     def decode_content(self) -> bytes:
         if self._runs.is_empty or self.get_field("content-transfer-encoding").lower() != "base64":
-            return self._runs.restore_runs(cast(bytes | None, self.get_payload(decode=True)) or b"")
-        # The decoder ignores surplus padding.
-        encoded = self._runs.restore_runs(f"{self.get_payload()}==".encode("ascii", "ignore"))
-        try:
-            return binascii.a2b_base64(encoded)
-        except binascii.Error:
-            # Truncated content can end in a single character, which is less than a byte.
-            return binascii.a2b_base64(encoded.rstrip(b"=\r\n") + b"A==")
+            payload = cast(bytes | None, self.get_payload(decode=True)) or b""
+            return b"".join(self._runs.restore_runs(payload))
+        payload = str(self.get_payload()).encode("ascii", "ignore")
+        return decode_base64_segments(self._runs.restore_runs(payload))
 
     def iterate_children(self, section: str) -> Iterator[tuple["Part", str]]:
         """Yield each child of a multipart entity with its section number."""
