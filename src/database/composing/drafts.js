@@ -38,8 +38,8 @@ export async function getDraftPreviews(connection) {
 /** Schedules the deletion of the draft's copy in the Drafts mailbox. */
 export async function releaseServerCopy(connection, draftId) {
   await connection.run(
-    `INSERT OR IGNORE INTO obsolete_server_drafts (account_id, server_key)
-     SELECT account_id, server_key FROM drafts WHERE id = ? AND server_key IS NOT NULL`,
+    `INSERT OR REPLACE INTO obsolete_server_drafts (account_id, server_key, server_copy_json)
+     SELECT account_id, server_key, server_copy_json FROM drafts WHERE id = ? AND server_key IS NOT NULL`,
     [draftId],
   );
   await connection.run(

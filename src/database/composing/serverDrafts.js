@@ -5,6 +5,12 @@ import { enqueueOperations } from '../messageStates';
 
 const LIST_LIMIT = 1000;
 
+const IS_MAILBOX_OF_COPY =
+  "remote_name = server_copy_json ->> 'mailbox' AND uid_validity = server_copy_json ->> 'uidValidity'";
+// Some clients keep the Message-ID when they save their edit of a draft.
+const IS_NEWER_THAN_COPY = `EXISTS (SELECT 1 FROM locations JOIN mailboxes ON mailboxes.id = mailbox_id
+  WHERE message_id = messages.id AND ${IS_MAILBOX_OF_COPY} AND uid > server_copy_json ->> 'uid')`;
+
 /**
  * Lists the device's drafts, which have a `draftId`, and the drafts that only the server has, which have a
  * `messageId`. The newest is first.
@@ -48,11 +54,8 @@ export async function beginDraftUpload(connection, draftId, unusedKey) {
   const [serverKey = null] = await connection.getColumn(
     `UPDATE drafts SET server_copy_json = NULL, server_key = iif(
        server_key IS NULL OR EXISTS (
-         SELECT 1 FROM messages JOIN locations ON message_id = messages.id
-           JOIN mailboxes ON mailboxes.id = mailbox_id
-         WHERE messages.account_id = drafts.account_id AND lookup_key = server_key
-           AND remote_name = server_copy_json ->> 'mailbox' AND uid_validity = server_copy_json ->> 'uidValidity'
-           AND uid > server_copy_json ->> 'uid'),
+         SELECT 1 FROM messages
+         WHERE messages.account_id = drafts.account_id AND lookup_key = server_key AND ${IS_NEWER_THAN_COPY}),
        ?, server_key)
      WHERE id = ? AND ${IS_EDITABLE} RETURNING server_key`,
     [unusedKey, draftId],
@@ -82,15 +85,23 @@ export async function adoptServerDraft(connection, draft, message) {
   await finishDraftUpload(connection, draft, message.lookupKey, serverCopy);
 }
 
-/** Returns the drafts without local changes whose server copy another client has sent, replaced or deleted. */
-export function findDraftIdsRemovedOnServer(connection, accountId) {
+/**
+ * Finds the drafts without local changes whose server copy another client has sent, replaced or deleted, and
+ * returns their ids. They lose their key, so that deleting them does not delete the replacement.
+ */
+export function detachDraftsRemovedOnServer(connection, accountId, excludedDraftIds) {
   return connection.getColumn(
-    `SELECT drafts.id FROM drafts JOIN mailboxes ON mailboxes.account_id = drafts.account_id
-       AND remote_name = server_copy_json ->> 'mailbox' AND uid_validity = server_copy_json ->> 'uidValidity'
-     WHERE drafts.account_id = ? AND ${IS_EDITABLE} AND uploaded_revision = revision
-       AND highest_uid >= server_copy_json ->> 'uid'
-       AND NOT EXISTS (SELECT 1 FROM locations WHERE mailbox_id = mailboxes.id AND uid = server_copy_json ->> 'uid')`,
-    [accountId],
+    `UPDATE drafts SET server_key = NULL
+     WHERE account_id = ? AND ${IS_EDITABLE} AND uploaded_revision = revision
+       AND id NOT IN (SELECT value FROM json_each(?))
+       AND EXISTS (
+         SELECT 1 FROM mailboxes
+         WHERE mailboxes.account_id = drafts.account_id AND ${IS_MAILBOX_OF_COPY}
+           AND highest_uid >= server_copy_json ->> 'uid'
+           AND NOT EXISTS (
+             SELECT 1 FROM locations WHERE mailbox_id = mailboxes.id AND uid = server_copy_json ->> 'uid'))
+     RETURNING id`,
+    [accountId, excludedDraftIds],
   );
 }
 
@@ -114,7 +125,9 @@ export async function expungeServerDrafts(connection, messageIds) {
 
 export async function expungeObsoleteDrafts(connection, accountId, serverKeys) {
   const messageIds = await connection.getColumn(
-    'SELECT id FROM messages WHERE account_id = ? AND lookup_key IN (SELECT value FROM json_each(?))',
+    `SELECT messages.id FROM obsolete_server_drafts CROSS JOIN messages USING (account_id)
+     WHERE account_id = ? AND server_key IN (SELECT value FROM json_each(?)) AND lookup_key = server_key
+       AND NOT ${IS_NEWER_THAN_COPY}`,
     [accountId, serverKeys],
   );
   await expungeServerDrafts(connection, messageIds);

@@ -18,6 +18,7 @@ CREATE TABLE drafts (
 CREATE TABLE obsolete_server_drafts (
   account_id INTEGER NOT NULL REFERENCES accounts ON DELETE CASCADE,
   server_key TEXT NOT NULL,
+  server_copy_json TEXT,
   PRIMARY KEY (account_id, server_key)
 ) STRICT, WITHOUT ROWID;
 

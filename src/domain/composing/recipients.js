@@ -9,7 +9,7 @@ const MAX_ENTRY_LENGTH = 1000;
 const DOMAIN_PATTERN =
   /^(?:[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}-]*[\p{L}\p{M}\p{N}])?\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
 // An entry ends at a separator that is outside quotes and parentheses.
-const ENTRY_PATTERN = /(?:"(?:[^"\\\n]|\\.)*"|\([^()\n]*\)|[^,;，；、\r\n\t])+/g;
+const ENTRY_PATTERN = /(?:"(?:[^"\\\r\n]|\\.)*"|\([^()\r\n]*\)|[^,;，；、\r\n\t])+/g;
 // Address books and chat apps wrap copied addresses in zero-width and direction marks.
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 

@@ -5,8 +5,8 @@ import { listAccounts } from '../../database/accounts';
 import { getDraft, getDraftSender } from '../../database/composing/drafts';
 import {
   beginDraftUpload,
+  detachDraftsRemovedOnServer,
   expungeObsoleteDrafts,
-  findDraftIdsRemovedOnServer,
   finishDraftUpload,
   listDraftIdsToUpload,
   listObsoleteServerKeys,
@@ -60,9 +60,9 @@ export function createDraftSync(runtime) {
   });
 
   events.subscribe('accountSynced', ({ accountId }) =>
-    discardDrafts(runtime, async (connection) => {
-      const draftIds = await findDraftIdsRemovedOnServer(connection, accountId);
-      return draftIds.filter((draftId) => ![...editors].some((editor) => editor.draftId === draftId));
+    discardDrafts(runtime, (connection) => {
+      const openDraftIds = [...editors].map(({ draftId }) => draftId);
+      return detachDraftsRemovedOnServer(connection, accountId, openDraftIds);
     }),
   );
 

@@ -1,0 +1,47 @@
+import { getConversationDraft, getDraftPreviews, saveDraft } from './drafts';
+import { suggestRecipients } from './recipientSuggestions';
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { buildDraft } from '../../../test/drafts';
+import { ADA, BEN, SAM } from '../../../test/factories';
+import { addIdentities } from '../identities';
+
+const YULIA = { name: 'Юлия Орлова', email: 'orlova@post.example' };
+
+test.each([
+  ['b', [], [BEN, ADA]],
+  ['b', [BEN.email], [ADA]],
+  ['studio', [], [ADA]],
+  ['юл', [], [YULIA]],
+  ['yrne', [], []],
+  ['*', [], []],
+])('completes %j without %j', async (text, excludedEmails, expected) => {
+  const { database, mailStore, syncMail } = await createTestRuntime();
+  mailStore.addMessage({ mailbox: 'Sent', sender: SAM, to: [BEN] });
+  mailStore.addMessage({ sender: ADA, cc: [YULIA] });
+  await syncMail();
+
+  expect(
+    await database.read((connection) => suggestRecipients(connection, text, excludedEmails)),
+  ).toMatchObject(expected);
+});
+
+test('a draft follows its conversation through regrouping', async () => {
+  const { account, database, mailStore, queryRows, syncMail } = await createTestRuntime();
+  const alias = { name: '', email: 'sam@home.example' };
+  const getConversationId = async () =>
+    (await queryRows('SELECT conversation_id FROM messages'))[0].conversationId;
+  mailStore.addMessage({ to: [alias] });
+  await syncMail();
+  const draft = buildDraft(account, { conversationId: await getConversationId() });
+  await database.write((connection) => saveDraft(connection, draft));
+
+  await database.write((connection) => addIdentities(connection, account.id, [alias.email]));
+  await syncMail();
+
+  const conversationId = await getConversationId();
+  expect(conversationId).not.toBe(draft.conversationId);
+  expect(await database.read((connection) => getConversationDraft(connection, conversationId))).toEqual(
+    draft,
+  );
+  expect(await database.read(getDraftPreviews)).toEqual({ [conversationId]: 'See you at noon.' });
+});

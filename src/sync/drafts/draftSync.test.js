@@ -1,0 +1,170 @@
+import { discardDraft } from './discardDrafts';
+import { startForegroundDraftSync } from './foregroundDraftSync';
+import { prepareDraft } from './prepareDraft';
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { buildDraft } from '../../../test/drafts';
+import { ADA, SAM } from '../../../test/factories';
+import { ApiError } from '../../api/ApiError';
+import { saveDraft } from '../../database/composing/drafts';
+import { listAllDrafts } from '../../database/composing/serverDrafts';
+import { reviseDraft } from '../../domain/composing/drafts';
+import { convertTextToLines } from '../../domain/composing/lines';
+import { queueDraft } from '../outbox/queueMessage';
+
+let context;
+let runtime;
+
+beforeEach(async () => {
+  context = await createTestRuntime();
+  ({ runtime } = context);
+});
+
+afterEach(() => jest.useRealTimers());
+
+const getDraftsMailbox = () => context.mailStore.getMailbox('Drafts');
+const listServerTexts = () =>
+  getDraftsMailbox()
+    .messages.map(({ body }) => body.visibleText)
+    .sort();
+const listShownTexts = async () =>
+  (await context.database.read(listAllDrafts)).map(({ snippet }) => snippet).sort();
+
+async function storeText(text, draft = buildDraft(context.account)) {
+  const revisedDraft = reviseDraft(draft, { lines: convertTextToLines(text) });
+  await context.database.write((connection) => saveDraft(connection, revisedDraft));
+  return revisedDraft;
+}
+
+async function syncDraftsAndMail() {
+  await runtime.draftSync.syncDrafts();
+  await context.syncMail();
+  const rows = await context.queryRows('SELECT id FROM messages');
+  await runtime.bodyLoader.loadBodies(rows.map(({ id }) => id));
+}
+
+async function expectDraftsAfterSync(expectedTexts) {
+  await syncDraftsAndMail();
+  expect({ shown: await listShownTexts(), server: listServerTexts() }).toEqual({
+    shown: expectedTexts,
+    server: expectedTexts,
+  });
+}
+
+function addServerDraft(text, fields) {
+  context.mailStore.addMessage({ mailbox: 'Drafts', isDraft: true, sender: SAM, to: [ADA], text, ...fields });
+}
+
+function replaceServerDraft(text) {
+  addServerDraft(text, { messageId: getDraftsMailbox().messages.pop().headers.messageId });
+}
+
+test('uploads a draft when the user pauses', async () => {
+  jest.useFakeTimers();
+  const stopSync = startForegroundDraftSync(runtime);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  await storeText('First');
+  await jest.advanceTimersByTimeAsync(10_000);
+  stopSync();
+
+  expect(listServerTexts()).toEqual(['First']);
+});
+
+test('leaves one copy when the response to an upload is lost', async () => {
+  const saveServerDraft = context.mailStore.saveDraft.bind(context.mailStore);
+  jest.spyOn(context.mailStore, 'saveDraft').mockImplementationOnce((message) => {
+    saveServerDraft(message);
+    throw new ApiError('server_unreachable', 'The response was lost.');
+  });
+  await storeText('First');
+  await syncDraftsAndMail();
+
+  await expectDraftsAfterSync(['First']);
+});
+
+test.each([
+  ['with', 'other-client@work.example'],
+  ['without', null],
+])('replaces an edited draft of another client %s a Message-ID', async (_, messageId) => {
+  addServerDraft('From the desktop', { messageId });
+  await syncDraftsAndMail();
+  const [row] = await context.database.read(listAllDrafts);
+
+  await storeText('Edited', await prepareDraft(runtime, { draftMessageId: row.messageId }));
+  await syncDraftsAndMail();
+
+  await expectDraftsAfterSync(['Edited']);
+});
+
+describe('an uploaded draft', () => {
+  let draft;
+
+  beforeEach(async () => {
+    draft = await storeText('First');
+    await syncDraftsAndMail();
+  });
+
+  test('is replaced by its next version', async () => {
+    await storeText('Second', draft);
+
+    await expectDraftsAfterSync(['Second']);
+  });
+
+  test('disappears at once when it is discarded, and from the server later', async () => {
+    await discardDraft(runtime, draft.id);
+
+    expect(await listShownTexts()).toEqual([]);
+    await expectDraftsAfterSync([]);
+  });
+
+  test('stays on the server until it is sent', async () => {
+    await queueDraft(runtime, draft, 0);
+    await syncDraftsAndMail();
+    expect([await listShownTexts(), listServerTexts()]).toEqual([[], ['First']]);
+
+    await runtime.outbox.sendDueItems();
+
+    await expectDraftsAfterSync([]);
+  });
+
+  test('takes the edit of another client', async () => {
+    replaceServerDraft('Theirs');
+
+    await expectDraftsAfterSync(['Theirs']);
+  });
+
+  test('does not take the unseen edit of another client with it when it is discarded', async () => {
+    replaceServerDraft('Theirs');
+    await discardDraft(runtime, draft.id);
+
+    await expectDraftsAfterSync(['Theirs']);
+  });
+
+  test('keeps both versions of concurrent edits', async () => {
+    replaceServerDraft('Theirs');
+    await storeText('Mine', draft);
+
+    await expectDraftsAfterSync(['Mine', 'Theirs']);
+  });
+
+  test('disappears when another client deletes it', async () => {
+    getDraftsMailbox().messages = [];
+
+    await expectDraftsAfterSync([]);
+  });
+
+  test('survives that deletion when it has local changes', async () => {
+    getDraftsMailbox().messages = [];
+    await storeText('Mine', draft);
+
+    await expectDraftsAfterSync(['Mine']);
+  });
+
+  test('survives that deletion while it is open', async () => {
+    getDraftsMailbox().messages = [];
+    runtime.draftSync.retainDraft(draft.id);
+    await syncDraftsAndMail();
+
+    expect(await listShownTexts()).toEqual(['First']);
+  });
+});
