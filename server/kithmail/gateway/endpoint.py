@@ -2,7 +2,7 @@
 
 import socket
 import ssl
-from collections.abc import Callable, Iterator
+from collections.abc import Callable
 from contextlib import ExitStack
 from dataclasses import dataclass, field
 from typing import Literal, TypeVar
@@ -12,7 +12,6 @@ from kithmail.gateway.network.hosts import normalize_host
 from kithmail.records.gateway import ServerSettings
 
 COMMAND_TIMEOUT_SECONDS = 60
-WRITE_CHUNK_BYTES = 64 * 1024
 
 Client = TypeVar("Client")
 TlsUpgrade = Callable[[], socket.socket]
@@ -59,8 +58,3 @@ class Endpoint:
 def build_account_key(protocol: str, host: str, username: str) -> str:
     """Return the key under which the failed logins of an account are counted."""
     return f"{protocol}:{host}:{username.strip().lower()}"
-
-
-def iterate_chunks(data: bytes) -> Iterator[bytes]:
-    """Split `data`, because the timeout of a socket applies to a whole `sendall` call."""
-    return (data[offset : offset + WRITE_CHUNK_BYTES] for offset in range(0, len(data), WRITE_CHUNK_BYTES))

@@ -1,6 +1,7 @@
 """The `MailStore` of an account on the user's own IMAP and SMTP servers."""
 
 from collections.abc import Callable, Iterator
+from contextlib import closing
 from dataclasses import dataclass
 from typing import IO, TypeVar
 
@@ -12,6 +13,7 @@ from kithmail.gateway.imap.pool import ConnectionPool
 from kithmail.gateway.sending.attempts import claim_attempt
 from kithmail.gateway.sending.sent_copies import SentCopy
 from kithmail.gateway.sending.submission import Submission
+from kithmail.gateway.spooling import SpooledMessage
 from kithmail.mime import build_message
 from kithmail.records.bodies import AttachmentReference, BodyQuery, FetchedBody, MessageReference
 from kithmail.records.changes import ChangeQuery, MailboxChanges
@@ -43,7 +45,7 @@ class GatewayMailStore:
         return AccountProfile(display_name="", addresses=[self.email.lower()])
 
     def list_mailboxes(self) -> list[Mailbox]:
-        return self.pool.run_operation(self.imap, None, mailboxes.list_mailboxes)
+        return self.pool.run_operation(self.imap, "INBOX", mailboxes.list_mailboxes)
 
     def ensure_mailbox(self, role: MailboxRole) -> Mailbox:
         return self.pool.run_operation(
@@ -86,7 +88,7 @@ class GatewayMailStore:
         return submission.complete_attempt(claim_attempt(self.email, idempotency_key))
 
     def save_draft(self, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:
-        raw = build_message(message, contents, include_bcc=True)
-        return self.pool.run_operation(
-            self.imap, None, lambda connection: updates.save_draft(connection, message.message_id, raw)
-        )
+        with closing(SpooledMessage(build_message(message, contents, include_bcc=True))) as draft:
+            return self.pool.run_operation(
+                self.imap, None, lambda connection: updates.save_draft(connection, message.message_id, draft)
+            )

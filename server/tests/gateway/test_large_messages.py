@@ -62,9 +62,12 @@ def test_skeleton_omits_the_attachment_of_a_forwarded_message():
     assert skeleton.omitted_part_sizes == {"2.2": 5700}
 
 
-def test_malformed_structure_falls_back_to_the_whole_message(account, imap_proxy):
+@pytest.mark.parametrize(
+    "replacements", [{'(?i)"octet-stream"': "NIL"}, {'(?i)"boundary" "=': '"boundary" "'}]
+)
+def test_incorrect_structure_falls_back_to_the_whole_message(account, imap_proxy, replacements):
     [uid] = account.add_messages(build_raw_message(text="Readable", attachments=[("a.bin", LARGE_CONTENT)]))
-    imap_proxy.replacements['(?i)"octet-stream"'] = "NIL"
+    imap_proxy.replacements = replacements
 
     assert account.fetch_body(uid)["visibleText"] == "Readable"
 

@@ -36,7 +36,7 @@ def account(create_gateway_account, imap_proxy):
 def connect_socket(api_server, auth):
     """Yield a function that waits for the next event and returns its name and argument."""
     events = queue.Queue()
-    client = socketio.Client(reconnection=False)
+    client = socketio.Client(reconnection=False, request_timeout=TIMEOUT_SECONDS)
     for name in ("changed", "connect_error", "disconnect"):
         client.on(name, lambda argument, name=name: events.put((name, argument)))
     client.connect(

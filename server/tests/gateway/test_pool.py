@@ -1,6 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from kithmail.gateway.imap import pool
+from kithmail.gateway.imap import mailboxes, pool
 from tests.contract.mail.factories import build_raw_message
 
 
@@ -14,6 +14,27 @@ def test_reuses_the_connection_and_its_selected_mailbox(account, imap_proxy):
     account.fetch_changes()
 
     assert (imap_proxy.connection_count, imap_proxy.count_commands(" SELECT ")) == (1, 1)
+
+
+def test_keeps_a_large_mailbox_selected(account, imap_proxy, monkeypatch):
+    monkeypatch.setattr(pool, "LARGE_MAILBOX_SIZE", 1)
+    account.add_messages(build_raw_message())
+
+    account.list_summaries("sent")
+    account.list_summaries("inbox")
+
+    assert imap_proxy.count_commands(' SELECT "INBOX"') == 1
+
+
+def test_repeated_listing_selects_a_large_inbox_and_stays_current(account, imap_proxy, monkeypatch):
+    monkeypatch.setattr(mailboxes, "LARGE_MAILBOX_SIZE", 1)
+    message_counts = []
+
+    for _ in range(3):
+        account.deliver(build_raw_message())
+        message_counts.append(sum(mailbox["messageCount"] for mailbox in account.list_mailboxes()))
+
+    assert (message_counts, imap_proxy.count_commands(" SELECT ")) == ([1, 2, 3], 1)
 
 
 def test_replaces_a_connection_that_the_server_closed(account, imap_proxy):

@@ -55,10 +55,9 @@ def _split_by_size(sizes: dict[int, int]) -> Iterator[list[int]]:
 
 def _fetch_single_body(connection: ImapConnection, uid: int, size: int) -> MessageBody:
     root = fetch_structure(connection, uid)
-    parts = list(root.iterate_parts()) if root else []
-    if len(parts) > MAX_PART_COUNT:
+    if root and len(list(root.iterate_parts())) > MAX_PART_COUNT:
         return build_placeholder_body("too_complex")
-    if root and all(part.boundary for part in parts if part.children):
+    if root:
         skeleton = Skeleton(root)
         if skeleton.content_size > MAX_CONTENT_BYTES:
             return build_placeholder_body("too_large")

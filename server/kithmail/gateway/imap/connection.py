@@ -1,5 +1,6 @@
 """An authenticated IMAP connection and the state of its selected mailbox."""
 
+import re
 from collections.abc import Collection, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -16,6 +17,9 @@ from kithmail.records.mailboxes import MailboxReference
 # RFC 7162 section 4 recommends command lines of at most 8192 bytes, and a UID has up to 10 digits.
 MAX_UIDS_PER_COMMAND = 700
 MAX_WINDOW_SIZE = 50_000
+# A server takes longer to open a mailbox with this many messages than to accept another connection.
+LARGE_MAILBOX_SIZE = 10_000
+HEADER_FIELD_NAMES = re.compile(rb"\.FIELDS \([\w -]*\)(?=\])")
 
 FetchItems = dict[bytes, Any]
 
@@ -42,6 +46,7 @@ class ImapConnection:
         self.capabilities = capabilities
         self.selected: SelectedMailbox | None = None
         self.completed_command_count = 0
+        self.has_large_inbox = False
 
     @property
     def is_gmail(self) -> bool:
@@ -50,6 +55,10 @@ class ImapConnection:
     @property
     def selected_name(self) -> str | None:
         return self.selected.name if self.selected else None
+
+    @property
+    def selected_message_count(self) -> int:
+        return self.selected.message_count if self.selected else 0
 
     def close(self) -> None:
         # The reply to LOGOUT is not awaited, so that closing never blocks.
@@ -178,9 +187,12 @@ def get_section_content(items: FetchItems, key_prefix: bytes = b"BODY[") -> byte
 
 
 def _parse_fetch(responses: Responses) -> dict[int, FetchItems]:
-    return dict(
-        parse_fetch_response(responses.get("FETCH", []), normalise_times=False, skip_missing_uid=True)
-    )
+    # The echoed field names are two thirds of what imapclient's lexer would read for a summary.
+    lines: list[Any] = [
+        (HEADER_FIELD_NAMES.sub(b"", line[0]), line[1]) if isinstance(line, tuple) else line
+        for line in responses.get("FETCH", [])
+    ]
+    return dict(parse_fetch_response(lines, normalise_times=False, skip_missing_uid=True))
 
 
 def _parse_search(responses: Responses) -> list[int]:

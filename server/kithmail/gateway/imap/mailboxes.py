@@ -5,7 +5,7 @@ from contextlib import suppress
 from imapclient.response_parser import parse_response
 
 from kithmail.errors import InvalidRequestError, NotFoundError, OperationRefusedError
-from kithmail.gateway.imap.connection import ImapConnection
+from kithmail.gateway.imap.connection import LARGE_MAILBOX_SIZE, ImapConnection
 from kithmail.gateway.imap.roles import ROLE_NAMES, ListEntry, assign_roles
 from kithmail.gateway.imap.syntax import decode_mailbox_name, encode_mailbox_name
 from kithmail.gateway.imap.transport import Responses
@@ -20,14 +20,12 @@ Status = dict[bytes, int]
 
 
 def list_mailboxes(connection: ImapConnection) -> list[Mailbox]:
-    # STATUS reports the selected mailbox as of the last poll.
-    connection.poll_selection()
-    has_list_status = "LIST-STATUS" in connection.capabilities
-    options = [f"RETURN (STATUS {_get_status_items(connection)})"] if has_list_status else []
-    if has_list_status and "SPECIAL-USE" in connection.capabilities:
-        # RFC 6154 section 2: an extended LIST need not return these attributes unless asked.
-        options = [f"RETURN (SPECIAL-USE STATUS {_get_status_items(connection)})"]
-    responses = connection.execute("LIST", '""', '"*"', *options)
+    # STATUS reports the selected mailbox as of the last poll, and has to open every other mailbox.
+    if connection.has_large_inbox:
+        connection.select_mailbox("INBOX")
+    else:
+        connection.poll_selection()
+    responses = connection.execute("LIST", '""', '"*"', *_get_list_options(connection))
     entries = _parse_entries(connection, responses)
     statuses = _parse_statuses(responses)
     roles = assign_roles(entries)
@@ -38,6 +36,9 @@ def list_mailboxes(connection: ImapConnection) -> list[Mailbox]:
         with suppress(NotFoundError):
             status = statuses.get(entry.name) or fetch_status(connection, entry.name)
             mailboxes.append(_build_mailbox(entry, roles.get(entry.name, "other"), status))
+    connection.has_large_inbox = any(
+        mailbox.role == "inbox" and mailbox.message_count >= LARGE_MAILBOX_SIZE for mailbox in mailboxes
+    )
     return mailboxes
 
 
@@ -92,6 +93,14 @@ def _fetch_personal_prefix(connection: ImapConnection) -> str:
         return ""
     personal_namespaces = parse_response(connection.execute("NAMESPACE")["NAMESPACE"])[0]
     return decode_mailbox_name(personal_namespaces[0][0]) if personal_namespaces else ""
+
+
+def _get_list_options(connection: ImapConnection) -> list[str]:
+    if "LIST-STATUS" not in connection.capabilities:
+        return []
+    # RFC 6154 section 2: an extended LIST need not return the special-use attributes unless asked.
+    special_use = "SPECIAL-USE " if "SPECIAL-USE" in connection.capabilities else ""
+    return [f"RETURN ({special_use}STATUS {_get_status_items(connection)})"]
 
 
 def _get_status_items(connection: ImapConnection) -> str:

@@ -8,7 +8,7 @@ from typing import TypeVar
 
 from kithmail.errors import ApiError, ServerUnreachableError
 from kithmail.gateway.endpoint import Endpoint
-from kithmail.gateway.imap.connection import ImapConnection
+from kithmail.gateway.imap.connection import LARGE_MAILBOX_SIZE, ImapConnection
 from kithmail.gateway.imap.login import open_imap_connection
 from kithmail.gateway.imap.transport import (
     ERROR_DETAILS,
@@ -35,6 +35,24 @@ class AccountConnections:
     busy_count: int = 0
     request_count: int = 0
     limit: int = MAX_ACCOUNT_CONNECTION_COUNT
+
+    @property
+    def open_count(self) -> int:
+        return self.busy_count + len(self.idle)
+
+    def choose_idle(self, mailbox: str | None) -> ImapConnection | None:
+        """Return None when the caller, which `busy_count` already includes, should open a connection."""
+        for connection in reversed(self.idle):
+            if connection.selected_name == mailbox:
+                return connection
+        cheapest = min(self.idle, key=lambda item: item.selected_message_count, default=None)
+        if (
+            cheapest
+            and cheapest.selected_message_count >= LARGE_MAILBOX_SIZE
+            and self.open_count <= self.limit
+        ):
+            return None
+        return cheapest
 
 
 class ConnectionPool:
@@ -102,8 +120,7 @@ class ConnectionPool:
             ):
                 raise ServerUnreachableError("Every connection to the IMAP server is busy.", ERROR_DETAILS)
             account.busy_count += 1
-            if account.idle:
-                connection = max(reversed(account.idle), key=lambda item: item.selected_name == mailbox)
+            if connection := account.choose_idle(mailbox):
                 account.idle.remove(connection)
                 del self._idle[connection]
                 return connection, True
@@ -112,11 +129,10 @@ class ConnectionPool:
         except BaseException as error:
             with self._lock:
                 self._release_slot(account)
-                open_count = account.busy_count + len(account.idle)
-                if not isinstance(error, TransientRefusalError) or not open_count:
+                if not isinstance(error, TransientRefusalError) or not account.open_count:
                     raise
                 # The server allows no further connection, so the requests share the open ones.
-                account.limit = min(open_count, account.limit)
+                account.limit = min(account.open_count, account.limit)
         return self._check_out(endpoint, account, mailbox)
 
     def _run_and_check_in(
@@ -151,7 +167,7 @@ class ConnectionPool:
     def _add_idle(self, endpoint: Endpoint, account: AccountConnections, connection: ImapConnection) -> None:
         account.idle.append(connection)
         self._idle[connection] = (endpoint, time.monotonic())
-        if account.busy_count + len(account.idle) > account.limit:
+        if account.open_count > account.limit:
             self._close_idle(account.idle[0])
         if len(self._idle) > MAX_IDLE_CONNECTION_COUNT:
             self._close_idle(next(iter(self._idle)))

@@ -5,6 +5,7 @@ from kithmail.gateway.imap.structure import BodyPart
 from kithmail.gateway.imap.transfer_encodings import IDENTITY_ENCODINGS
 from kithmail.mime import is_content_required
 from kithmail.mime.content import TEXT_TYPES
+from kithmail.mime.parts import parse_message
 
 # A larger part that is not the text of the message, such as winmail.dat, is listed as a file.
 MAX_CONTAINER_BYTES = 12 * 1024 * 1024
@@ -17,9 +18,10 @@ class Skeleton:
         self.omitted_part_sizes: dict[str, int] = {}
         self.content_size = 0
         # A string names a section to fetch, and bytes are copied.
-        self._segments: list[str | bytes] = ["HEADER"]
+        self._segments: list[str | bytes] = []
         self._non_empty_sections: list[str] = []
-        self._add_content(root)
+        self._boundaries: dict[str, str] = {}
+        self._add_entity("HEADER", root)
 
     @property
     def sections(self) -> list[str]:
@@ -30,24 +32,28 @@ class Skeleton:
         contents = {section: items.get(f"BODY[{section}]".encode()) or b"" for section in self.sections}
         if not all(contents[section] for section in self._non_empty_sections):
             return None
+        for section, boundary in self._boundaries.items():
+            if parse_message(contents[section])[0].get_boundary() != boundary:
+                return None
         return b"".join(
             contents[segment] if isinstance(segment, str) else segment for segment in self._segments
         )
 
-    def _add_content(self, part: BodyPart) -> None:
+    def _add_entity(self, header_section: str, part: BodyPart) -> None:
+        self._segments.append(header_section)
         if part.children:
+            self._boundaries[header_section] = part.boundary.decode("ascii", "surrogateescape")
             for child in part.children:
-                self._segments += [b"--%b\r\n" % part.boundary, f"{child.section}.MIME"]
+                self._segments.append(b"--%b\r\n" % part.boundary)
                 if child.mime_type not in DEFAULT_TYPES:
                     self._non_empty_sections.append(f"{child.section}.MIME")
-                self._add_content(child)
+                self._add_entity(f"{child.section}.MIME", child)
                 self._segments.append(b"\r\n")
             self._segments.append(b"--%b--\r\n" % part.boundary)
         elif not _is_displayed(part):
             self.omitted_part_sizes[part.section] = part.decoded_size
         elif part.enclosed and part.encoding in IDENTITY_ENCODINGS:
-            self._segments.append(f"{part.section}.HEADER")
-            self._add_content(part.enclosed)
+            self._add_entity(f"{part.section}.HEADER", part.enclosed)
         elif part.encoded_size > MAX_CONTAINER_BYTES and part.mime_type not in TEXT_TYPES:
             self.omitted_part_sizes[part.section] = part.decoded_size
         elif part.encoded_size:

@@ -15,7 +15,7 @@ from typing import Any
 from imapclient.exceptions import ProtocolError
 
 from kithmail.errors import ApiError, NotFoundError, OperationRefusedError, ServerUnreachableError
-from kithmail.gateway.endpoint import iterate_chunks
+from kithmail.gateway.spooling import SpooledMessage
 
 ERROR_DETAILS = {"protocol": "imap"}
 MAX_RESPONSE_BYTES = 32 * 1024 * 1024
@@ -97,7 +97,7 @@ class ImapTransport(imaplib.IMAP4):
             raise self.abort(f"the response exceeds {MAX_RESPONSE_BYTES} bytes")
 
     def send(self, data: Any) -> None:
-        for chunk in iterate_chunks(data):
+        for chunk in data.iterate_chunks() if isinstance(data, SpooledMessage) else [data]:
             self.sock.sendall(chunk)
 
     def shutdown(self) -> None:
@@ -108,7 +108,7 @@ class ImapTransport(imaplib.IMAP4):
         self,
         command: str,
         *arguments: str | bytes,
-        literal: bytes | None = None,
+        literal: bytes | SpooledMessage | None = None,
         refusal_class: type[ApiError] = OperationRefusedError,
     ) -> Responses:
         """Run one command. `literal` is its last argument. A permanent refusal raises `refusal_class`."""

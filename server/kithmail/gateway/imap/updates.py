@@ -4,10 +4,11 @@ from collections.abc import Collection
 
 from kithmail.errors import OperationRefusedError, ServerUnreachableError
 from kithmail.gateway.imap.connection import ImapConnection, split_uids
-from kithmail.gateway.imap.mailboxes import ensure_mailbox
+from kithmail.gateway.imap.mailboxes import ensure_mailbox, fetch_status
 from kithmail.gateway.imap.search import find_uids_by_message_id
 from kithmail.gateway.imap.syntax import encode_mailbox_name, format_uid_set
 from kithmail.gateway.imap.transport import ERROR_DETAILS
+from kithmail.gateway.spooling import SpooledMessage
 from kithmail.records.mailboxes import MailboxReference
 from kithmail.records.operations import FlagUpdate, MessageFlag, MessageSelection
 from kithmail.records.outgoing import SavedDraft
@@ -16,8 +17,13 @@ SYSTEM_FLAGS: dict[MessageFlag, str] = {"seen": r"\Seen", "flagged": r"\Flagged"
 
 
 def select_writable_mailbox(connection: ImapConnection, reference: MailboxReference) -> None:
-    # RFC 2180 section 3.4: a selection can follow its mailbox through a rename, so it is made again.
-    connection.selected = None
+    # RFC 2180 section 3.4: a selection can follow its mailbox through a rename, which NOOP does not report.
+    is_selected = connection.selected_name == reference.mailbox
+    if (
+        is_selected
+        and fetch_status(connection, reference.mailbox).get(b"UIDVALIDITY") != reference.uid_validity
+    ):
+        connection.selected = None
     # Some servers answer OK to a STORE that they ignore.
     if connection.select_reference(reference).is_read_only:
         raise OperationRefusedError(f"The mailbox {reference.mailbox!r} is read-only.", ERROR_DETAILS)
@@ -43,14 +49,14 @@ def delete_uids(connection: ImapConnection, uids: Collection[int]) -> None:
             connection.execute("UID", "EXPUNGE", uid_set)
 
 
-def append_message(connection: ImapConnection, mailbox: str, flags: str, raw: bytes) -> None:
-    connection.execute("APPEND", encode_mailbox_name(mailbox), f"({flags})", literal=raw)
+def append_message(connection: ImapConnection, mailbox: str, flags: str, message: SpooledMessage) -> None:
+    connection.execute("APPEND", encode_mailbox_name(mailbox), f"({flags})", literal=message)
 
 
-def save_draft(connection: ImapConnection, message_id: str, raw: bytes) -> SavedDraft:
+def save_draft(connection: ImapConnection, message_id: str, message: SpooledMessage) -> SavedDraft:
     drafts = ensure_mailbox(connection, "drafts")
     # The previous version is deleted only once the new one is stored.
-    append_message(connection, drafts.name, r"\Draft \Seen", raw)
+    append_message(connection, drafts.name, r"\Draft \Seen", message)
     uids = find_uids_by_message_id(connection, drafts.name, message_id)
     if not uids:
         raise ServerUnreachableError(

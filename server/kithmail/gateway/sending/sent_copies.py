@@ -3,6 +3,7 @@
 import logging
 import threading
 from collections.abc import Callable
+from contextlib import closing
 from dataclasses import dataclass
 
 from kithmail.errors import ApiError
@@ -12,6 +13,7 @@ from kithmail.gateway.imap.mailboxes import ensure_entry, find_entry
 from kithmail.gateway.imap.pool import ConnectionPool
 from kithmail.gateway.imap.search import find_uids_by_message_id
 from kithmail.gateway.imap.updates import append_message, delete_uids
+from kithmail.gateway.spooling import SpooledMessage
 
 SELF_SAVING_SMTP_HOSTS = frozenset({"smtp.gmail.com", "smtp.googlemail.com"})
 LATE_COPY_CHECK_DELAYS_SECONDS = (10, 120)
@@ -36,7 +38,7 @@ class SentCopy:
     def is_saved(self) -> bool:
         return self._try_operation(lambda connection: bool(self._find_uids(connection)))
 
-    def save_once(self, smtp_host: str, build_raw: Callable[[], bytes]) -> bool:
+    def save_once(self, smtp_host: str, spool_message: Callable[[], SpooledMessage]) -> bool:
         """Append the copy unless there is one. Return False when that failed."""
         if smtp_host.lower() in SELF_SAVING_SMTP_HOSTS:
             return True
@@ -44,7 +46,8 @@ class SentCopy:
         def append_missing_copy(connection: ImapConnection) -> bool:
             mailbox = ensure_entry(connection, "sent").name
             if not find_uids_by_message_id(connection, mailbox, self.message_id):
-                append_message(connection, mailbox, r"\Seen", build_raw())
+                with closing(spool_message()) as message:
+                    append_message(connection, mailbox, r"\Seen", message)
                 # Some providers save their own copy only after they have accepted the message.
                 for delay_seconds in LATE_COPY_CHECK_DELAYS_SECONDS:
                     schedule_call(delay_seconds, self.delete_duplicates)

@@ -4,7 +4,6 @@ import smtplib
 from dataclasses import asdict
 
 from kithmail.errors import MessageRefusedError
-from kithmail.gateway.endpoint import iterate_chunks
 from kithmail.gateway.sending.smtp_login import (
     ERROR_DETAILS,
     Reply,
@@ -13,6 +12,7 @@ from kithmail.gateway.sending.smtp_login import (
     is_permanent_failure,
     set_timeout,
 )
+from kithmail.gateway.spooling import SpooledMessage
 from kithmail.mime import encode_email_address
 from kithmail.records.outgoing import RefusedRecipient
 
@@ -20,9 +20,11 @@ from kithmail.records.outgoing import RefusedRecipient
 ACCEPTANCE_TIMEOUT_SECONDS = 180
 
 
-def upload_message(client: smtplib.SMTP, sender: str, recipients: list[str], raw: bytes) -> dict[str, Reply]:
+def upload_message(
+    client: smtplib.SMTP, sender: str, recipients: list[str], message: SpooledMessage
+) -> dict[str, Reply]:
     """Send all but the final dot, and return the reply to each recipient that was refused permanently."""
-    options = [f"SIZE={len(raw)}"] if client.has_extn("SIZE") else []
+    options = [f"SIZE={len(message)}"] if client.has_extn("SIZE") else []
     check_reply(client.mail(encode_email_address(sender), options), MessageRefusedError)
 
     refusals = {}
@@ -42,10 +44,8 @@ def upload_message(client: smtplib.SMTP, sender: str, recipients: list[str], raw
 
     check_reply(client.docmd("DATA"), MessageRefusedError, expected_digit=3)
     # RFC 5321 section 4.5.2: a dot at the start of a line is doubled.
-    for chunk in iterate_chunks(raw.replace(b"\n.", b"\n..")):
-        client.send(chunk)
-    if not raw.endswith(b"\r\n"):
-        client.send(b"\r\n")
+    for chunk in message.iterate_chunks():
+        client.send((b"\n" + chunk).replace(b"\n.", b"\n..")[1:])
     return refusals
 
 

@@ -1,5 +1,6 @@
 """Sends a message at most once. A repeated request continues from the recorded state."""
 
+from contextlib import closing
 from typing import IO
 
 from kithmail.errors import ApiError, InvalidRequestError
@@ -8,6 +9,7 @@ from kithmail.gateway.sending.attempts import AttemptClaim
 from kithmail.gateway.sending.sent_copies import SentCopy
 from kithmail.gateway.sending.smtp_login import Reply, open_smtp_connection
 from kithmail.gateway.sending.smtp_transaction import commit_message, describe_refusals, upload_message
+from kithmail.gateway.spooling import SpooledMessage
 from kithmail.mime import build_message, encode_email_address
 from kithmail.records.outgoing import OutgoingMessage, SendResult
 
@@ -57,13 +59,15 @@ class Submission:
             claim.state, claim.is_sent_copy_saved = "sent", True
         if claim.state == "sent" and not claim.is_sent_copy_saved:
             claim.is_sent_copy_saved = self._sent_copy.save_once(
-                self._smtp.settings.host, lambda: self._build_raw(claim, include_bcc=True)
+                self._smtp.settings.host, lambda: self._spool_message(claim, include_bcc=True)
             )
 
     def _submit_message(self, claim: AttemptClaim) -> None:
-        raw = self._build_raw(claim, include_bcc=False)
-        with open_smtp_connection(self._smtp) as client:
-            self._refusals = upload_message(client, self._message.sender.email, self._recipients, raw)
+        with (
+            closing(self._spool_message(claim, include_bcc=False)) as message,
+            open_smtp_connection(self._smtp) as client,
+        ):
+            self._refusals = upload_message(client, self._message.sender.email, self._recipients, message)
             claim.refusal_codes = [
                 (self._recipients.index(recipient), reply[0]) for recipient, reply in self._refusals.items()
             ]
@@ -79,5 +83,7 @@ class Submission:
         if is_accepted:
             claim.save_state("sent")
 
-    def _build_raw(self, claim: AttemptClaim, *, include_bcc: bool) -> bytes:
-        return build_message(self._message, self._contents, include_bcc=include_bcc, date=claim.submitted_at)
+    def _spool_message(self, claim: AttemptClaim, *, include_bcc: bool) -> SpooledMessage:
+        return SpooledMessage(
+            build_message(self._message, self._contents, include_bcc=include_bcc, date=claim.submitted_at)
+        )
