@@ -11,6 +11,8 @@ import { useBottomInset } from '../../ui/layout';
 // On the web, 'on-drag' would also blur the reply bar when the feed follows a new message.
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
 
+const renderScrollView = (scrollViewProps) => <KeyboardChatScrollView {...scrollViewProps} />;
+
 /** Calls `onChange` after each render in which `value` differs from its previous one. */
 function useChangeEffect(value, onChange) {
   const previousValueRef = useRef(value);
@@ -72,7 +74,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           contentContainerStyle={[styles.content, { rowGap: topInset, paddingBottom: bottomInset }]}
           scrollIndicatorInsets={{ top: topInset, bottom: bottomInset }}
           automaticallyAdjustsScrollIndicatorInsets={false}
-          renderScrollComponent={KeyboardChatScrollView}
+          renderScrollComponent={renderScrollView}
           offset={safeAreaInset}
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           keyboardShouldPersistTaps="handled"
