@@ -63,6 +63,7 @@ export function createFileStore(driver) {
   return {
     pickFiles,
     readBytes,
+    readBase64: async (path) => driver.readBase64(validatePath(path)),
     readText: async (path) => new TextDecoder().decode(await readBytes(path)),
     writeText: (path, text) => writeAtomically(path, async (write) => write(new TextEncoder().encode(text))),
     downloadFile: ({ path, ...request }) => writeAtomically(path, (write) => streamDownload(request, write)),

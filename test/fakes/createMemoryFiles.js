@@ -24,6 +24,7 @@ export function createMemoryFiles() {
   const store = createFileStore({
     exists: (path) => contentsByPath.has(path),
     readBytes: (path, maxByteCount) => new Uint8Array(getContent(path).subarray(0, maxByteCount)),
+    readBase64: (path) => getContent(path).toString('base64'),
     copy: (sourcePath, path) => void contentsByPath.set(path, getContent(sourcePath)),
     delete: (prefix) => listPaths(prefix).forEach((path) => contentsByPath.delete(path)),
     getDirectorySize: (prefix) => listPaths(prefix).reduce((size, path) => size + getContent(path).length, 0),

@@ -66,7 +66,7 @@ test('designed mail and attachments', async ({ page, demoAccount, capture }) => 
   await goBack(page);
   await leaveConversation(page);
 
-  await openConversation(page, /Yuki|田中/);
+  await openConversation(page, '高橋');
   await pressButton(page, /^moon-jellies/);
   await page.getByRole('img', { name: 'moon-jellies.png' }).first().waitFor();
   await capture('content-image-preview');

@@ -1,5 +1,4 @@
 /** `cid:` images are parts of the message, so they load through the mail server without a permission. */
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { splitIntoBatches } from '../../domain/arrays';
@@ -34,8 +33,8 @@ async function loadDataUris(runtime, messageId, attachments, signal) {
   const urisByPartId = {};
   async function loadDataUri(attachment) {
     const path = await ensureAttachmentDownloaded(runtime, messageId, attachment, { signal });
-    const bytes = await runtime.services.files.readBytes(path);
-    urisByPartId[attachment.partId] = `data:${attachment.mime};base64,${toBase64(bytes)}`;
+    const content = await runtime.services.files.readBase64(path);
+    urisByPartId[attachment.partId] = `data:${attachment.mime};base64,${content}`;
   }
   // An image that fails to load keeps its placeholder.
   for (const batch of splitIntoBatches(attachments, CONCURRENT_DOWNLOAD_COUNT)) {

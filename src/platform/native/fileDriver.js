@@ -38,6 +38,7 @@ export const fileDriver = {
   exists: (path) => getFile(path).exists,
   copy: (sourcePath, path) => getFile(sourcePath).copy(prepareDestination(path)),
   move: (sourcePath, path) => getFile(sourcePath).move(prepareDestination(path)),
+  readBase64: (path) => getFile(path).base64(),
   getImageUri: (path) => getFile(path).uri,
   createFormPart: (path) => ({ uri: getFile(path).uri, name: 'file', type: BINARY_MIME }),
   share: shareFile,

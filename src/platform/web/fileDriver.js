@@ -88,6 +88,14 @@ export const fileDriver = {
     return new Uint8Array(await file.slice(0, Math.min(file.size, maxByteCount)).arrayBuffer());
   },
 
+  async readBase64(path) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await getFile(path));
+    await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+    if (reader.error) throw reader.error;
+    return reader.result.split(',')[1] ?? '';
+  },
+
   async delete(path) {
     for (const filePath of [...pickedFilesByPath.keys(), ...imageUrisByPath.keys()]) {
       if (!`${filePath}/`.startsWith(`${path}/`)) continue;
