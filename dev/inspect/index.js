@@ -1,12 +1,14 @@
 /** Runs files through the production parsing and grouping code, and prints one JSON object per line. */
 import { inspectMailbox } from './mailbox';
 import { runPythonCommand } from './python';
+import { inspectRules } from './rules';
 
 /** Each takes the remaining arguments and returns the objects to print. */
 const COMMANDS = {
   autoconfig: (commandArguments) => runPythonCommand('autoconfig', commandArguments),
   mailbox: inspectMailbox,
   message: (commandArguments) => runPythonCommand('message', commandArguments),
+  rules: inspectRules,
 };
 
 async function runCommand([kind, ...commandArguments]) {

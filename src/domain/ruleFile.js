@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
 import { isSameFolderName } from './folderRules';
@@ -64,7 +65,8 @@ function parseFolder(input, index, previousFolders) {
  */
 export function parseRuleFile(bytes) {
   assertRuleFileSize(bytes.length);
-  const { data, error } = ruleFileSchema.safeParse(parseJson(new TextDecoder().decode(bytes)));
+  // The Encoding Standard's "decode" algorithm reads UTF-8, or the UTF-16 that a byte order mark declares.
+  const { data, error } = ruleFileSchema.safeParse(parseJson(legacyHookDecode(bytes)));
   if (error) throw new RuleFileError(error.issues[0].message);
   const folders = [];
   data.folders.forEach((input, index) => folders.push(parseFolder(input, index, folders)));

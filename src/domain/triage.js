@@ -52,3 +52,14 @@ export function matchesSpamRecord(message, conversation) {
   if (kind === 'direct') return message.headers.sender?.email === emails[0];
   return message.conversationId === conversation.id || message.participantKey === conversation.participantKey;
 }
+
+/** Returns true for a list view whose counts and moves concern Inbox mail only. */
+export function isInboxView({ kind }) {
+  return kind === 'main' || kind === 'unread';
+}
+
+/** Returns the mailboxes that "Move to" offers for the conversations of `view`. */
+export function listMoveDestinations(mailboxes, view) {
+  const roles = isInboxView(view) ? ['archive', 'other'] : ['inbox', 'archive', 'other'];
+  return mailboxes.filter(({ id, role }) => roles.includes(role) && id !== view.mailboxId);
+}

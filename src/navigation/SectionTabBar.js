@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { SECTIONS } from './routes';
+import { useUnreadCounter } from '../features/conversation-list/useUnreadCounter';
 import { useListPaneWidth } from '../features/runtime/SplitView';
+import { CountBadge } from '../ui/CountBadge';
 import { EdgeFade } from '../ui/EdgeFade';
 import { FloatingSurface } from '../ui/FloatingSurface';
 import { Icon } from '../ui/Icon';
@@ -15,7 +17,7 @@ import { Touchable } from '../ui/Touchable';
 
 const TAB_WIDTH = 64;
 
-function SectionTab({ name, isSelected, onPress }) {
+function SectionTab({ name, isSelected, unreadCount, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'accentText' : 'secondaryText';
@@ -25,6 +27,7 @@ function SectionTab({ name, isSelected, onPress }) {
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
+      accessibilityHint={unreadCount > 0 ? t('list:row.unreadCount', { count: unreadCount }) : undefined}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
@@ -35,6 +38,7 @@ function SectionTab({ name, isSelected, onPress }) {
       <Text variant="metadata" color={color} numberOfLines={1} allowFontScaling={false}>
         {label}
       </Text>
+      <CountBadge count={unreadCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -44,6 +48,7 @@ export function SectionTabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const listPaneWidth = useListPaneWidth();
   const isWideLayout = useIsWideLayout();
+  const countUnread = useUnreadCounter();
   const selectedIndex = state.index;
   const tabPercentage = 100 / state.routes.length;
   const indicatorStyle = useAnimatedStyle(() => ({
@@ -71,6 +76,7 @@ export function SectionTabBar({ state, navigation, insets }) {
               key={route.key}
               name={route.name}
               isSelected={index === selectedIndex}
+              unreadCount={route.name === 'Mail' ? countUnread() : 0}
               onPress={() => selectRoute(route)}
             />
           ))}
@@ -92,6 +98,14 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { maxWidth: '100%', height: SIZES.tabBar, padding: 6, borderWidth: 1, borderColor: colors.border },
   tabs: { flexShrink: 1, flexDirection: 'row', height: '100%' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '54%',
+    minWidth: 17,
+    minHeight: 17,
+    paddingHorizontal: SPACING.xs,
+  },
   indicator: {
     position: 'absolute',
     top: 0,

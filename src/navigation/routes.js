@@ -9,7 +9,12 @@ import { ComposerScreen } from '../features/composer/ComposerScreen';
 import { DraftsScreen } from '../features/composer/DraftsScreen';
 import { AttachmentPreviewScreen } from '../features/attachments/AttachmentPreviewScreen';
 import { ConversationScreen } from '../features/conversation/ConversationScreen';
+import { MailboxesScreen } from '../features/conversation-list/MailboxesScreen';
 import { MailScreen } from '../features/conversation-list/MailScreen';
+import { MailViewScreen } from '../features/conversation-list/MailViewScreen';
+import { ConversationFolderScreen } from '../features/dialogue-folders/ConversationFolderScreen';
+import { DialogueFoldersScreen } from '../features/dialogue-folders/DialogueFoldersScreen';
+import { FolderEditorScreen } from '../features/dialogue-folders/FolderEditorScreen';
 import { OutboxScreen } from '../features/outbox/OutboxScreen';
 import { FullMessageScreen } from '../features/message-content/FullMessageScreen';
 import { MessageSourceScreen } from '../features/message-content/MessageSourceScreen';
@@ -34,6 +39,11 @@ export const STACK_SCREENS = {
   FullMessage: FullMessageScreen,
   MessageSource: MessageSourceScreen,
   AttachmentPreview: AttachmentPreviewScreen,
+  MailView: MailViewScreen,
+  Mailboxes: MailboxesScreen,
+  DialogueFolders: DialogueFoldersScreen,
+  FolderEditor: FolderEditorScreen,
+  ConversationFolder: ConversationFolderScreen,
   Composer: ComposerScreen,
   Drafts: DraftsScreen,
   Outbox: OutboxScreen,

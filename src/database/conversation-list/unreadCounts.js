@@ -8,17 +8,12 @@ const COUNT_FILED_UNREAD = `SELECT count(*) FROM messages INDEXED BY messages_fi
 /** The other roles have their own entry in the list menu. */
 const BROWSABLE_ROLES = ['sent', 'archive', 'other'];
 
-/** Counts the unread Inbox messages of an account, or of all accounts for null. */
-export async function countUnreadMessages(connection, accountId = null) {
-  const rows = await connection.getAll(
-    `SELECT folder_id, sum(unread_count) AS unread_count FROM conversations INDEXED BY conversations_unread
-     WHERE unread_count > 0 AND account_id = coalesce(?, account_id) GROUP BY folder_id`,
-    [accountId],
+/** Returns the number of unread Inbox messages for each combination of account and dialogue folder. */
+export function listUnreadCounts(connection) {
+  return connection.getAll(
+    `SELECT folder_id, account_id, sum(unread_count) AS unread_count FROM conversations
+     WHERE unread_count > 0 GROUP BY folder_id, account_id`,
   );
-  return {
-    totalCount: rows.reduce((sum, { unreadCount }) => sum + unreadCount, 0),
-    countsByFolderId: Object.fromEntries(rows.map(({ folderId, unreadCount }) => [folderId, unreadCount])),
-  };
 }
 
 /** Counts the unread messages outside the Inbox, Spam and Trash. */

@@ -1,4 +1,4 @@
-import { createFolderMatcher, getAsciiValue } from '../../domain/folderRules';
+import { createFolderMatcher, listValueSpellings } from '../../domain/folderRules';
 import { listConversationRows } from '../conversation-list/conversationRows';
 
 const PREVIEW_ROW_COUNT = 5;
@@ -15,7 +15,7 @@ export async function previewFolder(connection, rules, precedingFolders) {
      WHERE state = 'active'
        AND EXISTS (SELECT 1 FROM rule_values WHERE receiving_address = value OR instr(participant_key, value))
      ORDER BY is_pinned DESC, last_message_at DESC`,
-    [rules.map(getAsciiValue)],
+    [rules.flatMap(listValueSpellings)],
   );
   const matches = candidates.filter(createFolderMatcher([{ rules }]));
   const findPrecedingMatch = createFolderMatcher(precedingFolders);

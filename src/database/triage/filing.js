@@ -3,7 +3,7 @@ import { captureSettings, markArchived, markUnarchived } from './conversationSet
 import { listConversationCopies, listMessageCopies } from './copies';
 import { enqueueMoves, findReturnMoves, moveCopies, moveCopiesToRole, restoreCopies } from './moves';
 import { groupBy } from '../../domain/arrays';
-import { filterCopiesByRole } from '../../domain/triage';
+import { filterCopiesByRole, isInboxView } from '../../domain/triage';
 import { INBOX_SCOPE } from '../conversation-list/listViews';
 import { enqueueOperations } from '../messageStates';
 
@@ -55,7 +55,7 @@ export async function unarchiveConversations(connection, conversationIds) {
 
 /** Moves the copies that make the conversations appear in `view`. */
 export async function moveConversations(connection, conversationIds, view, destination) {
-  if (view.kind === 'main' || view.kind === 'unread') {
+  if (isInboxView(view)) {
     return removeFromMainList(connection, conversationIds, (copies) =>
       moveCopies(connection, copies, destination),
     );

@@ -1,14 +1,14 @@
 /** Marks conversations read or unread. Each action returns a Reversal. */
 import { listViewMessages } from './copies';
 import { groupBy } from '../../domain/arrays';
+import { isInboxView } from '../../domain/triage';
 import { listUnreadConversationIds } from '../conversation-list/conversationRows';
 import { INBOX_SCOPE } from '../conversation-list/listViews';
 import { enqueueFlagChange } from '../messageStates';
 
 /** Returns the messages that the unread count of a row in `view` covers. */
 function listCountedMessages(connection, conversationIds, view) {
-  const countsInbox = view.kind === 'main' || view.kind === 'unread';
-  return listViewMessages(connection, conversationIds, countsInbox ? INBOX_SCOPE : view);
+  return listViewMessages(connection, conversationIds, isInboxView(view) ? INBOX_SCOPE : view);
 }
 
 async function changeSeenFlag(connection, messages, isSeen) {

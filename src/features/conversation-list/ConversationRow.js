@@ -4,28 +4,52 @@ import { useTranslation } from 'react-i18next';
 
 import { ConversationSummary } from './ConversationSummary';
 import { describeRow } from './rowTexts';
+import { SwipeableRow } from './SwipeableRow';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { createMenuTriggerProps } from '../../ui/Touchable';
+import { getReadActionName, listFilingActionNames } from '../triage/conversationActions';
 
 // A query result shares structure by index, so a row that only shifted has a new identity.
 const arePropsEqual = (previous, next) => replaceEqualDeep(previous, next) === previous;
 
-export const ConversationRow = memo(function ConversationRow({ row, onPress }) {
+/** `handlers` is the result of `useRowHandlers`. `isChecked` is undefined outside selection mode. */
+export const ConversationRow = memo(function ConversationRow({ row, isOpen, isChecked, isSwiped, handlers }) {
   const { t } = useTranslation('list');
   const styles = useStyles();
+  const isSelecting = isChecked !== undefined;
+  const items = isSelecting ? [] : handlers.getMenuItems(row);
+  const findItem = (name) => items.find((item) => item.name === name);
+
+  function findSwipeAction(name) {
+    return findItem(name) && { ...findItem(name), shortLabel: t(`swipe.${name}`) };
+  }
+
   return (
-    <Touchable
+    <SwipeableRow
       testID="conversation-row"
+      role={isSelecting ? 'checkbox' : 'button'}
       aria-label={describeRow(row, t)}
-      onPress={() => onPress(row)}
-      style={styles.row}
+      aria-checked={isChecked}
+      aria-current={isOpen}
+      accessibilityState={{ selected: isOpen }}
+      accessibilityActions={items.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={({ nativeEvent }) => findItem(nativeEvent.actionName)?.onPress()}
+      leadingAction={findSwipeAction(getReadActionName([row]))}
+      trailingActions={listFilingActionNames([row], handlers.view).map(findSwipeAction).filter(Boolean)}
+      isSwiped={isSwiped && !isSelecting}
+      onSwipeChange={(isNowSwiped) => handlers.setRowSwiped(row, isNowSwiped)}
+      onPress={(event) => (isSelecting ? handlers.toggleRow(row) : handlers.pressRow(row, event))}
+      {...createMenuTriggerProps((event) => handlers.showRowMenu(row, event))}
+      onLongPress={() => handlers.toggleRow(row)}
+      style={[styles.row, (isOpen || isChecked) && styles.selectedRow]}
     >
-      <ConversationSummary row={row} />
-    </Touchable>
+      <ConversationSummary row={row} isChecked={isChecked} />
+    </SwipeableRow>
   );
 }, arePropsEqual);
 
-const useStyles = createThemedStyles(() => ({
-  row: { marginHorizontal: SPACING.sm, marginBottom: SPACING.xs, borderRadius: RADII.xl },
+const useStyles = createThemedStyles((colors) => ({
+  row: { marginHorizontal: SPACING.sm, marginVertical: 2, borderRadius: RADII.xl },
+  selectedRow: { backgroundColor: colors.selected },
 }));

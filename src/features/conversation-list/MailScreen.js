@@ -1,37 +1,32 @@
-import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState } from 'react';
 
-import { ConversationRow } from './ConversationRow';
-import { listConversationRows } from '../../database/conversation-list/conversationRows';
-import { Header, HeaderTitle, useHeaderHeight } from '../../ui/Header';
-import { useBottomInset } from '../../ui/layout';
-import { ConversationPane } from '../conversation/ConversationPane';
-import { useOpenConversation } from '../conversation/useOpenConversation';
-import { useDatabaseQuery } from '../runtime/queries';
-import { SplitView } from '../runtime/SplitView';
+import { AccountSwitcher } from './AccountSwitcher';
+import { FolderTabs } from './FolderTabs';
+import { ListMenuButton } from './ListMenuButton';
+import { ListLayout } from './ListLayout';
+import { useConversationList } from './useConversationList';
+import { useNavigationItems } from './useNavigationItems';
+import { useSelectedAccountId } from './useSelectedAccountId';
+import { useFolders } from '../dialogue-folders/useFolders';
 
 export function MailScreen() {
-  const { t } = useTranslation();
-  const [paddingTop, setHeaderHeight] = useHeaderHeight();
-  const paddingBottom = useBottomInset();
-  const openConversation = useOpenConversation();
-  const { data: rows } = useDatabaseQuery(['conversationRows'], (connection) =>
-    listConversationRows(connection, { kind: 'main' }, 200),
+  const accountId = useSelectedAccountId();
+  const { data: folders } = useFolders();
+  const [selectedFolderId, setSelectedFolderId] = useState(null);
+  const folderId = folders?.some(({ id }) => id === selectedFolderId) ? selectedFolderId : null;
+  const view = useMemo(() => ({ kind: 'main', accountId, folderId }), [accountId, folderId]);
+  const list = useConversationList(view);
+  const navigationItems = useNavigationItems(accountId);
+
+  return (
+    <ListLayout
+      list={list}
+      belowHeader={
+        folders && <FolderTabs folders={folders} view={view} onSelectFolder={setSelectedFolderId} />
+      }
+    >
+      <AccountSwitcher />
+      <ListMenuButton view={view} items={navigationItems} />
+    </ListLayout>
   );
-  const openRow = ({ id }) => openConversation({ conversationId: id });
-  const list = (
-    <>
-      <Header onHeightChange={setHeaderHeight}>
-        <HeaderTitle title={t('sections.Mail')} />
-      </Header>
-      <FlashList
-        data={rows}
-        keyExtractor={({ id }) => String(id)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <ConversationRow row={item} onPress={openRow} />}
-        contentContainerStyle={{ paddingTop, paddingBottom }}
-      />
-    </>
-  );
-  return <SplitView list={list} detail={<ConversationPane />} />;
 }

@@ -2,6 +2,7 @@ import { AboutPage, AboutRow } from './AboutPage';
 import { ColorMapPage, ColorMapRow } from './ColorMapPage';
 import { AppearanceRow, GatewayRow, LanguageRow } from './preferenceRows';
 import { SignaturePage, SignatureRow } from './SignaturePage';
+import { DialogueFoldersRow, SpamRow } from '../conversation-list/settingsRows';
 
 /**
  * The rows of Settings by group, in display order.
@@ -12,8 +13,10 @@ import { SignaturePage, SignatureRow } from './SignaturePage';
 export const SETTINGS_GROUPS = {
   accounts: [],
   mail: [
+    { name: 'folders', Row: DialogueFoldersRow },
     { name: 'colors', Row: ColorMapRow, Page: ColorMapPage },
     { name: 'signature', Row: SignatureRow, Page: SignaturePage },
+    { name: 'spam', Row: SpamRow },
   ],
   app: [
     { name: 'appearance', Row: AppearanceRow },

@@ -1,3 +1,4 @@
+import { ApiError } from '../../../src/api/ApiError';
 import { createHttpTransport } from '../../../src/api/httpTransport';
 import { insertAccount } from '../../../src/database/accounts';
 import { createRuntime } from '../../../src/sync/runtime';
@@ -15,12 +16,23 @@ export async function startRuntime(services) {
   return runtimes.at(-1);
 }
 
+/** Returns `transport` with methods that fail as without a network while `isReachable()` is false. */
+function simulateOutages(transport, isReachable) {
+  const rejectCall = () => Promise.reject(new ApiError('server_unreachable', 'Simulated network outage.'));
+  return new Proxy(transport, {
+    get: (target, name) => (isReachable() || !(name in target) ? target[name] : rejectCall),
+  });
+}
+
 /** Returns a runtime that is signed in, through the real API, to a new account on the real IMAP server. */
 export async function createStackRuntime(accountOptions) {
   const stack = await connectStack(process.env.KITHMAIL_CONTROL_URL);
   const imapAccount = await stack.createImapAccount(accountOptions);
+  let isReachable = true;
+  const setReachable = (value) => (isReachable = value);
   const services = createNodeServices({
-    createTransport: (options) => createHttpTransport({ ...options, files: services.files }),
+    createTransport: (options) =>
+      simulateOutages(createHttpTransport({ ...options, files: services.files }), () => isReachable),
   });
   const runtime = await startRuntime(services);
   const { email, imap, smtp, password } = imapAccount;
@@ -37,5 +49,15 @@ export async function createStackRuntime(accountOptions) {
 
   const queryRows = (sql, parameters) =>
     runtime.database.read((connection) => connection.getAll(sql, parameters));
-  return { stack, imapAccount, services, runtime, database: runtime.database, account, syncMail, queryRows };
+  return {
+    stack,
+    imapAccount,
+    services,
+    runtime,
+    database: runtime.database,
+    account,
+    syncMail,
+    queryRows,
+    setReachable,
+  };
 }

@@ -1,0 +1,77 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { ConversationRow } from './ConversationRow';
+import { ListPlaceholder } from './ListPlaceholder';
+import { useRefresh } from './useRefresh';
+import { useRowHandlers } from './useRowHandlers';
+import { useSnippetLoading } from './useSnippetLoading';
+import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
+import { useBottomInset, useIsWideLayout } from '../../ui/layout';
+import { useColors } from '../../ui/theme';
+import { useOpenConversationStore } from '../conversation/useOpenConversation';
+
+// FlashList would otherwise follow the first row, and hide a conversation that arrives above it.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+const getRowKey = ({ id }) => String(id);
+
+/** `list` is the result of `useConversationList`. */
+export function ConversationList({ list, headerHeight }) {
+  const { view, rows, isSelecting, checkedIds, toggleRow } = list;
+  const colors = useColors();
+  const listRef = useRef(null);
+  const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
+  const isWideLayout = useIsWideLayout();
+  const openId = useOpenConversationStore(({ conversationId }) => (isWideLayout ? conversationId : null));
+  const [swipedId, setSwipedId] = useState(null);
+  const handlers = useRowHandlers({ view, toggleRow, setSwipedId });
+  const viewabilityProps = useSnippetLoading(rows);
+  const { isRefreshing, refreshMail } = useRefresh();
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  }, [view]);
+
+  function renderRow({ item: row }) {
+    return (
+      <ConversationRow
+        row={row}
+        isOpen={row.id === openId}
+        isChecked={isSelecting ? checkedIds.has(row.id) : undefined}
+        isSwiped={row.id === swipedId}
+        handlers={handlers}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="conversation-list"
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListEmptyComponent={<ListPlaceholder list={list} />}
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={2}
+      onScrollBeginDrag={() => setSwipedId(null)}
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      contentContainerStyle={{ flexGrow: 1, paddingTop: headerHeight, paddingBottom }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshMail}
+          progressViewOffset={headerHeight}
+          tintColor={colors.accentText}
+          colors={[colors.accentText]}
+          progressBackgroundColor={colors.overlay}
+        />
+      }
+      {...viewabilityProps}
+    />
+  );
+}
