@@ -8,7 +8,11 @@ const IGNORED_PATHS = [
   '<rootDir>/bench/.cache/',
 ];
 
+// Jest loads CommonJS, so Babel must transform a package that ships only ES modules.
+const exemptEsModulePackages = (pattern) => `^(?!.*/@exodus/bytes/).*${pattern}`;
+
 function createPlatformProject(platform) {
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -16,6 +20,7 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/jest/mockNativeModules.js'],
+    transformIgnorePatterns: transformIgnorePatterns.map(exemptEsModulePackages),
     modulePathIgnorePatterns: IGNORED_PATHS,
   };
 }
@@ -25,6 +30,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      transformIgnorePatterns: [exemptEsModulePackages('/node_modules/')],
       testMatch: [
         '<rootDir>/src/{api,database,domain,i18n,sync,platform/web}/**/*.test.js',
         '<rootDir>/dev/**/*.test.js',
@@ -33,6 +39,7 @@ module.exports = {
     },
     {
       displayName: 'integration',
+      transformIgnorePatterns: [exemptEsModulePackages('/node_modules/')],
       testMatch: ['<rootDir>/test/integration/**/*.test.js'],
       globalSetup: '<rootDir>/test/integration/support/globalSetup.js',
       globalTeardown: '<rootDir>/test/integration/support/globalTeardown.js',

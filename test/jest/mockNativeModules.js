@@ -44,3 +44,10 @@ jest.mock('react-native-enriched-html', () => {
   }
   return { EnrichedTextInput };
 });
+
+// While it loads, @exodus/bytes infers from a global Buffer that TextDecoder reads UTF-16, which Expo's does
+// not. Hermes has no Buffer.
+const { Buffer: NodeBuffer } = globalThis;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = NodeBuffer;
