@@ -9,7 +9,7 @@ import { SIZES, SPACING } from './tokens';
 const KEYBOARD_CLEARANCE = 112;
 
 /** A scrolling screen with a header. `actions` are the header's trailing controls. */
-export function Page({ title, onBack, actions, belowHeader, children }) {
+export function Page({ title, onBack, actions, belowHeader, scrollViewRef, children }) {
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
   const paddingBottom = useBottomInset() + SPACING.xl;
   return (
@@ -19,7 +19,11 @@ export function Page({ title, onBack, actions, belowHeader, children }) {
         <HeaderTitle title={title} />
         {actions}
       </Header>
-      <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={[styles.content, { paddingTop: headerHeight + SPACING.sm, paddingBottom }]}>
           {children}
         </View>

@@ -60,7 +60,9 @@ function LoginStep({ form, login, settings }) {
         onSubmitEditing={login.submit}
         testID="display-name-field"
       />
-      {!hasBothServers && <Banner icon={Search01Icon} title={t('discovery.notFound')} message={t('discovery.enterManually')} />}
+      {!hasBothServers && (
+        <Banner icon={Search01Icon} title={t('discovery.notFound')} message={t('discovery.enterManually')} />
+      )}
       <ServerSettings
         form={form}
         title={t(settings.source === 'guess' ? 'discovery.guessed' : 'discovery.found')}
@@ -77,7 +79,9 @@ export function AddImapAccountForm({ onAdded }) {
   const runtime = useRuntime();
   const form = useForm({ resolver: zodResolver(imapAccountSchema), defaultValues: DEFAULT_VALUES });
   const login = useLoginMutation(form, (values) => addImapAccount(runtime, values), onAdded);
-  const { settings, error, isPending, discoverSettings } = useSettingsDiscovery(form);
+  const { settings, isFirstLookup, error, isPending, discoverSettings, discardSettings } =
+    useSettingsDiscovery(form);
+  const needsOAuth = settings?.provider?.requirement === 'oauth';
 
   function submitEmail() {
     if (settings) {
@@ -90,12 +94,22 @@ export function AddImapAccountForm({ onAdded }) {
 
   return (
     <>
-      {!settings && <FormIntroduction icon={Mail01Icon} title={t('add.imapTitle')} message={t('add.imapMessage')} />}
+      {!settings && (
+        <FormIntroduction icon={Mail01Icon} title={t('add.imapTitle')} message={t('add.imapMessage')} />
+      )}
       <EmailField control={form.control} autoFocus enterKeyHint="next" onSubmitEditing={submitEmail} />
       {error && <LoginError error={error} />}
       {settings?.provider && <ProviderNotice provider={settings.provider} />}
-      {settings && settings.provider?.requirement !== 'oauth' && <LoginStep form={form} login={login} settings={settings} />}
-      {!settings && <Button label={t(isPending ? 'discovery.progress' : 'add.continue')} isBusy={isPending} onPress={submitEmail} />}
+      {settings && settings.provider?.requirement !== 'oauth' && (
+        <LoginStep form={form} login={login} settings={settings} />
+      )}
+      {!settings && (
+        <Button
+          label={t(isPending ? 'discovery.progress' : 'add.continue')}
+          isBusy={isPending}
+          onPress={submitEmail}
+        />
+      )}
       <GatewayNotice />
     </>
   );

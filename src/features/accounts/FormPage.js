@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../ui/IconTile';
@@ -6,13 +7,35 @@ import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 
+const ScrollViewRefContext = createContext(null);
+
 /** A stack screen whose fields keep a readable width on a tablet. */
 export function FormPage({ title, children }) {
   const navigation = useNavigation();
+  const scrollViewRef = useRef(null);
   return (
-    <Page title={title} onBack={navigation.goBack}>
-      <View style={styles.form}>{children}</View>
+    <Page title={title} onBack={navigation.goBack} scrollViewRef={scrollViewRef}>
+      <View style={styles.form}>
+        <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
+      </View>
     </Page>
+  );
+}
+
+/** A child of FormPage that the page scrolls to when it appears. */
+export function AutoScrollSection({ children }) {
+  const scrollViewRef = useContext(ScrollViewRefContext);
+  const hasScrolledRef = useRef(false);
+
+  function scrollToSection({ nativeEvent }) {
+    if (!hasScrolledRef.current) scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y });
+    hasScrolledRef.current = true;
+  }
+
+  return (
+    <View style={styles.section} onLayout={scrollToSection}>
+      {children}
+    </View>
   );
 }
 
@@ -32,6 +55,7 @@ export function FormIntroduction({ icon, title, message }) {
 
 const styles = StyleSheet.create({
   form: { alignSelf: 'center', width: '100%', maxWidth: 480, gap: SPACING.lg },
+  section: { gap: SPACING.lg },
   introduction: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   text: { alignSelf: 'stretch', textAlign: 'center' },
 });

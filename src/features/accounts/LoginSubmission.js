@@ -1,7 +1,10 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { CertificateDetails } from './CertificateDetails';
+import { AutoScrollSection } from './FormPage';
 import { MAIL_PROTOCOLS } from '../../domain/accountForms';
 import { describeError } from '../../i18n/describeError';
 import { Banner } from '../../ui/Banner';
@@ -12,8 +15,12 @@ export function LoginError({ error, onTrustCertificate }) {
   const { t } = useTranslation('accounts');
   const { protocol, provider, fingerprint } = error.details ?? {};
   const { title, message } = describeError(error);
-  const cause = provider ? t(`providers.${provider.requirement}.message`, { provider: provider.name }) : message;
+  const cause = provider
+    ? t(`providers.${provider.requirement}.message`, { provider: provider.name })
+    : message;
   const server = MAIL_PROTOCOLS.includes(protocol) && !provider ? `${t(`servers.${protocol}`)}: ` : '';
+  // Phones do not announce a view because of its alert role.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <>
       <Banner tone="danger" icon={Alert02Icon} title={title} message={server + cause} />
@@ -30,13 +37,20 @@ export function LoginSubmission({ form, login, error = login.error }) {
 
   function trustCertificate({ protocol, host, fingerprint }) {
     // The error has the ASCII form of an internationalized host name, and the form has the typed one.
-    form.setValue(`${protocol}.trustedCertificate`, { host: login.variables?.[protocol].host ?? host, fingerprint });
+    form.setValue(`${protocol}.trustedCertificate`, {
+      host: login.variables?.[protocol].host ?? host,
+      fingerprint,
+    });
     login.submit();
   }
 
   return (
     <>
-      {error && <LoginError error={error} onTrustCertificate={trustCertificate} />}
+      {error && (
+        <AutoScrollSection>
+          <LoginError error={error} onTrustCertificate={trustCertificate} />
+        </AutoScrollSection>
+      )}
       <Button
         label={t('testAndSave')}
         isBusy={login.isPending || login.isSuccess}

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useGatewayUrl } from './useAccounts';
@@ -6,12 +7,15 @@ import { buildServerFieldValues, emailSchema, MAIL_PROTOCOLS } from '../../domai
 import { refuseDuplicateAccount } from '../../sync/accounts/addAccount';
 import { useRuntime } from '../runtime/RuntimeContext';
 
+const NO_SETTINGS = { imap: null, smtp: null, source: null, provider: null };
+
 /** Looks up the servers of the form's address and fills them in. The result lapses when the address changes. */
 export function useSettingsDiscovery(form) {
   const runtime = useRuntime();
   const serverUrl = useGatewayUrl();
   const { data: email } = emailSchema.safeParse(useWatch({ control: form.control, name: 'email' }));
   const { dirtyFields, defaultValues } = form.formState;
+  const [result, setResult] = useState(null);
 
   const discovery = useMutation({
     async mutationFn(address) {
@@ -21,24 +25,32 @@ export function useSettingsDiscovery(form) {
     meta: { hasInlineError: true },
   });
 
-function fillServerFields(settings, address) {
-      const servers = buildServerFieldValues(address, settings);
-      // Correcting a typo in the address keeps the server fields that the user edited.
-      const untouchedFields = MAIL_PROTOCOLS.flatMap((protocol) =>
-        Object.entries(servers[protocol])
-          .filter(([name]) => dirtyFields[protocol]?.[name] !== true)
-          .map(([name, value]) => [`${protocol}.${name}`, value]),
-      );
-      form.reset({ ...defaultValues, ...servers }, { keepValues: true, keepDirty: true });
-      untouchedFields.forEach(([name, value]) => form.setValue(name, value));
-    }
+  function applySettings(settings, address) {
+    const servers = buildServerFieldValues(address, settings);
+    // Correcting a typo in the address keeps the server fields that the user edited.
+    const untouchedFields = MAIL_PROTOCOLS.flatMap((protocol) =>
+      Object.entries(servers[protocol])
+        .filter(([name]) => dirtyFields[protocol]?.[name] !== true)
+        .map(([name, value]) => [`${protocol}.${name}`, value]),
+    );
+    form.reset({ ...defaultValues, ...servers }, { keepValues: true, keepDirty: true });
+    untouchedFields.forEach(([name, value]) => form.setValue(name, value));
+    setResult({ address, settings });
+  }
 
   async function discoverSettings() {
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
     // A callback of `mutate` runs only for the latest call, so a slow earlier lookup fills in nothing.
-    discovery.mutate(emailSchema.parse(form.getValues('email')), { onSuccess: fillServerFields });
+    discovery.mutate(emailSchema.parse(form.getValues('email')), { onSuccess: applySettings });
   }
 
-  const { data: settings, error, isPending } = discovery.variables === email ? discovery : {};
-  return { settings, error, isPending, discoverSettings };
+  const { error, isPending } = discovery.variables === email ? discovery : {};
+  return {
+    settings: result && result.address === email ? result.settings : null,
+    isFirstLookup: result === null,
+    error,
+    isPending,
+    discoverSettings,
+    discardSettings: () => applySettings(NO_SETTINGS, email),
+  };
 }

@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { getDatabaseUse } from '../../database/storageUse';
+import { DOWNLOAD_DIRECTORY } from '../../sync/attachments';
+import { FILE_QUERY_KEY } from '../attachments/useAttachmentFile';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+/** Measures the stored data each time the screen gains focus. */
+export function useStorageUse() {
+  const { database, services } = useRuntime();
+  return useQuery({
+    queryKey: [FILE_QUERY_KEY, 'storageUse'],
+    queryFn: async () => ({
+      databaseUse: await database.read(getDatabaseUse),
+      downloadByteCount: await services.files.getDirectorySize(DOWNLOAD_DIRECTORY),
+    }),
+    enabled: useIsFocused(),
+    staleTime: 0,
+  });
+}
+
+export function useClearDownloads() {
+  const { services } = useRuntime();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => services.files.delete(DOWNLOAD_DIRECTORY),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: [FILE_QUERY_KEY] }),
+  });
+}
