@@ -8,12 +8,13 @@ import { formatTime } from '../../i18n/formats';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { OutboxStatus } from '../outbox/OutboxStatus';
 
 const ICON_SIZE = 13;
 
-export function BubbleMetadata({ message, identityAddresses, hasSenderName }) {
+export function BubbleMetadata({ message, outboxItem, identityAddresses, hasSenderName }) {
   const { t } = useTranslation('conversation');
-  const { isOutgoing, isFlagged, isLocal, date } = message;
+  const { isOutgoing, isFlagged, date } = message;
   const color = isOutgoing ? 'onAccent' : 'secondaryText';
   return (
     <View style={styles.line}>
@@ -36,9 +37,10 @@ export function BubbleMetadata({ message, identityAddresses, hasSenderName }) {
         {describeAddressing(message, identityAddresses, hasSenderName)}
       </Text>
       <Text variant="metadata" color={color} aria-hidden>
-        · {formatTime(date)}
+        {outboxItem ? '·' : `· ${formatTime(date)}`}
       </Text>
-      {isOutgoing && !isLocal && (
+      {outboxItem && <OutboxStatus item={outboxItem} />}
+      {isOutgoing && !outboxItem && (
         <Icon icon={Tick02Icon} label={t('bubble.sent')} size={ICON_SIZE} color={color} />
       )}
     </View>

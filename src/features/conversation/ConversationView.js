@@ -1,21 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConversationFooter } from './ConversationFooter';
+import { ConversationFooter, useFooterHeight } from './ConversationFooter';
 import { ConversationTitle } from './ConversationTitle';
 import { Feed } from './Feed';
 import { FeedSkeleton } from './FeedSkeleton';
 import { MessageDetailsSheet } from './MessageDetailsSheet';
 import { useFeed } from './useFeed';
+import { useMessageActions } from './useMessageActions';
 import { MessageActionsContext } from './useMessageMenu';
 import { useOpenConversationStore } from './useOpenConversation';
 import { useReadMarking } from './useReadMarking';
-import { enqueueFlagChange } from '../../database/messageStates';
 import { ErrorState } from '../../ui/EmptyState';
 import { BackButton, Header, useHeaderHeight } from '../../ui/Header';
 import { useIsWideLayout } from '../../ui/layout';
-import { useDatabaseMutation } from '../runtime/queries';
+import { SyncBanner } from '../accounts/SyncBanner';
+import { ReplyBar } from '../composer/ReplyBar';
 
 /** Closes a conversation that has no messages left, and keeps the list's selection on a regrouped one. */
 function useConversationTracking(feed, onClose) {
@@ -33,20 +34,21 @@ function useConversationTracking(feed, onClose) {
 export function ConversationView({ target, onClose }) {
   const isWideLayout = useIsWideLayout();
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
-  const [footerHeight, setFooterHeight] = useState(12);
-  const [, selectReply] = useState(null);
+  const hasReplyBar = target.visibility === 'feed';
+  const [footerHeight, setFooterHeight] = useFooterHeight(hasReplyBar);
+  const [selectedReply, selectReply] = useState(null);
   const [detailedMessage, showDetails] = useState(null);
   const { feed, error, refetch, loadOlderPage, loadNewerPage, jumpToMessage } = useFeed(target);
-  const { mutate: setFlag } = useDatabaseMutation((connection, { message, flag, isSet }) =>
-    enqueueFlagChange(connection, [message.id], flag, isSet),
-  );
-  const messageActions = useMemo(() => ({ selectReply, showDetails, setFlag }), [setFlag]);
+  const messageActions = useMessageActions({ selectReply, showDetails });
   useReadMarking(feed);
   useConversationTracking(feed, onClose);
 
   return (
     <View style={styles.view}>
-      <Header onHeightChange={setHeaderHeight}>
+      <Header
+        below={!isWideLayout && feed && <SyncBanner accountId={feed.conversation.accountId} />}
+        onHeightChange={setHeaderHeight}
+      >
         {!isWideLayout && <BackButton onPress={onClose} />}
         <ConversationTitle conversation={feed?.conversation} visibility={target.visibility} />
       </Header>
@@ -69,9 +71,24 @@ export function ConversationView({ target, onClose }) {
           />
         </MessageActionsContext>
       )}
-      <ConversationFooter onHeightChange={setFooterHeight} />
+      {feed && (
+        <ConversationFooter onHeightChange={setFooterHeight}>
+          {hasReplyBar && (
+            <ReplyBar
+              conversation={feed.conversation}
+              latestMessage={feed.latestMessage}
+              selectedReply={selectedReply}
+              onClearSelectedReply={() => selectReply(null)}
+            />
+          )}
+        </ConversationFooter>
+      )}
       {detailedMessage && (
-        <MessageDetailsSheet message={detailedMessage} onFinish={() => showDetails(null)} />
+        <MessageDetailsSheet
+          message={detailedMessage}
+          identityAddresses={new Set(feed?.identityAddresses)}
+          onClose={() => showDetails(null)}
+        />
       )}
     </View>
   );

@@ -7,6 +7,7 @@ import { FeedRow } from './FeedRow';
 import { JumpButton } from './JumpButton';
 import { useFeedScroll } from './useFeedScroll';
 import { useBottomInset } from '../../ui/layout';
+import { isWideContent } from '../message-content/MessageContent';
 
 // On the web, 'on-drag' would also blur the reply bar when the feed follows a new message.
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
@@ -64,6 +65,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           testID="feed"
           data={messageIds}
           keyExtractor={String}
+          getItemType={(messageId) => (isWideContent(bodiesById[messageId]) ? 'card' : 'bubble')}
           renderItem={renderRow}
           initialScrollIndex={initialScrollIndex}
           onStartReached={onStartReached}

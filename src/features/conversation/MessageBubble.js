@@ -7,10 +7,12 @@ import { getSenderName } from './messageLabels';
 import { SwipeToReply } from './SwipeToReply';
 import { useMessageMenu } from './useMessageMenu';
 import { formatTime } from '../../i18n/formats';
-import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { createMenuTriggerProps } from '../../ui/Touchable';
+import { isWideContent, MessageContent } from '../message-content/MessageContent';
+import { OutboxActions } from '../outbox/OutboxActions';
+import { useOutboxItem } from '../outbox/useOutboxItems';
 
 const MAX_BUBBLE_WIDTH = 640;
 
@@ -52,10 +54,12 @@ export function MessageBubble({
 }) {
   const styles = useStyles();
   const { isOutgoing } = message;
+  const outboxItem = useOutboxItem(message.id);
+  const widthStyle = isWideContent(body) && styles.fullWidth;
   const { items, openMenu, selectReply } = useMessageMenu(message, body, identityAddresses);
   return (
     <SwipeToReply onReply={selectReply}>
-      <View style={[styles.column, isOutgoing && styles.outgoingColumn]}>
+      <View style={[styles.column, isOutgoing && styles.outgoingColumn, widthStyle]}>
         <Pressable
           role="article"
           accessible={false}
@@ -63,6 +67,7 @@ export function MessageBubble({
           {...createMenuTriggerProps(openMenu)}
           style={[
             styles.bubble,
+            widthStyle,
             isOutgoing ? styles.outgoingBubble : styles.incomingBubble,
             isHighlighted && styles.highlightedBubble,
           ]}
@@ -74,13 +79,15 @@ export function MessageBubble({
             hasSenderName={hasSenderName}
             isPrivate={isPrivate}
           />
-          <Text color={isOutgoing ? 'onAccent' : 'text'}>{body?.visibleText}</Text>
+          <MessageContent message={message} body={body} isOutgoing={isOutgoing} onLongPress={openMenu} />
           <BubbleMetadata
             message={message}
+            outboxItem={outboxItem}
             identityAddresses={identityAddresses}
             hasSenderName={hasSenderName}
           />
         </Pressable>
+        {outboxItem && <OutboxActions item={outboxItem} />}
       </View>
     </SwipeToReply>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAddressMenu } from './useAddressMenu';
 import { formatByteCount, formatDateTime } from '../../i18n/formats';
 import { getDisplayName } from '../../i18n/names';
 import { Button } from '../../ui/Button';
@@ -18,9 +19,13 @@ function listAddressFields({ sender, replyTo, to, cc, bcc, deliveredTo }) {
   return Object.entries(fields).filter(([, addresses]) => addresses.length > 0);
 }
 
-export function MessageDetailsSheet({ message, onFinish }) {
+export function MessageDetailsSheet({ message, identityAddresses, onClose }) {
   const { t } = useTranslation('conversation');
-  const { layerProps } = useModalChoice(onFinish);
+  const openAddressMenu = useAddressMenu(message.accountId, identityAddresses);
+  const { layerProps, chooseValue } = useModalChoice((address) => {
+    onClose();
+    if (address) openAddressMenu(address);
+  });
   const { headers, date, size } = message;
   return (
     <Sheet title={t('details.title')} {...layerProps}>
@@ -38,6 +43,7 @@ export function MessageDetailsSheet({ message, onFinish }) {
               leading={<PersonAvatar person={address} size={36} />}
               title={getDisplayName(address)}
               subtitle={address.name && address.email}
+              onPress={() => chooseValue(address)}
             />
           ))}
         </Card>

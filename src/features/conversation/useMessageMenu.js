@@ -1,8 +1,9 @@
-import ArrowTurnBackwardIcon from '@hugeicons/core-free-icons/ArrowTurnBackwardIcon';
+import ArrowTurnForwardIcon from '@hugeicons/core-free-icons/ArrowTurnForwardIcon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
 import MailOpen01Icon from '@hugeicons/core-free-icons/MailOpen01Icon';
-import MailReplyAll01Icon from '@hugeicons/core-free-icons/MailReplyAll01Icon';
+import ReplyAllIcon from '@hugeicons/core-free-icons/ReplyAllIcon';
+import ReplyIcon from '@hugeicons/core-free-icons/ReplyIcon';
 import StarIcon from '@hugeicons/core-free-icons/StarIcon';
 import StarOffIcon from '@hugeicons/core-free-icons/StarOffIcon';
 import { createContext, useContext } from 'react';
@@ -10,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasReplyAllRecipients } from '../../domain/replies';
 import { showMenu } from '../../ui/overlays/overlayStore';
+import { useContentMenuItems } from '../message-content/useContentMenuItems';
 
 /** Holds the result of `useMessageActions`, so that the bubbles of a feed share one set of mutations. */
 export const MessageActionsContext = createContext(null);
@@ -18,21 +20,27 @@ export const MessageActionsContext = createContext(null);
 export function useMessageMenu(message, body, identityAddresses) {
   const { t } = useTranslation('conversation');
   const actions = useContext(MessageActionsContext);
+  const contentItems = useContentMenuItems(message, body);
   const { isFlagged, isSeen, isLocal, isOutgoing } = message;
   const canReply = message.visibility === 'feed';
 
   const items = [
     canReply && {
       label: t('menu.reply'),
-      icon: ArrowTurnBackwardIcon,
+      icon: ReplyIcon,
       onPress: () => actions.selectReply({ message, mode: 'sender' }),
     },
     canReply &&
       hasReplyAllRecipients(message, identityAddresses) && {
         label: t('menu.replyAll'),
-        icon: MailReplyAll01Icon,
+        icon: ReplyAllIcon,
         onPress: () => actions.selectReply({ message, mode: 'all' }),
       },
+    !isLocal && {
+      label: t('menu.forward'),
+      icon: ArrowTurnForwardIcon,
+      onPress: () => actions.openComposer({ forwardedMessageId: message.id }),
+    },
     !isLocal && {
       label: t(isFlagged ? 'menu.removeStar' : 'menu.star'),
       icon: isFlagged ? StarOffIcon : StarIcon,
@@ -44,6 +52,7 @@ export function useMessageMenu(message, body, identityAddresses) {
       onPress: () => actions.setFlag({ message, flag: 'seen', isSet: !isSeen }),
     },
     { label: t('menu.details'), icon: InformationCircleIcon, onPress: () => actions.showDetails(message) },
+    ...contentItems,
   ].filter(Boolean);
 
   return {
