@@ -1,5 +1,6 @@
 import { ensureAttachmentFiles } from './attachmentFiles';
 import { discardDrafts } from './discardDrafts';
+import { attachQuote } from './replyFields';
 import { ApiError } from '../../api/ApiError';
 import { listAccounts } from '../../database/accounts';
 import { getDraft, getDraftSender } from '../../database/composing/drafts';
@@ -21,7 +22,8 @@ async function prepareUpload(connection, accountId, draftId, uuid) {
     return null;
   const serverKey = await beginDraftUpload(connection, draftId, createMessageId(uuid, draft.senderAddress));
   if (!serverKey) return null;
-  return { draft, message: buildOutgoingMessage(draft, await getDraftSender(connection, draft), serverKey) };
+  const sender = await getDraftSender(connection, draft);
+  return { draft, message: buildOutgoingMessage(await attachQuote(connection, draft), sender, serverKey) };
 }
 
 async function uploadDraft(runtime, accountId, draftId) {
