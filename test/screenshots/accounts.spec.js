@@ -66,7 +66,7 @@ test('settings', async ({ page, stack, demoAccount, standInAccount, capture }) =
   await page.getByTestId('section-Settings').click();
   await capture('settings');
 
-  for (const name of ['account', 'colors', 'signature', 'about']) {
+  for (const name of ['account', 'colors', 'signature', 'storage', 'about']) {
     await openSettingsPage(page, name);
     await capture(`settings-${name}`);
     if (await getBackButton(page).isVisible()) await getBackButton(page).click();

@@ -94,15 +94,16 @@ export function AddImapAccountForm({ onAdded }) {
 
   return (
     <>
-      {!settings && (
+      {isFirstLookup && (
         <FormIntroduction icon={Mail01Icon} title={t('add.imapTitle')} message={t('add.imapMessage')} />
       )}
       <EmailField control={form.control} autoFocus enterKeyHint="next" onSubmitEditing={submitEmail} />
       {error && <LoginError error={error} />}
       {settings?.provider && <ProviderNotice provider={settings.provider} />}
-      {settings && settings.provider?.requirement !== 'oauth' && (
-        <LoginStep form={form} login={login} settings={settings} />
+      {needsOAuth && (
+        <Button variant="secondary" label={t('discovery.useOtherServer')} onPress={discardSettings} />
       )}
+      {settings && !needsOAuth && <LoginStep form={form} login={login} settings={settings} />}
       {!settings && (
         <Button
           label={t(isPending ? 'discovery.progress' : 'add.continue')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { countUnsentMessages } from '../../database/composing/outboxItems';
 import { removeAccount } from '../../sync/accounts/removeAccount';
 import { signOutOfAccount } from '../../sync/accounts/signOut';
 import { requestConfirmation, showErrorToast } from '../../ui/overlays/overlayStore';
@@ -20,9 +21,11 @@ export function useAccountActions(account, onRemovalStart) {
   }
 
   async function requestRemoval() {
+    const count = await runtime.database.read((connection) => countUnsentMessages(connection, account.id));
+    const warning = count > 0 ? `${t('removal.unsentCount', { count })}\n\n` : '';
     const isConfirmed = await requestConfirmation({
       title: t('removal.title'),
-      message: t('removal.message', { email: account.email }),
+      message: warning + t('removal.message', { email: account.email }),
       confirmLabel: t('removal.action'),
       isDestructive: true,
     });

@@ -2,6 +2,7 @@ import { AboutPage, AboutRow } from './AboutPage';
 import { ColorMapPage, ColorMapRow } from './ColorMapPage';
 import { AppearanceRow, GatewayRow, LanguageRow } from './preferenceRows';
 import { SignaturePage, SignatureRow } from './SignaturePage';
+import { StoragePage, StorageRow } from './StoragePage';
 import { DialogueFoldersRow, SpamRow } from '../conversation-list/settingsRows';
 
 /**
@@ -21,6 +22,7 @@ export const SETTINGS_GROUPS = {
   app: [
     { name: 'appearance', Row: AppearanceRow },
     { name: 'language', Row: LanguageRow },
+    { name: 'storage', Row: StorageRow, Page: StoragePage },
     { name: 'gateway', Row: GatewayRow },
     { name: 'about', Row: AboutRow, Page: AboutPage },
   ],

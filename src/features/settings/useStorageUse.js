@@ -6,11 +6,13 @@ import { DOWNLOAD_DIRECTORY } from '../../sync/attachments';
 import { FILE_QUERY_KEY } from '../attachments/useAttachmentFile';
 import { useRuntime } from '../runtime/RuntimeContext';
 
+const STORAGE_QUERY_KEY = ['storageUse'];
+
 /** Measures the stored data each time the screen gains focus. */
 export function useStorageUse() {
   const { database, services } = useRuntime();
   return useQuery({
-    queryKey: [FILE_QUERY_KEY, 'storageUse'],
+    queryKey: STORAGE_QUERY_KEY,
     queryFn: async () => ({
       databaseUse: await database.read(getDatabaseUse),
       downloadByteCount: await services.files.getDirectorySize(DOWNLOAD_DIRECTORY),
@@ -25,6 +27,10 @@ export function useClearDownloads() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => services.files.delete(DOWNLOAD_DIRECTORY),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: [FILE_QUERY_KEY] }),
+    onSettled: () =>
+      Promise.all([
+        queryClient.resetQueries({ queryKey: [FILE_QUERY_KEY] }),
+        queryClient.invalidateQueries({ queryKey: STORAGE_QUERY_KEY }),
+      ]),
   });
 }
