@@ -2,6 +2,7 @@ import { AboutPage, AboutRow } from './AboutPage';
 import { ColorMapPage, ColorMapRow } from './ColorMapPage';
 import { AppearanceRow, GatewayRow, LanguageRow } from './preferenceRows';
 import { SignaturePage, SignatureRow } from './SignaturePage';
+import { ImagesPage, ImagesRow } from '../message-content/ImagesPage';
 import { StoragePage, StorageRow } from './StoragePage';
 import { DialogueFoldersRow, SpamRow } from '../conversation-list/settingsRows';
 
@@ -16,6 +17,7 @@ export const SETTINGS_GROUPS = {
   mail: [
     { name: 'folders', Row: DialogueFoldersRow },
     { name: 'colors', Row: ColorMapRow, Page: ColorMapPage },
+    { name: 'images', Row: ImagesRow, Page: ImagesPage },
     { name: 'signature', Row: SignatureRow, Page: SignaturePage },
     { name: 'spam', Row: SpamRow },
   ],
