@@ -1,3 +1,5 @@
+import { compactSearchIndex } from './search/searchIndex';
+
 // Conversations go first, which takes the account's mail out of the lists. Other tables follow by cascade.
 const LARGE_TABLES = ['conversations', 'messages'];
 
@@ -18,6 +20,7 @@ export async function deleteNextAccountRows(connection, accountId, limit) {
     );
     if (rowCount > 0) return true;
   }
+  await compactSearchIndex(connection);
   await connection.run('DELETE FROM accounts WHERE id = ?', [accountId]);
   return false;
 }

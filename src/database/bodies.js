@@ -1,3 +1,5 @@
+import { reindexMessages } from './search/searchIndex';
+
 /** @returns {Promise<Map<number, import('../api/generated/schemas').MessageBody>>} Bodies by message id. */
 export async function getBodies(connection, messageIds) {
   const rows = await connection.getAll(
@@ -28,6 +30,10 @@ export async function storeBodies(connection, entries) {
        has_attachments = value ->> 'hasAttachments'
      FROM json_each(?) WHERE messages.id = value ->> 'messageId'`,
     [previews],
+  );
+  await reindexMessages(
+    connection,
+    entries.map(({ messageId }) => messageId),
   );
 }
 

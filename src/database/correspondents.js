@@ -1,3 +1,5 @@
+import { listFoldedWords } from '../domain/search/words';
+
 /** A person's own From name outranks the name that others use for them, and a later name an earlier one. */
 function rankName(name, isSender, date) {
   if (name === '') return 0;
@@ -26,12 +28,16 @@ export function recordCorrespondents(connection, accountId, messages) {
       entriesByEmail.set(email, entry);
     }
   }
+  for (const entry of entriesByEmail.values()) {
+    entry.searchText = ` ${listFoldedWords(`${entry.name} ${entry.email}`).join(' ')}`;
+  }
   return connection.run(
-    `INSERT INTO correspondents (account_id, email, name, name_rank, last_message_at, sent_count)
+    `INSERT INTO correspondents (account_id, email, name, name_rank, last_message_at, sent_count, search_text)
      SELECT ?, value ->> 'email', value ->> 'name', value ->> 'nameRank', value ->> 'lastMessageAt',
-       value ->> 'sentCount'
+       value ->> 'sentCount', value ->> 'searchText'
      FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET name = iif(excluded.name_rank > name_rank, excluded.name, name),
+       search_text = iif(excluded.name_rank > name_rank, excluded.search_text, search_text),
        name_rank = max(name_rank, excluded.name_rank),
        last_message_at = max(last_message_at, excluded.last_message_at),
        sent_count = sent_count + excluded.sent_count`,

@@ -15,6 +15,7 @@ import {
   getNextMessageId,
 } from './messages';
 import { refreshMessageStates } from './messageStates';
+import { indexNewMessages, reindexMessages } from './search/searchIndex';
 import { groupBy } from '../domain/arrays';
 import { findAliasCandidates } from '../domain/identities';
 import { createLocalMessage, createMessageFromSummary, isCopyOf, mergeCopy } from '../domain/messageCopies';
@@ -87,6 +88,12 @@ export async function storeSummaries(connection, mailbox, summaries) {
   await upsertLocations(connection, mailbox.id, locations);
   await refreshMessageStates(connection, mergedIds);
   await recordCorrespondents(connection, accountId, newMessages);
+  await indexNewMessages(
+    connection,
+    accountId,
+    newMessages.filter(({ id }) => !mergedIds.includes(id)),
+  );
+  await reindexMessages(connection, mergedIds);
   return { messageIds, newMessageIds: newMessages.map(({ id }) => id) };
 }
 
@@ -99,6 +106,7 @@ export async function storeLocalMessage(connection, accountId, headers) {
   const message = { ...createLocalMessage(headers, Date.now()), id: await getNextMessageId(connection) };
   await groupMessages(connection, accountId, [message]);
   await recordCorrespondents(connection, accountId, [message]);
+  await indexNewMessages(connection, accountId, [message]);
   const [storedMessage] = await getMessages(connection, [message.id]);
   return storedMessage;
 }

@@ -135,6 +135,8 @@ CREATE TABLE correspondents (
   name_rank INTEGER NOT NULL,
   last_message_at INTEGER NOT NULL,
   sent_count INTEGER NOT NULL,
+  -- The folded words of the name and the address, each preceded by a space.
+  search_text TEXT NOT NULL,
   PRIMARY KEY (email, account_id)
 ) STRICT, WITHOUT ROWID;
 `;

@@ -3,11 +3,13 @@ import { CREATE_IMAGE_PERMISSIONS } from './createImagePermissions';
 import { CREATE_MAIL } from './createMail';
 import { CREATE_ORGANIZATION } from './createOrganization';
 import { CREATE_OUTBOX } from './createOutbox';
+import { CREATE_SEARCH } from './createSearch';
 
 /** The schema version is the number of applied entries. Append only: never change a released entry. */
 export const MIGRATIONS = [
   CREATE_ACCOUNTS,
   CREATE_MAIL,
+  CREATE_SEARCH,
   CREATE_IMAGE_PERMISSIONS,
   CREATE_ORGANIZATION,
   CREATE_OUTBOX,

@@ -4,14 +4,15 @@ const MAX_COMPLETION_COUNT = 8;
 
 /** Returns the first `limit` indexed words that start with `prefix`, with one index seek for each. */
 function listCompletions(connection, prefix, limit) {
+  const upperBound = `${prefix}\u{10FFFF}`;
   return connection.getColumn(
     `WITH RECURSIVE completions (word) AS (
-       SELECT (SELECT term FROM message_search_terms WHERE term >= ?1 AND term <= ?2 LIMIT 1)
+       SELECT (SELECT term FROM message_search_terms WHERE term >= ? AND term <= ? LIMIT 1)
        UNION ALL
-       SELECT (SELECT term FROM message_search_terms WHERE term >= word || ' ' AND term <= ?2 LIMIT 1)
-       FROM completions WHERE word IS NOT NULL LIMIT ?3)
+       SELECT (SELECT term FROM message_search_terms WHERE term >= word || ' ' AND term <= ? LIMIT 1)
+       FROM completions WHERE word IS NOT NULL LIMIT ?)
      SELECT word FROM completions WHERE word IS NOT NULL`,
-    [prefix, `${prefix}\u{10FFFF}`, limit],
+    [prefix, upperBound, upperBound, limit],
   );
 }
 
@@ -20,6 +21,8 @@ function listCompletions(connection, prefix, limit) {
  * A prefix that has few completions therefore becomes their disjunction.
  */
 async function buildPhraseExpression(connection, phrase) {
+  // One character is the prefix of a word in nearly every message, so it matches only as a whole word.
+  if (phrase.at(-1).length === 1) return `"${phrase.join(' ')}"`;
   const completions = await listCompletions(connection, phrase.at(-1), MAX_COMPLETION_COUNT + 1);
   if (completions.length === 0 || completions.length > MAX_COMPLETION_COUNT) return `"${phrase.join(' ')}"*`;
   return `(${completions.map((word) => `"${[...phrase.slice(0, -1), word].join(' ')}"`).join(' OR ')})`;

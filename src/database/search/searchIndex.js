@@ -16,8 +16,12 @@ export function getAccountToken(accountId) {
 
 function buildIndexText({ accountId, accountEmail, headers, bodyText = '', filenames = [] }) {
   // Nearly all mail is addressed to the account, so that recipient would make its words match everything.
-  const recipients = [...headers.to, ...headers.cc, ...headers.bcc].filter(({ email }) => email !== accountEmail);
-  const participants = [headers.sender, ...recipients].filter(Boolean).map(({ name, email }) => `${name} ${email}`);
+  const recipients = [...headers.to, ...headers.cc, ...headers.bcc].filter(
+    ({ email }) => email !== accountEmail,
+  );
+  const participants = [headers.sender, ...recipients]
+    .filter(Boolean)
+    .map(({ name, email }) => `${name} ${email}`);
   const texts = [headers.subject, headers.listName ?? '', ...participants, ...filenames, bodyText];
   return `${getAccountToken(accountId)} ${texts.map(prepareIndexText).join(' ')}`;
 }
@@ -53,4 +57,9 @@ export async function reindexMessages(connection, messageIds) {
     [messageIds],
   );
   await writeIndexRows(connection, messages);
+}
+
+/** Rewrites the index without the words of deleted messages, which a deletion only marks. */
+export function compactSearchIndex(connection) {
+  return connection.run("INSERT INTO message_search (message_search) VALUES ('optimize')");
 }

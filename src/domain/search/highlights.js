@@ -35,7 +35,10 @@ export function splitAtMatches(text, phrases) {
   const segments = [];
   let offset = 0;
   for (const { start, end } of findMatchRanges(text, phrases)) {
-    segments.push({ text: text.slice(offset, start), isMatch: false }, { text: text.slice(start, end), isMatch: true });
+    segments.push(
+      { text: text.slice(offset, start), isMatch: false },
+      { text: text.slice(start, end), isMatch: true },
+    );
     offset = end;
   }
   return [...segments, { text: text.slice(offset), isMatch: false }].filter((segment) => segment.text !== '');
@@ -50,7 +53,10 @@ export function createExcerpt(text, phrases) {
     const spaceIndex = text.slice(start, range.start).search(/\s/);
     start = spaceIndex === -1 ? range.start : start + spaceIndex;
   }
-  const excerpt = text.slice(start, start + EXCERPT_LENGTH).replace(/\s+/g, ' ').trim();
+  const excerpt = text
+    .slice(start, start + EXCERPT_LENGTH)
+    .replace(/\s+/g, ' ')
+    .trim();
   return start > 0 ? `…${excerpt}` : excerpt;
 }
 
