@@ -3,6 +3,7 @@ import { act, render, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../src/App';
+import { useOpenConversationStore } from '../src/features/conversation/useOpenConversation';
 import { useOverlayStore } from '../src/ui/overlays/overlayStore';
 
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
@@ -14,6 +15,7 @@ notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT
 /** Renders the whole app on the services of `createTestRuntime`, and returns the simulated user. */
 export function renderApp({ services }, window = PHONE_WINDOW) {
   useOverlayStore.setState(useOverlayStore.getInitialState());
+  useOpenConversationStore.setState(useOpenConversationStore.getInitialState());
   Dimensions.set({ window, screen: window });
   render(<App services={services} />);
   return userEvent.setup();

@@ -1,6 +1,6 @@
 import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
 import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions } from 'react-native';
 
@@ -16,6 +16,7 @@ import { SIZES } from '../../ui/tokens';
 /** While its screen has the focus, the pane shows the open conversation and hands it over on rotation. */
 function usePaneRegistration(paneKey) {
   const navigation = useNavigation();
+  useEffect(() => useOpenConversationStore.setState({ paneKey }), [paneKey]);
   useFocusEffect(
     useCallback(() => {
       useOpenConversationStore.setState({ paneKey, isPaneFocused: true });

@@ -2,10 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { ConversationView } from './ConversationView';
-import { clearOpenConversation, navigateToOpenConversation } from './useOpenConversation';
+import {
+  clearOpenConversation,
+  navigateToOpenConversation,
+  useOpenConversationStore,
+} from './useOpenConversation';
 import { useIsWideLayout } from '../../ui/layout';
 
-/** Shows a conversation in a narrow layout. In a wide one it yields to the pane of the screen below it. */
+/** Shows a conversation in a narrow layout. In a wide one it yields to a ConversationPane. */
 export function ConversationScreen({ navigation, route }) {
   const { requestId, ...target } = route.params;
   const isWideLayout = useIsWideLayout();
@@ -18,11 +22,17 @@ export function ConversationScreen({ navigation, route }) {
 
   useEffect(() => {
     if (!isWideLayout || !isFocused) return;
-    const isAboveSections = navigation.getState().index === 1;
-    if (isAboveSections) navigateToOpenConversation(navigation, true);
-    else navigation.goBack();
+    const hasPaneBelow =
+      navigation.getState().routes.at(-2).key === useOpenConversationStore.getState().paneKey;
+    if (hasPaneBelow) navigation.goBack();
+    else navigateToOpenConversation(navigation, true);
   }, [navigation, isWideLayout, isFocused]);
 
+  // Deleting a conversation requests this twice: the action does, and so does the emptied feed.
+  function closeScreen() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   if (isWideLayout) return null;
-  return <ConversationView key={requestId} target={target} onClose={navigation.goBack} />;
+  return <ConversationView key={requestId} target={target} onClose={closeScreen} />;
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FooterActions, HeaderActions } from './ConversationActions';
 import { ConversationFooter, useFooterHeight } from './ConversationFooter';
 import { ConversationTitle } from './ConversationTitle';
 import { Feed } from './Feed';
@@ -17,6 +18,7 @@ import { BackButton, Header, useHeaderHeight } from '../../ui/Header';
 import { useIsWideLayout } from '../../ui/layout';
 import { SyncBanner } from '../accounts/SyncBanner';
 import { ReplyBar } from '../composer/ReplyBar';
+import { useConversationActions } from '../triage/useConversationActions';
 
 /** Closes a conversation that has no messages left, and keeps the list's selection on a regrouped one. */
 function useConversationTracking(feed, onClose) {
@@ -40,6 +42,8 @@ export function ConversationView({ target, onClose }) {
   const [detailedMessage, showDetails] = useState(null);
   const { feed, error, refetch, loadOlderPage, loadNewerPage, jumpToMessage } = useFeed(target);
   const messageActions = useMessageActions({ selectReply, showDetails });
+  const { getFeedMenuItems } = useConversationActions();
+  const actionItems = feed ? getFeedMenuItems(feed.conversation, target.visibility, onClose) : [];
   useReadMarking(feed);
   useConversationTracking(feed, onClose);
 
@@ -51,6 +55,7 @@ export function ConversationView({ target, onClose }) {
       >
         {!isWideLayout && <BackButton onPress={onClose} />}
         <ConversationTitle conversation={feed?.conversation} visibility={target.visibility} />
+        <HeaderActions items={actionItems} />
       </Header>
       {!feed &&
         (error ? (
@@ -81,6 +86,7 @@ export function ConversationView({ target, onClose }) {
               onClearSelectedReply={() => selectReply(null)}
             />
           )}
+          {!hasReplyBar && <FooterActions items={actionItems} />}
         </ConversationFooter>
       )}
       {detailedMessage && (

@@ -1,4 +1,5 @@
 import ArrowTurnForwardIcon from '@hugeicons/core-free-icons/ArrowTurnForwardIcon';
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
 import MailOpen01Icon from '@hugeicons/core-free-icons/MailOpen01Icon';
@@ -53,6 +54,12 @@ export function useMessageMenu(message, body, identityAddresses) {
     },
     { label: t('menu.details'), icon: InformationCircleIcon, onPress: () => actions.showDetails(message) },
     ...contentItems,
+    !isLocal && {
+      label: t('general:delete'),
+      icon: Delete02Icon,
+      isDestructive: true,
+      onPress: () => actions.deleteMessage(message),
+    },
   ].filter(Boolean);
 
   return {

@@ -8,7 +8,7 @@ const NO_CONVERSATION = { conversationId: null, messageId: null, visibility: 'fe
 
 /**
  * The open conversation. `requestId` changes with every call that opens one. `paneKey` is the route key of
- * the screen whose ConversationPane had the focus last.
+ * the topmost screen that has a ConversationPane.
  */
 export const useOpenConversationStore = create(() => ({
   ...NO_CONVERSATION,
