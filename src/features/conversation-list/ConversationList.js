@@ -8,6 +8,7 @@ import { ListPlaceholder } from './ListPlaceholder';
 import { useRefresh } from './useRefresh';
 import { useRowHandlers } from './useRowHandlers';
 import { useSnippetLoading } from './useSnippetLoading';
+import { useUnsentState } from './useUnsentState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset, useIsWideLayout } from '../../ui/layout';
 import { useColors } from '../../ui/theme';
@@ -28,6 +29,7 @@ export function ConversationList({ list, headerHeight }) {
   const openId = useOpenConversationStore(({ conversationId }) => (isWideLayout ? conversationId : null));
   const [swipedId, setSwipedId] = useState(null);
   const handlers = useRowHandlers({ view, toggleRow, setSwipedId });
+  const addUnsentState = useUnsentState(view);
   const viewabilityProps = useSnippetLoading(rows);
   const { isRefreshing, refreshMail } = useRefresh();
 
@@ -39,7 +41,7 @@ export function ConversationList({ list, headerHeight }) {
   function renderRow({ item: row }) {
     return (
       <ConversationRow
-        row={row}
+        row={addUnsentState(row)}
         isOpen={row.id === openId}
         isChecked={isSelecting ? checkedIds.has(row.id) : undefined}
         isSwiped={row.id === swipedId}

@@ -3,6 +3,7 @@ import { SelectionControls } from './SelectionControls';
 import { Header, useHeaderHeight } from '../../ui/Header';
 import { SyncBanner } from '../accounts/SyncBanner';
 import { ConversationPane } from '../conversation/ConversationPane';
+import { OutboxBanner } from '../outbox/OutboxBanner';
 import { SplitView } from '../runtime/SplitView';
 
 /**
@@ -17,7 +18,7 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
         below={
           <>
             {belowHeader}
-            <SyncBanner accountId={list.view.accountId} />
+            <OutboxBanner fallback={<SyncBanner accountId={list.view.accountId} />} />
           </>
         }
         onHeightChange={setHeaderHeight}

@@ -1,4 +1,6 @@
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AccountSwitcher } from './AccountSwitcher';
 import { FolderTabs } from './FolderTabs';
@@ -7,9 +9,13 @@ import { ListLayout } from './ListLayout';
 import { useConversationList } from './useConversationList';
 import { useNavigationItems } from './useNavigationItems';
 import { useSelectedAccountId } from './useSelectedAccountId';
+import { FloatingActionButton } from '../../ui/FloatingActionButton';
+import { useOpenComposer } from '../composer/useOpenComposer';
 import { useFolders } from '../dialogue-folders/useFolders';
 
 export function MailScreen() {
+  const { t } = useTranslation('list');
+  const openComposer = useOpenComposer();
   const accountId = useSelectedAccountId();
   const { data: folders } = useFolders();
   const [selectedFolderId, setSelectedFolderId] = useState(null);
@@ -21,6 +27,14 @@ export function MailScreen() {
   return (
     <ListLayout
       list={list}
+      floatingAction={
+        <FloatingActionButton
+          icon={PencilEdit02Icon}
+          label={t('newMessage')}
+          testID="new-message"
+          onPress={() => openComposer()}
+        />
+      }
       belowHeader={
         folders && <FolderTabs folders={folders} view={view} onSelectFolder={setSelectedFolderId} />
       }

@@ -1,9 +1,13 @@
+import LicenseDraftIcon from '@hugeicons/core-free-icons/LicenseDraftIcon';
+import MailSend01Icon from '@hugeicons/core-free-icons/MailSend01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useUnreadCounter } from './useUnreadCounter';
 import { VIEW_ICONS } from './viewIcons';
 import { countFiledUnreadMessages } from '../../database/conversation-list/unreadCounts';
+import { useDraftList } from '../composer/useDraftList';
+import { useOutboxItems } from '../outbox/useOutboxItems';
 import { useDatabaseQuery } from '../runtime/queries';
 
 /** Returns the items of the main list's menu that lead to other screens. */
@@ -11,6 +15,8 @@ export function useNavigationItems(accountId) {
   const { t } = useTranslation('list');
   const navigation = useNavigation();
   const countUnread = useUnreadCounter();
+  const { data: drafts } = useDraftList();
+  const { data: outboxItems } = useOutboxItems();
   const { data: filedUnreadCount } = useDatabaseQuery(['filedUnreadCount', accountId], (connection) =>
     countFiledUnreadMessages(connection, accountId),
   );
@@ -27,6 +33,8 @@ export function useNavigationItems(accountId) {
   return [
     createViewItem('unread', countUnread({ accountId })),
     createViewItem('starred'),
+    createScreenItem('Drafts', t('composer:drafts.title'), LicenseDraftIcon, drafts?.length),
+    createScreenItem('Outbox', t('composer:outbox.title'), MailSend01Icon, outboxItems?.length),
     createViewItem('archive'),
     createViewItem('trash'),
     createViewItem('spam'),
