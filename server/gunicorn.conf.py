@@ -3,6 +3,7 @@
 The master process must not import the application: each worker imports it after gevent's monkey patching.
 """
 
+import gc
 import os
 import time
 
@@ -38,4 +39,6 @@ def post_worker_init(worker: Worker) -> None:
     from kithmail.cooperative import make_psycopg2_cooperative
 
     make_psycopg2_cooperative()
+    # A large response would otherwise trigger collections that traverse every imported module.
+    gc.freeze()
     gevent.spawn(close_websockets_on_shutdown, worker)

@@ -81,7 +81,10 @@ def run_api_server(environment, log_directory):
     arguments = ["gunicorn", "--bind", f"{LOOPBACK_HOST}:{port}", "--workers", "1"]
     with log_path.open("w") as log, run_module(arguments, environment, stdout=log, stderr=log) as process:
         wait_for_port(port, process)
-        yield ApiServer(process, port, log_path)
+        server = ApiServer(process, port, log_path)
+        # The master process listens before its worker has imported the application.
+        server.request("GET", "/health/ready").raise_for_status()
+        yield server
 
 
 @contextmanager
