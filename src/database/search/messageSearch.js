@@ -67,3 +67,12 @@ export async function searchMessages(connection, query, limit, serverMatchIds = 
   const results = await getSearchResults(connection, [...messageIds, ...serverMatchIds], query.visibility);
   return results.slice(0, limit);
 }
+
+/** Returns the messages of the conversation whose body is neither stored nor indexed, newest first. */
+export function listMessageIdsWithoutBody(connection, conversationId, visibility) {
+  return connection.getColumn(
+    `SELECT id FROM messages WHERE conversation_id = ? AND visibility = ? AND NOT has_body AND NOT is_local
+     ORDER BY date DESC`,
+    [conversationId, visibility],
+  );
+}

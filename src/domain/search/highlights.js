@@ -26,7 +26,7 @@ function findMatchRanges(text, phrases, limit = Infinity) {
   return ranges;
 }
 
-export function containsMatch(text, phrases) {
+function containsMatch(text, phrases) {
   return findMatchRanges(text, phrases, 1).length > 0;
 }
 
@@ -45,7 +45,7 @@ export function splitAtMatches(text, phrases) {
 }
 
 /** Returns one line of `text` that starts shortly before its first match, or null when nothing matches. */
-export function createExcerpt(text, phrases) {
+function createExcerpt(text, phrases) {
   const [range] = findMatchRanges(text, phrases, 1);
   if (!range) return null;
   let start = Math.max(0, range.start - LEADING_CONTEXT_LENGTH);
@@ -58,6 +58,11 @@ export function createExcerpt(text, phrases) {
     .replace(/\s+/g, ' ')
     .trim();
   return start > 0 ? `…${excerpt}` : excerpt;
+}
+
+/** Drops the start of a one-line `text` whose first match would be truncated. */
+export function shortenToMatch(text, phrases) {
+  return createExcerpt(text, phrases) ?? text;
 }
 
 /**

@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { SearchPhrasesContext } from './Highlights';
+import { MessageResultRow, PersonResultRow } from './ResultRows';
+import { ServerSearchFooter } from './ServerSearchFooter';
+import { SectionTitle } from '../../ui/Card';
+import { useBottomInset } from '../../ui/layout';
+import { SIZES, SPACING } from '../../ui/tokens';
+import { useOpenConversation } from '../conversation/useOpenConversation';
+
+function ResultHeading({ title }) {
+  return (
+    <View style={styles.heading}>
+      <SectionTitle title={title} />
+    </View>
+  );
+}
+
+/** `search` is the result of `useMailSearch`. */
+export function ResultList({ search: { results, loadNextPage, serverSearch }, visibility, topInset }) {
+  const { t } = useTranslation('search');
+  const { text, phrases, people, messages } = results;
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const paddingBottom = Math.max(useBottomInset(), keyboardHeight);
+  const openConversation = useOpenConversation();
+  const listRef = useRef(null);
+  useEffect(() => void listRef.current.scrollToTop({ animated: false }), [text]);
+
+  const openResult = useCallback(
+    (target) => {
+      Keyboard.dismiss();
+      openConversation({ ...target, visibility });
+    },
+    [openConversation, visibility],
+  );
+
+  const header = (
+    <>
+      {people.length > 0 && <ResultHeading title={t('people')} />}
+      {people.map((person) => (
+        <PersonResultRow key={person.conversationId} result={person} onOpen={openResult} />
+      ))}
+      {messages.length > 0 && <ResultHeading title={t('messages')} />}
+    </>
+  );
+  return (
+    <SearchPhrasesContext value={phrases}>
+      <FlashList
+        ref={listRef}
+        data={messages}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => <MessageResultRow result={item} onOpen={openResult} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <ServerSearchFooter serverSearch={serverSearch} hasResults={people.length + messages.length > 0} />
+        }
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        contentContainerStyle={{ paddingTop: topInset, paddingBottom }}
+      />
+    </SearchPhrasesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SIZES.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});
