@@ -6,7 +6,7 @@ from marshmallow import validate
 from kithmail.records.mailboxes import MailboxReference
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class UidRange:
     """Consecutive UIDs from `first` to `last`, both inclusive."""
 

@@ -49,6 +49,26 @@ def test_old_uid_touches_no_message_after_a_uid_validity_change(account, imap_se
     assert account.list_subjects() == ["B", "A"]
 
 
+def test_lists_the_new_uid_validity_of_a_selected_mailbox_that_was_replaced(account, imap_server):
+    account.add_messages(build_raw_message())
+    previous_uid_validity = account.get_mailbox()["uidValidity"]
+
+    imap_server.change_uid_validity(account.email)
+
+    [inbox] = [mailbox for mailbox in account.list_mailboxes() if mailbox["role"] == "inbox"]
+    assert inbox["uidValidity"] != previous_uid_validity
+
+
+@pytest.mark.parametrize(("warning", "connection_count"), [("Internal error", 2), ("[ALERT] Almost full", 1)])
+def test_untagged_error_replaces_the_connection_unless_it_is_an_alert(
+    account, imap_proxy, warning, connection_count
+):
+    account.add_messages(build_raw_message("A"))
+    imap_proxy.reply_once(" NOOP", f"* NO {warning}\r\nTAG OK Done")
+
+    assert (account.list_subjects(), imap_proxy.connection_count) == (["A"], connection_count)
+
+
 def test_pages_skip_messages_that_are_flagged_as_deleted(account):
     for subject in "ABcdEfghI":
         account.deliver(build_raw_message(subject), flags=[r"\Deleted"] if subject.islower() else [])

@@ -10,7 +10,7 @@ from imapclient.response_parser import parse_fetch_response, parse_message_list,
 
 from kithmail.errors import NotFoundError, ServerUnreachableError, UidValidityChangedError
 from kithmail.gateway.imap.syntax import encode_mailbox_name, format_uid_range, format_uid_set, parse_uid_set
-from kithmail.gateway.imap.transport import ERROR_DETAILS, ImapTransport, Responses
+from kithmail.gateway.imap.transport import ERROR_DETAILS, ConnectionLostError, ImapTransport, Responses
 from kithmail.records.changes import UidRange, compress_uids
 from kithmail.records.mailboxes import MailboxReference
 
@@ -45,7 +45,8 @@ class ImapConnection:
         self.transport = transport
         self.capabilities = capabilities
         self.selected: SelectedMailbox | None = None
-        self.completed_command_count = 0
+        # False once the current operation has sent a command that must not be sent twice.
+        self.is_operation_repeatable = True
         self.has_large_inbox = False
 
     @property
@@ -69,7 +70,6 @@ class ImapConnection:
 
     def execute(self, command: str, *arguments: str | bytes, **options: Any) -> Responses:
         responses = self.transport.execute(command, *arguments, **options)
-        self.completed_command_count += 1
         if self.selected:
             self._track_selection(self.selected, responses)
         return responses
@@ -85,11 +85,12 @@ class ImapConnection:
 
     def poll_selection(self) -> None:
         """Bring the server's view of the selected mailbox, if there is one, up to date."""
-        if self.transport.state == "SELECTED":
-            try:
-                self.execute("NOOP", refusal_class=NotFoundError)
-            except NotFoundError:
-                self.selected = None
+        if self.transport.state != "SELECTED":
+            return
+        responses = self.execute("NOOP", refusal_class=ConnectionLostError)
+        # After a mailbox is replaced on disk, Dovecot sends an untagged NO and keeps reporting the old one.
+        if "NO" in responses and not responses.keys() & {"ALERT", "OVERQUOTA"}:
+            raise ConnectionLostError("The IMAP server lost the selected mailbox.", ERROR_DETAILS)
 
     def select_mailbox(self, name: str) -> SelectedMailbox:
         """Select the current state of the mailbox `name`."""

@@ -13,6 +13,8 @@ IDENTITY_ITEMS = "BODY.PEEK[HEADER.FIELDS (Message-ID From Date Subject)]"
 
 
 def move_messages(connection: ImapConnection, request: MoveRequest) -> MoveResult:
+    if connection.selected_name == request.destination:
+        connection.poll_selection()
     destination_status = fetch_status(connection, request.destination)
     select_writable_mailbox(connection, request)
     # A repeated request must not copy the messages that the first one left flagged as deleted.
@@ -44,6 +46,7 @@ def _transfer_messages(
     # On Gmail, COPY adds a label, whereas removing a message from All Mail can delete it everywhere.
     keeps_originals = _is_gmail_archive(connection, request.mailbox)
     command = "MOVE" if "MOVE" in connection.capabilities and not keeps_originals else "COPY"
+    connection.is_operation_repeatable = False
     moved_messages: list[MovedMessage] = []
     for batch in split_uids(uids):
         responses = connection.execute(

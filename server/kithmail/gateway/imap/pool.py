@@ -74,8 +74,8 @@ class ConnectionPool:
     ) -> Result:
         """Call `operation` with a connection, preferably one that has `mailbox` selected.
 
-        The first command of `operation` must change nothing: when it finds that a pooled connection was
-        closed, `operation` is called again with another.
+        When a pooled connection turns out to be unusable, `operation` is called again with another,
+        unless it has cleared `is_operation_repeatable`.
         """
         with self._lock:
             account = self._get_account(endpoint)
@@ -83,11 +83,11 @@ class ConnectionPool:
         try:
             while True:
                 connection, is_reused = self._check_out(endpoint, account, mailbox)
-                connection.completed_command_count = 0
+                connection.is_operation_repeatable = True
                 try:
                     return self._run_and_check_in(endpoint, account, connection, operation)
                 except ConnectionLostError:
-                    if not is_reused or connection.completed_command_count:
+                    if not is_reused or not connection.is_operation_repeatable:
                         raise
         finally:
             with self._lock:

@@ -48,8 +48,9 @@ def classify_refusal(reply: str, default_class: type[ApiError]) -> ApiError:
     message = f"The IMAP server replied: {reply[:MAX_REPLY_LENGTH]}"
     if default_class is OperationRefusedError and MISSING_MAILBOX_REPLY.match(reply):
         return NotFoundError(message, ERROR_DETAILS)
-    error_class = TransientRefusalError if TRANSIENT_REPLY.search(reply) else default_class
-    return error_class(message, ERROR_DETAILS)
+    if default_class is not ConnectionLostError and TRANSIENT_REPLY.search(reply):
+        return TransientRefusalError(message, ERROR_DETAILS)
+    return default_class(message, ERROR_DETAILS)
 
 
 @contextmanager

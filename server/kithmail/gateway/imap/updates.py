@@ -17,15 +17,14 @@ SYSTEM_FLAGS: dict[MessageFlag, str] = {"seen": r"\Seen", "flagged": r"\Flagged"
 
 
 def select_writable_mailbox(connection: ImapConnection, reference: MailboxReference) -> None:
+    was_selected = connection.selected_name == reference.mailbox
+    selected = connection.select_reference(reference)
     # RFC 2180 section 3.4: a selection can follow its mailbox through a rename, which NOOP does not report.
-    is_selected = connection.selected_name == reference.mailbox
-    if (
-        is_selected
-        and fetch_status(connection, reference.mailbox).get(b"UIDVALIDITY") != reference.uid_validity
-    ):
+    if was_selected and fetch_status(connection, selected.name).get(b"UIDVALIDITY") != selected.uid_validity:
         connection.selected = None
+        selected = connection.select_reference(reference)
     # Some servers answer OK to a STORE that they ignore.
-    if connection.select_reference(reference).is_read_only:
+    if selected.is_read_only:
         raise OperationRefusedError(f"The mailbox {reference.mailbox!r} is read-only.", ERROR_DETAILS)
 
 
@@ -50,6 +49,7 @@ def delete_uids(connection: ImapConnection, uids: Collection[int]) -> None:
 
 
 def append_message(connection: ImapConnection, mailbox: str, flags: str, message: SpooledMessage) -> None:
+    connection.is_operation_repeatable = False
     connection.execute("APPEND", encode_mailbox_name(mailbox), f"({flags})", literal=message)
 
 
