@@ -150,7 +150,7 @@ def test_sent_copy_of_a_repeated_request_has_the_date_of_the_submission(send, ac
 
     send()
 
-    assert account.list_summaries("sent")[0]["headers"]["date"] == "2027-01-02T03:04:05+00:00"
+    assert account.list_summaries("sent")[0]["headers"]["date"] == "2027-01-02T03:04:05Z"
 
 
 def test_does_not_append_when_the_provider_saved_a_copy(send, set_behavior, count_copies):
