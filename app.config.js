@@ -13,5 +13,11 @@ module.exports = {
     intentFilters: [{ action: 'SENDTO', category: ['DEFAULT'], data: [{ scheme: 'mailto' }] }],
   },
   web: { output: 'single' },
-  plugins: ['expo-localization', 'expo-secure-store', 'expo-sqlite'],
+  plugins: [
+    'expo-background-task',
+    'expo-localization',
+    ['expo-notifications', { color: '#0B5FE0' }],
+    'expo-secure-store',
+    'expo-sqlite',
+  ],
 };

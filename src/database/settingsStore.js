@@ -9,6 +9,12 @@ const DEFAULT_SETTINGS = {
   /** 'ask' or 'always': whether remote images load for a sender without a permission. */
   imagePolicy: 'ask',
   listPaneWidth: 360,
+  /** Null turns the background task off. */
+  backgroundFetchMinutes: 15,
+  /** The accounts whose new mail raises no notification. */
+  silencedAccountIds: [],
+  showsNotificationPreviews: true,
+  isNotificationPromptAnswered: false,
   /** The Kithmail server that the user chose, or null for that of the build. */
   gatewayUrl: null,
   /** The account that the conversation list shows, or null for all accounts. */

@@ -2,8 +2,9 @@ import { createSerialTask } from './serialTask';
 
 /** Each step is `(runtime) => Promise`. They run in this order, because the system can end the task early. */
 const BACKGROUND_STEPS = {
-  sendOutbox: ({ outbox }) => outbox.sendDueItems({ shouldRetryEarly: true }),
-  refreshMail: ({ mailSync }) => mailSync.refreshAllAccounts(),
+  // Concurrent, so that a large upload does not delay new mail.
+  exchangeMail: ({ mailSync, outbox }) =>
+    Promise.all([mailSync.refreshAllAccounts(), outbox.sendDueItems({ shouldRetryEarly: true })]),
   updateNotifications: ({ mailNotifier }) => mailNotifier.requestUpdate(),
   syncDrafts: ({ draftSync }) => draftSync.syncDrafts(),
 };
@@ -31,6 +32,7 @@ export function startBackgroundScheduling({ settings, services: { backgroundTask
   );
   applyInterval();
   return settings.subscribe(
-    (state, previousState) => state.backgroundFetchMinutes !== previousState.backgroundFetchMinutes && applyInterval(),
+    (state, previousState) =>
+      state.backgroundFetchMinutes !== previousState.backgroundFetchMinutes && applyInterval(),
   );
 }

@@ -1,4 +1,5 @@
 import { resumeAccountRemovals } from './accounts/removeAccount';
+import { startBackgroundScheduling } from './backgroundSync';
 import { createDraftSync } from './drafts/draftSync';
 import { startForegroundDraftSync } from './drafts/foregroundDraftSync';
 import { createEventEmitter } from './eventEmitter';
@@ -6,6 +7,8 @@ import { startFolderSorting } from './folderSorting';
 import { createBodyLoader } from './mail/bodyLoader';
 import { startForegroundMailSync } from './mail/foregroundMailSync';
 import { createMailSync } from './mail/mailSync';
+import { startForegroundNotifications } from './notifications/foregroundNotifications';
+import { createMailNotifier } from './notifications/mailNotifier';
 import { startForegroundOutbox } from './outbox/foregroundOutbox';
 import { createOutbox } from './outbox/outbox';
 import { createTransportRegistry } from './transportRegistry';
@@ -16,6 +19,8 @@ import { applyLanguage } from '../i18n';
 /** Each starts timers or subscriptions, and returns the function that stops them. */
 const FOREGROUND_TASKS = [
   resumeAccountRemovals,
+  startForegroundNotifications,
+  startBackgroundScheduling,
   startForegroundMailSync,
   startFolderSorting,
   startForegroundOutbox,
@@ -36,6 +41,7 @@ export async function createRuntime(services) {
   runtime.transports = createTransportRegistry(runtime);
   runtime.bodyLoader = createBodyLoader(runtime);
   runtime.mailSync = createMailSync(runtime);
+  runtime.mailNotifier = createMailNotifier(runtime);
   runtime.outbox = createOutbox(runtime);
   runtime.draftSync = createDraftSync(runtime);
   return runtime;

@@ -50,6 +50,7 @@ function createIncomingLinks() {
  */
 export function createNodeServices(overrides) {
   const driver = openNodeDatabaseDriver();
+  const backgroundTask = { scheduleTask: async (minutes) => void (backgroundTask.intervalMinutes = minutes) };
   const online = createObservableFlag();
   const foreground = createObservableFlag();
   const openedUrls = [];
@@ -59,6 +60,7 @@ export function createNodeServices(overrides) {
     settingsStorage: createMemoryStorage(),
     secretStore: createMemorySecretStore(),
     applyAppearance: () => {},
+    backgroundTask,
     createUuid: randomUUID,
     files: createMemoryFiles(),
     // A host component, whose props a test reads.

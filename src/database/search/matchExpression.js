@@ -1,4 +1,5 @@
 import { getAccountToken } from './searchIndex';
+import { endsInPrefix } from '../../domain/search/query';
 
 const MAX_COMPLETION_COUNT = 8;
 
@@ -21,8 +22,7 @@ function listCompletions(connection, prefix, limit) {
  * A prefix that has few completions therefore becomes their disjunction.
  */
 async function buildPhraseExpression(connection, phrase) {
-  // One character is the prefix of a word in nearly every message, so it matches only as a whole word.
-  if (phrase.at(-1).length === 1) return `"${phrase.join(' ')}"`;
+  if (!endsInPrefix(phrase)) return `"${phrase.join(' ')}"`;
   const completions = await listCompletions(connection, phrase.at(-1), MAX_COMPLETION_COUNT + 1);
   if (completions.length === 0 || completions.length > MAX_COMPLETION_COUNT) return `"${phrase.join(' ')}"*`;
   return `(${completions.map((word) => `"${[...phrase.slice(0, -1), word].join(' ')}"`).join(' OR ')})`;

@@ -1,3 +1,4 @@
+import { endsInPrefix } from './query';
 import { foldText, matchWords } from './words';
 
 const LEADING_CONTEXT_LENGTH = 24;
@@ -8,7 +9,8 @@ function endsWithPhrase(words, phrase) {
   if (offset < 0) return false;
   return phrase.every((expected, index) => {
     const { folded } = words[offset + index];
-    return index === phrase.length - 1 ? folded.startsWith(expected) : folded === expected;
+    const isPrefix = index === phrase.length - 1 && endsInPrefix(phrase);
+    return isPrefix ? folded.startsWith(expected) : folded === expected;
   });
 }
 

@@ -3,7 +3,7 @@ import { listFoldedWords } from './words';
 export const MAX_QUERY_LENGTH = 200;
 
 /**
- * @typedef {string[]} Phrase Folded words that must be adjacent. The last one matches as a prefix.
+ * @typedef {string[]} Phrase Folded words that must be adjacent. The last one can be a prefix.
  */
 
 /** Collapses white space and control characters, and truncates `text` to MAX_QUERY_LENGTH characters. */
@@ -22,4 +22,9 @@ export function parseQuery(text) {
     .split(' ')
     .map(listFoldedWords)
     .filter((words) => words.length > 0);
+}
+
+/** One character is the prefix of a word in nearly every message, so it matches only as a whole word. */
+export function endsInPrefix(phrase) {
+  return phrase.at(-1).length > 1;
 }

@@ -51,7 +51,9 @@ function PermissionBanner() {
         title={t('denied.title')}
         message={t(openSystemSettings ? 'denied.system' : 'denied.browser')}
       />
-      {openSystemSettings && <Button variant="secondary" label={t('systemSettings')} onPress={openSystemSettings} />}
+      {openSystemSettings && (
+        <Button variant="secondary" label={t('systemSettings')} onPress={openSystemSettings} />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useOpenConversation } from '../conversation/useOpenConversation';
@@ -5,9 +6,11 @@ import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Returns, by the `kind` of a notification's target, the function that opens the target. */
 function useTargetOpeners() {
+  const navigation = useNavigation();
   const openConversation = useOpenConversation();
   return {
     conversation: ({ conversationId }) => openConversation({ conversationId }),
+    conversationList: () => navigation.navigate('Sections', { screen: 'Mail' }, { pop: true }),
   };
 }
 

@@ -5,6 +5,7 @@ import { SignaturePage, SignatureRow } from './SignaturePage';
 import { ImagesPage, ImagesRow } from '../message-content/ImagesPage';
 import { StoragePage, StorageRow } from './StoragePage';
 import { DialogueFoldersRow, SpamRow } from '../conversation-list/settingsRows';
+import { NotificationsPage, NotificationsRow } from '../notifications/NotificationsPage';
 
 /**
  * The rows of Settings by group, in display order.
@@ -22,6 +23,7 @@ export const SETTINGS_GROUPS = {
     { name: 'spam', Row: SpamRow },
   ],
   app: [
+    { name: 'notifications', Row: NotificationsRow, Page: NotificationsPage },
     { name: 'appearance', Row: AppearanceRow },
     { name: 'language', Row: LanguageRow },
     { name: 'storage', Row: StorageRow, Page: StoragePage },

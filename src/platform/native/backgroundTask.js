@@ -9,7 +9,9 @@ export const backgroundTask = {
    * @param {() => Promise<boolean>} runTask Resolves with true on success.
    */
   defineTask(runTask) {
-    defineTask(TASK_NAME, async () => ((await runTask()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed));
+    defineTask(TASK_NAME, async () =>
+      (await runTask()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+    );
   },
 
   /** `intervalMinutes` is at least 15, or null to stop the task. */

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { applyAppearance } from './appearance';
+import { backgroundTask } from './backgroundTask';
 import { createConnectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
@@ -16,6 +17,7 @@ import { createFileStore } from '../fileStore';
 export function createNativeServices() {
   return createServices({
     applyAppearance,
+    backgroundTask,
     connectivity: createConnectivity(),
     files: createFileStore(fileDriver),
     incomingLinks: createIncomingLinks(),

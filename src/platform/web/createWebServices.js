@@ -17,6 +17,7 @@ export function createWebServices() {
   disableReferrer();
   return createServices({
     applyAppearance,
+    backgroundTask: null,
     connectivity,
     files: createFileStore(fileDriver),
     incomingLinks,

@@ -9,6 +9,8 @@ import { deleteAccountDraftFiles } from '../drafts/attachmentFiles';
 export const PURGE_STEPS = [
   // The keychain entry.
   ({ services }, account) => deleteCredential(services, account),
+  // The notifications of its mail.
+  ({ mailNotifier }) => mailNotifier.requestUpdate(),
   deleteAccountDownloads,
   deleteAccountDraftFiles,
 ];

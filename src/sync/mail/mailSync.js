@@ -36,7 +36,8 @@ export function createMailSync(runtime) {
   async function refreshAccount(accountId) {
     const accountSync = getAccountSync(accountId);
     const isSuccess = await accountSync.requestRefresh();
-    if (isSuccess) accountSync.requestOlderMail();
+    // A backfill would outlast the time that the system gives a background task.
+    if (isSuccess && runtime.services.lifecycle.isInForeground()) accountSync.requestOlderMail();
     return isSuccess;
   }
 

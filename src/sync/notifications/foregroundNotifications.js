@@ -17,7 +17,9 @@ export function startForegroundNotifications({ database, events, mailNotifier, s
   const stopFunctions = [
     () => i18n.off('languageChanged', createChannels),
     events.subscribe('notificationPermissionChanged', mailNotifier.requestUpdate),
-    database.subscribe((tables) => OBSERVED_TABLES.some((table) => tables.has(table)) && mailNotifier.requestUpdate()),
+    database.subscribe(
+      (tables) => OBSERVED_TABLES.some((table) => tables.has(table)) && mailNotifier.requestUpdate(),
+    ),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

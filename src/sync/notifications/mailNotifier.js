@@ -16,7 +16,9 @@ export function createMailNotifier({ database, events, settings, services: { not
   const suppressions = new Set();
 
   function isSuppressed({ conversationId }) {
-    return lifecycle.isInForeground() && [...suppressions].some((entry) => entry.conversationId === conversationId);
+    return (
+      lifecycle.isInForeground() && [...suppressions].some((entry) => entry.conversationId === conversationId)
+    );
   }
 
   /** A conversation's notification also covers its earlier `notifiableMessages`. */
@@ -34,12 +36,16 @@ export function createMailNotifier({ database, events, settings, services: { not
     const newIds = new Set(pendingMessageIds.splice(0));
     const presented = (await notifications.listPresented()).filter(({ channel }) => channel === 'mail');
     const messages = await database.read((connection) =>
-      listNotifiableMessages(connection, [...newIds, ...presented.flatMap(({ target }) => target.messageIds)]),
+      listNotifiableMessages(connection, [
+        ...newIds,
+        ...presented.flatMap(({ target }) => target.messageIds),
+      ]),
     );
 
     const notifiableIds = new Set(messages.map(({ id }) => id));
     for (const { id, target } of presented) {
-      if (!target.messageIds.some((messageId) => notifiableIds.has(messageId))) await notifications.dismissNotification(id);
+      if (!target.messageIds.some((messageId) => notifiableIds.has(messageId)))
+        await notifications.dismissNotification(id);
     }
 
     const newMessages = messages.filter((message) => newIds.has(message.id) && !isSuppressed(message));
