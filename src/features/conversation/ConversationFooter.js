@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { EdgeFade } from '../../ui/EdgeFade';
 import { useBottomInset } from '../../ui/layout';
+import { createThemedStyles } from '../../ui/theme';
 import { SIZES, SPACING } from '../../ui/tokens';
 
 /** Returns the height of a ConversationFooter, estimated until it is measured, and its `onHeightChange` handler. */
@@ -14,6 +15,7 @@ export function useFooterHeight(hasReplyBar) {
 
 /** Floats above the end of the feed and moves with the keyboard, which takes the space of the safe area. */
 export function ConversationFooter({ onHeightChange, children }) {
+  const styles = useStyles();
   const safeAreaInset = useBottomInset();
   return (
     <KeyboardStickyView
@@ -21,19 +23,31 @@ export function ConversationFooter({ onHeightChange, children }) {
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
       style={[styles.footer, { paddingBottom: safeAreaInset + SPACING.md }]}
     >
-      <EdgeFade edge="bottom" />
+      <View style={styles.fade}>
+        <EdgeFade edge="bottom" />
+      </View>
+      <View style={styles.fill} />
       {children}
     </KeyboardStickyView>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   footer: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
     paddingHorizontal: SIZES.gutter,
-    pointerEvents: 'box-none',
   },
-});
+  fade: { position: 'absolute', top: 0, left: 0, right: 0, height: SPACING.md },
+  // The recipient line has no capsule, so bubbles must not show through it.
+  fill: {
+    position: 'absolute',
+    top: SPACING.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
+}));

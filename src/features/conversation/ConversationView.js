@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FooterActions, HeaderActions } from './ConversationActions';
+import { FooterActions } from './ConversationActions';
 import { ConversationFooter, useFooterHeight } from './ConversationFooter';
-import { ConversationTitle } from './ConversationTitle';
+import { ConversationHeader } from './ConversationHeader';
 import { Feed } from './Feed';
 import { FeedSkeleton } from './FeedSkeleton';
 import { MessageDetailsSheet } from './MessageDetailsSheet';
@@ -14,10 +14,10 @@ import { MessageActionsContext } from './useMessageMenu';
 import { useOpenConversationStore } from './useOpenConversation';
 import { useReadMarking } from './useReadMarking';
 import { ErrorState } from '../../ui/EmptyState';
-import { BackButton, Header, useHeaderHeight } from '../../ui/Header';
-import { useIsWideLayout } from '../../ui/layout';
-import { SyncBanner } from '../accounts/SyncBanner';
+import { useHeaderHeight } from '../../ui/Header';
 import { ReplyBar } from '../composer/ReplyBar';
+import { ConversationSearch } from '../search/ConversationSearch';
+import { useConversationSearch } from '../search/useConversationSearch';
 import { useConversationActions } from '../triage/useConversationActions';
 
 /** Closes a conversation that has no messages left, and keeps the list's selection on a regrouped one. */
@@ -34,7 +34,6 @@ function useConversationTracking(feed, onClose) {
 
 /** @param {{target: {conversationId: number, messageId: number | null, visibility: string}}} props */
 export function ConversationView({ target, onClose }) {
-  const isWideLayout = useIsWideLayout();
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
   const hasReplyBar = target.visibility === 'feed';
   const [footerHeight, setFooterHeight] = useFooterHeight(hasReplyBar);
@@ -43,20 +42,31 @@ export function ConversationView({ target, onClose }) {
   const { feed, error, refetch, loadOlderPage, loadNewerPage, jumpToMessage } = useFeed(target);
   const messageActions = useMessageActions({ selectReply, showDetails });
   const { getFeedMenuItems } = useConversationActions();
-  const actionItems = feed ? getFeedMenuItems(feed.conversation, target.visibility, onClose) : [];
+  const search = useConversationSearch();
+  const menuItems = feed
+    ? [search.menuItem, ...getFeedMenuItems(feed.conversation, target.visibility, onClose)]
+    : [];
   useReadMarking(feed);
   useConversationTracking(feed, onClose);
 
   return (
     <View style={styles.view}>
-      <Header
-        below={!isWideLayout && feed && <SyncBanner accountId={feed.conversation.accountId} />}
-        onHeightChange={setHeaderHeight}
-      >
-        {!isWideLayout && <BackButton onPress={onClose} />}
-        <ConversationTitle conversation={feed?.conversation} visibility={target.visibility} />
-        <HeaderActions items={actionItems} />
-      </Header>
+      {feed && search.isOpen ? (
+        <ConversationSearch
+          search={search}
+          {...feed.filter}
+          onSelectMessage={jumpToMessage}
+          onHeightChange={setHeaderHeight}
+        />
+      ) : (
+        <ConversationHeader
+          conversation={feed?.conversation}
+          visibility={target.visibility}
+          menuItems={menuItems}
+          onBack={onClose}
+          onHeightChange={setHeaderHeight}
+        />
+      )}
       {!feed &&
         (error ? (
           <ErrorState error={error} onRetry={refetch} />
@@ -78,7 +88,7 @@ export function ConversationView({ target, onClose }) {
       )}
       {feed && (
         <ConversationFooter onHeightChange={setFooterHeight}>
-          {hasReplyBar && (
+          {hasReplyBar && !search.isOpen && (
             <ReplyBar
               conversation={feed.conversation}
               latestMessage={feed.latestMessage}
@@ -86,7 +96,7 @@ export function ConversationView({ target, onClose }) {
               onClearSelectedReply={() => selectReply(null)}
             />
           )}
-          {!hasReplyBar && <FooterActions items={actionItems} />}
+          {!hasReplyBar && <FooterActions items={menuItems} />}
         </ConversationFooter>
       )}
       {detailedMessage && (

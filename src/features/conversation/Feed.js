@@ -1,18 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 
 import { FeedRow } from './FeedRow';
+import { FeedScrollView } from './FeedScrollView';
 import { JumpButton } from './JumpButton';
 import { useFeedScroll } from './useFeedScroll';
-import { useBottomInset } from '../../ui/layout';
 import { isWideContent } from '../message-content/MessageContent';
 
-// On the web, 'on-drag' would also blur the reply bar when the feed follows a new message.
-const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
-
-const renderScrollView = (scrollViewProps) => <KeyboardChatScrollView {...scrollViewProps} />;
+const renderScrollView = (scrollViewProps) => <FeedScrollView {...scrollViewProps} />;
 
 /** Calls `onChange` after each render in which `value` differs from its previous one. */
 function useChangeEffect(value, onChange) {
@@ -28,7 +24,6 @@ function useChangeEffect(value, onChange) {
 export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached, onJumpToEnd }) {
   const { conversation, messageIds, messagesById, bodiesById, start, latestMessage, hasNewerMessages } = feed;
   const listRef = useRef(null);
-  const safeAreaInset = useBottomInset();
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
   const [initialScrollIndex] = useState(startIndex >= 0 ? startIndex : messageIds.length - 1);
@@ -77,9 +72,6 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           scrollIndicatorInsets={{ top: topInset, bottom: bottomInset }}
           automaticallyAdjustsScrollIndicatorInsets={false}
           renderScrollComponent={renderScrollView}
-          offset={safeAreaInset}
-          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-          keyboardShouldPersistTaps="handled"
           {...scrollProps}
         />
       </View>

@@ -96,6 +96,7 @@ export function MessageBubble({
 const useStyles = createThemedStyles((colors) => ({
   column: { alignItems: 'flex-start', width: '86%', maxWidth: MAX_BUBBLE_WIDTH },
   outgoingColumn: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  fullWidth: { width: '100%' },
   bubble: {
     gap: 2,
     maxWidth: '100%',
