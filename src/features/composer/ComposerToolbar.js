@@ -1,7 +1,7 @@
 import Attachment01Icon from '@hugeicons/core-free-icons/Attachment01Icon';
 import LeftToRightListBulletIcon from '@hugeicons/core-free-icons/LeftToRightListBulletIcon';
 import LeftToRightListNumberIcon from '@hugeicons/core-free-icons/LeftToRightListNumberIcon';
-import Link01Icon from '@hugeicons/core-free-icons/Link01Icon';
+import Link04Icon from '@hugeicons/core-free-icons/Link04Icon';
 import QuoteDownIcon from '@hugeicons/core-free-icons/QuoteDownIcon';
 import TextBoldIcon from '@hugeicons/core-free-icons/TextBoldIcon';
 import TextItalicIcon from '@hugeicons/core-free-icons/TextItalicIcon';
@@ -24,7 +24,7 @@ const FORMATS = {
   unorderedList: { icon: LeftToRightListBulletIcon, command: 'toggleUnorderedList' },
   orderedList: { icon: LeftToRightListNumberIcon, command: 'toggleOrderedList' },
   blockQuote: { icon: QuoteDownIcon, command: 'toggleBlockQuote' },
-  link: { icon: Link01Icon },
+  link: { icon: Link04Icon },
 };
 
 /** Floats above the keyboard. `formatting` is the result of `useEditorFormatting`. */
