@@ -1,4 +1,5 @@
 import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_COLLECTIONS } from './createCollections';
 import { CREATE_IMAGE_PERMISSIONS } from './createImagePermissions';
 import { CREATE_MAIL } from './createMail';
 import { CREATE_ORGANIZATION } from './createOrganization';
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   CREATE_IMAGE_PERMISSIONS,
   CREATE_ORGANIZATION,
   CREATE_OUTBOX,
+  CREATE_COLLECTIONS,
 ];

@@ -1,0 +1,81 @@
+/** The user's edits of events, tasks and contacts. Sync uploads them later. */
+import { getCollection } from './collections';
+import { INDEXERS } from './indexers';
+import { indexObjects } from './objectIndex';
+import { getFileExtension } from '../../domain/collections/objectKinds';
+
+const OBJECT_COLUMNS = 'id, collection_id, kind, uid, text, is_conflict, is_upload_pending, upload_error_json';
+const RANDOM_NAME_SQL = 'lower(hex(randomblob(16))) || ?';
+
+export class ReadOnlyCollectionError extends Error {
+  code = 'read_only_collection';
+}
+
+async function getWritableCollection(connection, collectionId) {
+  const collection = await getCollection(connection, collectionId);
+  if (!collection || collection.isReadOnly) {
+    throw new ReadOnlyCollectionError(`Collection ${collectionId} is read-only or removed.`);
+  }
+  return collection;
+}
+
+function queueServerDeletion(connection, objectId) {
+  return connection.run(
+    `INSERT INTO collection_deletions (collection_id, name, etag, unconfirmed_text)
+     SELECT collection_id, name, etag, unconfirmed_text FROM collection_objects
+     WHERE id = ? AND coalesce(etag, unconfirmed_text) IS NOT NULL`,
+    [objectId],
+  );
+}
+
+async function moveObject(connection, { id, kind }, collectionId) {
+  await queueServerDeletion(connection, id);
+  await connection.run(
+    `UPDATE collection_objects SET collection_id = ?, name = ${RANDOM_NAME_SQL}, etag = NULL,
+       unconfirmed_text = NULL WHERE id = ?`,
+    [collectionId, getFileExtension(kind), id],
+  );
+}
+
+export function getObject(connection, objectId) {
+  return connection.getFirst(`SELECT ${OBJECT_COLUMNS} FROM collection_objects WHERE id = ?`, [objectId]);
+}
+
+export function listObjectsByUid(connection, kind, uid) {
+  return connection.getAll(
+    `SELECT ${OBJECT_COLUMNS} FROM collection_objects WHERE uid = ? AND kind = ? ORDER BY id`,
+    [uid, kind],
+  );
+}
+
+/**
+ * Creates, changes or moves an object, and returns its id. An `id` that no longer exists is created again,
+ * which undoes a deletion. Throws when `text` is malformed or the collection is read-only.
+ */
+export async function saveObject(connection, { id, collectionId, kind, text }) {
+  const fields = INDEXERS[kind].parseText(text);
+  const storedObject = id ? await getObject(connection, id) : null;
+  const isMoved = storedObject !== null && storedObject.collectionId !== collectionId;
+  if (storedObject?.text === text && !isMoved && !storedObject.isConflict) return id;
+
+  const { isLocal } = await getWritableCollection(connection, collectionId);
+  if (isMoved) await moveObject(connection, storedObject, collectionId);
+  const [objectId] = await connection.getColumn(
+    `INSERT INTO collection_objects (id, collection_id, name, kind, uid, is_upload_pending, text)
+     VALUES (?, ?, ${RANDOM_NAME_SQL}, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET kind = excluded.kind, uid = excluded.uid, text = excluded.text,
+       is_upload_pending = excluded.is_upload_pending, is_conflict = 0, upload_error_json = NULL
+     RETURNING id`,
+    [id, collectionId, getFileExtension(kind), kind, fields.uid, !isLocal, text],
+  );
+  await indexObjects(connection, [{ id: objectId, kind, fields }]);
+  return objectId;
+}
+
+/** Returns the deleted object, which `saveObject` accepts to undo the deletion. */
+export async function deleteObject(connection, objectId) {
+  await queueServerDeletion(connection, objectId);
+  return connection.getFirst(`DELETE FROM collection_objects WHERE id = ? RETURNING ${OBJECT_COLUMNS}`, [
+    objectId,
+  ]);
+}
