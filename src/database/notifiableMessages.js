@@ -8,7 +8,10 @@ export async function listNotifiableMessages(connection, messageIds) {
      FROM messages CROSS JOIN conversations ON conversations.id = conversation_id
        CROSS JOIN accounts ON accounts.id = messages.account_id
      WHERE messages.id IN (SELECT value FROM json_each(?)) AND visibility = 'feed' AND is_in_inbox
-       AND NOT is_seen AND NOT is_outgoing AND NOT is_muted AND NOT is_removed
+       AND NOT is_seen AND NOT is_muted AND NOT accounts.is_removed
+       -- The user's own mail becomes is_outgoing only once Sent has synced, which follows the Inbox.
+       AND NOT EXISTS (SELECT 1 FROM identities WHERE identities.account_id = messages.account_id
+         AND address = headers_json ->> '$.sender.email' AND NOT identities.is_removed)
      ORDER BY date, messages.id`,
     [messageIds],
   );

@@ -1,5 +1,5 @@
 import { buildConversationNotification, buildSummaryNotification } from './mailNotifications';
-import { countUnreadMessages } from '../../database/conversation-list/unreadCounts';
+import { listUnreadCounts } from '../../database/conversation-list/unreadCounts';
 import { listNotifiableMessages } from '../../database/notifiableMessages';
 import { groupBy } from '../../domain/arrays';
 import { createSerialTask } from '../serialTask';
@@ -56,8 +56,8 @@ export function createMailNotifier({ database, events, settings, services: { not
   }
 
   async function updateBadge() {
-    const { totalCount } = await database.read(countUnreadMessages);
-    await notifications.setBadgeCount(totalCount);
+    const groups = await database.read(listUnreadCounts);
+    await notifications.setBadgeCount(groups.reduce((sum, { unreadCount }) => sum + unreadCount, 0));
   }
 
   /** Never rejects, because a failure here must not fail the sync that awaits it. */

@@ -92,6 +92,7 @@ describe('no notification', () => {
     ['mail that was read elsewhere', { isSeen: true }],
     ["the user's own mail", { sender: SAM }],
   ])('for %s', async (_description, message) => {
+    // The first message gives the mailbox its first sync.
     await receiveMessages({ ...message, isSeen: true });
     await receiveMessages(message);
     expect(notifications.shownNotifications).toEqual([]);
