@@ -1,5 +1,11 @@
 import { estimateLineCount } from './blockLayout';
-import { BLOCKED_IMAGE_URI, buildFitStyles, DARK_STYLES, DEFAULT_STYLES, PADDING_STYLES } from './htmlStyles';
+import {
+  BLOCKED_IMAGE_URI,
+  buildDarkStyles,
+  buildFitStyles,
+  DEFAULT_STYLES,
+  PADDING_STYLES,
+} from './htmlStyles';
 
 const IMAGE_PLACEHOLDER = /kithmail-remote:(\d+)|kithmail-part:([\d.]+(?:#\d+)?)/g;
 const IMAGE_SOURCE = /kithmail-(?:remote|part):|data:image\//;
@@ -27,10 +33,13 @@ function selectLightRules(styleSheet) {
 /**
  * Returns the document for the `html` of a designed message. While images are blocked, it contains no remote image
  * URL, and its Content-Security-Policy forbids every request.
- * @param {{areImagesAllowed: boolean, partUris?: Record<string, string>, isDark?: boolean}} options `partUris` has
- *   the `data:` URI of each loaded inline attachment by part id.
+ * @param {{areImagesAllowed: boolean, partUris?: Record<string, string>, darkBackground?: string}} options
+ *   `partUris` has the `data:` URI of each loaded inline attachment. `darkBackground` is set in dark mode.
  */
-export function buildHtmlDocument({ html, remoteImageUrls }, { areImagesAllowed, partUris = {}, isDark }) {
+export function buildHtmlDocument(
+  { html, remoteImageUrls },
+  { areImagesAllowed, partUris = {}, darkBackground },
+) {
   const content = html
     .replace(STYLE_SHEET, selectLightRules)
     .replace(IMAGE_PLACEHOLDER, (_match, index, partId) => {
@@ -41,7 +50,7 @@ export function buildHtmlDocument({ html, remoteImageUrls }, { areImagesAllowed,
     DEFAULT_STYLES,
     LEADING_BACKGROUND.test(html.replace(STYLE_SHEET, '')) ? '' : PADDING_STYLES,
     // Logos and text over pictures are drawn for the sender's colors, so mail with images keeps them.
-    isDark && !IMAGE_SOURCE.test(html) ? DARK_STYLES : '',
+    darkBackground && !IMAGE_SOURCE.test(html) ? buildDarkStyles(darkBackground) : '',
     buildFitStyles(html),
   ];
   return `<!doctype html><html><head><meta charset="utf-8">

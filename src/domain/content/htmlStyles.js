@@ -29,9 +29,11 @@ background:rgba(128,128,128,.14) url("${IMAGE_ICON_URI}") center/min(28px,60%) m
 /** For mail that paints no background of its own, whose text would touch the edges. */
 export const PADDING_STYLES = 'body{padding:12px}';
 
-/** Inverting keeps the contrast of every color pair, and the rotation restores the hues. */
-export const DARK_STYLES =
-  'html{background:#141414!important}body{filter:invert(.92) hue-rotate(180deg)!important}';
+/** Inverting swaps light and dark, the rotation restores the hues, and the blend turns black into `background`. */
+export function buildDarkStyles(background) {
+  return `html{background:${background}!important}
+body{filter:invert(1) hue-rotate(180deg)!important;mix-blend-mode:screen}`;
+}
 
 const FIXED_WIDTH = /\bwidth(?:="|:)(\d{3,4})(?:px|")/g;
 const MAX_FIXED_WIDTH_COUNT = 100;

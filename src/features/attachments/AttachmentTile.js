@@ -34,6 +34,7 @@ import { useColors } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { Highlights } from '../search/Highlights';
 
 export const TILE_WIDTH = 288;
 const ICON_SIZE = 36;
@@ -80,7 +81,7 @@ function Filename({ filename }) {
   return (
     <View style={styles.filename}>
       <Text variant="subtitle" numberOfLines={1} style={styles.stem}>
-        {stem}
+        <Highlights text={stem} />
       </Text>
       <Text variant="subtitle">{extension}</Text>
     </View>

@@ -38,5 +38,5 @@ export function AttachmentList({ messageId, attachments, onLongPress }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.xs, width: TILE_WIDTH, maxWidth: '100%', marginTop: SPACING.xs, marginBottom: 2 },
+  list: { gap: SPACING.xs, width: TILE_WIDTH, maxWidth: '100%', marginTop: 6, marginBottom: 2 },
 });

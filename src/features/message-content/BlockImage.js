@@ -35,6 +35,7 @@ function FittedImage({ sizeKey, uri, image, onError }) {
     <View
       style={[styles.frame, !naturalSize && styles.loadingFrame, fitImage(image, naturalSize, TILE_WIDTH)]}
     >
+      {!naturalSize && <Icon icon={Image01Icon} color="secondaryText" />}
       <Image
         source={uri}
         accessibilityLabel={image.altText}
@@ -114,7 +115,7 @@ export function BlockImage({ image, messageId, attachments, areImagesAllowed, on
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { alignSelf: 'flex-start', maxWidth: '100%', borderRadius: RADII.sm, overflow: 'hidden' },
-  loadingFrame: { backgroundColor: colors.hovered },
+  loadingFrame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background },
   image: { position: 'absolute', inset: 0 },
   pixel: { width: 1, height: 1, opacity: 0 },
   tile: { width: TILE_WIDTH },

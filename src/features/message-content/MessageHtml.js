@@ -5,7 +5,7 @@ import { useInlineDataUris } from './inlineImages';
 import { useOpenLink } from './useOpenLink';
 import { buildHtmlDocument } from '../../domain/content/htmlDocument';
 import { findLinkText } from '../../domain/content/links';
-import { useColorSchemeName } from '../../ui/theme';
+import { useColors, useColorSchemeName } from '../../ui/theme';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Fills its parent with the markup of designed mail. Give each message's instance its own `key`. */
@@ -13,11 +13,12 @@ export function MessageHtml({ message, body, areImagesAllowed, isPreview }) {
   const { t } = useTranslation('content');
   const { HtmlView } = useRuntime().services;
   const openLink = useOpenLink();
-  const isDark = useColorSchemeName() === 'dark';
+  const { background } = useColors();
+  const darkBackground = useColorSchemeName() === 'dark' ? background : undefined;
   const partUris = useInlineDataUris(message.id, body);
   const html = useMemo(
-    () => buildHtmlDocument(body, { areImagesAllowed, partUris, isDark }),
-    [body, areImagesAllowed, partUris, isDark],
+    () => buildHtmlDocument(body, { areImagesAllowed, partUris, darkBackground }),
+    [body, areImagesAllowed, partUris, darkBackground],
   );
   return (
     <HtmlView

@@ -12,12 +12,13 @@ import { findHostMismatch, groupSpansByLink } from '../../domain/content/links';
 import { MONOSPACE_STYLE } from '../../ui/monospace';
 import { showMenu } from '../../ui/overlays/overlayStore';
 import { useColors } from '../../ui/theme';
+import { Highlights } from '../search/Highlights';
 
 function renderSpan({ text, styles: styleNames }, index) {
-  if (styleNames.length === 0) return text;
+  if (styleNames.length === 0) return <Highlights key={index} text={text} />;
   return (
     <NativeText key={index} style={styleNames.map((name) => styles[name])}>
-      {text}
+      <Highlights text={text} />
     </NativeText>
   );
 }
