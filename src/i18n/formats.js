@@ -25,6 +25,25 @@ export function formatTime(date) {
   return formatDate(date, { hour: 'numeric', minute: '2-digit', ...clock });
 }
 
+/** Formats a full `hour` from 0 to 23 as "15:00" or "3 PM". */
+export function formatHour(hour) {
+  return formatTime(new Date(2000, 0, 1, hour)).replace(/:00(?=\s)/, '');
+}
+
+/**
+ * Formats a date with its weekday, and with its year unless that is the current one.
+ * @param {'long' | 'short'} width
+ */
+export function formatWeekdayDate(date, width = 'short') {
+  const year = moment(date).isSame(moment(), 'year') ? undefined : 'numeric';
+  return formatDate(date, { weekday: width, day: 'numeric', month: width, year });
+}
+
+/** Sunday is 0. A device that reports no first weekday gets Monday, as in ISO 8601. */
+export function getFirstWeekday() {
+  return getFormatLocale().firstWeekday ?? 1;
+}
+
 export function formatDateTime(date) {
   return `${formatDate(date, { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' })}, ${formatTime(date)}`;
 }
