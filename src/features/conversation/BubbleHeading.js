@@ -5,6 +5,7 @@ import { getSenderName } from './messageLabels';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
+import { Highlights } from '../search/Highlights';
 
 export function BubbleHeading({ message, subject, hasSenderName, isPrivate }) {
   const { t } = useTranslation('conversation');
@@ -29,7 +30,7 @@ export function BubbleHeading({ message, subject, hasSenderName, isPrivate }) {
       )}
       {subject !== '' && (
         <Text variant="subtitle" color={message.isOutgoing ? 'onAccent' : 'text'} numberOfLines={4}>
-          {subject}
+          <Highlights text={subject} />
         </Text>
       )}
     </>

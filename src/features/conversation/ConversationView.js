@@ -16,7 +16,9 @@ import { useReadMarking } from './useReadMarking';
 import { ErrorState } from '../../ui/EmptyState';
 import { useHeaderHeight } from '../../ui/Header';
 import { ReplyBar } from '../composer/ReplyBar';
+import { useNotificationSuppression } from '../notifications/useNotificationSuppression';
 import { ConversationSearch } from '../search/ConversationSearch';
+import { SearchPhrasesContext } from '../search/Highlights';
 import { useConversationSearch } from '../search/useConversationSearch';
 import { useConversationActions } from '../triage/useConversationActions';
 
@@ -47,6 +49,7 @@ export function ConversationView({ target, onClose }) {
     ? [search.menuItem, ...getFeedMenuItems(feed.conversation, target.visibility, onClose)]
     : [];
   useReadMarking(feed);
+  useNotificationSuppression(hasReplyBar ? feed?.conversation.id : null);
   useConversationTracking(feed, onClose);
 
   return (
@@ -75,15 +78,17 @@ export function ConversationView({ target, onClose }) {
         ))}
       {feed && (
         <MessageActionsContext value={messageActions}>
-          <Feed
-            key={feed.jumpCount}
-            feed={feed}
-            topInset={headerHeight}
-            bottomInset={footerHeight}
-            onStartReached={loadOlderPage}
-            onEndReached={loadNewerPage}
-            onJumpToEnd={() => jumpToMessage(null)}
-          />
+          <SearchPhrasesContext value={search.input.phrases}>
+            <Feed
+              key={feed.jumpCount}
+              feed={feed}
+              topInset={headerHeight}
+              bottomInset={footerHeight}
+              onStartReached={loadOlderPage}
+              onEndReached={loadNewerPage}
+              onJumpToEnd={() => jumpToMessage(null)}
+            />
+          </SearchPhrasesContext>
         </MessageActionsContext>
       )}
       {feed && (

@@ -1,4 +1,4 @@
-import ArrowTurnForwardIcon from '@hugeicons/core-free-icons/ArrowTurnForwardIcon';
+import CornerUpRightIcon from '@hugeicons/core-free-icons/CornerUpRightIcon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
@@ -39,7 +39,7 @@ export function useMessageMenu(message, body, identityAddresses) {
       },
     !isLocal && {
       label: t('menu.forward'),
-      icon: ArrowTurnForwardIcon,
+      icon: CornerUpRightIcon,
       onPress: () => actions.openComposer({ forwardedMessageId: message.id }),
     },
     !isLocal && {
