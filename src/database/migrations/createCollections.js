@@ -27,7 +27,7 @@ CREATE TABLE collections (
   UNIQUE (source_id, remote_id)
 ) STRICT;
 INSERT INTO collections (id, name, color, kinds_json) VALUES
-  (1, '', '#2F6FDE', '["event"]'), (2, '', '#2F6FDE', '["task"]'), (3, '', '#2F6FDE', '["contact"]');
+  (1, '', '#3D8BFF', '["event"]'), (2, '', '#3D8BFF', '["task"]'), (3, '', '#3D8BFF', '["contact"]');
 
 CREATE TABLE collection_objects (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
