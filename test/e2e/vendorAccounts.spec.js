@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addVendorAccount, openSettingsPage, submitPassword, waitUntilFormCloses } from './pages/accounts';
-import { getConversationRow } from './pages/conversationList';
+import { chooseListMenuItem, getConversationRow } from './pages/conversationList';
 import { readDeviceStorage } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
@@ -49,7 +49,7 @@ test('a 401 shows the re-login banner until the user signs in', async ({ page, s
   await addAccountWithMail(page, stack, standInAccount);
 
   await stack.setStandInFault(standInAccount, '401');
-  await page.reload();
+  await chooseListMenuItem(page, 'Refresh');
   await expect(page.getByRole('alert')).toContainText('Signed out');
   await expect(getConversationRow(page, SENDER_NAME)).toBeVisible();
 
@@ -66,7 +66,7 @@ for (const fault of ['500', 'hang']) {
     await addAccountWithMail(page, stack, standInAccount);
 
     await stack.setStandInFault(standInAccount, fault);
-    await page.reload();
+    await chooseListMenuItem(page, 'Refresh');
     await expect(page.getByText('Server unreachable')).toBeVisible({ timeout: HANG_TIMEOUT_MS });
     await expect(getConversationRow(page, SENDER_NAME)).toBeVisible();
 
