@@ -42,7 +42,7 @@ async function buildEntryQuery(connection, view) {
 }
 
 /** Spam contributes no correspondent names, so an unknown sender is named by the row's own message. */
-function applySenderName(row) {
+export function applySenderName(row) {
   const participants = row.participants.map((person) =>
     person.name === '' && person.email === row.sender?.email ? { ...person, name: row.sender.name } : person,
   );
@@ -59,7 +59,7 @@ export async function listConversationRows(connection, view, limit) {
     `SELECT conversations.id, conversations.account_id, conversations.participant_key, state, is_pinned, is_muted,
        conversations.receiving_address, color, entry.unread_count, message_id, date, is_outgoing,
        has_attachments, has_body, snippet, headers_json -> 'sender' AS sender_json,
-       headers_json ->> 'subject' AS subject
+       headers_json ->> 'subject' AS subject, headers_json ->> 'isBulk' AS is_bulk
      FROM (${sql} LIMIT ?) AS entry
        CROSS JOIN conversations ON conversations.id = entry.conversation_id
        CROSS JOIN messages ON messages.id = message_id

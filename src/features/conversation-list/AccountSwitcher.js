@@ -64,6 +64,7 @@ export function AccountSwitcher() {
     <FloatingSurface style={styles.surface}>
       <Touchable
         aria-label={t('switchAccount', { account: label })}
+        testID="account-switcher"
         onPress={showAccountMenu}
         style={styles.button}
       >

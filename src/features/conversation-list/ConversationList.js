@@ -13,6 +13,7 @@ import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset, useIsWideLayout } from '../../ui/layout';
 import { useColors } from '../../ui/theme';
 import { useOpenConversationStore } from '../conversation/useOpenConversation';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 
 // FlashList would otherwise follow the first row, and hide a conversation that arrives above it.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
@@ -57,6 +58,7 @@ export function ConversationList({ list, headerHeight }) {
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
+      ListHeaderComponent={view.kind === 'main' ? NotificationPrompt : null}
       ListEmptyComponent={<ListPlaceholder list={list} />}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={2}

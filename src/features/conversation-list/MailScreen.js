@@ -7,6 +7,7 @@ import { FolderTabs } from './FolderTabs';
 import { ListMenuButton } from './ListMenuButton';
 import { ListLayout } from './ListLayout';
 import { useConversationList } from './useConversationList';
+import { useListSearch } from './useListSearch';
 import { useNavigationItems } from './useNavigationItems';
 import { useSelectedAccountId } from './useSelectedAccountId';
 import { FloatingActionButton } from '../../ui/FloatingActionButton';
@@ -22,11 +23,13 @@ export function MailScreen() {
   const folderId = folders?.some(({ id }) => id === selectedFolderId) ? selectedFolderId : null;
   const view = useMemo(() => ({ kind: 'main', accountId, folderId }), [accountId, folderId]);
   const list = useConversationList(view);
+  const { searchButton, search } = useListSearch(view);
   const navigationItems = useNavigationItems(accountId);
 
   return (
     <ListLayout
       list={list}
+      search={search}
       floatingAction={
         <FloatingActionButton
           icon={PencilEdit02Icon}
@@ -39,6 +42,7 @@ export function MailScreen() {
         folders && <FolderTabs folders={folders} view={view} onSelectFolder={setSelectedFolderId} />
       }
     >
+      {searchButton}
       <AccountSwitcher />
       <ListMenuButton view={view} items={navigationItems} />
     </ListLayout>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListLayout } from './ListLayout';
 import { ListMenuButton } from './ListMenuButton';
 import { useConversationList } from './useConversationList';
+import { useListSearch } from './useListSearch';
 import { Banner } from '../../ui/Banner';
 import { BackButton, HeaderTitle } from '../../ui/Header';
 import { useConversationActions } from '../triage/useConversationActions';
@@ -13,6 +14,7 @@ export function MailViewScreen({ navigation, route }) {
   const { t } = useTranslation('list');
   const { view, title = t(`titles.${view.kind}`) } = route.params;
   const list = useConversationList(view);
+  const { searchButton, search } = useListSearch(view);
   const { emptyView } = useConversationActions();
   const canBeEmptied = (view.kind === 'spam' || view.kind === 'trash') && list.rows?.length > 0;
   const emptyBanner = canBeEmptied && (
@@ -24,9 +26,10 @@ export function MailViewScreen({ navigation, route }) {
   );
 
   return (
-    <ListLayout list={list} belowHeader={emptyBanner}>
+    <ListLayout list={list} search={search} belowHeader={emptyBanner}>
       <BackButton onPress={navigation.goBack} />
       <HeaderTitle title={title} />
+      {searchButton}
       <ListMenuButton view={view} />
     </ListLayout>
   );

@@ -8,13 +8,18 @@ function getSenderPrefix({ kind, isOutgoing, sender, participants }, t) {
   return isNamedInTitle ? null : `${getShortName(sender)}:`;
 }
 
-/** Returns the second line of a row. The subject substitutes for a snippet that is empty or not loaded. */
+/** The subject substitutes for a missing snippet, and for a newsletter's, which is mostly its masthead. */
+function getPreviewText({ kind, isBulk, subject, snippet }) {
+  return isBulk && kind === 'direct' ? subject || snippet : snippet || subject;
+}
+
+/** Returns the second line of a row. */
 export function getRowPreview(row, t) {
   if (row.draftText) return { prefix: t('row.draftPrefix'), prefixColor: 'dangerText', text: row.draftText };
   return {
     prefix: getSenderPrefix(row, t),
     prefixColor: 'accentText',
-    text: row.snippet || row.subject || t(row.hasAttachments ? 'row.attachment' : 'row.noSubject'),
+    text: getPreviewText(row) || t(row.hasAttachments ? 'row.attachment' : 'row.noSubject'),
   };
 }
 
