@@ -3,10 +3,11 @@ const BANNER_PRIORITY = ['signedOut', 'certificateInvalid', 'offline', 'failed',
 
 /**
  * Returns the one thing to say about an account.
- * @param {import('../sync/mail/mailSync').SyncStatus | undefined} syncStatus
+ * @param {import('../sync/mail/mailSync').SyncStatus & {isLoginRefused: boolean}} [syncStatus]
  */
 export function getAccountStatus(account, syncStatus, isOnline) {
-  if (account.state === 'needsLogin') return 'signedOut';
+  // A refused login reaches `syncStatus` before the account's state is stored and read again.
+  if (account.state === 'needsLogin' || syncStatus?.isLoginRefused) return 'signedOut';
   if (!isOnline) return 'offline';
   if (syncStatus?.error)
     return syncStatus.error.code === 'certificate_invalid' ? 'certificateInvalid' : 'failed';

@@ -8,6 +8,7 @@ const FAILED_BACKFILL = {
 
 test.each([
   ['signedOut', { state: 'needsLogin' }, FAILED_BACKFILL, false],
+  ['signedOut', ACTIVE_ACCOUNT, { ...FAILED_BACKFILL, isLoginRefused: true }, true],
   ['offline', ACTIVE_ACCOUNT, FAILED_BACKFILL, false],
   ['failed', ACTIVE_ACCOUNT, FAILED_BACKFILL, true],
   ['certificateInvalid', ACTIVE_ACCOUNT, { error: { code: 'certificate_invalid' } }, true],

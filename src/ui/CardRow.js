@@ -17,6 +17,7 @@ export function CardRow({
   icon,
   leading,
   title,
+  titleLineCount,
   subtitle,
   subtitleColor = 'secondaryText',
   value,
@@ -30,7 +31,9 @@ export function CardRow({
     <Container onPress={onPress} style={styles.row} {...containerProps}>
       {icon ? <IconTile icon={icon} {...(isDestructive && DESTRUCTIVE_TILE)} /> : leading}
       <View style={styles.texts}>
-        <Text color={isDestructive ? 'dangerText' : 'text'}>{title}</Text>
+        <Text color={isDestructive ? 'dangerText' : 'text'} numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text variant="preview" color={subtitleColor}>
             {subtitle}

@@ -1,7 +1,16 @@
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
 import { addVendorAccount, openSettingsPage, submitPassword, waitUntilFormCloses } from './pages/accounts';
-import { chooseListMenuItem, getConversationRow } from './pages/conversationList';
+import {
+  attachFiles,
+  getSubjectInput,
+  getToInput,
+  openComposer,
+  pressSend,
+  sendReply,
+} from './pages/composer';
+import { chooseListMenuItem, getConversationRow, openConversation } from './pages/conversationList';
 import { readDeviceStorage } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
@@ -45,6 +54,29 @@ test('signing out revokes the token', async ({ page, request, vendorAccount }) =
   await expect.poll(async () => (await request.get(profileUrl, { headers })).status()).toBe(401);
 });
 
+test('two users exchange mail with an attachment, and it appears live', async ({ page, browser, stack }) => {
+  test.slow();
+  const sender = await stack.createVendorAccount({ displayName: SENDER_NAME });
+  const recipient = await stack.createVendorAccount({ displayName: 'Ben Okafor' });
+  const recipientPage = await browser.newPage();
+  await Promise.all([addVendorAccount(page, sender), addVendorAccount(recipientPage, recipient)]);
+
+  await openComposer(page);
+  await getToInput(page).fill(recipient.email);
+  await getSubjectInput(page).fill('Packing list');
+  await attachFiles(page, [
+    { name: 'packing.txt', mimeType: 'text/plain', buffer: Buffer.from('Rope and chalk') },
+  ]);
+  await pressSend(page);
+  await openConversation(recipientPage, SENDER_NAME);
+  await sendReply(recipientPage, 'All packed');
+  await recipientPage.getByRole('button', { name: /^packing\.txt/ }).click();
+
+  await expect(recipientPage.getByText('Rope and chalk')).toBeVisible();
+  await expect(getConversationRow(page, recipient.displayName)).toContainText('All packed');
+  await recipientPage.close();
+});
+
 test('a 401 shows the re-login banner until the user signs in', async ({ page, stack, standInAccount }) => {
   await addAccountWithMail(page, stack, standInAccount);
 
@@ -61,7 +93,11 @@ test('a 401 shows the re-login banner until the user signs in', async ({ page, s
 });
 
 for (const fault of ['500', 'hang']) {
-  test(`a ${fault} shows "Server unreachable" above the cached mail`, async ({ page, stack, standInAccount }) => {
+  test(`a ${fault} shows "Server unreachable" above the cached mail`, async ({
+    page,
+    stack,
+    standInAccount,
+  }) => {
     test.slow(fault === 'hang');
     await addAccountWithMail(page, stack, standInAccount);
 

@@ -24,6 +24,7 @@ export function AccountRow({ accountId, onPress }) {
         <CardRow
           leading={<Avatar name={entry.account.email} size={36} />}
           title={entry.account.email}
+          titleLineCount={1}
           subtitle={entry.label}
           subtitleColor={entry.isFailure ? 'dangerText' : 'secondaryText'}
           trailing={isSignedOut ? null : undefined}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAccounts } from './useAccounts';
+import { isLoginError } from '../../api/ApiError';
 import { getAccountStatus } from '../../domain/accountStatus';
 import { describeError } from '../../i18n/describeError';
 import { useIsOnline, useRuntime } from '../runtime/RuntimeContext';
@@ -16,7 +17,8 @@ export function useAccountStatuses() {
   const isOnline = useIsOnline();
   return accounts.map((account) => {
     const syncStatus = syncStatuses[account.id];
-    const status = getAccountStatus(account, syncStatus, isOnline);
+    const isLoginRefused = Boolean(syncStatus?.error) && isLoginError(syncStatus.error);
+    const status = getAccountStatus(account, { ...syncStatus, isLoginRefused }, isOnline);
     const hasError = ERROR_STATUSES.includes(status);
     const label = hasError ? describeError(syncStatus.error).title : t(`status.${status}`);
     return { ...syncStatus, account, status, label, isFailure: hasError || status === 'signedOut' };

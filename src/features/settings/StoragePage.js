@@ -1,4 +1,4 @@
-import DatabaseIcon from '@hugeicons/core-free-icons/DatabaseIcon';
+import HardDriveIcon from '@hugeicons/core-free-icons/HardDriveIcon';
 import Download04Icon from '@hugeicons/core-free-icons/Download04Icon';
 import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { ListSkeleton } from '../../ui/Skeleton';
 
 export function StorageRow({ onPress }) {
   const { t } = useTranslation('settings');
-  return <CardRow icon={DatabaseIcon} title={t('storage.title')} onPress={onPress} />;
+  return <CardRow icon={HardDriveIcon} title={t('storage.title')} onPress={onPress} />;
 }
 
 function StorageUse() {
@@ -27,7 +27,7 @@ function StorageUse() {
   return (
     <>
       <EmptyState
-        icon={DatabaseIcon}
+        icon={HardDriveIcon}
         title={formatByteCount(databaseUse.byteCount + downloadByteCount)}
         message={t('total')}
       />
