@@ -14,6 +14,7 @@ import ICAL from 'ical.js';
 
 const BOUNDARY_PATTERN = /^(BEGIN|END):\s*([\w-]+)\s*$/i;
 const CALENDAR_CHILD_NAMES = ['VEVENT', 'VTODO', 'VJOURNAL', 'VFREEBUSY', 'VTIMEZONE'];
+const STANDARD_NAMES = [...CALENDAR_CHILD_NAMES, 'VALARM'];
 const MAX_DEPTH = 8;
 
 /** `code` is a key of the `errors` catalog. */
@@ -75,8 +76,10 @@ export function parseCalendars(text) {
   }
 
   function closeComponent(name) {
-    const index = openComponents.findLastIndex((component) => component.name === name);
-    if (index === -1) return;
+    const namedIndex = openComponents.findLastIndex((component) => component.name === name);
+    if (namedIndex === -1 && (openComponents.length < 2 || STANDARD_NAMES.includes(name))) return;
+    // A misspelled END line closes the innermost component.
+    const index = namedIndex === -1 ? openComponents.length - 1 : namedIndex;
     openComponents[index].isTruncated = false;
     openComponents.length = index;
   }

@@ -6,6 +6,7 @@ import { parseWallTime } from './wallTime';
 
 /**
  * @typedef {object} Rule An RRULE. Each BY part that it has is a list of numbers under its lower-case name.
+ * @property {string} text
  * @property {string} freq
  * @property {number} interval
  * @property {number} weekStart Sunday is 0.
@@ -45,6 +46,7 @@ function parseRule(value) {
   if (!parts.freq || (parts.until && !until))
     throw new CalendarError('calendar_rule_invalid', `RRULE "${value}" has no FREQ or an invalid UNTIL.`);
   const rule = {
+    text: value,
     freq: parts.freq,
     interval: parts.interval ?? 1,
     weekStart: (parts.wkst ?? ICAL.Time.MONDAY) - ICAL.Time.SUNDAY,

@@ -28,16 +28,17 @@ export function getTime(component, name, calendar) {
 }
 
 /** Returns the Property of a Time. */
-export function formatTimeProperty({ wallTime, isDate, zone }) {
+export function formatTimeProperty({ wallTime, isDate, zone }, parameters = {}) {
   const value = formatWallTime(wallTime, isDate);
-  if (isDate) return { value, type: 'date' };
-  if (zone?.id) return { value, parameters: { tzid: zone.id } };
-  return { value: zone ? `${value}Z` : value };
+  if (isDate) return { value, parameters, type: 'date' };
+  if (zone?.id) return { value, parameters: { ...parameters, tzid: zone.id } };
+  return { value: zone ? `${value}Z` : value, parameters };
 }
 
-/** A null `time` removes the property. */
+/** Keeps the parameters other than TZID. A null `time` removes the property. */
 export function setTime(component, name, time) {
-  setProperties(component, name, time ? [formatTimeProperty(time)] : []);
+  const { tzid, ...parameters } = getProperty(component, name)?.parameters ?? {};
+  setProperties(component, name, time ? [formatTimeProperty(time, parameters)] : []);
 }
 
 export function setUtcTime(component, name, instant) {
@@ -47,7 +48,7 @@ export function setUtcTime(component, name, instant) {
 /** Returns `{wallMs, exactMs}`, or null for an invalid value. RFC 5545 section 3.3.6: only days follow the clock. */
 export function parseDuration(value) {
   const text = value.trim().toUpperCase();
-  if (!/^[+-]?P(T?\d{1,9}[WDHMS])+T?$/.test(text)) return null;
+  if (!/^[+-]?P(\d{1,5}[WD]|T?\d{1,9}[HMS])+T?$/.test(text)) return null;
   const duration = ICAL.Duration.fromString(text);
   const wallMs = (duration.isNegative ? -1 : 1) * (duration.weeks * 7 + duration.days) * DAY_MS;
   return { wallMs, exactMs: duration.toSeconds() * SECOND_MS - wallMs };

@@ -1,0 +1,41 @@
+import { createEventText, deleteOccurrences, editEvent, readEventDetails } from '../../domain/calendar/eventEdits';
+import { getCollection, listCollections } from '../collections/collections';
+import { deleteObject, getObject, saveObject } from '../collections/objects';
+
+/** Returns the calendar for a new event: `preferredId` if that is writable and shown, or else the first that is. */
+export async function getDefaultCalendar(connection, preferredId) {
+  const calendars = (await listCollections(connection, 'event')).filter(({ isReadOnly }) => !isReadOnly);
+  const shownCalendars = calendars.filter(({ isHidden }) => !isHidden);
+  return shownCalendars.find(({ id }) => id === preferredId) ?? shownCalendars[0] ?? calendars[0];
+}
+
+/** Returns the result of `readEventDetails` with `object` and `collection`, or null for a deleted occurrence. */
+export async function getEventDetails(connection, { objectId, recurrenceId }) {
+  const object = await getObject(connection, objectId);
+  const details = object?.kind === 'event' ? readEventDetails(object.text, recurrenceId) : null;
+  return details && { ...details, object, collection: await getCollection(connection, object.collectionId) };
+}
+
+/**
+ * Applies `changes` to the current text of `target` (`{objectId, recurrenceId}`), so that a sync during the
+ * edit is kept. Without a target, or when it was deleted meanwhile, creates an event from `values`.
+ */
+export async function saveEvent(connection, { target, scope, values, changes, url, uid, now }) {
+  const { collectionId } = values;
+  const details = target && (await getEventDetails(connection, target));
+  if (!details) return saveObject(connection, { collectionId, kind: 'event', text: createEventText(values, { uid, now, url }) });
+  const { object, occurrence } = details;
+  const { text, earlierText } = editEvent(object.text, { recurrenceId: occurrence.recurrenceId, scope, changes, uid, now });
+  if (!earlierText) return saveObject(connection, { ...object, collectionId, text });
+  await saveObject(connection, { ...object, text: earlierText });
+  return saveObject(connection, { collectionId, kind: 'event', text });
+}
+
+/** Returns the object as it was, which `saveObject` accepts to undo the deletion. */
+export async function deleteEvent(connection, { objectId, recurrenceId, scope, now }) {
+  const object = await getObject(connection, objectId);
+  const text = object && deleteOccurrences(object.text, { recurrenceId, scope, now });
+  if (text) await saveObject(connection, { ...object, text });
+  else await deleteObject(connection, objectId);
+  return object;
+}

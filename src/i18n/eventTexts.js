@@ -1,0 +1,65 @@
+import moment from 'moment';
+
+import { formatDate, formatTime, formatWeekdayDate, getFirstWeekday } from './formats';
+import { i18n } from './index';
+
+const MINUTES_BY_UNIT = { weeks: 7 * 24 * 60, days: 24 * 60, hours: 60, minutes: 1 };
+const WORKING_WEEKDAYS = '1,2,3,4,5';
+
+const translate = (key, options) => i18n.t(`calendar:${key}`, options);
+
+export function getEventTitle({ title }) {
+  return title.trim() || translate('untitled');
+}
+
+/** Lists the weekdays in the order of the locale. Sunday is 0. */
+export function listWeekdays() {
+  return Array.from({ length: 7 }, (_, index) => (getFirstWeekday() + index) % 7);
+}
+
+/** @param {'long' | 'short' | 'narrow'} width */
+export function formatWeekday(weekday, width) {
+  // 2 January 2000 was a Sunday.
+  return formatDate(new Date(2000, 0, 2 + weekday, 12), { weekday: width });
+}
+
+/** Formats the day and the time of day of an occurrence, as in "Thu 14 Jan, 10:00 – 11:00". */
+export function formatOccurrenceTime({ start, end, isAllDay }, width = 'short') {
+  const [firstDay, lastDay] = [start, Math.max(start, end - 1)].map((time) => formatWeekdayDate(time, width));
+  if (isAllDay) return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
+  if (firstDay === lastDay) return `${firstDay}, ${formatTimeRange({ start, end })}`;
+  return `${firstDay}, ${formatTime(start)} – ${formatWeekdayDate(end, width)}, ${formatTime(end)}`;
+}
+
+export function formatTimeRange({ start, end }) {
+  return start === end ? formatTime(start) : `${formatTime(start)} – ${formatTime(end)}`;
+}
+
+/** @param {import('../domain/calendar/repeat').Repeat} repeat */
+export function describeRepeat({ frequency, interval, weekdays }) {
+  if (frequency === 'none') return '';
+  if (frequency === 'custom') return translate('repeat.repeats');
+  if (interval === 1 && weekdays.join() === WORKING_WEEKDAYS) return translate('repeat.everyWeekday');
+  const period = interval === 1 ? translate(`repeat.frequencies.${frequency}`) : translate(`repeat.intervals.${frequency}`, { count: interval });
+  const names = listWeekdays().flatMap((weekday) => (weekdays.includes(weekday) ? formatWeekday(weekday, 'short') : []));
+  return names.length > 0 ? `${period}: ${names.join(', ')}` : period;
+}
+
+/** Returns '' for a series without an end. */
+export function describeRepeatEnd({ untilDate, count }) {
+  if (untilDate) return translate('repeat.until', { date: formatWeekdayDate(moment(untilDate).valueOf()) });
+  return count ? translate('repeat.times', { count }) : '';
+}
+
+export function describeReminder(minutes, isAllDay) {
+  if (minutes === null) return translate('reminder.none');
+  if (isAllDay && minutes > -MINUTES_BY_UNIT.days) {
+    const count = Math.ceil(minutes / MINUTES_BY_UNIT.days);
+    const time = formatTime(new Date(2000, 0, 1, 0, count * MINUTES_BY_UNIT.days - minutes));
+    return count > 0 ? translate('reminder.daysBeforeAt', { count, time }) : translate('reminder.sameDayAt', { time });
+  }
+  if (minutes === 0) return translate('reminder.atStart');
+  if (minutes < 0) return translate('reminder.minutesAfter', { count: -minutes });
+  const [unit, unitMinutes] = Object.entries(MINUTES_BY_UNIT).find(([, size]) => minutes % size === 0);
+  return translate(`reminder.${unit}Before`, { count: minutes / unitMinutes });
+}

@@ -1,0 +1,71 @@
+import { listReminders } from '../../database/calendar/occurrences';
+import { ALL_TABLES } from '../../database/createDatabase';
+import { i18n } from '../../i18n';
+import { formatOccurrenceTime, getEventTitle } from '../../i18n/eventTexts';
+import { createSerialTask } from '../serialTask';
+
+// iOS keeps at most 64 pending notifications.
+const MAX_REMINDER_COUNT = 50;
+const OBSERVED_TABLES = ['event_series', 'collections'];
+// Any deletion counts as a change of every table, and a mail sync deletes often.
+const DELETION_DELAY_MS = 1000;
+const REFILL_INTERVAL_MS = 15 * 60 * 1000;
+
+function buildNotification({ objectId, time, occurrence }) {
+  const { event, recurrenceId } = occurrence;
+  return {
+    id: `reminder:${objectId}:${recurrenceId}:${time}`,
+    channel: 'reminders',
+    title: getEventTitle(event),
+    body: [formatOccurrenceTime(occurrence), event.location].filter(Boolean).join('\n'),
+    time,
+    target: { kind: 'event', objectId, recurrenceId },
+  };
+}
+
+/** Returns the function that makes the scheduled notifications match the soonest reminders. */
+export function createReminderScheduler({ database, services: { notifications } }) {
+  return createSerialTask(async () => {
+    // iOS refuses to schedule without the permission.
+    if ((await notifications.getPermission()) !== 'granted') return;
+    const now = Date.now();
+    const reminders = await database.read((connection) => listReminders(connection, now, MAX_REMINDER_COUNT));
+    const missingById = new Map(reminders.map(buildNotification).map((notification) => [notification.id, notification]));
+    for (const { id, channel, title, body, time } of await notifications.listScheduled()) {
+      const expected = missingById.get(id);
+      if (expected?.title === title && expected.body === body) missingById.delete(id);
+      // Without exact alarms Android delivers late, so an overdue reminder can still be waiting.
+      else if (channel === 'reminders' && time > now) await notifications.cancelScheduled(id);
+    }
+    for (const notification of missingById.values()) await notifications.scheduleNotification(notification);
+  });
+}
+
+/** A foreground task that reschedules the reminders after every change. Returns the function that stops it. */
+export function startReminderScheduling({ database, events, scheduleReminders }) {
+  let deletionTimer = null;
+
+  function requestScheduling() {
+    clearTimeout(deletionTimer);
+    deletionTimer = null;
+    return scheduleReminders().catch((error) => console.error('Scheduling reminders failed.', error));
+  }
+
+  function handleCommit(tables) {
+    if (OBSERVED_TABLES.some((table) => tables.has(table))) requestScheduling();
+    else if (tables.has(ALL_TABLES)) deletionTimer ??= setTimeout(requestScheduling, DELETION_DELAY_MS);
+  }
+
+  requestScheduling();
+  i18n.on('languageChanged', requestScheduling);
+  const refillTimer = setInterval(requestScheduling, REFILL_INTERVAL_MS);
+  const unsubscribeFromDatabase = database.subscribe(handleCommit);
+  const unsubscribeFromEvents = events.subscribe('notificationPermissionChanged', requestScheduling);
+  return function stopScheduling() {
+    i18n.off('languageChanged', requestScheduling);
+    clearInterval(refillTimer);
+    unsubscribeFromDatabase();
+    unsubscribeFromEvents();
+    if (deletionTimer) requestScheduling();
+  };
+}
