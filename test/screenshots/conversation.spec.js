@@ -31,6 +31,7 @@ test('conversation', async ({ page, demoAccount, capture }) => {
   await leaveConversation(page);
   await openConversation(page, /^Noor, Theo/);
   await expect(getBubble(page, 'Cake?')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await capture('conversation-group');
 
   await openBubbleMenu(page, 'Adding Callum');

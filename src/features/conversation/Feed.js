@@ -27,11 +27,24 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
   const [initialScrollIndex] = useState(startIndex >= 0 ? startIndex : messageIds.length - 1);
-  const { isFarFromEnd, pinToEnd, releasePin, restorePin, scrollProps } = useFeedScroll(listRef, startIndex);
-  const isNearEnd = !isFarFromEnd && !hasNewerMessages;
+  const { isFarFromEnd, pinToEnd, releasePin, restorePin, scrollProps } = useFeedScroll(
+    listRef,
+    startIndex,
+    hasNewerMessages,
+  );
   const scrollToEnd = hasNewerMessages ? onJumpToEnd : pinToEnd;
 
-  useChangeEffect(latestMessage.id, () => (isNearEnd || latestMessage.isLocal) && scrollToEnd());
+  function followLatestMessage() {
+    if (!isFarFromEnd) {
+      // The message is outside the window when earlier arrivals have filled it.
+      onEndReached();
+      pinToEnd();
+    } else if (latestMessage.isLocal) {
+      scrollToEnd();
+    }
+  }
+
+  useChangeEffect(latestMessage.id, followLatestMessage);
   useChangeEffect(bottomInset, restorePin);
 
   function renderRow({ item: messageId, index }) {
@@ -75,7 +88,9 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           {...scrollProps}
         />
       </View>
-      {!isNearEnd && <JumpButton feed={feed} bottom={bottomInset} onPress={scrollToEnd} />}
+      {(isFarFromEnd || hasNewerMessages) && (
+        <JumpButton feed={feed} bottom={bottomInset} onPress={scrollToEnd} />
+      )}
     </>
   );
 }

@@ -6,9 +6,9 @@ const NEAR_END_DISTANCE = 200;
 
 /**
  * Keeps a feed's position while its content changes size. Until the user scrolls or touches the feed, it is
- * pinned to the row at `startIndex`. It is pinned to its end whenever the user reaches that.
+ * pinned to the row at `startIndex`. It is pinned to its end whenever the user reaches the latest message.
  */
-export function useFeedScroll(listRef, startIndex) {
+export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
   const isMotionReduced = useReducedMotion();
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   /** @type {React.RefObject<{edge: 'start' | 'end', isAnimated?: boolean} | null>} */
@@ -50,7 +50,7 @@ export function useFeedScroll(listRef, startIndex) {
     const endDistance = computeEndDistance(contentSize.height, contentOffset.y);
     // An event with a new content height comes from the list's own offset correction, not from the user.
     if (contentSize.height === previous.contentHeight && contentOffset.y !== previous.offset) {
-      if (endDistance <= END_TOLERANCE) pinRef.current = { edge: 'end' };
+      if (endDistance <= END_TOLERANCE && !hasNewerMessages) pinRef.current = { edge: 'end' };
       else if (pinRef.current?.edge === 'start' || contentOffset.y < previous.offset) releasePin();
     }
     updateEndDistance(endDistance);

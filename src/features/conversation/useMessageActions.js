@@ -1,16 +1,24 @@
 import { useMemo } from 'react';
 
 import { enqueueFlagChange } from '../../database/messageStates';
+import { i18n } from '../../i18n';
+import { showToast } from '../../ui/overlays/overlayStore';
 import { useOpenComposer } from '../composer/useOpenComposer';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useConversationActions } from '../triage/useConversationActions';
+
+/** A bubble shows its star, but not that it is unread. */
+function confirmFlagChange(_result, { flag, isSet }) {
+  if (flag === 'seen' && !isSet) showToast({ message: i18n.t('conversation:markedUnread') });
+}
 
 /** Returns the handlers behind the menu of a bubble. The result keeps its identity while the arguments do. */
 export function useMessageActions({ selectReply, showDetails }) {
   const openComposer = useOpenComposer();
   const { deleteMessage } = useConversationActions();
-  const { mutate: setFlag } = useDatabaseMutation((connection, { message, flag, isSet }) =>
-    enqueueFlagChange(connection, [message.id], flag, isSet),
+  const { mutate: setFlag } = useDatabaseMutation(
+    (connection, { message, flag, isSet }) => enqueueFlagChange(connection, [message.id], flag, isSet),
+    { onSuccess: confirmFlagChange },
   );
   return useMemo(
     () => ({ selectReply, showDetails, openComposer, setFlag, deleteMessage }),
