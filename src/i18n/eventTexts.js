@@ -23,6 +23,22 @@ export function formatWeekday(weekday, width) {
   return formatDate(new Date(2000, 0, 2 + weekday, 12), { weekday: width });
 }
 
+/** Russian month names are lower case, also where they stand alone. */
+export function formatMonthName(day) {
+  return formatDate(day, { month: 'long' }).replace(/^./, (letter) => letter.toUpperCase());
+}
+
+/** Formats "11–17 January" or "25 Jan – 3 Feb". Hermes has no Intl.DateTimeFormat#formatRange. */
+export function formatDayRange(firstDay, lastDay) {
+  const year = moment(lastDay).isSame(moment(), 'year') ? undefined : 'numeric';
+  const shortDate = { day: 'numeric', month: 'short' };
+  if (!moment(firstDay).isSame(lastDay, 'month'))
+    return `${formatDate(firstDay, shortDate)} – ${formatDate(lastDay, { ...shortDate, year })}`;
+  const [first, last] = [firstDay, lastDay].map((day) => moment(day).date());
+  const lastDate = formatDate(lastDay, year ? { ...shortDate, year } : { day: 'numeric', month: 'long' });
+  return lastDate.replace(new RegExp(`\\b${last}\\b`), translate('dayRange', { first, last }));
+}
+
 /** Formats the day and the time of day of an occurrence, as in "Thu 14 Jan, 10:00 – 11:00". */
 export function formatOccurrenceTime({ start, end, isAllDay }, width = 'short') {
   const [firstDay, lastDay] = [start, Math.max(start, end - 1)].map((time) => formatWeekdayDate(time, width));

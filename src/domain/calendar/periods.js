@@ -1,6 +1,7 @@
 /** Days and periods in the zone of the device. A day is the instant of its midnight. */
 import moment from 'moment';
 
+import { overlapsRange } from './occurrences';
 import { getWeekStart } from '../icalendar/ruleDays';
 import { DAY_MS, floorToUnit, WEEK_MS } from '../icalendar/wallTime';
 import { convertToInstant, convertToWallTime } from '../icalendar/zones';
@@ -30,6 +31,16 @@ export function listGridDays(day, view, firstWeekday) {
   const [firstWeek, lastWeek] = bounds.map((time) => getWeekStart(getWallDay(time.valueOf()), firstWeekday));
   const dayCount = (lastWeek + WEEK_MS - firstWeek) / DAY_MS;
   return Array.from({ length: dayCount }, (_, index) => convertToInstant(firstWeek + index * DAY_MS, null));
+}
+
+/** Returns a Map from each of `days` to the occurrences that overlap it. */
+export function groupByDay(occurrences, days) {
+  return new Map(
+    days.map((day) => {
+      const nextDay = getNextDay(day);
+      return [day, occurrences.filter((occurrence) => overlapsRange(occurrence, day, nextDay))];
+    }),
+  );
 }
 
 /** Returns the sorted wall days from `from` to `to` that one of `spans` (`{start, end}` instants) touches. */

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { CalendarHeader } from './CalendarHeader';
+import { useCalendarNavigation } from './useCalendarNavigation';
+import { useCurrentTime } from './useCurrentTime';
+import { useNewEventAction } from './useNewEventAction';
+import { usePeriodSwipe } from './usePeriodSwipe';
+import { MonthView } from './views/MonthView';
+import { WeekView } from './views/WeekView';
+import { YearView } from './views/YearView';
+import { addPeriods, getDay } from '../../domain/calendar/periods';
+import { Button } from '../../ui/Button';
+import { FloatingActionButton } from '../../ui/FloatingActionButton';
+import { useHeaderHeight } from '../../ui/Header';
+import { useBottomInset, useIsWideLayout } from '../../ui/layout';
+import { useSetting } from '../runtime/RuntimeContext';
+
+const VIEW_COMPONENTS = { week: WeekView, month: MonthView, year: YearView };
+const FLOATING_MARGIN = 18;
+
+export function CalendarScreen() {
+  const { t } = useTranslation();
+  const [headerHeight, setHeaderHeight] = useHeaderHeight();
+  const bottom = useBottomInset() + FLOATING_MARGIN;
+  const isWideLayout = useIsWideLayout();
+  const [view, setView] = useSetting('calendarView');
+  const today = getDay(useCurrentTime());
+  // Null follows today, also across midnight.
+  const [selectedDay, setSelectedDay] = useState(null);
+  const day = selectedDay ?? today;
+  const { openDay, openEvent, createEvent } = useCalendarNavigation();
+  const newEventAction = useNewEventAction(day);
+  const { gesture, animatedStyle, stepPeriod, guardPress } = usePeriodSwipe((direction) =>
+    setSelectedDay((previousDay) => addPeriods(previousDay ?? today, view, direction)),
+  );
+  const showToday = () => setSelectedDay(null);
+  const ViewComponent = VIEW_COMPONENTS[view];
+
+  function openMonth(dayOfMonth) {
+    setSelectedDay(dayOfMonth);
+    setView('month');
+  }
+
+  return (
+    <View style={styles.screen}>
+      <CalendarHeader
+        view={view}
+        day={day}
+        onChangeView={setView}
+        onSelectDay={setSelectedDay}
+        onStep={stepPeriod}
+        onShowToday={showToday}
+        onHeightChange={setHeaderHeight}
+      />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View testID={`calendar-${view}`} style={[styles.screen, animatedStyle]}>
+          <ViewComponent
+            day={day}
+            today={today}
+            topInset={headerHeight}
+            onSelectDay={guardPress(setSelectedDay)}
+            onOpenDay={guardPress(openDay)}
+            onOpenMonth={guardPress(openMonth)}
+            onOpenEvent={guardPress(openEvent)}
+            onCreateEvent={guardPress(createEvent)}
+          />
+        </Animated.View>
+      </GestureDetector>
+      {!isWideLayout && day !== today && (
+        <Button variant="secondary" isCompact label={t('today')} onPress={showToday} style={[styles.todayButton, { bottom }]} />
+      )}
+      <FloatingActionButton {...newEventAction} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  todayButton: { position: 'absolute', left: FLOATING_MARGIN },
+});

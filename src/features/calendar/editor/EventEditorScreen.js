@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReminderCard } from './ReminderCard';
+import { RepeatCard } from './RepeatCard';
+import { useEventForm } from './useEventForm';
+import { prepareEditor } from '../../../database/calendar/events';
+import { moveStart, switchAllDay } from '../../../domain/calendar/eventValues';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { ErrorState } from '../../../ui/EmptyState';
+import { Page } from '../../../ui/Page';
+import { DateTimeRow } from '../../../ui/pickers/DateTimeRow';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { FormTextField } from '../../../ui/TextField';
+import { TextSkeleton } from '../../../ui/TextSkeleton';
+import { useDatabaseQuery } from '../../runtime/queries';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { CollectionRow } from '../../sources/CollectionRow';
+import { MessageLinkCard } from '../../sources/MessageLinkCard';
+import { ObjectSyncNotice } from '../../sources/ObjectSyncNotice';
+import { MissingEvent } from '../EventScreen';
+
+function EventForm({ source, ...pageProps }) {
+  const { t } = useTranslation('calendar');
+  const { control, values, errors, updateValues, submitForm, isSaving } = useEventForm(source);
+  const { start, end, isAllDay } = values;
+  return (
+    <Page {...pageProps} actions={<Button isCompact label={t('general:save')} isBusy={isSaving} onPress={submitForm} />}>
+      {source.details && <ObjectSyncNotice object={source.details.object} />}
+      <FormTextField control={control} name="title" label={t('fields.title')} autoFocus={source.initialValues.title === ''} enterKeyHint="done" />
+      <Card>
+        <SwitchRow title={t('fields.allDay')} isOn={isAllDay} onChange={(isOn) => updateValues(switchAllDay(values, isOn))} />
+        <DateTimeRow title={t('fields.start')} value={start} hasTime={!isAllDay} onChange={(value) => updateValues(moveStart(values, value))} />
+        <DateTimeRow title={t('fields.end')} value={end} hasTime={!isAllDay} error={errors.end && t(errors.end.message)} onChange={(value) => updateValues({ end: value })} />
+      </Card>
+      <FormTextField control={control} name="location" label={t('fields.location')} enterKeyHint="done" />
+      {source.details?.hasMaster !== false && <RepeatCard
+        repeat={values.repeat}
+        start={start}
+        hasCustomRule={source.initialValues.repeat.frequency === 'custom'}
+        error={errors.repeat && t(errors.repeat.message)}
+        onChange={(repeat) => updateValues({ repeat })}
+      />}
+      <ReminderCard minutes={values.reminderMinutes} isAllDay={isAllDay} onChange={(reminderMinutes) => updateValues({ reminderMinutes })} />
+      <Card>
+        <CollectionRow kind="event" label={t('fields.calendar')} value={values.collectionId} onChange={(collectionId) => updateValues({ collectionId })} />
+      </Card>
+      <FormTextField control={control} name="notes" label={t('fields.notes')} multiline />
+      {Boolean(source.url) && <MessageLinkCard url={source.url} />}
+    </Page>
+  );
+}
+
+/** Edits `route.params.target` (`{objectId, recurrenceId}`), or creates an event from `route.params.draft`. */
+export function EventEditorScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation('calendar');
+  const { settings } = useRuntime();
+  const [source, setSource] = useState();
+  const { data, error, isPending, refetch } = useDatabaseQuery(
+    ['eventEditor', params],
+    (connection) => prepareEditor(connection, params, settings.getState().lastCalendarId),
+    { enabled: !source, gcTime: 0 },
+  );
+  // The form keeps what it started with, whatever a sync changes meanwhile.
+  if (data && !source) setSource(data);
+  const pageProps = { title: t(params.target ? 'editEvent' : 'newEvent'), onBack: navigation.goBack };
+  if (source) return <EventForm source={source} {...pageProps} />;
+  return (
+    <Page {...pageProps}>
+      {isPending && <TextSkeleton />}
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {data === null && <MissingEvent />}
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { saveEvent } from '../../../database/calendar/events';
+import { listScopes } from '../../../domain/calendar/eventEdits';
+import { eventValuesSchema, pickChangedValues } from '../../../domain/calendar/eventValues';
+import { useDiscardConfirmation } from '../../../ui/useDiscardConfirmation';
+import { useNotificationPermission } from '../../notifications/useNotificationPermission';
+import { useDatabaseMutation } from '../../runtime/queries';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { requestScope } from '../requestScope';
+
+/** `details` is the result of `getEventDetails`, or undefined for a new event, which gets `url`. */
+export function useEventForm({ initialValues, details, url }) {
+  const { services, settings } = useRuntime();
+  const { permission, requestPermission } = useNotificationPermission();
+  const { control, formState, handleSubmit, setValue, trigger } = useForm({ defaultValues: initialValues, resolver: zodResolver(eventValuesSchema) });
+  const values = useWatch({ control });
+  const changes = pickChangedValues(initialValues, values);
+  const hasChanges = Object.keys(changes).length > 0;
+  const closeEditor = useDiscardConfirmation(hasChanges);
+  const mutation = useDatabaseMutation(saveEvent, {
+    onSuccess() {
+      if (!details) settings.setState({ lastCalendarId: values.collectionId });
+      closeEditor();
+    },
+  });
+
+  async function saveValues() {
+    const scope = details?.isRecurring && hasChanges ? await requestScope('save', listScopes(details, changes)) : details && listScopes(details).at(-1);
+    if (scope === null) return;
+    if (values.reminderMinutes !== null && permission === 'undetermined') requestPermission();
+    const target = details && { objectId: details.object.id, recurrenceId: details.occurrence.recurrenceId };
+    mutation.mutate({ target, scope, values, changes, url, uid: services.createUuid(), now: Date.now() });
+  }
+
+  function updateValues(newValues) {
+    Object.entries(newValues).forEach(([name, value]) => setValue(name, value));
+    trigger(['end', 'repeat']);
+  }
+
+  return { control, values, errors: formState.errors, updateValues, submitForm: handleSubmit(saveValues), isSaving: mutation.isPending || mutation.isSuccess };
+}

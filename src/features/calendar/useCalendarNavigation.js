@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
+export function useCalendarNavigation() {
+  const navigation = useNavigation();
+  return {
+    openDay: (day) => navigation.navigate('CalendarDay', { day }),
+    openEvent: ({ objectId, recurrenceId }) => navigation.navigate('Event', { objectId, recurrenceId }),
+    /** @param {{start: number, title?: string, notes?: string, url?: string}} draft */
+    createEvent: (draft) => navigation.navigate('EventEditor', { draft }),
+  };
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getEventFill } from './eventColors';
+import { formatOccurrenceTime, formatTimeRange, getEventTitle } from '../../../i18n/eventTexts';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { CANCELLED_STYLE } from '../EventRow';
+
+const GAP = 2;
+const STRIPE_HEIGHT = 3;
+const LINE_HEIGHT = 13;
+const MIN_DETAILED_WIDTH = 90;
+const MIN_WRAPPING_WIDTH = 36;
+const TEXT_PROPS = { variant: 'metadata', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
+
+function insetFrame({ width, height, ...position }) {
+  return { ...position, width: width - GAP, height: height - GAP };
+}
+
+/** An event of the week view. `frame` is `{left, top, width, height}`. */
+export function EventBlock({ occurrence, frame, isBar, onPress }) {
+  const { event, color } = occurrence;
+  const title = getEventTitle(event);
+  const lineCount = Math.max(1, Math.floor((frame.height - GAP - STRIPE_HEIGHT - 4) / LINE_HEIGHT));
+  const isWide = frame.width >= MIN_DETAILED_WIDTH;
+  const hasTime = isWide && !isBar && lineCount > 1;
+  return (
+    <Touchable
+      aria-label={`${title}, ${formatOccurrenceTime(occurrence)}`}
+      onPress={() => onPress(occurrence)}
+      style={[styles.block, isBar && styles.bar, isWide && styles.wideBlock, insetFrame(frame), { backgroundColor: getEventFill(color) }]}
+    >
+      {!isBar && <View style={[styles.stripe, { backgroundColor: color }]} />}
+      <Text
+        {...TEXT_PROPS}
+        numberOfLines={frame.width < MIN_WRAPPING_WIDTH ? 1 : lineCount - Number(hasTime)}
+        ellipsizeMode={isWide ? 'tail' : 'clip'}
+        style={[styles.title, !isWide && styles.narrowTitle, event.isCancelled && CANCELLED_STYLE]}
+      >
+        {title}
+      </Text>
+      {hasTime && <Text {...TEXT_PROPS} numberOfLines={1}>{formatTimeRange(occurrence)}</Text>}
+    </Touchable>
+  );
+}
+
+/** Stands for `count` events that do not fit. */
+export function OverflowBlock({ count, frame, onPress }) {
+  const { t } = useTranslation('calendar');
+  const colors = useColors();
+  return (
+    <Touchable aria-label={t('more', { number: count })} onPress={onPress} style={[styles.block, styles.bar, styles.overflow, insetFrame(frame), { backgroundColor: colors.surface }]}>
+      <Text {...TEXT_PROPS} color="secondaryText" style={[styles.title, styles.narrowTitle]}>
+        +{count}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { position: 'absolute', paddingTop: STRIPE_HEIGHT + 2, paddingLeft: 3, borderRadius: 6, overflow: 'hidden' },
+  wideBlock: { paddingLeft: 6, paddingRight: 4 },
+  bar: { justifyContent: 'center', paddingTop: 0 },
+  overflow: { alignItems: 'center', paddingLeft: 0 },
+  stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: STRIPE_HEIGHT },
+  title: { lineHeight: LINE_HEIGHT, fontWeight: '600' },
+  narrowTitle: { fontSize: 10, letterSpacing: -0.2 },
+});

@@ -1,0 +1,103 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DayNumber, getDayLabel } from './DayNumber';
+import { getEventFill } from './eventColors';
+import { splitIntoBatches } from '../../../domain/arrays';
+import { formatWeekday, getEventTitle, listWeekdays } from '../../../i18n/eventTexts';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles } from '../../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { CANCELLED_STYLE } from '../EventRow';
+
+const MAX_DOT_COUNT = 3;
+const MAX_LINE_COUNT = 4;
+
+function EventDots({ occurrences }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.dots}>
+      {occurrences.slice(0, MAX_DOT_COUNT).map(({ color }, index) => <View key={index} style={[styles.dot, { backgroundColor: color }]} />)}
+    </View>
+  );
+}
+
+function EventTitles({ occurrences }) {
+  const { t } = useTranslation('calendar');
+  const styles = useStyles();
+  const shownCount = occurrences.length > MAX_LINE_COUNT ? MAX_LINE_COUNT - 1 : occurrences.length;
+  return (
+    <>
+      {occurrences.slice(0, shownCount).map(({ event, color }, index) => (
+        <Text
+          key={index}
+          variant="metadata"
+          numberOfLines={1}
+          style={[styles.title, { backgroundColor: getEventFill(color) }, event.isCancelled && CANCELLED_STYLE]}
+        >
+          {getEventTitle(event)}
+        </Text>
+      ))}
+      {shownCount < occurrences.length && (
+        <Text variant="metadata" color="secondaryText" style={styles.title}>
+          {t('more', { number: occurrences.length - shownCount })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** `occurrencesByDay` is a Map of the days of full weeks. A grid that `hasTitles` names events instead of showing dots. */
+export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onSelectDay }) {
+  const styles = useStyles();
+  const month = moment(selectedDay).month();
+  const EventMarks = hasTitles ? EventTitles : EventDots;
+  return (
+    <View style={hasTitles && styles.largeGrid}>
+      <View aria-hidden style={styles.week}>
+        {listWeekdays().map((weekday) => (
+          <Text key={weekday} variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.weekday}>
+            {formatWeekday(weekday, hasTitles ? 'short' : 'narrow')}
+          </Text>
+        ))}
+      </View>
+      {splitIntoBatches([...occurrencesByDay], 7).map((week, weekIndex) => (
+        <View key={weekIndex} style={[styles.week, hasTitles && styles.largeGrid]}>
+          {week.map(([day, occurrences], dayIndex) => (
+            <Touchable
+              key={dayIndex}
+              aria-label={getDayLabel(day, day === today, occurrences.length)}
+              aria-current={day === selectedDay}
+              accessibilityState={{ selected: day === selectedDay }}
+              onPress={() => onSelectDay(day)}
+              style={[styles.cell, hasTitles && styles.largeCell, hasTitles && new Date(day).getMonth() === month && styles.filledCell]}
+            >
+              <DayNumber
+                day={day}
+                size={hasTitles ? 30 : 36}
+                isFilled={day === selectedDay}
+                isOutlined={day === today}
+                isDimmed={new Date(day).getMonth() !== month}
+              />
+              <EventMarks occurrences={occurrences} />
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  largeGrid: { flexGrow: 1, gap: SPACING.xs },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, paddingVertical: SPACING.sm, textAlign: 'center' },
+  cell: { flex: 1, gap: 2, minHeight: 52, paddingTop: 2, borderRadius: RADII.lg },
+  largeCell: { minHeight: 114, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  filledCell: { backgroundColor: colors.capsule },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 2 },
+  dot: { width: 5, height: 5, borderRadius: RADII.full },
+  title: { paddingHorizontal: 5, paddingVertical: 1, borderRadius: RADII.xs, overflow: 'hidden', fontWeight: '500' },
+}));

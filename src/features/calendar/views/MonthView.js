@@ -1,0 +1,72 @@
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MonthGrid } from './MonthGrid';
+import { groupByDay } from '../../../domain/calendar/periods';
+import { formatWeekdayDate, getFirstWeekday } from '../../../i18n/formats';
+import { Card } from '../../../ui/Card';
+import { CardRow } from '../../../ui/CardRow';
+import { ErrorState } from '../../../ui/EmptyState';
+import { FLOATING_ACTION_CLEARANCE } from '../../../ui/FloatingActionButton';
+import { useBottomInset, useIsWideLayout } from '../../../ui/layout';
+import { TextSkeleton } from '../../../ui/TextSkeleton';
+import { SIZES, SPACING } from '../../../ui/tokens';
+import { useListPaneWidth } from '../../runtime/SplitView';
+import { EventRow } from '../EventRow';
+import { useOccurrences } from '../useCalendarQueries';
+
+const MIN_TITLED_GRID_WIDTH = 640;
+
+function DayCard({ day, occurrences, query, onOpenEvent }) {
+  const { t } = useTranslation('calendar');
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  return (
+    <Card title={formatWeekdayDate(day, 'long')}>
+      {query.isPending && <TextSkeleton style={styles.skeleton} />}
+      {query.isSuccess && occurrences.length === 0 && <CardRow icon={Calendar03Icon} title={t('emptyDay.title')} subtitle={t('emptyDay.hint')} />}
+      {occurrences.map((occurrence) => <EventRow key={occurrence.key} occurrence={occurrence} day={day} onPress={onOpenEvent} />)}
+    </Card>
+  );
+}
+
+export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
+  const isWideLayout = useIsWideLayout();
+  const listPaneWidth = useListPaneWidth();
+  const hasSidePane = useWindowDimensions().width - listPaneWidth >= MIN_TITLED_GRID_WIDTH;
+  const bottomInset = useBottomInset();
+  const days = listGridDays(day, 'month', getFirstWeekday());
+  const query = useOccurrences(days);
+  const occurrencesByDay = groupByDay(query.data ?? [], days);
+  const contentStyle = [styles.content, { paddingTop: topInset, paddingBottom: bottomInset + FLOATING_ACTION_CLEARANCE }];
+  const grid = <MonthGrid occurrencesByDay={occurrencesByDay} selectedDay={day} today={today} hasTitles={isWideLayout} onSelectDay={onSelectDay} />;
+  const dayCard = <DayCard day={day} occurrences={occurrencesByDay.get(day)} query={query} onOpenEvent={onOpenEvent} />;
+
+  if (!hasSidePane) {
+    return (
+      <ScrollView contentContainerStyle={contentStyle}>
+        {grid}
+        {dayCard}
+      </ScrollView>
+    );
+  }
+  // The tab bar covers only the side pane.
+  return (
+    <View style={styles.panes}>
+      <View style={{ width: listPaneWidth }}>
+        <ScrollView contentContainerStyle={[contentStyle, { paddingTop: topInset + SPACING.md }]}>{dayCard}</ScrollView>
+      </View>
+      <ScrollView style={styles.gridPane} contentContainerStyle={[contentStyle, styles.gridContent, { paddingBottom: bottomInset - SIZES.tabBar }]}>
+        {grid}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SIZES.gutter },
+  skeleton: { padding: SPACING.md },
+  panes: { flex: 1, flexDirection: 'row' },
+  gridPane: { flex: 1 },
+  gridContent: { flexGrow: 1, paddingLeft: 0 },
+});

@@ -1,0 +1,98 @@
+import moment from 'moment';
+import { useRef } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { EventBlock, OverflowBlock } from './EventBlock';
+import { layOutDay } from '../../../domain/calendar/weekLayout';
+import { formatHour } from '../../../i18n/formats';
+import { FLOATING_ACTION_CLEARANCE } from '../../../ui/FloatingActionButton';
+import { useBottomInset } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles } from '../../../ui/theme';
+import { RADII, SIZES, SPACING } from '../../../ui/tokens';
+import { useCurrentTime } from '../useCurrentTime';
+
+export const HOUR_LABEL_WIDTH = 48;
+const HOUR_HEIGHT = 52;
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MORNING_HOUR = 8;
+const VISIBLE_HOUR_COUNT = 7;
+const MIN_LANE_WIDTH = 36;
+
+function CurrentTimeLine({ left, width }) {
+  const styles = useStyles();
+  const now = moment(useCurrentTime());
+  return (
+    <View testID="current-time-line" style={[styles.nowLine, { top: (now.hour() + now.minute() / 60) * HOUR_HEIGHT }]}>
+      <View style={[styles.todayLine, { left, width }]} />
+      <View style={[styles.nowDot, { left }]} />
+    </View>
+  );
+}
+
+function DayColumn({ day, occurrences, width, onOpenDay, onOpenEvent, onCreateEvent }) {
+  const styles = useStyles();
+  const blocks = layOutDay(occurrences, day, Math.max(2, Math.floor(width / MIN_LANE_WIDTH)));
+
+  function createEventAtPress({ nativeEvent }) {
+    // On the web a press carries a mouse event.
+    const hour = Math.floor((nativeEvent.locationY ?? nativeEvent.offsetY) / HOUR_HEIGHT);
+    onCreateEvent({ start: moment(day).hour(hour).valueOf() });
+  }
+
+  return (
+    <View style={{ width }}>
+      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={createEventAtPress} style={styles.freeTime} />
+      {blocks.map(({ occurrence, hiddenCount, from, to, lane, laneCount }, index) => {
+        const laneWidth = width / laneCount;
+        const frame = { left: lane * laneWidth, width: laneWidth, top: from * HOUR_HEIGHT + 1, height: (to - from) * HOUR_HEIGHT };
+        if (!occurrence) return <OverflowBlock key={index} count={hiddenCount} frame={frame} onPress={() => onOpenDay(day)} />;
+        return <EventBlock key={index} occurrence={occurrence} frame={frame} onPress={onOpenEvent} />;
+      })}
+    </View>
+  );
+}
+
+export function TimeGrid({ occurrencesByDay, today, columnWidth, ...handlers }) {
+  const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  const hasScrolledRef = useRef(false);
+  const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
+  const todayIndex = [...occurrencesByDay.keys()].indexOf(today);
+
+  function scrollToInitialHour() {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    const hour = todayIndex === -1 ? MORNING_HOUR : Math.max(MORNING_HOUR, moment().hour() - VISIBLE_HOUR_COUNT);
+    scrollViewRef.current.scrollTo({ y: hour * HOUR_HEIGHT, animated: false });
+  }
+
+  return (
+    <ScrollView ref={scrollViewRef} tabIndex={0} onContentSizeChange={scrollToInitialHour} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <View style={styles.columns}>
+        {HOURS.map((hour) => (
+          <View key={hour} aria-hidden style={[styles.hourLine, { top: hour * HOUR_HEIGHT }]}>
+            <Text variant="metadata" color="secondaryText" maxFontSizeMultiplier={1.15} style={styles.hourLabel}>
+              {formatHour(hour)}
+            </Text>
+          </View>
+        ))}
+        {[...occurrencesByDay].map(([day, occurrences], index) => (
+          <DayColumn key={index} day={day} occurrences={occurrences} width={columnWidth} {...handlers} />
+        ))}
+        {todayIndex !== -1 && <CurrentTimeLine left={todayIndex * columnWidth} width={columnWidth} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { paddingTop: SPACING.md, paddingLeft: HOUR_LABEL_WIDTH, paddingRight: SIZES.gutter },
+  columns: { flexDirection: 'row', height: HOURS.length * HOUR_HEIGHT },
+  hourLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
+  hourLabel: { position: 'absolute', top: -7, left: -HOUR_LABEL_WIDTH, width: HOUR_LABEL_WIDTH - 6, height: 18, textAlign: 'right' },
+  freeTime: { flex: 1, cursor: 'auto' },
+  nowLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: `${colors.dangerText}80`, pointerEvents: 'none' },
+  todayLine: { position: 'absolute', top: -0.5, height: 2, backgroundColor: colors.dangerText },
+  nowDot: { position: 'absolute', top: -4, width: 9, height: 9, marginLeft: -4, borderRadius: RADII.full, backgroundColor: colors.dangerText },
+}));
