@@ -34,8 +34,8 @@ test('finds spam in the spam scope', async () => {
   expect(await findSubjects(query, messageIds)).toEqual(['Prize']);
 });
 
-test('sends pasted text without its control characters', async () => {
-  const { messageIds } = await searchOnServer(context.runtime, { text: ' deposit\r\n\tis ' });
+test('sends pasted text without its quotes and control characters', async () => {
+  const { messageIds } = await searchOnServer(context.runtime, { text: ' “deposit\r\n\tis” ' });
   expect(messageIds).toHaveLength(1);
 });
 

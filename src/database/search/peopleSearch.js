@@ -9,13 +9,14 @@ export async function searchPeople(connection, { text, accountId }, limit) {
   const prefixes = parseQuery(text).map((phrase) => ` ${phrase.join(' ')}`);
   if (prefixes.length === 0) return [];
   const rows = await connection.getAll(
+    // Sorting before the join lets it stop at `limit`. "LIMIT -1" keeps SQLite from merging the two queries.
     `SELECT conversations.id AS conversation_id, conversations.account_id, participant_key, color
-     FROM correspondents
-       CROSS JOIN conversations ON conversations.account_id = correspondents.account_id AND participant_key = email
-       LEFT JOIN identities ON identities.account_id = conversations.account_id AND address = receiving_address
-     WHERE ${prefixes.map(() => 'instr(search_text, ?)').join(' AND ')} AND state <> 'hidden'
-       AND correspondents.account_id = coalesce(?, correspondents.account_id)
-     ORDER BY conversations.last_message_at DESC LIMIT ?`,
+     FROM (SELECT email, account_id, last_message_at FROM correspondents
+       WHERE ${prefixes.map(() => 'instr(search_text, ?)').join(' AND ')} AND account_id = coalesce(?, account_id)
+       ORDER BY last_message_at DESC LIMIT -1) AS person
+       CROSS JOIN conversations ON conversations.account_id = person.account_id AND participant_key = email
+       LEFT JOIN identities ON identities.account_id = person.account_id AND address = receiving_address
+     WHERE state <> 'hidden' ORDER BY person.last_message_at DESC LIMIT ?`,
     [...prefixes, accountId, limit],
   );
   return attachParticipants(connection, rows);

@@ -6,9 +6,9 @@ export const MAX_QUERY_LENGTH = 200;
  * @typedef {string[]} Phrase Folded words that must be adjacent. The last one can be a prefix.
  */
 
-/** Collapses white space and control characters, and truncates `text` to MAX_QUERY_LENGTH characters. */
+/** Reduces white space, control characters and double quotes to single spaces, and limits the length. */
 export function normalizeQueryText(text) {
-  const characters = [...text.replace(/[\s\p{Cc}]+/gu, ' ').trim()];
+  const characters = [...text.replace(/[\s\p{Cc}"“”„«»]+/gu, ' ').trim()];
   return characters.slice(0, MAX_QUERY_LENGTH).join('');
 }
 
