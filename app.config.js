@@ -10,6 +10,8 @@ module.exports = {
   ios: { bundleIdentifier: 'app.kithmail', supportsTablet: true },
   android: {
     package: 'app.kithmail',
+    // Without it, Android 12 and later deliver an event's reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     intentFilters: [{ action: 'SENDTO', category: ['DEFAULT'], data: [{ scheme: 'mailto' }] }],
   },
   web: { output: 'single' },

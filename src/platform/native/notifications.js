@@ -1,4 +1,6 @@
 /** Local notifications only. Requesting a push token would initialize Firebase on Android, so nothing does. */
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -76,6 +78,12 @@ function subscribeToTaps(listener) {
   return () => subscription.remove();
 }
 
+function openExactAlarmSettings() {
+  return startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+    data: `package:${Constants.expoConfig.android.package}`,
+  });
+}
+
 export function createNotifications() {
   // Without a handler, a notification that is due while the app is open is dropped.
   setNotificationHandler({
@@ -91,6 +99,9 @@ export function createNotifications() {
     getPermission: async () => convertPermission(await getPermissionsAsync()),
     requestPermission: async () => convertPermission(await requestPermissionsAsync()),
     openSystemSettings: () => Linking.openSettings(),
+    // The setting exists since Android 12, and is off by default since Android 14.
+    openExactAlarmSettings:
+      Platform.OS === 'android' && Platform.Version >= 31 ? openExactAlarmSettings : null,
     createChannels,
     showNotification: (notification) => submitRequest(notification, { channelId: notification.channel }),
     listPresented: async () =>

@@ -54,6 +54,7 @@ export function createNotifications() {
     },
     // A page cannot open the browser's site settings.
     openSystemSettings: null,
+    openExactAlarmSettings: null,
     // Channels exist only on Android.
     createChannels: async () => {},
     showNotification,
