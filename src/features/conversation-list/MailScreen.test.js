@@ -1,0 +1,184 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { createListTestRuntime } from '../../../test/createListTestRuntime';
+import { addTestAccount } from '../../../test/createTestRuntime';
+import { ADA, BEN, CLEO, SAM } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+import { listFolders, updateFolders } from '../../database/dialogue-folders/folders';
+
+let context;
+let user;
+
+beforeEach(async () => {
+  context = await createListTestRuntime();
+});
+
+async function renderList(...messages) {
+  messages.forEach((message) => context.mailStore.addMessage(message));
+  await context.syncMail();
+  user = renderApp(context);
+}
+
+const matchRow = ({ name }) => ({ name: new RegExp(`^${name}, `) });
+const findRow = (person) => screen.findByRole('button', matchRow(person));
+const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+const chooseMenuItem = async (name) => user.press(await screen.findByRole('menuitem', { name }));
+const expectServerTexts = (expected) => waitFor(() => expect(context.getServerTexts()).toEqual(expected));
+
+async function runRowAction(person, actionName) {
+  fireEvent(await findRow(person), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+async function chooseListMenuItem(name) {
+  await pressButton('List menu');
+  await chooseMenuItem(name);
+}
+
+describe('list', () => {
+  test('shows a skeleton during the first sync, and then the empty state', async () => {
+    const unblockCalls = context.server.blockCalls('listMailboxes');
+    renderApp(context);
+    await screen.findByRole('progressbar');
+    expect(screen.queryByText('No conversations yet')).toBeNull();
+
+    unblockCalls();
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  });
+
+  test('prefixes a snippet with "You:" or with the sender in a group', async () => {
+    await renderList(
+      { sender: CLEO, cc: [BEN], text: 'Noon works' },
+      { mailbox: 'Sent', sender: SAM, to: [ADA], text: 'On my way' },
+    );
+
+    expect(await screen.findByText('Cleo: Noon works')).toBeOnTheScreen();
+    expect(screen.getByText('You: On my way')).toBeOnTheScreen();
+  });
+
+  test('a new message renders only its own row again, and updates the tab badge', async () => {
+    await renderList({ sender: ADA }, { sender: BEN });
+    const getRowHandler = async () => (await findRow(BEN)).props.onAccessibilityAction;
+    const expectedHandler = await getRowHandler();
+
+    context.mailStore.addMessage({ text: 'News' });
+    await act(context.syncMail);
+
+    await screen.findByText('News');
+    // Every render of a row creates a new handler.
+    expect(await getRowHandler()).toBe(expectedHandler);
+    const mailTab = within(screen.getByRole('tab', { name: 'Mail' }));
+    expect(await mailTab.findByText('3', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('the account switcher narrows the list', async () => {
+    const { email } = await addTestAccount(context.runtime, { email: 'sam@home.example' });
+    context.server.getMailStore(email).addMessage({ sender: CLEO, to: [{ name: '', email }] });
+    await renderList({ sender: ADA });
+
+    await pressButton(/^All accounts/);
+    await chooseMenuItem(/^sam@home.example/);
+
+    await findRow(CLEO);
+    await waitFor(() => expect(screen.queryAllByRole('button', matchRow(ADA)).length).toBe(0));
+  });
+});
+
+describe('triage', () => {
+  test('archives the selected rows, and Undo returns them', async () => {
+    await renderList({ sender: ADA, text: 'A' }, { sender: BEN, text: 'B' }, { sender: CLEO, text: 'C' });
+
+    await user.longPress(await findRow(ADA));
+    await user.press(screen.getByRole('checkbox', matchRow(BEN)));
+    await pressButton('Archive');
+    await expectServerTexts({ INBOX: ['C'], Archive: ['A', 'B'] });
+    await pressButton('Undo');
+
+    await expectServerTexts({ INBOX: ['A', 'B', 'C'] });
+  });
+
+  test('deleting archived history asks first and offers "Inbox messages only"', async () => {
+    await renderList({ mailbox: 'Archive', text: 'Old' }, { text: 'New' });
+
+    await runRowAction(ADA, 'delete');
+    await screen.findByText('Move 2 messages to Trash?');
+    await pressButton('Inbox messages only');
+
+    await expectServerTexts({ Archive: ['Old'], Trash: ['New'] });
+  });
+
+  test('marking more than 10 messages as spam asks first, and Cancel changes nothing', async () => {
+    await renderList(...Array(11).fill({}));
+
+    await runRowAction(ADA, 'spam');
+    await screen.findByText('Move 11 messages to Spam?');
+    await pressButton('Cancel');
+
+    expect(await context.listTitles()).toEqual([ADA.name]);
+  });
+
+  test('"Empty spam" asks first and spares mail that arrives meanwhile', async () => {
+    await renderList({ mailbox: 'Junk', text: 'Counted' });
+    await chooseListMenuItem('Spam');
+    await pressButton('Empty spam');
+    await screen.findByText('Delete 1 message forever?');
+    context.mailStore.addMessage({ mailbox: 'Junk', text: 'Later' });
+    await act(context.syncMail);
+
+    await user.press(screen.getAllByRole('button', { name: 'Empty spam' }).at(-1));
+
+    await expectServerTexts({ Junk: ['Later'] });
+  });
+});
+
+describe('dialogue folders', () => {
+  const SHOPS = { name: 'Shops', rules: [{ type: 'domain', value: 'shop.example' }] };
+
+  beforeEach(() => context.database.write((connection) => updateFolders(connection, () => [SHOPS])));
+
+  test('the editor previews matches while the user types, and refuses a taken name', async () => {
+    await renderList({ sender: ADA });
+    await chooseListMenuItem('Dialogue folders');
+    await pressButton('New folder');
+
+    fireEvent.changeText(await screen.findByLabelText('Their domain'), 'Studio.example');
+    expect(await screen.findByText('1 conversation matches')).toBeOnTheScreen();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'shops');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Another folder has this name.')).toBeOnTheScreen();
+  });
+
+  test('names the rule that sorted a conversation', async () => {
+    await renderList({ sender: BEN });
+
+    await runRowAction(BEN, 'folder');
+
+    expect(await screen.findByText('Rule: Anyone at shop.example')).toBeOnTheScreen();
+  });
+
+  test('creates a rule from a conversation in two steps', async () => {
+    await renderList({ sender: ADA });
+
+    await runRowAction(ADA, 'folder');
+    await pressButton('Add the rule to Shops');
+
+    const folderTab = within(await screen.findByRole('tab', { name: /^Shops/ }));
+    expect(await folderTab.findByText('1')).toBeOnTheScreen();
+  });
+
+  test('a faulty rule file changes nothing and its faulty entry is named', async () => {
+    const content = JSON.stringify({
+      version: 1,
+      folders: [{ name: 'Valid', rules: [] }, { name: 'Faulty' }],
+    });
+    context.services.files.setPickedFiles([{ filename: 'rules.json', mime: 'application/json', content }]);
+    await renderList();
+    await chooseListMenuItem('Dialogue folders');
+
+    await pressButton('Import rules');
+
+    expect(await screen.findByText(/^Folder 2 \(“Faulty”\)/)).toBeOnTheScreen();
+    expect(await context.database.read(listFolders)).toMatchObject([SHOPS]);
+  });
+});

@@ -1,0 +1,75 @@
+import { addImapAccount } from './pages/accounts';
+import {
+  getConversationRow,
+  getConversationRows,
+  openConversation,
+  swipeRow,
+} from './pages/conversationList';
+import { expect, test } from './support/fixtures';
+
+const SENDER = 'Alex Rivera';
+
+test(
+  'a tablet in landscape shows the list beside the conversation',
+  { tag: '@check-12' },
+  async ({ page, stack, imapAccount }) => {
+    await page.setViewportSize({ width: 1194, height: 834 });
+    await stack.deliver(imapAccount, { subject: 'Floor plan', text: 'Does Thursday work?' });
+    await addImapAccount(page, imapAccount);
+    const row = getConversationRow(page, SENDER);
+    await expect(row).toContainText('Does Thursday work?');
+
+    await openConversation(page, SENDER);
+
+    const subject = page.getByText('Floor plan', { exact: true });
+    await expect(subject).toBeInViewport();
+    await expect(row).toBeInViewport();
+    const rowBox = await row.boundingBox();
+    expect((await subject.boundingBox()).x).toBeGreaterThan(rowBox.x + rowBox.width);
+  },
+);
+
+test('swipes change the read state, reveal actions and archive on the server', async ({
+  page,
+  stack,
+  imapAccount,
+}) => {
+  await stack.deliver(imapAccount);
+  await addImapAccount(page, imapAccount);
+
+  await swipeRow(page, SENDER, 160);
+  await expect.poll(async () => (await stack.listMessages(imapAccount))[0].flags).toContain('\\Seen');
+
+  await swipeRow(page, SENDER, -160);
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect.poll(() => stack.listMessages(imapAccount, 'Trash')).toHaveLength(1);
+
+  await stack.deliver(imapAccount);
+  await swipeRow(page, SENDER, -330);
+  await expect(page.getByText('No conversations yet')).toBeVisible();
+  await expect.poll(() => stack.listMessages(imapAccount, 'Archive')).toHaveLength(1);
+});
+
+test('an old row beyond the first page gets its snippet when it is scrolled into view', async ({
+  page,
+  stack,
+  imapAccount,
+}) => {
+  const deliveries = Array.from({ length: 120 }, (_, index) => ({
+    from: `Person ${index} <person${index}@example.org>`,
+    text: `Snippet ${index}`,
+    date: new Date(Date.UTC(2020, 0, 1 + index)),
+  }));
+  await stack.deliverAll(imapAccount, deliveries);
+  await addImapAccount(page, imapAccount);
+  await getConversationRow(page, 'Person 119').hover();
+
+  const oldestRow = getConversationRow(page, /^Person 0$/);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(oldestRow).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await expect(oldestRow).toContainText('Snippet 0');
+  expect(await getConversationRows(page).count()).toBeLessThan(60);
+});
