@@ -13,7 +13,7 @@ const ruleFileSchema = z.object(
     folders: z
       .array(z.unknown(), 'folders:errors.fileShape')
       .max(MAX_FOLDER_COUNT, 'folders:errors.tooManyFolders'),
-    version: z.literal(FILE_VERSION, 'folders:errors.version'),
+    version: z.literal([FILE_VERSION, String(FILE_VERSION)], 'folders:errors.version'),
   },
   'folders:errors.fileShape',
 );

@@ -29,6 +29,7 @@ test.each([
   ['a byte order mark and CRLF', Buffer.from(`\uFEFF${FILE_TEXT.replaceAll('\n', '\r\n')}`)],
   ['UTF-16LE', Buffer.from(`\uFEFF${FILE_TEXT}`, 'utf16le')],
   ['UTF-16BE', Buffer.from(`\uFEFF${FILE_TEXT}`, 'utf16le').swap16()],
+  ['a quoted version', Buffer.from(FILE_TEXT.replace('1', '"1"'))],
   ['decomposed accents', Buffer.from(FILE_TEXT.normalize('NFD'))],
   [
     'capitals and spaces',

@@ -38,7 +38,12 @@ CREATE TABLE conversations (
   UNIQUE (account_id, participant_key)
 ) STRICT;
 CREATE INDEX conversations_by_state
-  ON conversations (state, is_pinned, last_message_at, last_message_id, account_id, folder_id);
+  ON conversations (state, is_pinned, last_message_at, last_message_id, account_id);
+CREATE INDEX conversations_by_folder
+  ON conversations (folder_id, state, is_pinned, last_message_at, last_message_id, account_id)
+  WHERE folder_id IS NOT NULL;
+CREATE INDEX conversations_unread_by_date
+  ON conversations (is_pinned, last_message_at, last_message_id) WHERE unread_count > 0;
 CREATE INDEX conversations_unread ON conversations (folder_id, account_id, unread_count) WHERE unread_count > 0;
 CREATE INDEX conversations_spam_recorded ON conversations (account_id) WHERE is_spam_recorded;
 CREATE INDEX conversations_merged ON conversations (merged_into_id) WHERE merged_into_id IS NOT NULL;

@@ -13,6 +13,7 @@ import { useSelectedAccountId } from './useSelectedAccountId';
 import { FloatingActionButton } from '../../ui/FloatingActionButton';
 import { useOpenComposer } from '../composer/useOpenComposer';
 import { useFolders } from '../dialogue-folders/useFolders';
+import { useRefusalToasts } from '../triage/useRefusalToasts';
 
 export function MailScreen() {
   const { t } = useTranslation('list');
@@ -25,6 +26,7 @@ export function MailScreen() {
   const list = useConversationList(view);
   const { searchButton, search } = useListSearch(view);
   const navigationItems = useNavigationItems(accountId);
+  useRefusalToasts();
 
   return (
     <ListLayout

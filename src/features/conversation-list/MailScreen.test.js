@@ -97,6 +97,16 @@ describe('triage', () => {
     await expectServerTexts({ INBOX: ['A', 'B', 'C'] });
   });
 
+  test('a move that the server refuses is reported, and its row returns', async () => {
+    await renderList({});
+    context.server.failCalls('moveMessages', 'operation_refused', 'Over quota.');
+
+    await runRowAction(ADA, 'archive');
+
+    expect(await screen.findByText(/Over quota/)).toBeOnTheScreen();
+    expect(await findRow(ADA)).toBeOnTheScreen();
+  });
+
   test('deleting archived history asks first and offers "Inbox messages only"', async () => {
     await renderList({ mailbox: 'Archive', text: 'Old' }, { text: 'New' });
 

@@ -9,18 +9,19 @@ import { IconButton } from '../../ui/IconButton';
 import { showMenu } from '../../ui/overlays/overlayStore';
 import { Text } from '../../ui/Text';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/tokens';
-import { listFilingActionNames } from '../triage/conversationActions';
+import { CONVERSATION_ACTIONS, listFilingActionNames } from '../triage/conversationActions';
 import { useConversationActions } from '../triage/useConversationActions';
 
 /** Replaces a Header's controls while rows of `list` are selected. */
 export function SelectionControls({ list: { view, rows, checkedRows, clearSelection, selectAllRows } }) {
   const { t } = useTranslation('list');
   const actions = useConversationActions();
-  const items = actions.getMenuItems(checkedRows, view).map((item) => ({
+  const items = actions.getMenuItems(checkedRows, view, clearSelection).map((item) => ({
     ...item,
     onPress() {
       item.onPress();
-      clearSelection();
+      // The other actions can be cancelled, so they end the selection only when they succeed.
+      if (!CONVERSATION_ACTIONS[item.name].closesConversation) clearSelection();
     },
   }));
   const filingNames = listFilingActionNames(checkedRows, view);

@@ -1,4 +1,4 @@
-import Archive02Icon from '@hugeicons/core-free-icons/Archive02Icon';
+import Archive03Icon from '@hugeicons/core-free-icons/Archive03Icon';
 import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import Folder01Icon from '@hugeicons/core-free-icons/Folder01Icon';
@@ -12,7 +12,7 @@ export const VIEW_ICONS = {
   folder: FolderLibraryIcon,
   unread: InboxUnreadIcon,
   starred: StarIcon,
-  archive: Archive02Icon,
+  archive: Archive03Icon,
   mailbox: Folder01Icon,
   spam: SpamIcon,
   trash: Delete02Icon,

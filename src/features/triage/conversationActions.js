@@ -1,4 +1,4 @@
-import Archive02Icon from '@hugeicons/core-free-icons/Archive02Icon';
+import Archive03Icon from '@hugeicons/core-free-icons/Archive03Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import DeletePutBackIcon from '@hugeicons/core-free-icons/DeletePutBackIcon';
 import FolderLibraryIcon from '@hugeicons/core-free-icons/FolderLibraryIcon';
@@ -43,8 +43,8 @@ export const CONVERSATION_ACTIONS = {
   mute: { icon: NotificationOff01Icon, runCommand: createSettingCommand(setConversationsMuted, true) },
   unmute: { icon: Notification01Icon, runCommand: createSettingCommand(setConversationsMuted, false) },
   folder: { icon: FolderLibraryIcon },
-  move: { icon: FolderTransferIcon },
-  archive: { icon: Archive02Icon, runCommand: runArchive, closesConversation: true },
+  move: { icon: FolderTransferIcon, closesConversation: true },
+  archive: { icon: Archive03Icon, runCommand: runArchive, closesConversation: true },
   unarchive: { icon: InboxDownloadIcon, runCommand: runUnarchive, closesConversation: true },
   restore: { icon: DeletePutBackIcon, runCommand: runRestore, closesConversation: true },
   notSpam: { icon: SecurityCheckIcon, runCommand: runNotSpam, closesConversation: true },

@@ -1,4 +1,4 @@
-import Archive02Icon from '@hugeicons/core-free-icons/Archive02Icon';
+import Archive03Icon from '@hugeicons/core-free-icons/Archive03Icon';
 import Folder01Icon from '@hugeicons/core-free-icons/Folder01Icon';
 import InboxIcon from '@hugeicons/core-free-icons/InboxIcon';
 import SentIcon from '@hugeicons/core-free-icons/SentIcon';
@@ -8,7 +8,7 @@ import { i18n } from '../../i18n';
 export const MAILBOX_ICONS = {
   inbox: InboxIcon,
   sent: SentIcon,
-  archive: Archive02Icon,
+  archive: Archive03Icon,
   other: Folder01Icon,
 };
 
