@@ -11,6 +11,8 @@ import ICAL from 'ical.js';
 // Without value types, ical.js returns each value as written instead of rejecting a mistyped one.
 const UNTYPED_DESIGN = { ...ICAL.design.icalendar, property: {}, value: {} };
 const TEXT_CODEC = ICAL.design.icalendar.value.text;
+// Exchange omits the quotes around a TZID that contains a colon, or closes them after the value.
+const MISQUOTED_ZONE_PATTERN = /^([\w-]+;TZID=)"?([^"=]+):(\d{8}T[\dTZ,]+)"?$/i;
 
 function hasName(line, name) {
   const delimiter = line[name.length];
@@ -19,7 +21,7 @@ function hasName(line, name) {
 
 function parseLine(line) {
   try {
-    const [, parameters, type, value] = ICAL.parse.property(line, UNTYPED_DESIGN);
+    const [, parameters, type, value] = ICAL.parse.property(line.replace(MISQUOTED_ZONE_PATTERN, '$1"$2":$3'), UNTYPED_DESIGN);
     return { parameters, type, value };
   } catch (error) {
     if (error instanceof ICAL.parse.ParserError) return null;

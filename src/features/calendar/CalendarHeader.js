@@ -19,6 +19,7 @@ import { showMenu } from '../../ui/overlays/overlayStore';
 import { DateSheet } from '../../ui/pickers/DateSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SIZES, SPACING } from '../../ui/tokens';
+import { SourceBanner } from '../sources/SourceBanner';
 import { useCollectionMenuItems } from '../sources/useCollectionMenuItems';
 
 function formatPeriod(view, day) {
@@ -55,7 +56,7 @@ export function CalendarHeader({ view, day, onChangeView, onSelectDay, onStep, o
 
   return (
     <>
-      <Header below={!isWideLayout && viewControls} onHeightChange={onHeightChange}>
+      <Header below={<>{!isWideLayout && viewControls}<SourceBanner kind="event" /></>} onHeightChange={onHeightChange}>
         <HeaderButton icon={ArrowLeft01Icon} label={t(`previous.${view}`)} onPress={() => onStep(-1)} />
         <HeaderTitle title={formatPeriod(view, day)} />
         <HeaderButton icon={ArrowRight01Icon} label={t(`next.${view}`)} onPress={() => onStep(1)} />

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { listCollections, setCollectionHidden } from '../../database/collections/collections';
+import { setCollectionHidden } from '../../database/collections/collections';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { RADII } from '../../ui/tokens';
-import { useDatabaseMutation, useDatabaseQuery } from '../runtime/queries';
+import { useDatabaseMutation } from '../runtime/queries';
 import { getCollectionName } from '../sources/collectionLabels';
+import { CollectionColor } from '../sources/CollectionRow';
+import { useCollections } from '../sources/useCollections';
 
 /** Shows and hides calendars. */
 export function CalendarsSheet(layerProps) {
   const { t } = useTranslation('calendar');
-  const { data: calendars = [] } = useDatabaseQuery(['collections', 'event'], (connection) => listCollections(connection, 'event'));
+  const calendars = useCollections('event');
   const { mutate: setShown } = useDatabaseMutation((connection, { id, isShown }) => setCollectionHidden(connection, id, !isShown));
   return (
     <Sheet title={t('calendars')} {...layerProps}>
@@ -21,7 +21,7 @@ export function CalendarsSheet(layerProps) {
         {calendars.map((calendar) => (
           <SwitchRow
             key={calendar.id}
-            leading={<View style={[styles.swatch, { backgroundColor: calendar.color }]} />}
+            leading={<CollectionColor color={calendar.color} />}
             title={getCollectionName(calendar, t)}
             subtitle={[calendar.sourceName, calendar.isReadOnly && t('readOnly')].filter(Boolean).join(' · ')}
             isOn={!calendar.isHidden}
@@ -33,7 +33,3 @@ export function CalendarsSheet(layerProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: 14, height: 14, borderRadius: RADII.full },
-});

@@ -19,15 +19,14 @@ import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { PersonAvatar } from '../../ui/ConversationAvatar';
-import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { HeaderButton } from '../../ui/Header';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
-import { TextSkeleton } from '../../ui/TextSkeleton';
 import { RADII, SPACING } from '../../ui/tokens';
 import { useOpenLink } from '../message-content/useOpenLink';
 import { getCollectionName } from '../sources/collectionLabels';
 import { MessageLinkCard } from '../sources/MessageLinkCard';
+import { ObjectPlaceholderPage } from '../sources/ObjectPlaceholderPage';
 import { ObjectSyncNotice } from '../sources/ObjectSyncNotice';
 
 const MAX_PARTICIPANT_COUNT = 30;
@@ -54,12 +53,11 @@ function ParticipantsCard({ organizer, attendees }) {
 function EventContent({ details, onDelete }) {
   const { t } = useTranslation('calendar');
   const openLink = useOpenLink();
-  const { occurrence, values, collection, object, url } = details;
+  const { occurrence, values, collection, url } = details;
   const { event, isAllDay } = occurrence;
   const reminderTexts = new Set(event.alarms.map(({ minutes }) => describeReminder(minutes, isAllDay)));
   return (
     <>
-      <ObjectSyncNotice object={object} />
       {event.isCancelled && <Banner tone="danger" icon={CalendarRemove01Icon} title={t('cancelled')} />}
       <View style={styles.summary}>
         <View style={[styles.stripe, { backgroundColor: collection.color }]} />
@@ -95,26 +93,22 @@ function EventContent({ details, onDelete }) {
   );
 }
 
-export function MissingEvent() {
-  const { t } = useTranslation('calendar');
-  return <EmptyState icon={CalendarRemove01Icon} title={t('missing.title')} message={t('missing.message')} />;
-}
-
 export function EventScreen({ navigation, route }) {
   const { t } = useTranslation('calendar');
   const target = route.params;
-  const { data: details, error, isPending, refetch } = useEventDetails(target);
+  const query = useEventDetails(target);
   const requestDeletion = useDeleteEvent(navigation.goBack);
-  const editButton = details && !details.collection.isReadOnly && (
-    // An edit can change the recurrence id or the object, so the editor takes the place of this screen.
-    <HeaderButton icon={PencilEdit02Icon} label={t('general:edit')} onPress={() => navigation.replace('EventEditor', { target })} />
-  );
+  const pageProps = { title: t('event'), onBack: navigation.goBack };
+  const details = query.data;
+  if (!details) return <ObjectPlaceholderPage query={query} {...pageProps} />;
+
+  // An edit can change the recurrence id or the object, so the editor replaces this screen.
+  const openEditor = () => navigation.replace('EventEditor', { target });
+  const editButton = <HeaderButton icon={PencilEdit02Icon} label={t('general:edit')} onPress={openEditor} />;
   return (
-    <Page title={t('event')} onBack={navigation.goBack} actions={editButton}>
-      {isPending && <TextSkeleton style={styles.notes} />}
-      {error && <ErrorState error={error} onRetry={refetch} />}
-      {details === null && <MissingEvent />}
-      {details && <EventContent details={details} onDelete={requestDeletion} />}
+    <Page {...pageProps} actions={!details.collection.isReadOnly && editButton}>
+      <ObjectSyncNotice object={details.object} />
+      <EventContent details={details} onDelete={requestDeletion} />
     </Page>
   );
 }

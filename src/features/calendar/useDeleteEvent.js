@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { requestScope } from './requestScope';
 import { deleteEvent } from '../../database/calendar/events';
-import { saveObject } from '../../database/collections/objects';
 import { listScopes } from '../../domain/calendar/eventEdits';
-import { showToast } from '../../ui/overlays/overlayStore';
 import { useDatabaseMutation } from '../runtime/queries';
+import { useUndoToast } from '../sources/useObjectDeletion';
 
 /** Returns the function that deletes the event of a result of `getEventDetails`, with Undo. */
 export function useDeleteEvent(onDeleted) {
   const { t } = useTranslation('calendar');
-  const { mutate: restoreObject } = useDatabaseMutation(saveObject);
+  const showUndoToast = useUndoToast();
   const { mutate, isPending } = useDatabaseMutation(deleteEvent, {
     onSuccess(object) {
-      showToast({ message: t('eventDeleted'), action: object && { label: t('general:undo'), onPress: () => restoreObject(object) } });
+      if (object) showUndoToast(t('eventDeleted'), object);
       onDeleted();
     },
   });

@@ -7,7 +7,7 @@ import { queueMessage } from '../outbox/queueMessage';
  * @param {'ACCEPTED' | 'TENTATIVE' | 'DECLINED' | null} answer Null adds a published event without a reply.
  */
 export async function sendAnswer(runtime, message, calendarText, answer) {
-  const preferredCalendarId = runtime.settings.getState().lastCalendarId;
+  const preferredCalendarId = runtime.settings.getState().lastCollectionIds.event;
   const reply = await runtime.database.write((connection) =>
     storeAnswer(connection, { message, calendarText, answer, preferredCalendarId, now: Date.now() }),
   );

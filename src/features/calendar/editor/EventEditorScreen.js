@@ -8,18 +8,15 @@ import { prepareEditor } from '../../../database/calendar/events';
 import { moveStart, switchAllDay } from '../../../domain/calendar/eventValues';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { ErrorState } from '../../../ui/EmptyState';
 import { Page } from '../../../ui/Page';
 import { DateTimeRow } from '../../../ui/pickers/DateTimeRow';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { FormTextField } from '../../../ui/TextField';
-import { TextSkeleton } from '../../../ui/TextSkeleton';
 import { useDatabaseQuery } from '../../runtime/queries';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { CollectionRow } from '../../sources/CollectionRow';
 import { MessageLinkCard } from '../../sources/MessageLinkCard';
-import { ObjectSyncNotice } from '../../sources/ObjectSyncNotice';
-import { MissingEvent } from '../EventScreen';
+import { ObjectPlaceholderPage } from '../../sources/ObjectPlaceholderPage';
 
 function EventForm({ source, ...pageProps }) {
   const { t } = useTranslation('calendar');
@@ -27,7 +24,6 @@ function EventForm({ source, ...pageProps }) {
   const { start, end, isAllDay } = values;
   return (
     <Page {...pageProps} actions={<Button isCompact label={t('general:save')} isBusy={isSaving} onPress={submitForm} />}>
-      {source.details && <ObjectSyncNotice object={source.details.object} />}
       <FormTextField control={control} name="title" label={t('fields.title')} autoFocus={source.initialValues.title === ''} enterKeyHint="done" />
       <Card>
         <SwitchRow title={t('fields.allDay')} isOn={isAllDay} onChange={(isOn) => updateValues(switchAllDay(values, isOn))} />
@@ -57,20 +53,13 @@ export function EventEditorScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('calendar');
   const { settings } = useRuntime();
   const [source, setSource] = useState();
-  const { data, error, isPending, refetch } = useDatabaseQuery(
+  const query = useDatabaseQuery(
     ['eventEditor', params],
-    (connection) => prepareEditor(connection, params, settings.getState().lastCalendarId),
+    (connection) => prepareEditor(connection, params, settings.getState().lastCollectionIds.event),
     { enabled: !source, gcTime: 0 },
   );
   // The form keeps what it started with, whatever a sync changes meanwhile.
-  if (data && !source) setSource(data);
+  if (query.data && !source) setSource(query.data);
   const pageProps = { title: t(params.target ? 'editEvent' : 'newEvent'), onBack: navigation.goBack };
-  if (source) return <EventForm source={source} {...pageProps} />;
-  return (
-    <Page {...pageProps}>
-      {isPending && <TextSkeleton />}
-      {error && <ErrorState error={error} onRetry={refetch} />}
-      {data === null && <MissingEvent />}
-    </Page>
-  );
+  return source ? <EventForm source={source} {...pageProps} /> : <ObjectPlaceholderPage query={query} {...pageProps} />;
 }

@@ -8,11 +8,13 @@ import { useDiscardConfirmation } from '../../../ui/useDiscardConfirmation';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 import { useDatabaseMutation } from '../../runtime/queries';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { useDefaultCollectionId } from '../../sources/useCollections';
 import { requestScope } from '../requestScope';
 
 /** `details` is the result of `getEventDetails`, or undefined for a new event, which gets `url`. */
 export function useEventForm({ initialValues, details, url }) {
-  const { services, settings } = useRuntime();
+  const { services } = useRuntime();
+  const [, rememberCalendarId] = useDefaultCollectionId('event');
   const { permission, requestPermission } = useNotificationPermission();
   const { control, formState, handleSubmit, setValue, trigger } = useForm({ defaultValues: initialValues, resolver: zodResolver(eventValuesSchema) });
   const values = useWatch({ control });
@@ -21,13 +23,14 @@ export function useEventForm({ initialValues, details, url }) {
   const closeEditor = useDiscardConfirmation(hasChanges);
   const mutation = useDatabaseMutation(saveEvent, {
     onSuccess() {
-      if (!details) settings.setState({ lastCalendarId: values.collectionId });
+      if (!details) rememberCalendarId(values.collectionId);
       closeEditor();
     },
   });
 
   async function saveValues() {
-    const scope = details?.isRecurring && hasChanges ? await requestScope('save', listScopes(details, changes)) : details && listScopes(details).at(-1);
+    const scopes = details ? listScopes(details, changes) : ['series'];
+    const scope = details?.isRecurring && hasChanges ? await requestScope('save', scopes) : scopes[0];
     if (scope === null) return;
     if (values.reminderMinutes !== null && permission === 'undetermined') requestPermission();
     const target = details && { objectId: details.object.id, recurrenceId: details.occurrence.recurrenceId };

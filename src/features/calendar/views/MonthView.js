@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MonthGrid } from './MonthGrid';
-import { groupByDay } from '../../../domain/calendar/periods';
+import { groupByDay, listGridDays } from '../../../domain/calendar/periods';
 import { formatWeekdayDate, getFirstWeekday } from '../../../i18n/formats';
 import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
@@ -13,6 +13,7 @@ import { useBottomInset, useIsWideLayout } from '../../../ui/layout';
 import { TextSkeleton } from '../../../ui/TextSkeleton';
 import { SIZES, SPACING } from '../../../ui/tokens';
 import { useListPaneWidth } from '../../runtime/SplitView';
+import { SyncRefreshControl } from '../../sources/SyncRefreshControl';
 import { EventRow } from '../EventRow';
 import { useOccurrences } from '../useCalendarQueries';
 
@@ -44,7 +45,7 @@ export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
 
   if (!hasSidePane) {
     return (
-      <ScrollView contentContainerStyle={contentStyle}>
+      <ScrollView contentContainerStyle={contentStyle} refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}>
         {grid}
         {dayCard}
       </ScrollView>

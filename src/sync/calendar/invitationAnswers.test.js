@@ -1,0 +1,166 @@
+import moment from 'moment';
+
+import { sendAnswer } from './invitationAnswers';
+import { buildAlarmLines, buildEventText, buildInvitationText, formatUtcValue } from '../../../test/calendarFixtures';
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { ADA, BEN, CLEO } from '../../../test/factories';
+import { getInvitationCard } from '../../database/calendar/invitations';
+import { listOccurrences, listUpcomingMeetings } from '../../database/calendar/occurrences';
+import { LOCAL_COLLECTION_IDS } from '../../database/collections/collections';
+import { saveObject } from '../../database/collections/objects';
+import { MESSAGE_COLUMNS } from '../../database/messages';
+import { DAY_MS, HOUR_MS, WEEK_MS } from '../../domain/icalendar/wallTime';
+
+const START = moment().add(3, 'days').startOf('hour').valueOf();
+
+async function createContext() {
+  const context = await createTestRuntime();
+  const { runtime, database, mailStore, queryRows } = context;
+
+  async function receiveInvitation({ sender = ADA, mailbox, ...fields } = {}) {
+    const calendarText = buildInvitationText({ start: START, ...fields });
+    mailStore.addMessage({ sender, mailbox, body: { calendarText } });
+    await context.syncMail();
+    const [message] = await queryRows(`SELECT ${MESSAGE_COLUMNS} FROM messages ORDER BY id DESC`);
+    await runtime.bodyLoader.loadBodies([message.id]);
+    return {
+      sendAnswer: (answer) => sendAnswer(runtime, message, calendarText, answer),
+      getCard: () => database.read((connection) => getInvitationCard(connection, message, calendarText, Date.now())),
+    };
+  }
+
+  return {
+    ...context,
+    receiveInvitation,
+    async acceptInvitation(fields) {
+      const invitation = await receiveInvitation(fields);
+      await invitation.sendAnswer('ACCEPTED');
+      return invitation;
+    },
+    listEvents: () => database.read((connection) => listOccurrences(connection, START, START + WEEK_MS)),
+    listReplies: () => queryRows('SELECT headers_json, body_json FROM messages JOIN message_bodies ON message_id = id WHERE is_local'),
+  };
+}
+
+describe('answering', () => {
+  test.each([['ACCEPTED', 1], ['TENTATIVE', 1], ['DECLINED', 0]])('%s shows %i events and queues the reply', async (answer, eventCount) => {
+    const { receiveInvitation, listEvents, listReplies, services } = await createContext();
+    const invitation = await receiveInvitation({ sequence: 2 });
+
+    await invitation.sendAnswer(answer);
+
+    const [{ headers, body }] = await listReplies();
+    const replyText = await services.files.readText(body.attachments[0].localPath);
+    expect(headers.to).toEqual([ADA]);
+    expect(replyText.match(/^(METHOD|UID|SEQUENCE|ATTENDEE).*/gm)).toEqual(['METHOD:REPLY', 'UID:event-1', 'SEQUENCE:2', `ATTENDEE;PARTSTAT=${answer}:MAILTO:sam@work.example`]);
+    expect(await listEvents()).toHaveLength(eventCount);
+    expect(await invitation.getCard()).toMatchObject({ state: 'open', answer });
+  });
+
+  test('an unanswered invitation stays out of the calendar', async () => {
+    const { receiveInvitation, listEvents } = await createContext();
+
+    await receiveInvitation();
+
+    expect(await listEvents()).toEqual([]);
+  });
+
+  test('sends no mail when the CalDAV server does the scheduling', async () => {
+    const { database, acceptInvitation, listReplies } = await createContext();
+    await database.write((connection) => connection.run('UPDATE collections SET has_server_scheduling = 1'));
+
+    await acceptInvitation();
+
+    expect(await listReplies()).toEqual([]);
+  });
+
+  test("replaces the sender's alarms with the default reminder", async () => {
+    const { acceptInvitation, listEvents } = await createContext();
+
+    await acceptInvitation({ lines: [...buildAlarmLines('TRIGGER:-PT7H'), ...buildAlarmLines('TRIGGER:-PT8H')] });
+
+    expect((await listEvents())[0].event.alarms).toEqual([{ minutes: 10 }]);
+  });
+
+  test('lists only overlapping busy events as clashes', async () => {
+    const { database, acceptInvitation } = await createContext();
+    for (const [title, start, ...lines] of [['Clash', START], ['Next', START + HOUR_MS], ['Free', START, 'TRANSP:TRANSPARENT']]) {
+      const text = buildEventText(`UID:${title}`, `SUMMARY:${title}`, `DTSTART:${formatUtcValue(start)}`, 'DURATION:PT30M', ...lines);
+      await database.write((connection) => saveObject(connection, { collectionId: LOCAL_COLLECTION_IDS.event, kind: 'event', text }));
+    }
+
+    const { clashes } = await (await acceptInvitation()).getCard();
+
+    expect(clashes.map(({ event }) => event.title)).toEqual(['Clash']);
+  });
+
+  test('an accepted series is one upcoming meeting with its participants only', async () => {
+    const { database, acceptInvitation } = await createContext();
+    await acceptInvitation({ lines: ['RRULE:FREQ=DAILY'] });
+
+    const listMeetings = ({ email }) => database.read((connection) => listUpcomingMeetings(connection, [email], Date.now()));
+
+    expect(await Promise.all([ADA, BEN, CLEO].map(listMeetings))).toMatchObject([[{ start: START }], [{ start: START }], []]);
+  });
+});
+
+describe('mailed changes', () => {
+  test('a new time moves the event, keeps its reminder and asks again', async () => {
+    const { acceptInvitation, receiveInvitation, listEvents } = await createContext();
+    const original = await acceptInvitation();
+
+    const update = await receiveInvitation({ sequence: 1, start: START + HOUR_MS });
+
+    expect(await listEvents()).toMatchObject([{ start: START + HOUR_MS, event: { alarms: [{ minutes: 10 }] } }]);
+    expect(await update.getCard()).toMatchObject({ state: 'open', answer: 'NEEDS-ACTION' });
+    expect(await original.getCard()).toMatchObject({ state: 'outdated' });
+  });
+
+  test('a new location with the same SEQUENCE keeps the answer', async () => {
+    const { acceptInvitation, receiveInvitation, listEvents } = await createContext();
+    await acceptInvitation();
+
+    const update = await receiveInvitation({ lines: ['LOCATION:Hall'] });
+
+    expect(await listEvents()).toMatchObject([{ event: { location: 'Hall' } }]);
+    expect(await update.getCard()).toMatchObject({ answer: 'ACCEPTED' });
+  });
+
+  test.each([
+    ['the series', [], [true, true]],
+    ['one occurrence', [`RECURRENCE-ID:${formatUtcValue(START + DAY_MS)}`], [false, true]],
+  ])('the organizer cancels %s', async (_name, lines, expected) => {
+    const { acceptInvitation, receiveInvitation, listEvents } = await createContext();
+    await acceptInvitation({ lines: ['RRULE:FREQ=DAILY;COUNT=2'] });
+
+    await receiveInvitation({ method: 'CANCEL', sequence: 1, lines });
+
+    expect((await listEvents()).map(({ event }) => event.isCancelled)).toEqual(expected);
+  });
+
+  describe.each(['REQUEST', 'CANCEL'])('a %s', (method) => {
+    test.each([
+      ['from someone other than the stored organizer', { sender: BEN, sequence: 3 }],
+      ['with an older SEQUENCE', { sequence: 1 }],
+      ['in Spam', { mailbox: 'Junk', sequence: 3 }],
+    ])('%s changes nothing', async (_name, fields) => {
+      const { acceptInvitation, receiveInvitation, listEvents } = await createContext();
+      const original = await acceptInvitation({ sequence: 2 });
+
+      const change = await receiveInvitation({ method, start: START + HOUR_MS, ...fields });
+
+      expect(await listEvents()).toMatchObject([{ start: START, event: { isCancelled: false } }]);
+      expect((await change.getCard()).state).toMatch(/unverified|outdated/);
+      expect((await original.getCard()).state).toBe('open');
+    });
+  });
+
+  test('an invitation that was cancelled before the answer says so', async () => {
+    const { receiveInvitation } = await createContext();
+    const invitation = await receiveInvitation();
+
+    await receiveInvitation({ method: 'CANCEL', sequence: 1 });
+
+    expect(await invitation.getCard()).toMatchObject({ state: 'cancelled' });
+  });
+});
