@@ -45,6 +45,8 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
   }
 
   function onScroll({ nativeEvent: { contentOffset, contentSize } }) {
+    // On the web, the last scroll and size events can arrive after the list has unmounted.
+    if (!listRef.current) return;
     const previous = lastScrollRef.current;
     lastScrollRef.current = { offset: contentOffset.y, contentHeight: contentSize.height };
     const endDistance = computeEndDistance(contentSize.height, contentOffset.y);
@@ -61,6 +63,7 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
   }
 
   function onContentSizeChange(_width, contentHeight) {
+    if (!listRef.current) return;
     scrollToPin();
     updateEndDistance(computeEndDistance(contentHeight, listRef.current.getAbsoluteLastScrollOffset()));
   }

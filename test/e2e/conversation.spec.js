@@ -1,0 +1,129 @@
+import { addImapAccount } from './pages/accounts';
+import { getBubble, getBubbles, listBubbleTexts, scrollFeed } from './pages/conversation';
+import { openConversation } from './pages/conversationList';
+import { expect, test } from './support/fixtures';
+
+const ADA = 'Ada Byrne <ada@studio.example>';
+const HOUR_MS = 60 * 60 * 1000;
+const YEAR_MS = 365 * 24 * HOUR_MS;
+
+/** Returns hourly messages that are too old for their bodies to be prefetched. The last `unreadCount` are unread. */
+function buildHistory(count, unreadCount = 0) {
+  return Array.from({ length: count }, (_, index) => ({
+    from: ADA,
+    text: `Note ${index}.${' Some more words.'.repeat(index % 7)}`,
+    date: new Date(Date.now() - YEAR_MS + index * HOUR_MS),
+    flags: index < count - unreadCount ? ['\\Seen'] : [],
+  }));
+}
+
+async function openHistory({ page, stack, imapAccount }, history) {
+  await stack.deliverAll(imapAccount, history);
+  await addImapAccount(page, imapAccount);
+  await openConversation(page, 'Ada Byrne');
+  await expect(getBubble(page, 'Note').first()).toBeVisible();
+}
+
+test(
+  'shows three received and two sent messages in date order',
+  { tag: '@check-3' },
+  async ({ page, stack, imapAccount }) => {
+    const texts = ['First question', 'First answer', 'Second question', 'Second answer', 'Thank you'];
+    await stack.deliver(imapAccount, { from: ADA, text: texts[0] });
+    await addImapAccount(page, imapAccount);
+    await openConversation(page, 'Ada Byrne');
+
+    for (const index of [1, 3]) {
+      await page.getByRole('textbox', { name: 'Message' }).fill(texts[index]);
+      await page.getByRole('button', { name: 'Send', exact: true }).click();
+      await expect(getBubble(page, texts[index]).getByRole('img', { name: 'Sent' })).toBeVisible();
+      await stack.deliver(imapAccount, { from: ADA, text: texts[index + 1] });
+      await expect(getBubbles(page)).toHaveCount(index + 2);
+    }
+
+    await expect
+      .poll(() => listBubbleTexts(page))
+      .toEqual(texts.map((text) => expect.stringContaining(text)));
+  },
+);
+
+test('opens with the unread separator just below the header', async ({ page, stack, imapAccount }) => {
+  await openHistory({ page, stack, imapAccount }, buildHistory(90, 45));
+
+  await expect(getBubble(page, 'Note 45.')).toBeInViewport();
+  const separator = page.getByRole('heading', { name: '45 new' });
+  await expect.poll(async () => (await separator.boundingBox()).y).toBeLessThan(130);
+  expect((await separator.boundingBox()).y).toBeGreaterThan(60);
+});
+
+test('loads older pages and their bodies while scrolling up', async ({ page, stack, imapAccount }) => {
+  await openHistory({ page, stack, imapAccount }, buildHistory(100));
+  await expect(getBubble(page, 'Note 99.')).toBeInViewport({ ratio: 1 });
+
+  await expect(async () => {
+    await scrollFeed(page, -1500);
+    await expect(getBubble(page, 'Note 0.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
+test('follows a new message at the end of the feed', async ({ page, stack, imapAccount }) => {
+  await openHistory({ page, stack, imapAccount }, buildHistory(20));
+
+  await stack.deliver(imapAccount, { from: ADA, text: `Just in.${'\nAnother line.'.repeat(6)}` });
+
+  await expect(getBubble(page, 'Just in.')).toBeInViewport({ ratio: 1 });
+});
+
+test('counts new messages on the jump button while scrolled up', async ({ page, stack, imapAccount }) => {
+  await openHistory({ page, stack, imapAccount }, buildHistory(25));
+  await scrollFeed(page, -700);
+  await expect(page.getByRole('button', { name: 'Go to the latest message' })).toBeVisible();
+
+  await stack.deliver(imapAccount, { from: ADA, text: 'Just in.' });
+  await page.getByRole('button', { name: 'Go to 1 new message' }).click();
+
+  await expect(getBubble(page, 'Just in.')).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('in a wide layout', () => {
+  test.use({ viewport: { width: 1194, height: 834 } });
+
+  for (const { screenName, role, openLabel, closeLabel } of [
+    { screenName: 'the Composer', role: 'button', openLabel: 'Expand', closeLabel: /^(Close|Back)$/ },
+    { screenName: 'another section', role: 'tab', openLabel: 'Settings', closeLabel: 'Mail' },
+  ]) {
+    test(`keeps its scroll position while ${screenName} is open`, async ({ page, stack, imapAccount }) => {
+      await openHistory({ page, stack, imapAccount }, buildHistory(70));
+      const bubble = getBubble(page, 'Note 62.');
+      await expect(bubble).toBeInViewport();
+      await scrollFeed(page, -300);
+      await expect(page.getByRole('button', { name: 'Go to the latest message' })).toBeVisible();
+      const expectedBox = await bubble.boundingBox();
+
+      await page.getByRole(role, { name: openLabel }).click();
+      await expect(page.getByTestId('feed')).toBeHidden();
+      await page.getByRole(role, { name: closeLabel }).click();
+
+      await expect.poll(() => bubble.boundingBox()).toEqual(expectedBox);
+    });
+  }
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('answers a bubble that is swiped to the left', async ({ page, stack, imapAccount }) => {
+    const [first, second] = buildHistory(2);
+    await openHistory({ page, stack, imapAccount }, [{ ...first, subject: 'Earlier topic' }, second]);
+    const { x, y } = await getBubble(page, 'Note 0.').boundingBox();
+    const session = await page.context().newCDPSession(page);
+    const dispatchTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+    await dispatchTouch('touchStart', [{ x: x + 180, y: y + 20 }]);
+    for (const offset of [150, 120, 80, 40]) await dispatchTouch('touchMove', [{ x: x + offset, y: y + 20 }]);
+    await dispatchTouch('touchEnd', []);
+
+    await expect(page.getByRole('button', { name: /Re: Earlier topic/ })).toBeVisible();
+  });
+});
