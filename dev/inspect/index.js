@@ -1,4 +1,5 @@
 /** Runs files through the production parsing and grouping code, and prints one JSON object per line. */
+import { inspectContacts } from './contacts';
 import { inspectMailbox } from './mailbox';
 import { runPythonCommand } from './python';
 import { inspectRules } from './rules';
@@ -6,6 +7,7 @@ import { inspectRules } from './rules';
 /** Each takes the remaining arguments and returns the objects to print. */
 const COMMANDS = {
   autoconfig: (commandArguments) => runPythonCommand('autoconfig', commandArguments),
+  contacts: inspectContacts,
   mailbox: inspectMailbox,
   message: (commandArguments) => runPythonCommand('message', commandArguments),
   rules: inspectRules,

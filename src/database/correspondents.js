@@ -1,3 +1,4 @@
+import { getPhotoUris } from './contacts/contactPhotos';
 import { listFoldedWords } from '../domain/search/words';
 
 /** A person's own From name outranks the name that others use for them, and a later name an earlier one. */
@@ -46,15 +47,27 @@ export function recordCorrespondents(connection, accountId, messages) {
 }
 
 /**
- * Returns how to show each of `emails`. `name` is empty when none is known.
+ * Returns how to show each of `emails`. A contact's name wins over one from mail; `name` is empty when none is known.
  * @returns {Promise<Map<string, {email: string, name: string, photoUri: string | null}>>}
  */
 export async function getPeople(connection, emails) {
   const people = await connection.getAll(
-    `SELECT value AS email, NULL AS photo_uri,
-       coalesce((SELECT name FROM correspondents WHERE email = value ORDER BY name_rank DESC LIMIT 1), '') AS name
+    `SELECT value AS email,
+       coalesce((SELECT name FROM contact_emails WHERE email = value AND name <> '' ORDER BY object_id LIMIT 1),
+         (SELECT name FROM correspondents WHERE email = value ORDER BY name_rank DESC LIMIT 1), '') AS name,
+       (SELECT photo_key FROM contact_emails JOIN contacts USING (object_id)
+         WHERE contact_emails.email = value AND photo_key IS NOT NULL LIMIT 1) AS photo_key
      FROM json_each(?)`,
     [[...new Set(emails)]],
   );
-  return new Map(people.map((person) => [person.email, person]));
+  const photoUris = await getPhotoUris(
+    connection,
+    people.map(({ photoKey }) => photoKey),
+  );
+  return new Map(
+    people.map(({ email, name, photoKey }) => [
+      email,
+      { email, name, photoUri: photoUris.get(photoKey) ?? null },
+    ]),
+  );
 }

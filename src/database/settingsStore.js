@@ -19,6 +19,8 @@ const DEFAULT_SETTINGS = {
   gatewayUrl: null,
   /** The account that the conversation list shows, or null for all accounts. */
   selectedAccountId: null,
+  /** The collection that the user last created an object in, by the kind of object. */
+  lastCollectionIds: {},
 };
 
 /** Returns a zustand store of the small settings, loaded from and saved to `storage`. */

@@ -7,6 +7,7 @@ const BACKGROUND_STEPS = {
     Promise.all([mailSync.refreshAllAccounts(), outbox.sendDueItems({ shouldRetryEarly: true })]),
   updateNotifications: ({ mailNotifier }) => mailNotifier.requestUpdate(),
   syncDrafts: ({ draftSync }) => draftSync.syncDrafts(),
+  syncCollections: ({ collectionSync }) => collectionSync.syncAllSources(),
 };
 
 /** Runs every step, also after one has failed. Returns true when none threw. */

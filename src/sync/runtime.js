@@ -1,5 +1,7 @@
 import { resumeAccountRemovals } from './accounts/removeAccount';
 import { startBackgroundScheduling } from './backgroundSync';
+import { createCollectionSync } from './collections/collectionSync';
+import { startForegroundCollectionSync } from './collections/foregroundCollectionSync';
 import { createDraftSync } from './drafts/draftSync';
 import { startForegroundDraftSync } from './drafts/foregroundDraftSync';
 import { createEventEmitter } from './eventEmitter';
@@ -25,6 +27,7 @@ const FOREGROUND_TASKS = [
   startFolderSorting,
   startForegroundOutbox,
   startForegroundDraftSync,
+  startForegroundCollectionSync,
 ];
 
 const runtimesByServices = new WeakMap();
@@ -44,6 +47,7 @@ export async function createRuntime(services) {
   runtime.mailNotifier = createMailNotifier(runtime);
   runtime.outbox = createOutbox(runtime);
   runtime.draftSync = createDraftSync(runtime);
+  runtime.collectionSync = createCollectionSync(runtime);
   return runtime;
 }
 

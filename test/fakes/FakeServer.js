@@ -1,3 +1,4 @@
+import { COLLECTION_METHODS, FakeCollectionStore } from './FakeCollectionStore';
 import { FakeMailStore } from './FakeMailStore';
 import { ApiError } from '../../src/api/ApiError';
 import { buildAccount, SAM } from '../factories';
@@ -44,6 +45,7 @@ export class FakeServer {
   hasUntrustedSmtpCertificate = false;
   /** Overrides properties of the result of `discoverSettings`. */
   discoveredSettings = {};
+  collectionStore = new FakeCollectionStore();
   #storesByEmail = new Map();
   #errorsByMethod = new Map();
   #gatesByMethod = new Map();
@@ -79,6 +81,12 @@ export class FakeServer {
     };
     for (const method of MAIL_METHODS) {
       handlers[method] = async (...parameters) => (await openMailStore())[method](...parameters);
+    }
+    for (const method of COLLECTION_METHODS) {
+      handlers[method] = async (request) => {
+        await tokenSource.getToken();
+        return this.collectionStore[method](request);
+      };
     }
     for (const method of ['downloadAttachment', 'downloadSource']) {
       handlers[method] = async (reference, { path, signal }) => {

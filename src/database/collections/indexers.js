@@ -1,3 +1,6 @@
+import { CONTACT_INDEXER } from '../contacts/contactIndexer';
+import { TASK_INDEXER } from '../tasks';
+
 /**
  * @typedef {object} Indexer Derives the queryable rows of one kind of object from its text.
  * @property {string} table Has the column `object_id`, which references collection_objects ON DELETE CASCADE.
@@ -7,4 +10,4 @@
  */
 
 /** @type {Record<'event' | 'task' | 'contact', Indexer>} */
-export const INDEXERS = {};
+export const INDEXERS = { task: TASK_INDEXER, contact: CONTACT_INDEXER };

@@ -1,7 +1,7 @@
 /** Writes many objects at once, for sync and import. */
 import { getCollection } from './collections';
 import { indexObjects, parseObject } from './objectIndex';
-import { getFileExtension } from '../../domain/collections/objectKinds';
+import { getObjectFormat } from '../../domain/collections/objectFormats';
 
 /**
  * Stores results of `parseObject` that also have `text`. One without a `name` is new.
@@ -11,7 +11,7 @@ import { getFileExtension } from '../../domain/collections/objectKinds';
 export async function upsertObjects(connection, collectionId, objects) {
   const [namePrefix] = await connection.getColumn('SELECT lower(hex(randomblob(16)))');
   const rows = objects.map(({ fields, ...object }, index) => ({
-    name: `${namePrefix}-${index}${getFileExtension(object.kind)}`,
+    name: `${namePrefix}-${index}${getObjectFormat(object.kind).extension}`,
     uid: fields?.uid,
     isUploadPending: false,
     isConflict: false,
@@ -28,12 +28,17 @@ export async function upsertObjects(connection, collectionId, objects) {
   );
   const objectsByName = new Map(rows.map(({ name }, index) => [name, objects[index]]));
   const idsByName = new Map(storedRows.map(({ id, name }) => [name, id]));
-  await indexObjects(connection, [...idsByName].map(([name, id]) => ({ ...objectsByName.get(name), id })));
+  await indexObjects(
+    connection,
+    [...idsByName].map(([name, id]) => ({ ...objectsByName.get(name), id })),
+  );
 }
 
 /** Returns the ETag of each stored object by its name. */
 export async function getStoredEtags(connection, collectionId) {
-  const rows = await connection.getAll('SELECT name, etag FROM collection_objects WHERE collection_id = ?', [collectionId]);
+  const rows = await connection.getAll('SELECT name, etag FROM collection_objects WHERE collection_id = ?', [
+    collectionId,
+  ]);
   return new Map(rows.map(({ name, etag }) => [name, etag]));
 }
 
@@ -62,7 +67,11 @@ export function deleteServerObjects(connection, collectionId, names) {
 }
 
 export function setSyncToken(connection, collectionId, syncToken) {
-  return connection.run('UPDATE collections SET sync_token = ? WHERE id = ? AND sync_token IS NOT ?', [syncToken, collectionId, syncToken]);
+  return connection.run('UPDATE collections SET sync_token = ? WHERE id = ? AND sync_token IS NOT ?', [
+    syncToken,
+    collectionId,
+    syncToken,
+  ]);
 }
 
 /** Adds the `objects` whose UID the collection does not have, and returns their number. */

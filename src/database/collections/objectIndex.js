@@ -15,7 +15,9 @@ export function parseObject(text) {
 export async function indexObjects(connection, objects) {
   const objectIds = objects.map(({ id }) => id);
   for (const [kind, { table, insertRows }] of Object.entries(INDEXERS)) {
-    await connection.run(`DELETE FROM ${table} WHERE object_id IN (SELECT value FROM json_each(?))`, [objectIds]);
+    await connection.run(`DELETE FROM ${table} WHERE object_id IN (SELECT value FROM json_each(?))`, [
+      objectIds,
+    ]);
     const entries = objects
       .filter((object) => object.kind === kind)
       .map(({ id, fields }) => ({ ...fields, objectId: id }));

@@ -2,9 +2,10 @@
 import { getCollection } from './collections';
 import { INDEXERS } from './indexers';
 import { indexObjects } from './objectIndex';
-import { getFileExtension } from '../../domain/collections/objectKinds';
+import { getObjectFormat } from '../../domain/collections/objectFormats';
 
-const OBJECT_COLUMNS = 'id, collection_id, kind, uid, text, is_conflict, is_upload_pending, upload_error_json';
+const OBJECT_COLUMNS =
+  'id, collection_id, kind, uid, text, is_conflict, is_upload_pending, upload_error_json';
 const RANDOM_NAME_SQL = 'lower(hex(randomblob(16))) || ?';
 
 export class ReadOnlyCollectionError extends Error {
@@ -33,12 +34,20 @@ async function moveObject(connection, { id, kind }, collectionId) {
   await connection.run(
     `UPDATE collection_objects SET collection_id = ?, name = ${RANDOM_NAME_SQL}, etag = NULL,
        unconfirmed_text = NULL WHERE id = ?`,
-    [collectionId, getFileExtension(kind), id],
+    [collectionId, getObjectFormat(kind).extension, id],
   );
 }
 
 export function getObject(connection, objectId) {
   return connection.getFirst(`SELECT ${OBJECT_COLUMNS} FROM collection_objects WHERE id = ?`, [objectId]);
+}
+
+/** Returns `{object, collection, fields}`, or null when there is no such object of `kind`. */
+export async function getParsedObject(connection, kind, objectId) {
+  const object = await getObject(connection, objectId);
+  if (object?.kind !== kind) return null;
+  const collection = await getCollection(connection, object.collectionId);
+  return { object, collection, fields: INDEXERS[kind].parseText(object.text) };
 }
 
 export function listObjectsByUid(connection, kind, uid) {
@@ -66,10 +75,16 @@ export async function saveObject(connection, { id, collectionId, kind, text }) {
      ON CONFLICT (id) DO UPDATE SET kind = excluded.kind, uid = excluded.uid, text = excluded.text,
        is_upload_pending = excluded.is_upload_pending, is_conflict = 0, upload_error_json = NULL
      RETURNING id`,
-    [id, collectionId, getFileExtension(kind), kind, fields.uid, !isLocal, text],
+    [id, collectionId, getObjectFormat(kind).extension, kind, fields.uid, !isLocal, text],
   );
   await indexObjects(connection, [{ id: objectId, kind, fields }]);
   return objectId;
+}
+
+/** Applies `patchText` to the latest text of `object`, which a sync may have changed since it was read. */
+export async function patchObject(connection, object, patchText, collectionId = object.collectionId) {
+  const { id, kind, text } = (await getObject(connection, object.id)) ?? object;
+  return saveObject(connection, { id, collectionId, kind, text: patchText(text) });
 }
 
 /** Returns the deleted object, which `saveObject` accepts to undo the deletion. */

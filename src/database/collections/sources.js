@@ -32,7 +32,8 @@ export function insertVendorSources(connection) {
 export async function saveDavSource(connection, { id, dav, credentialRef, name }) {
   const [sourceId] = await connection.getColumn(
     `INSERT INTO collection_sources (id, dav_json, credential_ref, name) VALUES (?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET dav_json = excluded.dav_json, name = excluded.name, error_json = NULL
+     ON CONFLICT (id) DO UPDATE SET dav_json = excluded.dav_json, credential_ref = excluded.credential_ref,
+       name = excluded.name, error_json = NULL
      RETURNING id`,
     [id, dav, credentialRef, name],
   );
@@ -46,7 +47,12 @@ export function recordSyncResult(connection, { id, credentialRef }, error) {
   return connection.run(
     `UPDATE collection_sources SET error_json = ?, last_sync_at = coalesce(?, last_sync_at)
      WHERE id = ? AND credential_ref IS ?`,
-    [error && { code: error.code, message: error.message, details: error.details }, error ? null : Date.now(), id, credentialRef],
+    [
+      error && { code: error.code, message: error.message, details: error.details },
+      error ? null : Date.now(),
+      id,
+      credentialRef,
+    ],
   );
 }
 
@@ -74,10 +80,16 @@ export async function deleteSource(connection, sourceId) {
 
 /** Makes the source's collections match the server's list, and returns them with their sync tokens. */
 export async function storeRemoteCollections(connection, sourceId, remoteCollections) {
-  await deleteCollectionsExcept(connection, sourceId, remoteCollections.map(({ id }) => id));
+  await deleteCollectionsExcept(
+    connection,
+    sourceId,
+    remoteCollections.map(({ id }) => id),
+  );
   for (const { id, name, color, kinds, isReadOnly, hasServerScheduling } of remoteCollections) {
     const storedCollections = await connection.getAll('SELECT source_id, remote_id, color FROM collections');
-    const storedColor = storedCollections.find((stored) => stored.sourceId === sourceId && stored.remoteId === id)?.color;
+    const storedColor = storedCollections.find(
+      (stored) => stored.sourceId === sourceId && stored.remoteId === id,
+    )?.color;
     const newColor = color ?? storedColor ?? pickNextColor(storedCollections.map((stored) => stored.color));
     // An update without a change would make every calendar query run again.
     await connection.run(

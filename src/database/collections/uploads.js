@@ -1,7 +1,8 @@
 /** The queue of local changes. Results are recorded by name, because the user may move or delete an object meanwhile. */
 import { deleteServerObjects, setSyncToken, storeServerObjects, upsertObjects } from './objectBatches';
 import { parseObject } from './objectIndex';
-import { hasSameContent, replaceUid } from '../../domain/collections/objectText';
+import { getObjectFormat } from '../../domain/collections/objectFormats';
+import { hasSameContent } from '../../domain/collections/objectText';
 
 /**
  * Returns the next `{name, etag, text}` to upload, or null. An upload whose result is unknown is repeated
@@ -56,7 +57,7 @@ export async function discardRefusedUpload(connection, { id, collectionId }) {
 export async function resolveConflict(connection, collectionId, name, serverObject, copyUid) {
   const localObject = await connection.getFirst(
     `UPDATE collection_objects SET is_upload_pending = 0, unconfirmed_text = NULL
-     WHERE collection_id = ? AND name = ? RETURNING uid, text`,
+     WHERE collection_id = ? AND name = ? RETURNING kind, text`,
     [collectionId, name],
   );
   if (!localObject) return;
@@ -64,7 +65,7 @@ export async function resolveConflict(connection, collectionId, name, serverObje
   else await deleteServerObjects(connection, collectionId, [name]);
 
   if (serverObject && hasSameContent(serverObject.text, localObject.text)) return;
-  const text = replaceUid(localObject.text, localObject.uid, copyUid);
+  const text = getObjectFormat(localObject.kind).duplicateText(localObject.text, copyUid);
   await upsertObjects(connection, collectionId, [{ ...parseObject(text), text, isConflict: true }]);
 }
 
@@ -77,6 +78,9 @@ export function getNextDeletion(connection, collectionId) {
 
 /** `remainingObject` is the server's version when the server kept it, otherwise null. */
 export async function finishDeletion(connection, collectionId, name, remainingObject) {
-  await connection.run('DELETE FROM collection_deletions WHERE collection_id = ? AND name = ?', [collectionId, name]);
+  await connection.run('DELETE FROM collection_deletions WHERE collection_id = ? AND name = ?', [
+    collectionId,
+    name,
+  ]);
   if (remainingObject) await storeServerObjects(connection, collectionId, [remainingObject]);
 }

@@ -5,6 +5,7 @@ import { CREATE_MAIL } from './createMail';
 import { CREATE_ORGANIZATION } from './createOrganization';
 import { CREATE_OUTBOX } from './createOutbox';
 import { CREATE_SEARCH } from './createSearch';
+import { CREATE_TASKS_AND_CONTACTS } from './createTasksAndContacts';
 
 /** The schema version is the number of applied entries. Append only: never change a released entry. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   CREATE_ORGANIZATION,
   CREATE_OUTBOX,
   CREATE_COLLECTIONS,
+  CREATE_TASKS_AND_CONTACTS,
 ];

@@ -11,7 +11,3 @@ const KIND_PATTERNS = [
 export function detectObjectKind(text) {
   return KIND_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'malformed';
 }
-
-export function getFileExtension(kind) {
-  return kind === 'contact' ? '.vcf' : '.ics';
-}

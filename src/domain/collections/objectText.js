@@ -29,14 +29,6 @@ export function deriveUid(text) {
   return `import-${hashes.join('')}`;
 }
 
-/** Replaces the UID `previousUid` in every component, which keeps a series and its exceptions together. */
-export function replaceUid(text, previousUid, uid) {
-  return text.replace(/^UID[;:].*(\r?\n[ \t].*)*/gim, (line) => {
-    const value = line.replace(/\r?\n[ \t]/g, '').replace(/^[^:]*:/, '').trim();
-    return value.replaceAll('\\', '') === previousUid?.replaceAll('\\', '') ? `UID:${uid}` : line;
-  });
-}
-
 const isUserContent = ([name]) => !SERVER_MANAGED_NAMES.has(name);
 
 function canonicalizeProperty([name, parameters, , ...values]) {
@@ -44,7 +36,9 @@ function canonicalizeProperty([name, parameters, , ...values]) {
     .filter(isUserContent)
     .map(([key, value]) => `${key}=${String(value).toLowerCase().split(',').sort()}`);
   // Servers differ in what they escape, and pad structured values with empty components.
-  const canonicalValues = values.map((value) => (value?.constructor === Object ? Object.entries(value).sort() : value));
+  const canonicalValues = values.map((value) =>
+    value?.constructor === Object ? Object.entries(value).sort() : value,
+  );
   return `${name};${canonicalParameters.sort()}:${String(canonicalValues).replace(/\\|,+$/g, '')}`;
 }
 

@@ -9,7 +9,10 @@ const lineSchema = z.string().trim().max(1000, 'accounts:validation.tooLong');
 
 /** Returns the host and port of a URL that may lack its scheme. */
 function getAuthority(url) {
-  return url.replace(/^https:\/\//, '').split(/[/?#]/)[0].toLowerCase();
+  return url
+    .replace(/^https:\/\//, '')
+    .split(/[/?#]/)[0]
+    .toLowerCase();
 }
 
 export function getSourceHost(url) {
@@ -18,7 +21,11 @@ export function getSourceHost(url) {
 
 export function isSameLogin(first, second) {
   const normalizeUrl = (url) => url.replace(/^https:\/\/|\/+$/g, '').toLowerCase();
-  return first.type === second.type && first.username === second.username && normalizeUrl(first.url) === normalizeUrl(second.url);
+  return (
+    first.type === second.type &&
+    first.username === second.username &&
+    normalizeUrl(first.url) === normalizeUrl(second.url)
+  );
 }
 
 /** A bare domain stays bare, because the gateway then looks up its SRV record. A mail address stands for its domain. */
@@ -32,7 +39,10 @@ function normalizeAddress(text) {
 const urlSchema = lineSchema
   .transform(normalizeAddress)
   .refine((url) => !/^http:\/\//i.test(url), { error: 'accounts:validation.https', abort: true })
-  .refine((url) => /^([\p{L}\p{M}\p{N}._-]+|\[[\da-f:]+\])(:\d+)?$/u.test(getAuthority(url)), 'sources:form.invalidUrl');
+  .refine(
+    (url) => /^([\p{L}\p{M}\p{N}._-]+|\[[\da-f:]+\])(:\d+)?$/u.test(getAuthority(url)),
+    'sources:form.invalidUrl',
+  );
 
 export const sourceSchema = z
   .object({
@@ -45,11 +55,20 @@ export const sourceSchema = z
   .transform(({ type, trustedCertificate, ...login }) => ({
     ...login,
     types: type === 'both' ? DAV_TYPES : [type],
-    certificateFingerprint: getAuthority(trustedCertificate.url) === getAuthority(login.url) ? trustedCertificate.fingerprint : null,
+    certificateFingerprint:
+      getAuthority(trustedCertificate.url) === getAuthority(login.url)
+        ? trustedCertificate.fingerprint
+        : null,
   }));
 
 /** Returns the form's values for the login `dav`, or for a new source. */
 export function buildSourceFormValues(dav) {
   const { type = 'both', url = '', username = '', certificateFingerprint = null } = dav ?? {};
-  return { type, url, username, password: '', trustedCertificate: { url, fingerprint: certificateFingerprint } };
+  return {
+    type,
+    url,
+    username,
+    password: '',
+    trustedCertificate: { url, fingerprint: certificateFingerprint },
+  };
 }

@@ -1,11 +1,22 @@
-import { createProperty, escapeText, formatProperties, getValue, parseCard, setValue, splitCards } from './properties';
-import { getContactTitle, readContact } from './readContact';
+import {
+  createProperty,
+  escapeText,
+  formatProperties,
+  getValue,
+  parseCard,
+  parseProperties,
+  setValue,
+  splitCards,
+} from './properties';
+import { readContact } from './readContact';
 import { deriveUid } from '../collections/objectText';
 
 /** Adds what a CardDAV server requires (RFC 6352, section 5.1; RFC 2426, section 1). */
 function completeProperties(properties, contact, uid) {
-  let result = getValue(properties, 'version') ? properties : [createProperty('VERSION', '3.0'), ...properties];
-  if (!getValue(result, 'fn').trim()) result = setValue(result, 'fn', escapeText(getContactTitle(contact)));
+  let result = getValue(properties, 'version')
+    ? properties
+    : [createProperty('VERSION', '3.0'), ...properties];
+  if (!getValue(result, 'fn').trim()) result = setValue(result, 'fn', escapeText(contact.name));
   if (!getValue(result, 'n') && getValue(result, 'version') === '3.0') result = setValue(result, 'n', ';;;;');
   return contact.uid === uid ? result : setValue(result, 'uid', uid);
 }
@@ -34,4 +45,8 @@ export function splitContactFile(fileText) {
 
 export function joinContactTexts(texts) {
   return texts.map((text) => `${text.trim().replace(/\r?\n/g, '\r\n')}\r\n`).join('');
+}
+
+export function duplicateContactText(text, uid) {
+  return formatProperties(setValue(parseProperties(text), 'uid', uid));
 }

@@ -8,7 +8,7 @@ import {
   setValue,
   splitComponents,
 } from './properties';
-import { findLabelProperty, getContactTitle, readContact, readEntries, STANDARD_LABELS } from './readContact';
+import { findLabelProperty, readEntries, STANDARD_LABELS } from './readContact';
 
 export const EMPTY_CONTACT = { name: '', organization: '', jobTitle: '', emails: [], phones: [], notes: '' };
 
@@ -16,8 +16,12 @@ export const EMPTY_CONTACT = { name: '', organization: '', jobTitle: '', emails:
 function buildStructuredName(name, previousValue) {
   const [family, given, , prefix, suffix] = splitComponents(previousValue);
   const words = escapeText(name).split(' ');
-  const takeLeading = (part) => (part && `${words.join(' ')} `.startsWith(`${part} `) ? words.splice(0, part.split(' ').length).join(' ') : '');
-  const takeTrailing = (part) => (part && ` ${words.join(' ')}`.endsWith(` ${part}`) ? words.splice(-part.split(' ').length).join(' ') : '');
+  const takeLeading = (part) =>
+    part && `${words.join(' ')} `.startsWith(`${part} `)
+      ? words.splice(0, part.split(' ').length).join(' ')
+      : '';
+  const takeTrailing = (part) =>
+    part && ` ${words.join(' ')}`.endsWith(` ${part}`) ? words.splice(-part.split(' ').length).join(' ') : '';
 
   const affixes = [takeLeading(prefix), takeTrailing(suffix)];
   const keptFamily = takeTrailing(family) || takeLeading(family);
@@ -29,7 +33,9 @@ function buildStructuredName(name, previousValue) {
 /** Replaces the TYPE values that are labels, and keeps others such as PREF. */
 function relabelHead(head, label) {
   const unlabeledHead = head.replace(/;TYPE=("[^"]*"|[^;]*)/gi, (_, types) => {
-    const keptTypes = types.split(/[",]/).filter((type) => type && !STANDARD_LABELS.includes(type.toLowerCase()));
+    const keptTypes = types
+      .split(/[",]/)
+      .filter((type) => type && !STANDARD_LABELS.includes(type.toLowerCase()));
     return keptTypes.length > 0 ? `;TYPE=${keptTypes}` : '';
   });
   return STANDARD_LABELS.includes(label) ? `${unlabeledHead};TYPE=${label.toUpperCase()}` : unlabeledHead;
@@ -48,7 +54,8 @@ function replaceEntry(properties, name, previousEntry, entry) {
   const storedEntry =
     storedEntries.find(({ source }) => source === previousEntry.source) ??
     storedEntries.find(({ value }) => value === previousEntry.value);
-  if (!storedEntry) return entry ? [...properties, buildEntryProperty(name.toUpperCase(), entry)] : properties;
+  if (!storedEntry)
+    return entry ? [...properties, buildEntryProperty(name.toUpperCase(), entry)] : properties;
 
   const target = properties.find(({ source }) => source === storedEntry.source);
   const obsoleteLabel = entry?.label !== previousEntry.label && findLabelProperty(properties, target);
@@ -72,7 +79,10 @@ function patchEntries(properties, name, entries, previousEntries) {
 }
 
 const FIELD_PATCHERS = {
-  name: (properties, name) => setValue(properties, 'n', buildStructuredName(name, getValue(properties, 'n'))),
+  name(properties, name) {
+    const structuredName = buildStructuredName(name, getValue(properties, 'n'));
+    return setValue(setValue(properties, 'n', structuredName), 'fn', escapeText(name));
+  },
   organization(properties, organization) {
     const [, ...units] = splitComponents(getValue(properties, 'org'));
     return setValue(properties, 'org', [escapeText(organization), ...units].join(';'));
@@ -83,7 +93,11 @@ const FIELD_PATCHERS = {
   notes(properties, notes) {
     // The editor shows all NOTE properties as one text.
     const [, ...mergedNotes] = filterProperties(properties, 'note');
-    return setValue(properties.filter((property) => !mergedNotes.includes(property)), 'note', escapeText(notes));
+    return setValue(
+      properties.filter((property) => !mergedNotes.includes(property)),
+      'note',
+      escapeText(notes),
+    );
   },
 };
 
@@ -92,21 +106,22 @@ export function patchContact(text, previousValues, values, now = new Date()) {
   const originalProperties = parseProperties(text);
   let properties = originalProperties;
   for (const [field, patchField] of Object.entries(FIELD_PATCHERS)) {
-    if (values[field] !== previousValues[field]) properties = patchField(properties, values[field], previousValues[field]);
+    if (values[field] !== previousValues[field])
+      properties = patchField(properties, values[field], previousValues[field]);
   }
-  const isRenamed = values.name !== previousValues.name;
-  if (!isRenamed && formatProperties(properties) === formatProperties(originalProperties)) return text;
+  if (formatProperties(properties) === formatProperties(originalProperties)) return text;
 
-  // FN is required (RFC 6350, section 6.2.1).
-  if (isRenamed || getValue(properties, 'fn') === '') {
-    properties = setValue(properties, 'fn', escapeText(getContactTitle({ ...readContact(properties), name: values.name })));
-  }
   const revision = createProperty('REV', now.toISOString().replace(/[-:]|\.\d+/g, ''));
   return formatProperties([...properties.filter(({ name }) => name !== 'rev'), revision]);
 }
 
 /** Returns a vCard 3.0, the version that every CardDAV server accepts (RFC 6352, section 3). */
 export function createContactText(uid, values) {
-  const properties = [createProperty('VERSION', '3.0'), createProperty('UID', uid), createProperty('N', ';;;;')];
+  const properties = [
+    createProperty('VERSION', '3.0'),
+    createProperty('UID', uid),
+    createProperty('N', ';;;;'),
+    createProperty('FN', ''),
+  ];
   return patchContact(formatProperties(properties), EMPTY_CONTACT, { ...EMPTY_CONTACT, ...values });
 }

@@ -16,12 +16,12 @@ export function splitContentLines(text) {
   const lines = [];
   let parts = null;
   for (const line of text.split(/\r*\n|\r/)) {
-    const hasSoftBreak = parts?.at(-1).endsWith('=') && QUOTED_PRINTABLE_HEAD_PATTERN.test(parts[0]);
+    const hasSoftBreak = parts?.at(-1).trimEnd().endsWith('=') && QUOTED_PRINTABLE_HEAD_PATTERN.test(parts[0]);
     if (/^(BEGIN|END): *VCARD\s*$/i.test(line)) {
       lines.push([line.replace(/\s/g, '').toUpperCase()]);
       parts = null;
     } else if (hasSoftBreak) {
-      parts.push(parts.pop().slice(0, -1), line);
+      parts.push(parts.pop().trimEnd().slice(0, -1), line);
     } else if (/^[ \t]/.test(line)) {
       parts?.push(`\r\n${line}`);
     } else if (/^[\w.-]+ *[;:]/.test(line)) {

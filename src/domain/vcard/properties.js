@@ -38,10 +38,16 @@ export function createProperty(head, value, source = ICAL.helpers.foldline(`${he
 export function splitCards(text) {
   const cards = [];
   let depth = 0;
-  for (const line of splitContentLines(text.replace(/\uFEFF/g, '').replace(/(END:VCARD)(BEGIN:)/gi, '$1\n$2').trim())) {
+  for (const line of splitContentLines(
+    text
+      .replace(/\uFEFF/g, '')
+      .replace(/(END:VCARD)(BEGIN:)/gi, '$1\n$2')
+      .trim(),
+  )) {
     const card = cards.at(-1);
     // vCard 2.1 nests the card of an AGENT, and vCard 3.0 escapes it (RFC 2426, section 3.5.4).
-    const isNested = depth > 1 || (depth === 1 && line === 'BEGIN:VCARD' && /^AGENT\b.*:$/i.test(card.lines.at(-1)));
+    const isNested =
+      depth > 1 || (depth === 1 && line === 'BEGIN:VCARD' && /^AGENT\b.*:$/i.test(card.lines.at(-1)));
     if (isNested) {
       card.lines.push(`${card.lines.pop()}${escapeText(unfoldLine(line))}\\n`);
       depth += Number(line === 'BEGIN:VCARD') - Number(line === 'END:VCARD');
@@ -93,7 +99,8 @@ export function getValue(properties, name) {
 /** Returns `properties` with a new escaped `value` for the first property `name`, which keeps its parameters. */
 export function setValue(properties, name, value) {
   const [target] = filterProperties(properties, name);
-  const newProperties = value === '' ? [] : [createProperty(target?.head ?? name.toUpperCase(), value)];
+  // FN is required, also for a contact without a name (RFC 6350, section 6.2.1).
+  const newProperties = value === '' && name !== 'fn' ? [] : [createProperty(target?.head ?? name.toUpperCase(), value)];
   if (!target) return [...properties, ...newProperties];
   return properties.flatMap((property) => (property === target ? newProperties : property));
 }

@@ -17,12 +17,17 @@ const readComponents = (value) => splitComponents(value).map(unescapeText);
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 export function findLabelProperty(properties, { parameters: { group } }) {
-  return group && properties.find(({ name, parameters }) => name === 'x-ablabel' && parameters.group === group);
+  return (
+    group && properties.find(({ name, parameters }) => name === 'x-ablabel' && parameters.group === group)
+  );
 }
 
 function readLabel(properties, property) {
   // Apple writes its built-in labels as _$!<Home>!$_.
-  const customLabel = unescapeText(findLabelProperty(properties, property)?.value ?? '').replace(/^_\$!<(.*)>!\$_$/, '$1');
+  const customLabel = unescapeText(findLabelProperty(properties, property)?.value ?? '').replace(
+    /^_\$!<(.*)>!\$_$/,
+    '$1',
+  );
   const types = (customLabel || String(property.parameters.type ?? '')).toLowerCase().split(',');
   return STANDARD_LABELS.find((label) => types.includes(label)) ?? customLabel;
 }
@@ -62,9 +67,14 @@ function readPhotoUri({ value }) {
 
 /** `year` is null when the card omits it, which Apple writes as the year 1604. */
 function readBirthday(properties) {
-  const [, year, month, day] = /^(\d{4}|--)-?(0[1-9]|1[0-2])-?([0-3]\d)/.exec(getValue(properties, 'bday')) ?? [];
+  const [, year, month, day] =
+    /^(\d{4}|--)-?(0[1-9]|1[0-2])-?([0-3]\d)/.exec(getValue(properties, 'bday')) ?? [];
   if (!day) return null;
-  return { year: year === '--' || year === '1604' ? null : Number(year), month: Number(month), day: Number(day) };
+  return {
+    year: year === '--' || year === '1604' ? null : Number(year),
+    month: Number(month),
+    day: Number(day),
+  };
 }
 
 export function readContact(properties) {
@@ -78,7 +88,10 @@ export function readContact(properties) {
     postalAddresses: readEntries(properties, 'adr', readPostalAddress),
     urls: readEntries(properties, 'url', unescapeText),
     birthday: readBirthday(properties),
-    notes: joinParts(filterProperties(properties, 'note').map(({ value }) => unescapeText(value)), '\n\n'),
+    notes: joinParts(
+      filterProperties(properties, 'note').map(({ value }) => unescapeText(value)),
+      '\n\n',
+    ),
     photoUri: filterProperties(properties, 'photo').map(readPhotoUri).find(Boolean) ?? null,
   };
 }

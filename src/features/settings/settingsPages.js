@@ -6,6 +6,7 @@ import { ImagesPage, ImagesRow } from '../message-content/ImagesPage';
 import { StoragePage, StorageRow } from './StoragePage';
 import { DialogueFoldersRow, SpamRow } from '../conversation-list/settingsRows';
 import { NotificationsPage, NotificationsRow } from '../notifications/NotificationsPage';
+import { SourcesPage, SourcesRow } from '../sources/SourcesPage';
 
 /**
  * The rows of Settings by group, in display order.
@@ -14,7 +15,7 @@ import { NotificationsPage, NotificationsRow } from '../notifications/Notificati
  *   A row without a `Page` handles its own press.
  */
 export const SETTINGS_GROUPS = {
-  accounts: [],
+  accounts: [{ name: 'sources', Row: SourcesRow, Page: SourcesPage }],
   mail: [
     { name: 'folders', Row: DialogueFoldersRow },
     { name: 'colors', Row: ColorMapRow, Page: ColorMapPage },

@@ -3,7 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import { downloadChanges } from './downloadChanges';
 import { uploadChanges } from './uploadChanges';
 import { isRefusal } from '../../api/ApiError';
-import { getSource, insertVendorSources, listSources, recordSyncResult, storeRemoteCollections } from '../../database/collections/sources';
+import {
+  getSource,
+  insertVendorSources,
+  listSources,
+  recordSyncResult,
+  storeRemoteCollections,
+} from '../../database/collections/sources';
 import { getGatewayUrl } from '../accounts/gatewayUrl';
 import { createSerialTasksByKey } from '../serialTask';
 import { createGatewayTokenSource } from '../tokenSources';
@@ -11,7 +17,9 @@ import { createGatewayTokenSource } from '../tokenSources';
 /** A collection that the server refuses does not stop the others. Its error is thrown at the end. */
 async function syncCollections(runtime, sourceId, transport) {
   const remoteCollections = await transport.listCollections();
-  const collections = await runtime.database.write((connection) => storeRemoteCollections(connection, sourceId, remoteCollections));
+  const collections = await runtime.database.write((connection) =>
+    storeRemoteCollections(connection, sourceId, remoteCollections),
+  );
   let refusal = null;
   for (const collection of collections) {
     const context = { ...runtime, transport, collection };
@@ -77,5 +85,11 @@ export function createCollectionSync(runtime) {
     return errors.filter(Boolean);
   }
 
-  return { activityStore, loadSources, syncSource, syncAllSources, discardTransports: () => davTransports.clear() };
+  return {
+    activityStore,
+    loadSources,
+    syncSource,
+    syncAllSources,
+    discardTransports: () => davTransports.clear(),
+  };
 }

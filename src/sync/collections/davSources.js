@@ -4,7 +4,9 @@ import { getSourceHost, isSameLogin } from '../../domain/collections/sourceForm'
 import { getGatewayUrl } from '../accounts/gatewayUrl';
 
 function testLogin(runtime, dav, password) {
-  return runtime.services.createTransport({ serverUrl: getGatewayUrl(runtime) }).createGatewaySession({ dav, password });
+  return runtime.services
+    .createTransport({ serverUrl: getGatewayUrl(runtime) })
+    .createGatewaySession({ dav, password });
 }
 
 /** Returns the `logins` whose protocol the server offers. Throws the first error when it offers none. */
@@ -48,9 +50,11 @@ export async function addDavSources(runtime, { types, password, ...login }) {
   const newLogins = types
     .map((type) => ({ type, ...login }))
     .filter((dav) => !sources.some((source) => source.dav && isSameLogin(source.dav, dav)));
-  if (newLogins.length === 0) throw new ApiError('duplicate_account', `A source with the URL ${login.url} exists.`);
+  if (newLogins.length === 0)
+    throw new ApiError('duplicate_account', `A source with the URL ${login.url} exists.`);
 
-  for (const dav of await filterWorkingLogins(runtime, newLogins, password)) await storeLogin(runtime, null, dav, password);
+  for (const dav of await filterWorkingLogins(runtime, newLogins, password))
+    await storeLogin(runtime, null, dav, password);
 }
 
 export async function changeDavLogin(runtime, source, { url, username, certificateFingerprint, password }) {

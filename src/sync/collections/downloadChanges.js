@@ -1,4 +1,9 @@
-import { deleteServerObjects, getStoredEtags, setSyncToken, storeServerObjects } from '../../database/collections/objectBatches';
+import {
+  deleteServerObjects,
+  getStoredEtags,
+  setSyncToken,
+  storeServerObjects,
+} from '../../database/collections/objectBatches';
 import { splitIntoBatches } from '../../domain/arrays';
 
 // A contact can contain a photo.
@@ -10,11 +15,15 @@ async function downloadBatch(context, versions) {
   const { database, transport, collection } = context;
   let objects;
   try {
-    objects = await transport.fetchObjects({ collectionId: collection.remoteId, names: versions.map(({ name }) => name) });
+    objects = await transport.fetchObjects({
+      collectionId: collection.remoteId,
+      names: versions.map(({ name }) => name),
+    });
   } catch (error) {
     if (error.code !== 'too_large') throw error;
     if (versions.length > 1) {
-      for (const half of splitIntoBatches(versions, Math.ceil(versions.length / 2))) await downloadBatch(context, half);
+      for (const half of splitIntoBatches(versions, Math.ceil(versions.length / 2)))
+        await downloadBatch(context, half);
       return;
     }
     // Empty text is reported as malformed, and is not requested again until its ETag changes.
@@ -34,7 +43,9 @@ export async function downloadChanges(context) {
   if (isFullListing || versions.length > 0 || deletedNames.length > 0) {
     const storedEtags = await database.read((connection) => getStoredEtags(connection, collection.id));
     const listedNames = new Set(versions.map(({ name }) => name));
-    const missingNames = isFullListing ? [...storedEtags.keys()].filter((name) => !listedNames.has(name)) : deletedNames;
+    const missingNames = isFullListing
+      ? [...storedEtags.keys()].filter((name) => !listedNames.has(name))
+      : deletedNames;
     await database.write((connection) => deleteServerObjects(connection, collection.id, missingNames));
 
     const changedVersions = versions.filter(({ name, etag }) => storedEtags.get(name) !== etag);

@@ -6,7 +6,8 @@ const RETRY_INTERVAL_MS = 30_000;
 const WATCHED_TABLES = ['collection_objects', 'collection_deletions', 'accounts'];
 
 // A failing upload writes to a watched table too, so a source with an error waits for the retry timer.
-const hasNewWork = ({ error, lastSyncAt, hasQueuedChanges }) => !error && (lastSyncAt === null || hasQueuedChanges);
+const hasNewWork = ({ error, lastSyncAt, hasQueuedChanges }) =>
+  !error && (lastSyncAt === null || hasQueuedChanges);
 
 const needsRetry = ({ error, accountId, hasQueuedChanges }) =>
   error !== null && (error.code === 'server_unreachable' || accountId !== null || hasQueuedChanges);
@@ -26,8 +27,12 @@ export function startForegroundCollectionSync({ collectionSync, database, events
   ];
   const stopFunctions = [
     services.connectivity.subscribe((isOnline) => isOnline && collectionSync.syncAllSources()),
-    database.subscribe((tables) => WATCHED_TABLES.some((table) => tables.has(table)) && syncSourcesWithNewWork()),
-    events.subscribe('collectionsChanged', ({ accountId }) => syncMatchingSources((source) => source.accountId === accountId)),
+    database.subscribe(
+      (tables) => WATCHED_TABLES.some((table) => tables.has(table)) && syncSourcesWithNewWork(),
+    ),
+    events.subscribe('collectionsChanged', ({ accountId }) =>
+      syncMatchingSources((source) => source.accountId === accountId),
+    ),
   ];
   return () => {
     timers.forEach((timer) => clearInterval(timer));

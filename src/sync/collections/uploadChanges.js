@@ -67,7 +67,9 @@ async function sendNextChange(context) {
   const { database, collection } = context;
   const { deletion, upload } = await database.write(async (connection) => {
     const nextDeletion = await getNextDeletion(connection, collection.id);
-    return nextDeletion ? { deletion: nextDeletion } : { upload: await beginNextUpload(connection, collection.id) };
+    return nextDeletion
+      ? { deletion: nextDeletion }
+      : { upload: await beginNextUpload(connection, collection.id) };
   });
   if (deletion) await sendDeletion(context, deletion);
   else if (upload) await sendUpload(context, upload);

@@ -1,0 +1,16 @@
+import { STANDARD_LABELS } from '../../domain/vcard/readContact';
+import { formatDate } from '../../i18n/formats';
+
+const LEAP_YEAR = 2000;
+
+export function translateLabel(label, t) {
+  return STANDARD_LABELS.includes(label) ? t(`contacts:labels.${label}`) : label;
+}
+
+export function formatBirthday({ year, month, day }) {
+  return formatDate(new Date(year ?? LEAP_YEAR, month - 1, day, 12), {
+    day: 'numeric',
+    month: 'long',
+    year: year ? 'numeric' : undefined,
+  });
+}

@@ -1,0 +1,135 @@
+import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
+import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getCollectionName, KIND_ICONS } from './collectionLabels';
+import { describeCollectionItem } from './CollectionRow';
+import { SourceBanner } from './SourceBanner';
+import { useCollectionMenuItems } from './useCollectionMenuItems';
+import { useCollections } from './useCollections';
+import { FloatingSurface } from '../../ui/FloatingSurface';
+import { Header, HeaderButton } from '../../ui/Header';
+import { Icon } from '../../ui/Icon';
+import { showMenu } from '../../ui/overlays/overlayStore';
+import { Text } from '../../ui/Text';
+import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { SearchHeader } from '../search/SearchHeader';
+
+/** Returns the state of a CollectionHeader. `collectionId` is null while all collections show. */
+export function useCollectionFilter(kind) {
+  const collections = useCollections(kind);
+  const [chosenId, selectCollection] = useState(null);
+  const [searchText, setSearchText] = useState(null);
+  const collection = collections.find(({ id }) => id === chosenId);
+  return {
+    kind,
+    collections,
+    collection,
+    collectionId: collection?.id ?? null,
+    selectCollection,
+    isSearching: searchText !== null,
+    query: searchText ?? '',
+    setSearchText,
+  };
+}
+
+function CollectionSelector({ filter: { kind, collections, collection, selectCollection } }) {
+  const { t } = useTranslation('sources');
+  const title = collection ? getCollectionName(collection, t) : t(`kinds.${kind}`);
+  const items = [
+    {
+      label: t(`filter.all.${kind}`),
+      icon: KIND_ICONS[kind],
+      isSelected: !collection,
+      onPress: () => selectCollection(null),
+    },
+    ...collections.map((candidate) => ({
+      ...describeCollectionItem(candidate, t),
+      isSelected: candidate === collection,
+      onPress: () => selectCollection(candidate.id),
+    })),
+  ];
+  return (
+    <FloatingSurface style={styles.surface}>
+      <Touchable
+        aria-label={`${title}, ${t(`filter.choose.${kind}`)}`}
+        onPress={(event) => showMenu({ items, event })}
+        style={styles.selector}
+        testID={`${kind}-filter`}
+      >
+        <Text
+          variant="header"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Icon icon={ArrowDown01Icon} size={16} color="secondaryText" />
+      </Touchable>
+    </FloatingSurface>
+  );
+}
+
+/** The header of Tasks and of Contacts: search, the choice of a collection, and the menu. */
+export function CollectionHeader({ filter, below, onHeightChange }) {
+  const { t } = useTranslation('sources');
+  const { kind, isSearching, query, setSearchText } = filter;
+  const menuItems = useCollectionMenuItems(kind);
+  const searchLabel = t(`filter.search.${kind}`);
+
+  if (isSearching) {
+    return (
+      <SearchHeader
+        label={searchLabel}
+        input={{ text: query, setText: setSearchText }}
+        onClose={() => setSearchText(null)}
+        below={below}
+        onHeightChange={onHeightChange}
+      />
+    );
+  }
+  return (
+    <Header
+      below={
+        <>
+          {below}
+          <SourceBanner kind={kind} />
+        </>
+      }
+      onHeightChange={onHeightChange}
+    >
+      <HeaderButton
+        icon={Search01Icon}
+        label={searchLabel}
+        onPress={() => setSearchText('')}
+        testID={`${kind}-search`}
+      />
+      <CollectionSelector filter={filter} />
+      <HeaderButton
+        icon={MoreVerticalIcon}
+        label={t('general:menu')}
+        onPress={(event) => showMenu({ items: menuItems, event })}
+        testID={`${kind}-menu`}
+      />
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1 },
+  selector: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    height: SIZES.control,
+    paddingHorizontal: SPACING.lg,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QuickAdd } from './QuickAdd';
+import { TaskList } from './TaskList';
+import { useTaskList } from './useTaskList';
+import { FloatingActionButton } from '../../ui/FloatingActionButton';
+import { useHeaderHeight } from '../../ui/Header';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SIZES } from '../../ui/tokens';
+import { CollectionHeader, useCollectionFilter } from '../sources/CollectionHeader';
+import { useDefaultCollectionId } from '../sources/useCollections';
+
+export function TasksScreen({ navigation }) {
+  const { t } = useTranslation('tasks');
+  const [headerHeight, setHeaderHeight] = useHeaderHeight();
+  const [status, setStatus] = useState('open');
+  const filter = useCollectionFilter('task');
+  const list = useTaskList(filter, status === 'done');
+  const [collectionId] = useDefaultCollectionId('task', filter.collectionId);
+
+  const statusOptions = [
+    { value: 'open', label: t('open'), count: list.data?.openCount },
+    { value: 'done', label: t('done') },
+  ];
+  return (
+    <View style={styles.screen}>
+      <CollectionHeader
+        filter={filter}
+        below={
+          <SegmentedControl
+            label={t('statusFilter')}
+            options={statusOptions}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+        onHeightChange={setHeaderHeight}
+      />
+      <TaskList
+        list={list}
+        topInset={headerHeight}
+        header={<QuickAdd collectionId={collectionId} isHidden={status === 'done' || filter.isSearching} />}
+      />
+      <FloatingActionButton
+        icon={Add01Icon}
+        label={t('editor.newTitle')}
+        onPress={() => navigation.navigate('TaskEditor', { collectionId })}
+        testID="new-task"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.pageWidth },
+});
