@@ -4,12 +4,16 @@ import { readSeries } from '../src/domain/calendar/series';
 import { parseCalendar } from '../src/domain/icalendar/components';
 
 export function buildCalendarText(...lines) {
-  return ['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Test//EN', ...lines.flat(), 'END:VCALENDAR', ''].join('\r\n');
+  return ['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Test//EN', ...lines.flat(), 'END:VCALENDAR', ''].join(
+    '\r\n',
+  );
 }
 
 /** Returns the lines of a VEVENT. UID and SUMMARY have defaults. */
 export function buildEventLines(...lines) {
-  const defaults = ['UID:event-1', 'SUMMARY:Review'].filter((line) => !lines.some((other) => other.startsWith(line.split(':')[0])));
+  const defaults = ['UID:event-1', 'SUMMARY:Review'].filter(
+    (line) => !lines.some((other) => other.startsWith(line.split(':')[0])),
+  );
   return ['BEGIN:VEVENT', ...defaults, ...lines, 'END:VEVENT'];
 }
 
@@ -26,7 +30,13 @@ export function formatUtcValue(instant) {
 }
 
 /** Returns Ada's invitation to a meeting of one hour. */
-export function buildInvitationText({ method = 'REQUEST', start, sequence = 0, attendee = SAM.email, lines = [] }) {
+export function buildInvitationText({
+  method = 'REQUEST',
+  start,
+  sequence = 0,
+  attendee = SAM.email,
+  lines = [],
+}) {
   return buildCalendarText(
     `METHOD:${method}`,
     buildEventLines(
@@ -44,7 +54,9 @@ export function buildInvitationText({ method = 'REQUEST', start, sequence = 0, a
 
 /** Returns the sorted occurrences of an object between two dates in UTC. */
 export function expandText(text, from = '2027-01-01', to = '2028-01-01') {
-  return expandSeries(readSeries(parseCalendar(text)), Date.parse(from), Date.parse(to)).sort(compareOccurrences);
+  return expandSeries(readSeries(parseCalendar(text)), Date.parse(from), Date.parse(to)).sort(
+    compareOccurrences,
+  );
 }
 
 export function listUtcStarts(text, from, to) {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
 import moment from 'moment';
@@ -16,7 +15,8 @@ import { parseTask } from '../../src/domain/tasks/readTask';
 const USAGE = 'usage: inspect calendar --from YYYY-MM-DD --to YYYY-MM-DD FILE...';
 
 function describeOccurrence({ uid, event, start, end, isAllDay }) {
-  const formatTime = (instant) => (isAllDay ? formatIsoDate(getWallDay(instant)) : new Date(instant).toISOString());
+  const formatTime = (instant) =>
+    isAllDay ? formatIsoDate(getWallDay(instant)) : new Date(instant).toISOString();
   return { uid, title: event.title, start: formatTime(start), end: formatTime(end), allDay: isAllDay };
 }
 
@@ -26,14 +26,20 @@ function describeTask({ text }) {
 }
 
 function inspectContent(bytes, from, to) {
-  const { objects, errors } = splitCalendarFile(decodeObjectFile(bytes), randomUUID);
+  let missingUidCount = 0;
+  const { objects, errors } = splitCalendarFile(decodeObjectFile(bytes), () => `missing-uid-${++missingUidCount}`);
+  if (objects.length === 0 && errors.length > 0) throw errors[0].error;
   const occurrences = objects
     .filter(({ kind }) => kind === 'event')
-    .flatMap(({ uid, text }) => expandSeries(readSeries(parseCalendar(text)), from, to).map((occurrence) => ({ ...occurrence, uid })));
+    .flatMap(({ uid, text }) =>
+      expandSeries(readSeries(parseCalendar(text)), from, to).map((occurrence) => ({ ...occurrence, uid })),
+    );
   return {
     occurrences: occurrences.sort(compareOccurrences).map(describeOccurrence),
     tasks: objects.filter(({ kind }) => kind === 'task').map(describeTask),
-    ...(errors.length > 0 && { malformed: errors.map(({ uid, title, error }) => ({ uid, title, reason: error.message })) }),
+    ...(errors.length > 0 && {
+      malformed: errors.map(({ uid, title, error }) => ({ uid, title, reason: error.message })),
+    }),
   };
 }
 

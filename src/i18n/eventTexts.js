@@ -56,8 +56,13 @@ export function describeRepeat({ frequency, interval, weekdays }) {
   if (frequency === 'none') return '';
   if (frequency === 'custom') return translate('repeat.repeats');
   if (interval === 1 && weekdays.join() === WORKING_WEEKDAYS) return translate('repeat.everyWeekday');
-  const period = interval === 1 ? translate(`repeat.frequencies.${frequency}`) : translate(`repeat.intervals.${frequency}`, { count: interval });
-  const names = listWeekdays().flatMap((weekday) => (weekdays.includes(weekday) ? formatWeekday(weekday, 'short') : []));
+  const period =
+    interval === 1
+      ? translate(`repeat.frequencies.${frequency}`)
+      : translate(`repeat.intervals.${frequency}`, { count: interval });
+  const names = listWeekdays().flatMap((weekday) =>
+    weekdays.includes(weekday) ? formatWeekday(weekday, 'short') : [],
+  );
   return names.length > 0 ? `${period}: ${names.join(', ')}` : period;
 }
 
@@ -72,7 +77,9 @@ export function describeReminder(minutes, isAllDay) {
   if (isAllDay && minutes > -MINUTES_BY_UNIT.days) {
     const count = Math.ceil(minutes / MINUTES_BY_UNIT.days);
     const time = formatTime(new Date(2000, 0, 1, 0, count * MINUTES_BY_UNIT.days - minutes));
-    return count > 0 ? translate('reminder.daysBeforeAt', { count, time }) : translate('reminder.sameDayAt', { time });
+    return count > 0
+      ? translate('reminder.daysBeforeAt', { count, time })
+      : translate('reminder.sameDayAt', { time });
   }
   if (minutes === 0) return translate('reminder.atStart');
   if (minutes < 0) return translate('reminder.minutesAfter', { count: -minutes });

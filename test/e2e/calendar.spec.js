@@ -12,37 +12,43 @@ const pressButton = (page, name) => page.getByRole('button', { name, exact: true
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
-test('an event shows in every view and reminds 10 minutes before its start', { tag: '@check-10' }, async ({ page, imapAccount }) => {
-  await recordNotifications(page, 'default');
-  // The day before DST starts.
-  await page.clock.install({ time: '2026-03-07T12:00:00-08:00' });
-  await addImapAccount(page, imapAccount);
-  await openCalendar(page);
+test(
+  'an event shows in every view and reminds 10 minutes before its start',
+  { tag: '@check-10' },
+  async ({ page, imapAccount }) => {
+    await recordNotifications(page, 'default');
+    // The day before DST starts.
+    await page.clock.install({ time: '2026-03-07T12:00:00-08:00' });
+    await addImapAccount(page, imapAccount);
+    await openCalendar(page);
 
-  await pressButton(page, 'New event');
-  await page.getByLabel('Title').fill('Dentist');
-  await pressButton(page, /^Start, date/);
-  await page.getByRole('dialog').getByText('8', { exact: true }).click();
-  await pressButton(page, /^Start, time/);
-  await page.getByRole('radio', { name: '10 AM' }).click();
-  await pressButton(page, 'Done');
-  await expect(page.getByRole('button', { name: 'Reminder' })).toContainText('10 minutes before');
-  await pressButton(page, 'Save');
+    await pressButton(page, 'New event');
+    await page.getByLabel('Title').fill('Dentist');
+    await pressButton(page, /^Start, date/);
+    await page.getByRole('dialog').getByText('8', { exact: true }).click();
+    await pressButton(page, /^Start, time/);
+    await page.getByRole('radio', { name: '10 AM' }).click();
+    await pressButton(page, 'Done');
+    await expect(page.getByRole('button', { name: 'Reminder' })).toContainText('10 minutes before');
+    await pressButton(page, 'Save');
 
-  await pressButton(page, 'Sunday, March 8, 1 event');
-  await expect(page.getByTestId('calendar-month').getByText('Dentist')).toBeVisible();
-  await expect((await selectCalendarView(page, 'week')).getByText('Dentist')).toBeVisible();
-  await expect((await selectCalendarView(page, 'year')).getByLabel('March, 1 day with events')).toBeVisible();
+    await pressButton(page, 'Sunday, March 8, 1 event');
+    await expect(page.getByTestId('calendar-month').getByText('Dentist')).toBeVisible();
+    await expect((await selectCalendarView(page, 'week')).getByText('Dentist')).toBeVisible();
+    await expect(
+      (await selectCalendarView(page, 'year')).getByLabel('March, 1 day with events'),
+    ).toBeVisible();
 
-  await page.clock.pauseAt('2026-03-08T09:49:58-07:00');
-  expect(await getShownNotifications(page)).toEqual([]);
-  await page.clock.runFor(2000);
-  expect(await getShownNotifications(page)).toMatchObject([{ title: 'Dentist' }]);
+    await page.clock.pauseAt('2026-03-08T09:49:58-07:00');
+    expect(await getShownNotifications(page)).toEqual([]);
+    await page.clock.runFor(2000);
+    expect(await getShownNotifications(page)).toMatchObject([{ title: 'Dentist' }]);
 
-  await page.clock.resume();
-  await clickLatestNotification(page);
-  await expect(page.getByRole('heading', { name: 'Dentist' })).toBeVisible();
-});
+    await page.clock.resume();
+    await clickLatestNotification(page);
+    await expect(page.getByRole('heading', { name: 'Dentist' })).toBeVisible();
+  },
+);
 
 test.describe('the week view', () => {
   test.beforeEach(async ({ page, imapAccount }) => {
@@ -74,12 +80,19 @@ test.describe('the week view', () => {
   });
 });
 
-test('accepting an invitation mails the reply, and a cancellation applies', async ({ page, stack, imapAccount }) => {
+test('accepting an invitation mails the reply, and a cancellation applies', async ({
+  page,
+  stack,
+  imapAccount,
+}) => {
   const start = Date.now();
   const deliverInvitation = (method, sequence) =>
     stack.deliver(imapAccount, {
       from: ADA.email,
-      icalEvent: { method, content: buildInvitationText({ method, sequence, start, attendee: imapAccount.email }) },
+      icalEvent: {
+        method,
+        content: buildInvitationText({ method, sequence, start, attendee: imapAccount.email }),
+      },
     });
   await deliverInvitation('REQUEST', 0);
   await openOnlyConversation(page, imapAccount);
@@ -95,7 +108,9 @@ test('accepting an invitation mails the reply, and a cancellation applies', asyn
   await deliverInvitation('CANCEL', 1);
   await leaveConversation(page);
   await openCalendar(page);
-  await expect(page.getByTestId('calendar-month').getByRole('button', { name: 'Review' })).toContainText('Cancelled');
+  await expect(page.getByTestId('calendar-month').getByRole('button', { name: 'Review' })).toContainText(
+    'Cancelled',
+  );
 });
 
 test('an event made from a bubble links back to it', async ({ page, stack, imapAccount }) => {

@@ -18,12 +18,17 @@ function parseText(text) {
   const calendar = parseCalendar(text);
   const series = readSeries(calendar);
   const components = getChildren(calendar, 'VEVENT');
-  const participants = components.flatMap((component) => [getOrganizer(component) ?? [], getAttendees(component)].flat());
+  const participants = components.flatMap((component) =>
+    [getOrganizer(component) ?? [], getAttendees(component)].flat(),
+  );
   const alarms = listEvents(series).flatMap((event) => event.alarms);
   return {
     uid: getUid(components[0]) || null,
     ...getSeriesSpan(series),
-    reminderLeadMs: alarms.reduce((maximum, { minutes }) => Math.max(maximum ?? 0, minutes * MINUTE_MS), null),
+    reminderLeadMs: alarms.reduce(
+      (maximum, { minutes }) => Math.max(maximum ?? 0, minutes * MINUTE_MS),
+      null,
+    ),
     plainSpan: getPlainSpan(series),
     participants: [...new Set(participants.map(({ email }) => email))],
     series,

@@ -1,4 +1,9 @@
-import { createEventText, deleteOccurrences, editEvent, readEventDetails } from '../../domain/calendar/eventEdits';
+import {
+  createEventText,
+  deleteOccurrences,
+  editEvent,
+  readEventDetails,
+} from '../../domain/calendar/eventEdits';
 import { createEventValues } from '../../domain/calendar/eventValues';
 import { getCollection, listCollections } from '../collections/collections';
 import { deleteObject, getObject, saveObject } from '../collections/objects';
@@ -34,11 +39,22 @@ export async function prepareEditor(connection, { target, draft }, preferredCale
 export async function saveEvent(connection, { target, scope, values, changes, url, uid, now }) {
   const { collectionId } = values;
   const details = target && (await getEventDetails(connection, target));
-  if (!details) return saveObject(connection, { collectionId, kind: 'event', text: createEventText(values, { uid, now, url }) });
+  if (!details)
+    return saveObject(connection, {
+      collectionId,
+      kind: 'event',
+      text: createEventText(values, { uid, now, url }),
+    });
   const { object, occurrence } = details;
   // Saving unchanged text uploads nothing, except that it accepts a conflict copy.
   if (Object.keys(changes).length === 0) return saveObject(connection, object);
-  const { text, earlierText } = editEvent(object.text, { recurrenceId: occurrence.recurrenceId, scope, changes, uid, now });
+  const { text, earlierText } = editEvent(object.text, {
+    recurrenceId: occurrence.recurrenceId,
+    scope,
+    changes,
+    uid,
+    now,
+  });
   if (!earlierText) return saveObject(connection, { ...object, collectionId, text });
   await saveObject(connection, { ...object, text: earlierText });
   return saveObject(connection, { collectionId, kind: 'event', text });

@@ -28,7 +28,10 @@ export async function storeInvitations(connection, entries) {
     const invitation = body.calendarText && parseInvitation(body.calendarText);
     const [message] = invitation ? await getMessages(connection, [messageId]) : [];
     if (!message || invitation.method === 'REPLY') continue;
-    await connection.run('INSERT OR IGNORE INTO invitation_messages (message_id, uid) VALUES (?, ?)', [messageId, invitation.uid]);
+    await connection.run('INSERT OR IGNORE INTO invitation_messages (message_id, uid) VALUES (?, ?)', [
+      messageId,
+      invitation.uid,
+    ]);
     const object = message.visibility === 'feed' && (await findStoredObject(connection, invitation.uid));
     if (!object) continue;
     const calendar = parseCalendar(object.text);
@@ -51,7 +54,9 @@ async function loadContext(connection, message, invitation) {
     invitation,
     object,
     storedText: object?.text,
-    relatedMessages: rows.reverse().map(({ calendarText, senderEmail }) => ({ invitation: parseInvitation(calendarText), senderEmail })),
+    relatedMessages: rows
+      .reverse()
+      .map(({ calendarText, senderEmail }) => ({ invitation: parseInvitation(calendarText), senderEmail })),
     identityAddresses: await getIdentityAddresses(connection, message.accountId),
   };
 }
@@ -62,16 +67,25 @@ export async function getInvitationCard(connection, message, calendarText, now) 
   if (!invitation) return null;
   const context = await loadContext(connection, message, invitation);
   const card = describeInvitation(context, now);
-  const hasClashCheck = ['open', 'published'].includes(card.state) && card.answer !== 'DECLINED' && card.occurrence.end > now;
-  const clashes = hasClashCheck && !card.occurrence.isAllDay ? await listClashes(connection, card.occurrence, invitation.uid) : null;
+  const hasClashCheck =
+    ['open', 'published'].includes(card.state) && card.answer !== 'DECLINED' && card.occurrence.end > now;
+  const clashes =
+    hasClashCheck && !card.occurrence.isAllDay
+      ? await listClashes(connection, card.occurrence, invitation.uid)
+      : null;
   return { ...card, objectId: context.object?.id ?? null, clashes };
 }
 
 /** Stores the event with the user's answer. Returns the reply to mail, or null when none is needed. */
 export async function storeAnswer(connection, { message, calendarText, answer, preferredCalendarId, now }) {
   const context = await loadContext(connection, message, parseInvitation(calendarText));
-  const { text, reply } = answerInvitation(context, { answer, fallbackAddress: message.receivingAddress, now });
-  const collection = context.object?.collection ?? (await getDefaultCalendar(connection, preferredCalendarId));
+  const { text, reply } = answerInvitation(context, {
+    answer,
+    fallbackAddress: message.receivingAddress,
+    now,
+  });
+  const collection =
+    context.object?.collection ?? (await getDefaultCalendar(connection, preferredCalendarId));
   await saveObject(connection, { id: context.object?.id, collectionId: collection.id, kind: 'event', text });
   // RFC 6638 section 3.2.2: such a server sends the reply itself when it stores the answer.
   return collection.hasServerScheduling ? null : reply;

@@ -31,12 +31,23 @@ function listSeriesRows(connection, from, condition, parameters) {
 async function createExpander(connection) {
   const addresses = new Set((await listIdentities(connection)).map(({ address }) => address));
   const isOwnAddress = (email) => findIdentity(email, addresses);
-  return (series, from, to) => expandSeries(series, from, to).filter(({ event }) => !event.declinedBy.some(isOwnAddress));
+  return (series, from, to) =>
+    expandSeries(series, from, to).filter(({ event }) => !event.declinedBy.some(isOwnAddress));
 }
 
 function attachObject(occurrences, { objectId, uid, color, isConflict, series }) {
-  const objectFields = occurrences.length > 0 && { objectId, uid, color, isConflict, repeat: readRepeat(series) };
-  return occurrences.map((occurrence) => ({ ...occurrence, ...objectFields, key: `${objectId}:${occurrence.recurrenceId}` }));
+  const objectFields = occurrences.length > 0 && {
+    objectId,
+    uid,
+    color,
+    isConflict,
+    repeat: readRepeat(series),
+  };
+  return occurrences.map((occurrence) => ({
+    ...occurrence,
+    ...objectFields,
+    key: `${objectId}:${occurrence.recurrenceId}`,
+  }));
 }
 
 const isActive = ({ event }) => !event.isCancelled;
@@ -67,7 +78,9 @@ export async function listBusyDays(connection, from, to) {
 /** Returns the timed occurrences of other events that occupy part of `occurrence`. */
 export async function listClashes(connection, { start, end }, uid) {
   const occurrences = await listOccurrences(connection, start, Math.max(end, start + 1));
-  return occurrences.filter((other) => other.uid !== uid && isActive(other) && !other.isAllDay && !other.event.isTransparent);
+  return occurrences.filter(
+    (other) => other.uid !== uid && isActive(other) && !other.isAllDay && !other.event.isTransparent,
+  );
 }
 
 /** Returns the next occurrence of the soonest events whose organizer or attendees include one of `emails`. */
@@ -98,7 +111,9 @@ export async function listReminders(connection, now, limit) {
     const to = now + lookaheadMs;
     const rows = await listSeriesRows(connection, from, `${STARTS_BEFORE} + reminder_lead_ms`, [to]);
     reminders = rows.flatMap(({ objectId, series, reminderLeadMs }) => {
-      const occurrences = expand(series, from, to + reminderLeadMs).filter(isActive).sort(compareOccurrences);
+      const occurrences = expand(series, from, to + reminderLeadMs)
+        .filter(isActive)
+        .sort(compareOccurrences);
       return listAlarmTimes(occurrences, now, to).map((reminder) => ({ ...reminder, objectId }));
     });
     if (reminders.length >= limit) break;

@@ -17,7 +17,10 @@ function parseTrigger(trigger, { start, duration }, calendar) {
   if (parseWallTime(trigger.value)) {
     const { wallTime, zone } = parseTime('TRIGGER', trigger, calendar);
     const instant = convertToInstant(wallTime, zone);
-    return { instant, minutes: Math.round((convertToInstant(start.wallTime, start.zone) - instant) / MINUTE_MS) };
+    return {
+      instant,
+      minutes: Math.round((convertToInstant(start.wallTime, start.zone) - instant) / MINUTE_MS),
+    };
   }
   const offset = parseDuration(trigger.value);
   const baseMs = trigger.parameters.related?.toUpperCase() === 'END' ? duration.wallMs + duration.exactMs : 0;
@@ -27,13 +30,17 @@ function parseTrigger(trigger, { start, duration }, calendar) {
 function getAlarmComponents(component) {
   return getChildren(component, 'VALARM').filter((alarm) => {
     const value = getProperty(alarm, 'TRIGGER')?.value ?? '';
-    return (parseDuration(value) || parseWallTime(value)) && !SILENT_ACTIONS.includes(getKeyword(alarm, 'ACTION'));
+    return (
+      (parseDuration(value) || parseWallTime(value)) && !SILENT_ACTIONS.includes(getKeyword(alarm, 'ACTION'))
+    );
   });
 }
 
 /** @returns {Alarm[]} */
 export function getAlarms(component, span, calendar) {
-  return getAlarmComponents(component).map((alarm) => parseTrigger(getProperty(alarm, 'TRIGGER'), span, calendar));
+  return getAlarmComponents(component).map((alarm) =>
+    parseTrigger(getProperty(alarm, 'TRIGGER'), span, calendar),
+  );
 }
 
 /** Changes the first alarm and keeps the others. Null `minutes` removes them all. */

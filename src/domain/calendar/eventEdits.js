@@ -10,7 +10,15 @@ import { findOccurrence } from './occurrences';
 import { getAttendees, getOrganizer } from './participants';
 import { FREQUENCIES, readRepeatEnd } from './repeat';
 import { indexEventComponents, isRecurring, listEvents, readSeries } from './series';
-import { endSeriesBefore, ensureOverride, moveSeries, removeOverrides, removeRepeat, setRepeat, startSeriesAt } from './seriesPatches';
+import {
+  endSeriesBefore,
+  ensureOverride,
+  moveSeries,
+  removeOverrides,
+  removeRepeat,
+  setRepeat,
+  startSeriesAt,
+} from './seriesPatches';
 import { createCalendar, formatComponent, getChildren, parseCalendar } from '../icalendar/components';
 import { createItem, duplicateCalendarObject } from '../icalendar/objects';
 import { addProperty, getProperty, getText } from '../icalendar/properties';
@@ -79,7 +87,9 @@ function patchSeriesDetails(calendar, recurrenceId, changes) {
   const originalMaster = { ...componentsById.get(null) };
   for (const [id, component] of componentsById) {
     const isInherited = (name) => !name || getText(component, name) === getText(originalMaster, name);
-    const entries = Object.entries(changes).filter(([field]) => id === recurrenceId || isInherited(TEXT_PROPERTY_NAMES[field]));
+    const entries = Object.entries(changes).filter(
+      ([field]) => id === recurrenceId || isInherited(TEXT_PROPERTY_NAMES[field]),
+    );
     patchDetails(component, Object.fromEntries(entries));
   }
 }
@@ -108,9 +118,12 @@ function editSeries(calendar, occurrence, originalValues, changes) {
   if (changes.repeat?.frequency === 'none') {
     removeRepeat(calendar, values);
   } else {
-    const isMoved = (changesTimes(changes) || needsZone) && patchSeriesTimes(calendar, occurrence, values, previousStart);
+    const isMoved =
+      (changesTimes(changes) || needsZone) && patchSeriesTimes(calendar, occurrence, values, previousStart);
     if ((changes.repeat || isMoved) && FREQUENCIES.includes(values.repeat.frequency)) {
-      const hasSameEnd = ['untilDate', 'count'].every((name) => values.repeat[name] === originalValues.repeat[name]);
+      const hasSameEnd = ['untilDate', 'count'].every(
+        (name) => values.repeat[name] === originalValues.repeat[name],
+      );
       // A split or a move has already adjusted an end that the user left as it was.
       const repeat = { ...values.repeat, ...(hasSameEnd && readRepeatEnd(readSeries(calendar))) };
       setRepeat(calendar, repeat, convertToSpan(values, previousStart).start);
@@ -145,7 +158,12 @@ export function deleteOccurrences(text, { recurrenceId, scope, now }) {
     endSeriesBefore(calendar, recurrenceId);
   } else {
     removeOverrides(calendar, (id) => id === recurrenceId);
-    if (master) addProperty(master, 'EXDATE', formatTimeProperty({ ...readSeries(calendar).master.start, wallTime: recurrenceId }));
+    if (master)
+      addProperty(
+        master,
+        'EXDATE',
+        formatTimeProperty({ ...readSeries(calendar).master.start, wallTime: recurrenceId }),
+      );
   }
   if (master) markModified(master, now);
   return getChildren(calendar, 'VEVENT').length > 0 ? formatComponent(calendar) : null;

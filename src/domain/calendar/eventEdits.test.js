@@ -13,15 +13,27 @@ const parseLocal = (text) => moment(`2027-${text}`).valueOf();
 const listStarts = (text) => expandText(text).map(({ start }) => moment(start).format('MM-DD HH:mm'));
 const listDays = (text) => expandText(text).map(({ start }) => moment(start).date());
 const listTitles = (text) => expandText(text).map(({ event }) => event.title);
-const buildTimes = (start) => ({ start: parseLocal(start), end: moment(parseLocal(start)).add(1, 'hour').valueOf() });
+const buildTimes = (start) => ({
+  start: parseLocal(start),
+  end: moment(parseLocal(start)).add(1, 'hour').valueOf(),
+});
 const readDetails = (text, index = 0) => readEventDetails(text, expandText(text)[index].recurrenceId);
 
 function createText(values) {
-  return createEventText({ ...createEventValues({ start: parseLocal('03-01 09:00'), title: 'A' }), ...values }, { uid: 'first', now: NOW });
+  return createEventText(
+    { ...createEventValues({ start: parseLocal('03-01 09:00'), title: 'A' }), ...values },
+    { uid: 'first', now: NOW },
+  );
 }
 
 function applyEdit(text, index, scope, changes) {
-  return editEvent(text, { recurrenceId: expandText(text)[index].recurrenceId, scope, changes, uid: 'second', now: NOW });
+  return editEvent(text, {
+    recurrenceId: expandText(text)[index].recurrenceId,
+    scope,
+    changes,
+    uid: 'second',
+    now: NOW,
+  });
 }
 
 function applyDeletion(text, index, scope) {
@@ -39,7 +51,13 @@ describe('a new event', () => {
   });
 
   test('repeats at the same clock time across DST', () => {
-    expect(listStarts(createText({ repeat: WEEKLY }))).toEqual(['03-01 09:00', '03-08 09:00', '03-15 09:00', '03-22 09:00', '03-29 09:00']);
+    expect(listStarts(createText({ repeat: WEEKLY }))).toEqual([
+      '03-01 09:00',
+      '03-08 09:00',
+      '03-15 09:00',
+      '03-22 09:00',
+      '03-29 09:00',
+    ]);
   });
 
   test('starts on the first of its weekdays', () => {
@@ -68,14 +86,18 @@ describe('editing one field', () => {
     [{ reminderMinutes: 5 }, ['TRIGGER:-PT15M'], ['TRIGGER:-PT5M']],
   ])('%j leaves every other line intact', (changes, removedLines, addedLines) => {
     const before = TEXT.split('\r\n');
-    const after = applyEdit(TEXT, 0, 'series', changes).text.split('\r\n').filter((line) => !/^(DTSTAMP|LAST-MODIFIED|SEQUENCE)/.test(line));
+    const after = applyEdit(TEXT, 0, 'series', changes)
+      .text.split('\r\n')
+      .filter((line) => !/^(DTSTAMP|LAST-MODIFIED|SEQUENCE)/.test(line));
 
     expect(before.filter((line) => !after.includes(line))).toEqual(removedLines);
     expect(after.filter((line) => !before.includes(line))).toEqual(addedLines);
   });
 
   test('a new time keeps the zone of the event', () => {
-    expect(applyEdit(TEXT, 0, 'series', buildTimes('03-01 11:00')).text).toContain('DTSTART;TZID=W. Europe Standard Time:');
+    expect(applyEdit(TEXT, 0, 'series', buildTimes('03-01 11:00')).text).toContain(
+      'DTSTART;TZID=W. Europe Standard Time:',
+    );
   });
 
   test('another day of a custom rule applies to one occurrence only', () => {
@@ -87,7 +109,9 @@ describe('a series', () => {
   const SERIES = createText({ repeat: WEEKLY });
 
   test('moves one occurrence', () => {
-    expect(listDays(applyEdit(SERIES, 1, 'occurrence', buildTimes('03-10 14:00')).text)).toEqual([1, 10, 15, 22, 29]);
+    expect(listDays(applyEdit(SERIES, 1, 'occurrence', buildTimes('03-10 14:00')).text)).toEqual([
+      1, 10, 15, 22, 29,
+    ]);
   });
 
   test('moves with its exceptions and its last occurrence', () => {
@@ -117,7 +141,10 @@ describe('a series', () => {
 
     const { earlierText, text } = applyEdit(counted, 2, 'following', buildTimes('03-16 18:00'));
 
-    expect([listStarts(earlierText), listStarts(text)]).toEqual([['03-01 09:00', '03-08 09:00'], ['03-16 18:00', '03-23 18:00']]);
+    expect([listStarts(earlierText), listStarts(text)]).toEqual([
+      ['03-01 09:00', '03-08 09:00'],
+      ['03-16 18:00', '03-23 18:00'],
+    ]);
     expect(text).toContain('UID:second');
   });
 

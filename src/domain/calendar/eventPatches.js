@@ -9,7 +9,11 @@ import { convertToWallTime, findZoneDefinition, getDeviceZone } from '../icalend
 export const TEXT_PROPERTY_NAMES = { title: 'SUMMARY', location: 'LOCATION', notes: 'DESCRIPTION' };
 
 // Other clients prefer these to the standard property, and would go on showing the old value.
-const ALTERNATIVE_PROPERTY_NAMES = { title: [], location: ['X-APPLE-STRUCTURED-LOCATION'], notes: ['X-ALT-DESC'] };
+const ALTERNATIVE_PROPERTY_NAMES = {
+  title: [],
+  location: ['X-APPLE-STRUCTURED-LOCATION'],
+  notes: ['X-ALT-DESC'],
+};
 
 /** Writes the texts and the reminder among `changes`. */
 export function patchDetails(component, changes) {
@@ -25,7 +29,9 @@ export function patchDetails(component, changes) {
 /** Returns the times of `values` as `{start, wallMs}`, in the zone of `previousStart` if that has a time. */
 export function convertToSpan({ start, end, isAllDay }, previousStart) {
   if (isAllDay) {
-    const [firstDay, lastDay] = [start, end].map((instant) => floorToUnit(convertToWallTime(instant, null), DAY_MS));
+    const [firstDay, lastDay] = [start, end].map((instant) =>
+      floorToUnit(convertToWallTime(instant, null), DAY_MS),
+    );
     return { start: { wallTime: firstDay, isDate: true, zone: null }, wallMs: lastDay + DAY_MS - firstDay };
   }
   const zone = previousStart && !previousStart.isDate ? previousStart.zone : getDeviceZone();

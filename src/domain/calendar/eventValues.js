@@ -22,7 +22,9 @@ const MORNING_HOUR = 9;
 const MINUTES_PER_DAY = 24 * 60;
 const DEFAULT_REMINDER_MINUTES = 10;
 const TIMED_REMINDER_MINUTES = [0, 5, 10, 15, 30, 60, 120, MINUTES_PER_DAY, 7 * MINUTES_PER_DAY];
-const ALL_DAY_REMINDER_MINUTES = [0, 1, 2, 7].map((dayCount) => dayCount * MINUTES_PER_DAY - MORNING_HOUR * 60);
+const ALL_DAY_REMINDER_MINUTES = [0, 1, 2, 7].map(
+  (dayCount) => dayCount * MINUTES_PER_DAY - MORNING_HOUR * 60,
+);
 
 /** Each message is a key of the i18n catalog. */
 export const eventValuesSchema = z
@@ -73,7 +75,12 @@ export function readEventValues(series, { event, isAllDay, start, end }, notes) 
     isAllDay,
     // The hours appear when the user turns All-day off.
     start: isAllDay ? moment(start).hour(MORNING_HOUR).valueOf() : start,
-    end: isAllDay ? moment(Math.max(start, end - 1)).hour(MORNING_HOUR + 1).startOf('hour').valueOf() : end,
+    end: isAllDay
+      ? moment(Math.max(start, end - 1))
+          .hour(MORNING_HOUR + 1)
+          .startOf('hour')
+          .valueOf()
+      : end,
     reminderMinutes: event.alarms[0]?.minutes ?? null,
     repeat: readRepeat(series),
   };
@@ -100,6 +107,8 @@ export function switchAllDay({ reminderMinutes }, isAllDay) {
 /** Returns the entries of `values` that differ from `original`. */
 export function pickChangedValues(original, values) {
   return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name])),
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name]),
+    ),
   );
 }

@@ -1,7 +1,14 @@
 /** What the card of an invitation shows, and what answering it changes. */
 import { setReminder } from './alarms';
 import { getDefaultReminderMinutes } from './eventValues';
-import { applyUpdate, buildReply, compareRevisions, findGoverningComponent, findOwnAttendee, getTargetId } from './invitations';
+import {
+  applyUpdate,
+  buildReply,
+  compareRevisions,
+  findGoverningComponent,
+  findOwnAttendee,
+  getTargetId,
+} from './invitations';
 import { compareOccurrences, createOccurrence, expandSeries, findOccurrence } from './occurrences';
 import { getAttendees, getOrganizer, setAttendeeStatus } from './participants';
 import { NO_REPEAT, readRepeat } from './repeat';
@@ -26,7 +33,8 @@ const LOOKAHEAD_MS = 366 * DAY_MS;
 function buildCurrentCalendar({ invitation, storedText, relatedMessages, identityAddresses }) {
   if (!storedText && !invitation.series) return null;
   const calendar = storedText ? parseCalendar(storedText) : cloneComponent(invitation.calendar);
-  for (const message of relatedMessages) applyUpdate(calendar, message.invitation, message.senderEmail, identityAddresses);
+  for (const message of relatedMessages)
+    applyUpdate(calendar, message.invitation, message.senderEmail, identityAddresses);
   return calendar;
 }
 
@@ -91,7 +99,8 @@ export function answerInvitation(context, { answer, fallbackAddress, now }) {
   const email = findOwnAttendee(component, context.identityAddresses)?.email ?? fallbackAddress;
   for (const answered of recurrenceId === null ? getChildren(calendar, 'VEVENT') : [component]) {
     if (answer) setAttendeeStatus(answered, email, answer);
-    if (!context.storedText) setReminder(answered, getDefaultReminderMinutes(readEvent(answered, calendar).start.isDate));
+    if (!context.storedText)
+      setReminder(answered, getDefaultReminderMinutes(readEvent(answered, calendar).start.isDate));
   }
   const reply = answer && {
     senderAddress: findIdentity(email, context.identityAddresses) ?? email,

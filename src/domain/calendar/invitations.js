@@ -3,8 +3,25 @@ import { createOccurrence } from './occurrences';
 import { getAttendees, getOrganizer, parseParticipant, setAttendeeStatus } from './participants';
 import { convertToRecurrenceId, indexEventComponents, readEvent, readSeries } from './series';
 import { ensureOverride, removeOverrides } from './seriesPatches';
-import { CalendarError, cloneComponent, createCalendar, createComponent, formatComponent, getChildren, parseCalendar } from '../icalendar/components';
-import { getKeyword, getProperties, getSequence, getText, getUid, removeProperties, setProperties, setText } from '../icalendar/properties';
+import {
+  CalendarError,
+  cloneComponent,
+  createCalendar,
+  createComponent,
+  formatComponent,
+  getChildren,
+  parseCalendar,
+} from '../icalendar/components';
+import {
+  getKeyword,
+  getProperties,
+  getSequence,
+  getText,
+  getUid,
+  removeProperties,
+  setProperties,
+  setText,
+} from '../icalendar/properties';
 import { getTime, setUtcTime } from '../icalendar/times';
 import { findZoneDefinition } from '../icalendar/zones';
 import { findIdentity } from '../identities';
@@ -21,7 +38,16 @@ import { findIdentity } from '../identities';
 // CalDAV servers rewrite DTSTAMP, so that of the organizer's message is kept under this name.
 const STAMP_NAME = 'X-KITHMAIL-ITIP-DTSTAMP';
 const METHODS = ['REQUEST', 'CANCEL', 'REPLY', 'PUBLISH'];
-const REPLY_PROPERTY_NAMES = ['UID', 'RECURRENCE-ID', 'SEQUENCE', 'ORGANIZER', 'SUMMARY', 'DTSTART', 'DTEND', 'DURATION'];
+const REPLY_PROPERTY_NAMES = [
+  'UID',
+  'RECURRENCE-ID',
+  'SEQUENCE',
+  'ORGANIZER',
+  'SUMMARY',
+  'DTSTART',
+  'DTEND',
+  'DURATION',
+];
 
 function buildInvitation(text) {
   const calendar = parseCalendar(text);
@@ -37,8 +63,15 @@ function buildInvitation(text) {
   }
   const masters = components.filter((component) => !getTime(component, 'RECURRENCE-ID', calendar));
   // RFC 5546 section 3.2: a CANCEL or REPLY need not have a start.
-  const isComplete = ['REQUEST', 'PUBLISH'].includes(method) || components.every((component) => getText(component, 'DTSTART'));
-  return { method, uid, calendar, component: masters[0] ?? components[0], series: isComplete ? readSeries(calendar) : null };
+  const isComplete =
+    ['REQUEST', 'PUBLISH'].includes(method) || components.every((component) => getText(component, 'DTSTART'));
+  return {
+    method,
+    uid,
+    calendar,
+    component: masters[0] ?? components[0],
+    series: isComplete ? readSeries(calendar) : null,
+  };
 }
 
 /** @returns {Invitation | null} Null unless `text` is a valid message about exactly one event. */
@@ -66,7 +99,8 @@ export function findGoverningComponent(calendar, recurrenceId) {
 /** RFC 5546 section 2.1.5: SEQUENCE orders revisions, and DTSTAMP breaks a tie. */
 export function compareRevisions(first, second) {
   const [firstStamp, secondStamp] = [first, second].map((component) => getText(component, STAMP_NAME));
-  const stampOrder = firstStamp && secondStamp ? Number(firstStamp > secondStamp) - Number(firstStamp < secondStamp) : 0;
+  const stampOrder =
+    firstStamp && secondStamp ? Number(firstStamp > secondStamp) - Number(firstStamp < secondStamp) : 0;
   return getSequence(first) - getSequence(second) || stampOrder;
 }
 
@@ -96,21 +130,28 @@ function applyRequest(calendar, recurrenceId, component, source, identityAddress
     const attendee = findOwnAttendee(previous, identityAddresses);
     const isSameRevision = getSequence(previous) === getSequence(component);
     const isSameSchedule = describeSchedule(previous, calendar) === describeSchedule(component, source);
-    if (attendee && (isSameRevision || isSameSchedule)) setAttendeeStatus(replacement, attendee.email, attendee.status);
+    if (attendee && (isSameRevision || isSameSchedule))
+      setAttendeeStatus(replacement, attendee.email, attendee.status);
     replacement.children.push(...getChildren(previous, 'VALARM').map(cloneComponent));
     // The overrides of a rescheduled series refer to instances that no longer exist.
     if (recurrenceId === null && !isSameSchedule) removeOverrides(calendar, () => true);
   }
   const replaced = indexEventComponents(calendar).get(recurrenceId);
-  const definitions = getChildren(source, 'VTIMEZONE').filter((definition) => !findZoneDefinition(calendar, getText(definition, 'TZID').trim()));
-  calendar.children = [...definitions, ...calendar.children.map((child) => (child === replaced ? replacement : child))];
+  const definitions = getChildren(source, 'VTIMEZONE').filter(
+    (definition) => !findZoneDefinition(calendar, getText(definition, 'TZID').trim()),
+  );
+  calendar.children = [
+    ...definitions,
+    ...calendar.children.map((child) => (child === replaced ? replacement : child)),
+  ];
   if (!replaced) calendar.children.push(replacement);
 }
 
 /** A cancelled event stays, with its revision, so that an older invitation cannot restore it. */
 function applyCancellation(calendar, recurrenceId, component) {
   if (recurrenceId !== null && !findGoverningComponent(calendar, recurrenceId)) return;
-  const targets = recurrenceId === null ? getChildren(calendar, 'VEVENT') : [ensureOverride(calendar, recurrenceId)];
+  const targets =
+    recurrenceId === null ? getChildren(calendar, 'VEVENT') : [ensureOverride(calendar, recurrenceId)];
   for (const target of targets) {
     setText(target, 'STATUS', 'CANCELLED');
     setText(target, 'SEQUENCE', String(Math.max(getSequence(target), getSequence(component))));
@@ -125,15 +166,17 @@ function applyCancellation(calendar, recurrenceId, component) {
 export function applyUpdate(calendar, invitation, senderEmail, identityAddresses) {
   const { method, calendar: source } = invitation;
   if (!['REQUEST', 'CANCEL'].includes(method) || !isOrganizer(calendar, senderEmail)) return false;
-  const updates = [...new Set([invitation.component, ...getChildren(source, 'VEVENT')])].filter((component) => {
-    const stored = findGoverningComponent(calendar, getTargetId(calendar, component, source));
-    const order = stored ? compareRevisions(component, stored) : 1;
-    if (order !== 0) return order > 0;
-    // Mail syncs newest first, so on a tie a cancellation must win over the invitation that preceded it.
-    if (getKeyword(stored, 'STATUS') === 'CANCELLED') return false;
-    // The original invitation of an event that came from the CalDAV server must not cause an upload.
-    return method === 'CANCEL' || describeContent(stored, calendar) !== describeContent(component, source);
-  });
+  const updates = [...new Set([invitation.component, ...getChildren(source, 'VEVENT')])].filter(
+    (component) => {
+      const stored = findGoverningComponent(calendar, getTargetId(calendar, component, source));
+      const order = stored ? compareRevisions(component, stored) : 1;
+      if (order !== 0) return order > 0;
+      // Mail syncs newest first, so on a tie a cancellation must win over the invitation that preceded it.
+      if (getKeyword(stored, 'STATUS') === 'CANCELLED') return false;
+      // The original invitation of an event that came from the CalDAV server must not cause an upload.
+      return method === 'CANCEL' || describeContent(stored, calendar) !== describeContent(component, source);
+    },
+  );
   const applyComponent = method === 'CANCEL' ? applyCancellation : applyRequest;
   for (const component of updates) {
     applyComponent(calendar, getTargetId(calendar, component, source), component, source, identityAddresses);
@@ -145,7 +188,11 @@ export function applyUpdate(calendar, invitation, senderEmail, identityAddresses
 export function buildReply(calendar, component, email, now) {
   const event = createComponent('VEVENT');
   REPLY_PROPERTY_NAMES.forEach((name) => setProperties(event, name, getProperties(component, name)));
-  setProperties(event, 'ATTENDEE', getProperties(component, 'ATTENDEE').filter((property) => parseParticipant(property).email === email));
+  setProperties(
+    event,
+    'ATTENDEE',
+    getProperties(component, 'ATTENDEE').filter((property) => parseParticipant(property).email === email),
+  );
   setUtcTime(event, 'DTSTAMP', now);
   const reply = createCalendar([...getChildren(calendar, 'VTIMEZONE'), event]);
   setText(reply, 'METHOD', 'REPLY');

@@ -15,12 +15,23 @@ import { convertToInstant } from '../icalendar/zones';
 const getLength = ({ wallMs, exactMs }) => wallMs + exactMs;
 
 /** @returns {Occurrence} */
-export function createOccurrence(event, recurrenceId, wallTime = event.start.wallTime, duration = event.duration) {
+export function createOccurrence(
+  event,
+  recurrenceId,
+  wallTime = event.start.wallTime,
+  duration = event.duration,
+) {
   const { zone, isDate } = event.start;
   const start = convertToInstant(wallTime, zone);
   const end = convertToInstant(wallTime + duration.wallMs, zone) + duration.exactMs;
   // A start in the hour that DST skips moves forward, possibly beyond the end.
-  return { event, recurrenceId, start, end: end > start ? end : start + getLength(duration), isAllDay: isDate };
+  return {
+    event,
+    recurrenceId,
+    start,
+    end: end > start ? end : start + getLength(duration),
+    isAllDay: isDate,
+  };
 }
 
 /** `to` is exclusive. An occurrence without a duration overlaps the range that contains its start. */
@@ -48,7 +59,8 @@ function collectInstances({ master, rules, addedInstances }, firstId, lastId) {
   const hasFirstInstance = rules.length === 0 || rules.some(({ end }) => end >= start);
   if (hasFirstInstance && start >= firstId && start <= lastId) instances.set(start, undefined);
   for (const rule of rules) {
-    for (const id of expandRule(rule, start, firstId, Math.min(lastId, rule.end))) instances.set(id, undefined);
+    for (const id of expandRule(rule, start, firstId, Math.min(lastId, rule.end)))
+      instances.set(id, undefined);
   }
   for (const { recurrenceId, duration } of addedInstances) {
     if (recurrenceId >= firstId && recurrenceId <= lastId) instances.set(recurrenceId, duration);
@@ -90,7 +102,12 @@ export function findOccurrence(series, recurrenceId) {
   const segment = listSegments(series).find(({ lastId }) => recurrenceId <= lastId);
   const instances = segment && collectInstances(series, recurrenceId, recurrenceId);
   if (!instances?.has(recurrenceId)) return null;
-  return createOccurrence(segment.event, recurrenceId, recurrenceId + segment.shiftMs, instances.get(recurrenceId));
+  return createOccurrence(
+    segment.event,
+    recurrenceId,
+    recurrenceId + segment.shiftMs,
+    instances.get(recurrenceId),
+  );
 }
 
 /** Returns the wall times between which all occurrences of the series lie. */
@@ -98,11 +115,16 @@ export function getSeriesSpan(series) {
   const spans = listEvents(series).map(({ start, duration }) => [start.wallTime, duration]);
   for (const { event, shiftMs } of listSegments(series)) {
     series.rules.forEach(({ end }) => spans.push([end + shiftMs, event.duration]));
-    series.addedInstances.forEach(({ recurrenceId, duration }) => spans.push([recurrenceId + shiftMs, duration ?? event.duration]));
+    series.addedInstances.forEach(({ recurrenceId, duration }) =>
+      spans.push([recurrenceId + shiftMs, duration ?? event.duration]),
+    );
   }
   return {
     firstStart: spans.reduce((minimum, [start]) => Math.min(minimum, start), Infinity),
-    lastEnd: spans.reduce((maximum, [start, duration]) => Math.max(maximum, start + getLength(duration)), -Infinity),
+    lastEnd: spans.reduce(
+      (maximum, [start, duration]) => Math.max(maximum, start + getLength(duration)),
+      -Infinity,
+    ),
   };
 }
 

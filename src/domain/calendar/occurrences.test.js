@@ -1,6 +1,12 @@
 import ICAL from 'ical.js';
 
-import { buildCalendarText, buildEventLines, buildEventText, expandText, listUtcStarts } from '../../../test/calendarFixtures';
+import {
+  buildCalendarText,
+  buildEventLines,
+  buildEventText,
+  expandText,
+  listUtcStarts,
+} from '../../../test/calendarFixtures';
 import { formatComponent } from '../icalendar/components';
 import { MAX_INSTANCES_PER_DAY } from '../icalendar/ruleExpansion';
 import { createZoneDefinition } from '../icalendar/zoneDefinitions';
@@ -27,7 +33,10 @@ describe('rules', () => {
   });
 
   test('reaches a distant range of an unbounded rule', () => {
-    expect(listDates(buildEventText(START, 'RRULE:FREQ=DAILY'), '9000-05-01', '9000-05-03')).toEqual(['05-01', '05-02']);
+    expect(listDates(buildEventText(START, 'RRULE:FREQ=DAILY'), '9000-05-01', '9000-05-03')).toEqual([
+      '05-01',
+      '05-02',
+    ]);
   });
 
   test.each([
@@ -51,7 +60,11 @@ describe('rules', () => {
 describe('exceptions', () => {
   const MASTER = ['DTSTART;TZID=Europe/Berlin:20270104T100000', 'RRULE:FREQ=DAILY;COUNT=3'];
 
-  test.each(['EXDATE:20270105T090000Z', 'EXDATE;TZID=Asia/Tokyo:20270105T180000', 'EXDATE;VALUE=DATE:20270105'])('%s removes its instance', (line) => {
+  test.each([
+    'EXDATE:20270105T090000Z',
+    'EXDATE;TZID=Asia/Tokyo:20270105T180000',
+    'EXDATE;VALUE=DATE:20270105',
+  ])('%s removes its instance', (line) => {
     expect(listDates(buildEventText(...MASTER, line))).toEqual(['01-04', '01-06']);
   });
 
@@ -62,13 +75,19 @@ describe('exceptions', () => {
   });
 
   test('RECURRENCE-ID replaces its occurrence', () => {
-    const text = buildCalendarText(buildEventLines('RECURRENCE-ID:20270105T090000Z', 'DTSTART:20270301T090000Z'), buildEventLines(...MASTER));
+    const text = buildCalendarText(
+      buildEventLines('RECURRENCE-ID:20270105T090000Z', 'DTSTART:20270301T090000Z'),
+      buildEventLines(...MASTER),
+    );
 
     expect(listDates(text)).toEqual(['01-04', '01-06', '03-01']);
   });
 
   test('RANGE=THISANDFUTURE also moves the later occurrences', () => {
-    const text = buildCalendarText(buildEventLines(...MASTER), buildEventLines('RECURRENCE-ID;RANGE=THISANDFUTURE:20270105T090000Z', 'DTSTART:20270105T150000Z'));
+    const text = buildCalendarText(
+      buildEventLines(...MASTER),
+      buildEventLines('RECURRENCE-ID;RANGE=THISANDFUTURE:20270105T090000Z', 'DTSTART:20270105T150000Z'),
+    );
 
     expect(listUtcStarts(text)).toEqual(['2027-01-04T09:00', '2027-01-05T15:00', '2027-01-06T15:00']);
   });
@@ -84,21 +103,41 @@ describe('exceptions', () => {
 });
 
 describe('time zones', () => {
-  const buildWeeklyLines = (zoneId, date) => buildEventLines(`DTSTART;TZID=${zoneId}:${date}T090000`, 'RRULE:FREQ=WEEKLY;COUNT=2');
+  const buildWeeklyLines = (zoneId, date) =>
+    buildEventLines(`DTSTART;TZID=${zoneId}:${date}T090000`, 'RRULE:FREQ=WEEKLY;COUNT=2');
 
-  test.each(['Europe/Berlin', 'W. Europe Standard Time', '/vendor.example/2007/Europe/Berlin', '"(UTC+01:00) Amsterdam, Berlin"', '(UTC+01:00) Amsterdam, Berlin'])(
-    'keeps the clock time across DST in %s without a VTIMEZONE',
+  test.each([
+    'Europe/Berlin',
+    'W. Europe Standard Time',
+    '/vendor.example/2007/Europe/Berlin',
+    '"(UTC+01:00) Amsterdam, Berlin"',
+    '(UTC+01:00) Amsterdam, Berlin',
+  ])('keeps the clock time across DST in %s without a VTIMEZONE', (zoneId) => {
+    expect(listUtcStarts(buildCalendarText(buildWeeklyLines(zoneId, '20270322')))).toEqual([
+      '2027-03-22T08:00',
+      '2027-03-29T07:00',
+    ]);
+  });
+
+  test.each(['America/Los_Angeles', 'Pacific Standard Time'])(
+    'keeps the clock time when DST ends in %s',
     (zoneId) => {
-      expect(listUtcStarts(buildCalendarText(buildWeeklyLines(zoneId, '20270322')))).toEqual(['2027-03-22T08:00', '2027-03-29T07:00']);
+      expect(listUtcStarts(buildCalendarText(buildWeeklyLines(zoneId, '20271101')))).toEqual([
+        '2027-11-01T16:00',
+        '2027-11-08T17:00',
+      ]);
     },
   );
 
-  test.each(['America/Los_Angeles', 'Pacific Standard Time'])('keeps the clock time when DST ends in %s', (zoneId) => {
-    expect(listUtcStarts(buildCalendarText(buildWeeklyLines(zoneId, '20271101')))).toEqual(['2027-11-01T16:00', '2027-11-08T17:00']);
-  });
-
   test('follows the VTIMEZONE of an unknown TZID', () => {
-    const buildObservance = (name, month, from, to) => [`BEGIN:${name}`, 'DTSTART:16010101T020000', `RRULE:FREQ=YEARLY;BYMONTH=${month};BYDAY=1SU`, `TZOFFSETFROM:${from}`, `TZOFFSETTO:${to}`, `END:${name}`];
+    const buildObservance = (name, month, from, to) => [
+      `BEGIN:${name}`,
+      'DTSTART:16010101T020000',
+      `RRULE:FREQ=YEARLY;BYMONTH=${month};BYDAY=1SU`,
+      `TZOFFSETFROM:${from}`,
+      `TZOFFSETTO:${to}`,
+      `END:${name}`,
+    ];
     const text = buildCalendarText(
       ['BEGIN:VTIMEZONE', 'TZID:Island'],
       buildObservance('DAYLIGHT', 5, '+0300', '+0430'),
@@ -118,20 +157,26 @@ describe('time zones', () => {
   });
 
   test('a floating time follows the device', () => {
-    expect(expandText(buildEventText('DTSTART:20270704T090000'))[0].start).toBe(new Date(2027, 6, 4, 9).getTime());
+    expect(expandText(buildEventText('DTSTART:20270704T090000'))[0].start).toBe(
+      new Date(2027, 6, 4, 9).getTime(),
+    );
   });
 
   test.each([14, 28])('an all-day event on %i March is that local day, without its DTEND', (day) => {
     const text = buildEventText(`DTSTART;VALUE=DATE:202703${day}`, `DTEND;VALUE=DATE:202703${day + 1}`);
 
-    expect(expandText(text)).toMatchObject([{ isAllDay: true, start: new Date(2027, 2, day).getTime(), end: new Date(2027, 2, day + 1).getTime() }]);
+    expect(expandText(text)).toMatchObject([
+      { isAllDay: true, start: new Date(2027, 2, day).getTime(), end: new Date(2027, 2, day + 1).getTime() },
+    ]);
   });
 
   test('another reader gets the right offsets from a written VTIMEZONE', () => {
     const definition = formatComponent(createZoneDefinition('America/Los_Angeles', Date.UTC(2027, 0)));
     const zone = new ICAL.Timezone(ICAL.Component.fromString(definition));
 
-    const offsets = [1, 7].map((month) => zone.utcOffset(new ICAL.Time({ year: 2030, month, day: 1 })) / 3600);
+    const offsets = [1, 7].map(
+      (month) => zone.utcOffset(new ICAL.Time({ year: 2030, month, day: 1 })) / 3600,
+    );
 
     expect(offsets).toEqual([-8, -7]);
   });

@@ -1,7 +1,14 @@
 /** The recurrence rules that the editor can express. It keeps any other rule as the frequency 'custom'. */
 import { WEEKDAY_CODES } from '../icalendar/recurrenceRules';
 import { getWeekday } from '../icalendar/ruleDays';
-import { DAY_MS, floorToUnit, formatIsoDate, formatWallTime, parseWallTime, SECOND_MS } from '../icalendar/wallTime';
+import {
+  DAY_MS,
+  floorToUnit,
+  formatIsoDate,
+  formatWallTime,
+  parseWallTime,
+  SECOND_MS,
+} from '../icalendar/wallTime';
 import { convertToInstant, convertToWallTime } from '../icalendar/zones';
 
 /**
@@ -17,7 +24,14 @@ import { convertToInstant, convertToWallTime } from '../icalendar/zones';
 export const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'];
 
 /** @type {Repeat} */
-export const NO_REPEAT = { frequency: 'none', interval: 1, weekdays: [], monthlyMode: 'day', untilDate: null, count: null };
+export const NO_REPEAT = {
+  frequency: 'none',
+  interval: 1,
+  weekdays: [],
+  monthlyMode: 'day',
+  untilDate: null,
+  count: null,
+};
 
 const UNSUPPORTED_PARTS = ['bysecond', 'byminute', 'byhour', 'byyearday', 'byweekno', 'bysetpos'];
 
@@ -40,8 +54,10 @@ function readPattern(rule, start) {
   const date = new Date(start.wallTime);
   const restatesStart =
     (!bymonth || (freq === 'YEARLY' && bymonth.join() === String(date.getUTCMonth() + 1))) &&
-    (!bymonthday || ((freq === 'MONTHLY' || bymonth) && !byday && bymonthday.join() === String(date.getUTCDate())));
-  if (!FREQUENCIES.includes(freq) || !restatesStart || UNSUPPORTED_PARTS.some((name) => rule[name])) return null;
+    (!bymonthday ||
+      ((freq === 'MONTHLY' || bymonth) && !byday && bymonthday.join() === String(date.getUTCDate())));
+  if (!FREQUENCIES.includes(freq) || !restatesStart || UNSUPPORTED_PARTS.some((name) => rule[name]))
+    return null;
   if (!byday) return { frequency: freq };
 
   const isStartWeekday = byday.length === 1 && byday[0].weekday === date.getUTCDay();
@@ -49,7 +65,9 @@ function readPattern(rule, start) {
     const weekdays = isStartWeekday ? [] : byday.map(({ weekday }) => weekday);
     return { frequency: 'WEEKLY', weekdays: shiftWeekdays(weekdays, getDayDifference(start)) };
   }
-  const monthlyMode = { [-1]: 'lastWeekday', [getWeekdayOrdinal(date.getUTCDate())]: 'weekday' }[byday[0].ordinal];
+  const monthlyMode = { [-1]: 'lastWeekday', [getWeekdayOrdinal(date.getUTCDate())]: 'weekday' }[
+    byday[0].ordinal
+  ];
   return freq === 'MONTHLY' && isStartWeekday && monthlyMode ? { frequency: freq, monthlyMode } : null;
 }
 
@@ -60,7 +78,10 @@ export function getLastRuleDay(rule, start) {
 
 export function readRepeatEnd({ master, rules: [rule] }) {
   if (!rule?.until) return { untilDate: null, count: rule?.count ?? null };
-  return { untilDate: formatIsoDate(getLastRuleDay(rule, master.start) + getDayDifference(master.start) * DAY_MS), count: null };
+  return {
+    untilDate: formatIsoDate(getLastRuleDay(rule, master.start) + getDayDifference(master.start) * DAY_MS),
+    count: null,
+  };
 }
 
 /** @returns {Repeat} */
@@ -79,7 +100,9 @@ export function formatUntilPart(wallTime, { isDate, zone }) {
 
 function formatWeekdays({ frequency, weekdays, monthlyMode }, start) {
   if (frequency === 'WEEKLY') {
-    return shiftWeekdays(weekdays, -getDayDifference(start)).map((weekday) => WEEKDAY_CODES[weekday]).join();
+    return shiftWeekdays(weekdays, -getDayDifference(start))
+      .map((weekday) => WEEKDAY_CODES[weekday])
+      .join();
   }
   if (frequency !== 'MONTHLY' || monthlyMode === 'day') return '';
   const ordinal = getWeekdayOrdinal(new Date(start.wallTime).getUTCDate());

@@ -51,7 +51,10 @@ function measureSpan(statedStart, statedEnd) {
   const end = { ...statedEnd, isDate, zone: statedEnd.zone ?? statedStart.zone };
   const duration = isSameZone(start.zone, end.zone)
     ? { wallMs: end.wallTime - start.wallTime, exactMs: 0 }
-    : { wallMs: 0, exactMs: convertToInstant(end.wallTime, end.zone) - convertToInstant(start.wallTime, start.zone) };
+    : {
+        wallMs: 0,
+        exactMs: convertToInstant(end.wallTime, end.zone) - convertToInstant(start.wallTime, start.zone),
+      };
   return duration.wallMs + duration.exactMs < 0 ? measureSpan(end, start) : { start, duration };
 }
 
@@ -61,7 +64,10 @@ function readSpan(component, calendar) {
   const end = getTime(component, 'DTEND', calendar);
   if (end) return measureSpan(start, end);
   // RFC 5545 section 3.6.1: without an end, a DATE lasts one day and a DATE-TIME has no duration.
-  const duration = parseDuration(getText(component, 'DURATION')) ?? { wallMs: start.isDate ? DAY_MS : 0, exactMs: 0 };
+  const duration = parseDuration(getText(component, 'DURATION')) ?? {
+    wallMs: start.isDate ? DAY_MS : 0,
+    exactMs: 0,
+  };
   const totalMs = duration.wallMs + duration.exactMs;
   if (totalMs >= 0 && !start.isDate) return { start, duration };
   return measureSpan(start, { ...start, wallTime: start.wallTime + totalMs, isDate: totalMs % DAY_MS === 0 });
@@ -115,7 +121,9 @@ function readRules(component, start) {
 
 /** Returns the VEVENTs by recurrence id, with the master under null. Of duplicates, the highest SEQUENCE wins. */
 export function indexEventComponents(calendar) {
-  const components = getChildren(calendar, 'VEVENT').sort((first, second) => getSequence(second) - getSequence(first));
+  const components = getChildren(calendar, 'VEVENT').sort(
+    (first, second) => getSequence(second) - getSequence(first),
+  );
   const master = components.find((component) => !getTime(component, 'RECURRENCE-ID', calendar));
   const start = master && readSpan(master, calendar).start;
   const componentsById = new Map(master ? [[null, master]] : []);
@@ -146,7 +154,9 @@ export function readSeries(calendar) {
     master,
     rules: readRules(component, master.start),
     addedInstances: readInstances(component, 'RDATE', master.start, calendar),
-    excludedIds: readInstances(component, 'EXDATE', master.start, calendar).map(({ recurrenceId }) => recurrenceId),
+    excludedIds: readInstances(component, 'EXDATE', master.start, calendar).map(
+      ({ recurrenceId }) => recurrenceId,
+    ),
     overrides,
   };
 }

@@ -43,7 +43,9 @@ export function removeOverrides(calendar, isRemoved) {
   const keptComponents = [...indexEventComponents(calendar)]
     .filter(([recurrenceId]) => recurrenceId === null || !isRemoved(recurrenceId))
     .map(([, component]) => component);
-  calendar.children = calendar.children.filter((child) => child.name !== 'VEVENT' || keptComponents.includes(child));
+  calendar.children = calendar.children.filter(
+    (child) => child.name !== 'VEVENT' || keptComponents.includes(child),
+  );
 }
 
 /** Returns the override of `recurrenceId`, which starts as a copy of the VEVENT that the instance comes from. */
@@ -65,17 +67,34 @@ function removeInstances(calendar, isRemoved, getRuleEnd) {
   const { master, rules, addedInstances } = readSeries(calendar);
   const component = indexEventComponents(calendar).get(null);
   removeOverrides(calendar, isRemoved);
-  setInstances(component, 'RDATE', addedInstances.filter(({ recurrenceId }) => !isRemoved(recurrenceId)), master.start);
+  setInstances(
+    component,
+    'RDATE',
+    addedInstances.filter(({ recurrenceId }) => !isRemoved(recurrenceId)),
+    master.start,
+  );
   setRuleEnds(component, rules, master.start, getRuleEnd);
 }
 
 export function endSeriesBefore(calendar, recurrenceId) {
-  removeInstances(calendar, (id) => id >= recurrenceId, ({ end }) => Math.min(end, recurrenceId - SECOND_MS));
+  removeInstances(
+    calendar,
+    (id) => id >= recurrenceId,
+    ({ end }) => Math.min(end, recurrenceId - SECOND_MS),
+  );
 }
 
 export function startSeriesAt(calendar, recurrenceId) {
-  removeInstances(calendar, (id) => id < recurrenceId, ({ count, end }) => (count && end < MAX_WALL_TIME ? end : null));
-  patchSpan(calendar, indexEventComponents(calendar).get(null), getSpanAt(readSeries(calendar).master, recurrenceId));
+  removeInstances(
+    calendar,
+    (id) => id < recurrenceId,
+    ({ count, end }) => (count && end < MAX_WALL_TIME ? end : null),
+  );
+  patchSpan(
+    calendar,
+    indexEventComponents(calendar).get(null),
+    getSpanAt(readSeries(calendar).master, recurrenceId),
+  );
 }
 
 /** Gives every instance the time of day and duration of `span`, `dayShiftMs` later. Exceptions follow. */
@@ -84,20 +103,27 @@ export function moveSeries(calendar, span, dayShiftMs) {
   const componentsById = indexEventComponents(calendar);
   const component = componentsById.get(null);
   const timeOfDayMs = span.start.wallTime - floorToUnit(span.start.wallTime, DAY_MS);
-  const shiftMs = floorToUnit(master.start.wallTime, DAY_MS) + dayShiftMs + timeOfDayMs - master.start.wallTime;
+  const shiftMs =
+    floorToUnit(master.start.wallTime, DAY_MS) + dayShiftMs + timeOfDayMs - master.start.wallTime;
   const moveTime = (wallTime) => ({ ...span.start, wallTime: wallTime + shiftMs });
   const moveInstance = (instance) => ({ ...instance, recurrenceId: instance.recurrenceId + shiftMs });
 
   patchSpan(calendar, component, { ...span, start: moveTime(master.start.wallTime) });
   setInstances(component, 'RDATE', addedInstances.map(moveInstance), span.start);
-  setInstances(component, 'EXDATE', excludedIds.map((recurrenceId) => moveInstance({ recurrenceId })), span.start);
+  setInstances(
+    component,
+    'EXDATE',
+    excludedIds.map((recurrenceId) => moveInstance({ recurrenceId })),
+    span.start,
+  );
   setRuleEnds(component, rules, span.start, (rule) =>
     rule.until ? getLastRuleDay(rule, master.start) + dayShiftMs + DAY_MS - SECOND_MS : null,
   );
   for (const { recurrenceId, start } of overrides) {
     const override = componentsById.get(recurrenceId);
     setTime(override, 'RECURRENCE-ID', moveTime(recurrenceId));
-    if (start.wallTime === recurrenceId) patchSpan(calendar, override, { ...span, start: moveTime(recurrenceId) });
+    if (start.wallTime === recurrenceId)
+      patchSpan(calendar, override, { ...span, start: moveTime(recurrenceId) });
   }
 }
 
@@ -111,7 +137,12 @@ export function setRepeat(calendar, repeat, patternStart) {
   const start = master.start.wallTime;
   setProperties(component, 'RRULE', [{ value: formatRepeat(repeat, patternStart ?? master.start) }]);
   const [rule] = readSeries(calendar).rules;
-  const [firstInstance] = expandRule({ ...rule, interval: 1 }, start, start, Math.min(rule.end, start + MAX_ALIGNMENT_MS));
+  const [firstInstance] = expandRule(
+    { ...rule, interval: 1 },
+    start,
+    start,
+    Math.min(rule.end, start + MAX_ALIGNMENT_MS),
+  );
   if (firstInstance > start) patchSpan(calendar, component, getSpanAt(master, firstInstance));
 }
 

@@ -42,7 +42,10 @@ function limitLanes(blocks, maxLaneCount) {
   const lane = maxLaneCount - 1;
   const hiddenBlocks = blocks.filter((block) => block.lane >= lane);
   const to = hiddenBlocks.reduce((maximum, block) => Math.max(maximum, block.to), 0);
-  return [...blocks.filter((block) => block.lane < lane), { from: hiddenBlocks[0].from, to, lane, hiddenCount: hiddenBlocks.length }];
+  return [
+    ...blocks.filter((block) => block.lane < lane),
+    { from: hiddenBlocks[0].from, to, lane, hiddenCount: hiddenBlocks.length },
+  ];
 }
 
 /**
@@ -56,7 +59,11 @@ export function layOutDay(occurrences, day, maxLaneCount) {
     .filter((occurrence) => !belongsInAllDayRow(occurrence) && overlapsRange(occurrence, day, nextDay))
     .map((occurrence) => {
       const from = Math.min(Math.max(getHours(occurrence.start), 0), 24 - MIN_BLOCK_HOURS);
-      return { occurrence, from, to: Math.min(Math.max(getHours(occurrence.end), from + MIN_BLOCK_HOURS), 24) };
+      return {
+        occurrence,
+        from,
+        to: Math.min(Math.max(getHours(occurrence.end), from + MIN_BLOCK_HOURS), 24),
+      };
     })
     .sort((first, second) => first.from - second.from);
   return splitIntoClusters(blocks).flatMap((cluster) => {

@@ -4,25 +4,49 @@ import { getText, setText } from './properties';
 import { buildCalendarText, buildEventLines, buildEventText } from '../../../test/calendarFixtures';
 
 const START = 'DTSTART:20270114T090000Z';
-const ZONE_LINES = ['BEGIN:VTIMEZONE', 'TZID:Island', 'BEGIN:STANDARD', 'DTSTART:19700101T000000', 'TZOFFSETFROM:+0300', 'TZOFFSETTO:+0300', 'END:STANDARD', 'END:VTIMEZONE'];
+const ZONE_LINES = [
+  'BEGIN:VTIMEZONE',
+  'TZID:Island',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0300',
+  'TZOFFSETTO:+0300',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+];
 
 const splitFile = (text) => splitCalendarFile(text, () => 'generated');
 
 describe('splitCalendarFile', () => {
   test('makes one object of the components that share a UID', () => {
     const { objects } = splitFile(
-      buildCalendarText(buildEventLines(START, 'RRULE:FREQ=DAILY'), ['BEGIN:VTODO', 'END:VTODO'], buildEventLines('RECURRENCE-ID:20270115T090000Z')),
+      buildCalendarText(
+        buildEventLines(START, 'RRULE:FREQ=DAILY'),
+        ['BEGIN:VTODO', 'END:VTODO'],
+        buildEventLines('RECURRENCE-ID:20270115T090000Z'),
+      ),
     );
 
-    expect(objects).toMatchObject([{ kind: 'event', uid: 'event-1' }, { kind: 'task', uid: 'generated' }]);
+    expect(objects).toMatchObject([
+      { kind: 'event', uid: 'event-1' },
+      { kind: 'task', uid: 'generated' },
+    ]);
   });
 
   test('gives an object only the time zones that it uses, and no METHOD', () => {
     const { objects } = splitFile(
-      buildCalendarText('METHOD:PUBLISH', buildEventLines('UID:a', 'DTSTART;TZID=Island:20270114T090000'), buildEventLines('UID:b', START), ZONE_LINES),
+      buildCalendarText(
+        'METHOD:PUBLISH',
+        buildEventLines('UID:a', 'DTSTART;TZID=Island:20270114T090000'),
+        buildEventLines('UID:b', START),
+        ZONE_LINES,
+      ),
     );
 
-    expect(objects.map(({ text }) => text.match(/METHOD|BEGIN:VTIMEZONE/g))).toEqual([['BEGIN:VTIMEZONE'], null]);
+    expect(objects.map(({ text }) => text.match(/METHOD|BEGIN:VTIMEZONE/g))).toEqual([
+      ['BEGIN:VTIMEZONE'],
+      null,
+    ]);
   });
 
   test.each([
@@ -61,7 +85,11 @@ describe('splitCalendarFile', () => {
 test('an export has a shared time zone once', () => {
   const texts = ['UID:a', 'UID:b'].map((uid) => buildCalendarText(ZONE_LINES, buildEventLines(uid, START)));
 
-  expect(parseCalendar(joinCalendarObjects(texts)).children.map(({ name }) => name)).toEqual(['VTIMEZONE', 'VEVENT', 'VEVENT']);
+  expect(parseCalendar(joinCalendarObjects(texts)).children.map(({ name }) => name)).toEqual([
+    'VTIMEZONE',
+    'VEVENT',
+    'VEVENT',
+  ]);
 });
 
 test('a duplicate has the new UID and no ORGANIZER', () => {

@@ -21,7 +21,10 @@ function hasName(line, name) {
 
 function parseLine(line) {
   try {
-    const [, parameters, type, value] = ICAL.parse.property(line.replace(MISQUOTED_ZONE_PATTERN, '$1"$2":$3'), UNTYPED_DESIGN);
+    const [, parameters, type, value] = ICAL.parse.property(
+      line.replace(MISQUOTED_ZONE_PATTERN, '$1"$2":$3'),
+      UNTYPED_DESIGN,
+    );
     return { parameters, type, value };
   } catch (error) {
     if (error instanceof ICAL.parse.ParserError) return null;

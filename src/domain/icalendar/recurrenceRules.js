@@ -57,12 +57,10 @@ function parseRule(value) {
     if (name in parts) rule[name] = [parts[name]].flat().sort((first, second) => first - second);
   }
   if (parts.byday) {
-    rule.byday = [parts.byday]
-      .flat()
-      .map((code) => ({
-        weekday: WEEKDAY_CODES.indexOf(code.slice(-2)),
-        ordinal: Number(code.slice(0, -2)),
-      }));
+    rule.byday = [parts.byday].flat().map((code) => ({
+      weekday: WEEKDAY_CODES.indexOf(code.slice(-2)),
+      ordinal: Number(code.slice(0, -2)),
+    }));
   }
   return rule;
 }

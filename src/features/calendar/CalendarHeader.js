@@ -30,7 +30,15 @@ function formatPeriod(view, day) {
   return formatDayRange(days[0], days.at(-1));
 }
 
-export function CalendarHeader({ view, day, onChangeView, onSelectDay, onStep, onShowToday, onHeightChange }) {
+export function CalendarHeader({
+  view,
+  day,
+  onChangeView,
+  onSelectDay,
+  onStep,
+  onShowToday,
+  onHeightChange,
+}) {
   const { t } = useTranslation('calendar');
   const isWideLayout = useIsWideLayout();
   const [openSheet, setOpenSheet] = useState(null);
@@ -50,17 +58,32 @@ export function CalendarHeader({ view, day, onChangeView, onSelectDay, onStep, o
           onChange={onChangeView}
         />
       </View>
-      <HeaderButton icon={MoreVerticalIcon} label={t('menu')} size={SIZES.touchTarget} onPress={(event) => showMenu({ items: menuItems, event })} />
+      <HeaderButton
+        icon={MoreVerticalIcon}
+        label={t('menu')}
+        size={SIZES.touchTarget}
+        onPress={(event) => showMenu({ items: menuItems, event })}
+      />
     </View>
   );
 
   return (
     <>
-      <Header below={<>{!isWideLayout && viewControls}<SourceBanner kind="event" /></>} onHeightChange={onHeightChange}>
+      <Header
+        below={
+          <>
+            {!isWideLayout && viewControls}
+            <SourceBanner kind="event" />
+          </>
+        }
+        onHeightChange={onHeightChange}
+      >
         <HeaderButton icon={ArrowLeft01Icon} label={t(`previous.${view}`)} onPress={() => onStep(-1)} />
         <HeaderTitle title={formatPeriod(view, day)} />
         <HeaderButton icon={ArrowRight01Icon} label={t(`next.${view}`)} onPress={() => onStep(1)} />
-        {isWideLayout && <Button variant="secondary" isCompact label={t('general:today')} onPress={onShowToday} />}
+        {isWideLayout && (
+          <Button variant="secondary" isCompact label={t('general:today')} onPress={onShowToday} />
+        )}
         {isWideLayout && viewControls}
       </Header>
       <CalendarsSheet isOpen={openSheet === 'calendars'} onClose={closeSheet} />

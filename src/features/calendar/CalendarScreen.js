@@ -71,7 +71,13 @@ export function CalendarScreen() {
         </Animated.View>
       </GestureDetector>
       {!isWideLayout && day !== today && (
-        <Button variant="secondary" isCompact label={t('today')} onPress={showToday} style={[styles.todayButton, { bottom }]} />
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('today')}
+          onPress={showToday}
+          style={[styles.todayButton, { bottom }]}
+        />
       )}
       <FloatingActionButton {...newEventAction} />
     </View>

@@ -13,7 +13,12 @@ async function openCalendar(...eventLines) {
   const context = await createTestRuntime();
   const storeEvent = (id, lines) =>
     context.database.write((connection) =>
-      saveObject(connection, { id, collectionId: LOCAL_COLLECTION_IDS.event, kind: 'event', text: buildEventText(START_LINE, 'DURATION:PT1H', ...lines) }),
+      saveObject(connection, {
+        id,
+        collectionId: LOCAL_COLLECTION_IDS.event,
+        kind: 'event',
+        text: buildEventText(START_LINE, 'DURATION:PT1H', ...lines),
+      }),
     );
   const objectId = await storeEvent(null, eventLines);
   const user = renderApp(context);
@@ -25,7 +30,13 @@ async function openCalendar(...eventLines) {
   await pressControls(['Calendar', 'tab']);
   await screen.findByText('Review');
   const getStoredText = async () => (await context.queryRows('SELECT text FROM collection_objects'))[0]?.text;
-  return { ...context, user, pressControls, getStoredText, replaceEvent: (...lines) => storeEvent(objectId, lines) };
+  return {
+    ...context,
+    user,
+    pressControls,
+    getStoredText,
+    replaceEvent: (...lines) => storeEvent(objectId, lines),
+  };
 }
 
 test('an end before the start gets an inline error', async () => {

@@ -14,7 +14,9 @@ import { useCollections } from '../sources/useCollections';
 export function CalendarsSheet(layerProps) {
   const { t } = useTranslation('calendar');
   const calendars = useCollections('event');
-  const { mutate: setShown } = useDatabaseMutation((connection, { id, isShown }) => setCollectionHidden(connection, id, !isShown));
+  const { mutate: setShown } = useDatabaseMutation((connection, { id, isShown }) =>
+    setCollectionHidden(connection, id, !isShown),
+  );
   return (
     <Sheet title={t('calendars')} {...layerProps}>
       <Card footnote={t('hiddenCalendarsNote')}>

@@ -19,15 +19,26 @@ export function DayScreen({ navigation, route }) {
   const newEventAction = useNewEventAction(day);
   const { data: occurrences, error, isPending, refetch } = useOccurrences([day]);
   return (
-    <Page title={formatWeekdayDate(day, 'long')} onBack={navigation.goBack} actions={<HeaderButton {...newEventAction} />}>
+    <Page
+      title={formatWeekdayDate(day, 'long')}
+      onBack={navigation.goBack}
+      actions={<HeaderButton {...newEventAction} />}
+    >
       {isPending && <ListSkeleton />}
       {error && <ErrorState error={error} onRetry={refetch} />}
       {occurrences?.length === 0 && (
-        <EmptyState icon={Calendar03Icon} title={t('emptyDay.title')} message={t('emptyDay.message')} action={newEventAction} />
+        <EmptyState
+          icon={Calendar03Icon}
+          title={t('emptyDay.title')}
+          message={t('emptyDay.message')}
+          action={newEventAction}
+        />
       )}
       {occurrences?.length > 0 && (
         <Card>
-          {occurrences.map((occurrence) => <EventRow key={occurrence.key} occurrence={occurrence} day={day} onPress={openEvent} />)}
+          {occurrences.map((occurrence) => (
+            <EventRow key={occurrence.key} occurrence={occurrence} day={day} onPress={openEvent} />
+          ))}
         </Card>
       )}
     </Page>

@@ -23,7 +23,10 @@ function getTimeLines({ start, end, isAllDay }, day, t) {
   const endsLater = end > getNextDay(day);
   if (isAllDay || (start < day && endsLater)) return [t('allDay')];
   if (start === end) return [formatTime(start)];
-  return [start < day ? formatShortDate(start) : formatTime(start), endsLater ? formatShortDate(end) : formatTime(end)];
+  return [
+    start < day ? formatShortDate(start) : formatTime(start),
+    endsLater ? formatShortDate(end) : formatTime(end),
+  ];
 }
 
 /** A row of a Card. Without `day`, it shows the date of the occurrence. */
@@ -37,14 +40,22 @@ export function EventRow({ occurrence, day, onPress }) {
     <Touchable onPress={() => onPress(occurrence)} style={styles.row}>
       <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
         <Text variant="subtitle">{firstLine}</Text>
-        {Boolean(secondLine) && <Text variant="caption" color="secondaryText">{secondLine}</Text>}
+        {Boolean(secondLine) && (
+          <Text variant="caption" color="secondaryText">
+            {secondLine}
+          </Text>
+        )}
       </View>
       <View style={[styles.stripe, { backgroundColor: color }]} />
       <View style={styles.texts}>
         <Text variant="title" numberOfLines={2} style={event.isCancelled && CANCELLED_STYLE}>
           {getEventTitle(event)}
         </Text>
-        {Boolean(subtitle) && <Text variant="preview" color="secondaryText" numberOfLines={1}>{subtitle}</Text>}
+        {Boolean(subtitle) && (
+          <Text variant="preview" color="secondaryText" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {isConflict && <ConflictBadge />}
       {event.alarms.length > 0 && !event.isCancelled && (
@@ -55,7 +66,14 @@ export function EventRow({ occurrence, day, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 58, paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 58,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+  },
   stripe: { alignSelf: 'stretch', width: 4, marginVertical: SPACING.xs, borderRadius: RADII.full },
   texts: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -13,7 +13,13 @@ import { CANCELLED_STYLE } from './EventRow';
 import { useEventDetails } from './useCalendarQueries';
 import { useDeleteEvent } from './useDeleteEvent';
 import { listEventLinks } from '../../domain/calendar/eventLinks';
-import { describeReminder, describeRepeat, describeRepeatEnd, formatOccurrenceTime, getEventTitle } from '../../i18n/eventTexts';
+import {
+  describeReminder,
+  describeRepeat,
+  describeRepeatEnd,
+  formatOccurrenceTime,
+  getEventTitle,
+} from '../../i18n/eventTexts';
 import { getDisplayName } from '../../i18n/names';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -62,7 +68,13 @@ function EventContent({ details, onDelete }) {
       <View style={styles.summary}>
         <View style={[styles.stripe, { backgroundColor: collection.color }]} />
         <View style={styles.summaryTexts}>
-          <Text variant="dialogTitle" role="heading" aria-level={2} selectable style={event.isCancelled && CANCELLED_STYLE}>
+          <Text
+            variant="dialogTitle"
+            role="heading"
+            aria-level={2}
+            selectable
+            style={event.isCancelled && CANCELLED_STYLE}
+          >
             {getEventTitle(event)}
           </Text>
           <Text color="secondaryText">{formatOccurrenceTime(occurrence, 'long')}</Text>
@@ -71,22 +83,49 @@ function EventContent({ details, onDelete }) {
       <Card>
         {Boolean(event.location) && <CardRow icon={Location01Icon} title={event.location} />}
         {listEventLinks(details).map(({ href, hostname }) => (
-          <CardRow key={href} role="link" icon={Link01Icon} title={hostname} subtitle={t('openLink')} onPress={() => openLink(href)} />
+          <CardRow
+            key={href}
+            role="link"
+            icon={Link01Icon}
+            title={hostname}
+            subtitle={t('openLink')}
+            onPress={() => openLink(href)}
+          />
         ))}
-        {values.repeat.frequency !== 'none' && <CardRow icon={RepeatIcon} title={describeRepeat(values.repeat)} subtitle={describeRepeatEnd(values.repeat)} />}
-        {reminderTexts.size > 0 && <CardRow icon={Notification01Icon} title={[...reminderTexts].join('\n')} />}
-        <CardRow icon={Calendar03Icon} title={getCollectionName(collection, t)} subtitle={collection.sourceName} value={collection.isReadOnly ? t('readOnly') : undefined} />
+        {values.repeat.frequency !== 'none' && (
+          <CardRow
+            icon={RepeatIcon}
+            title={describeRepeat(values.repeat)}
+            subtitle={describeRepeatEnd(values.repeat)}
+          />
+        )}
+        {reminderTexts.size > 0 && (
+          <CardRow icon={Notification01Icon} title={[...reminderTexts].join('\n')} />
+        )}
+        <CardRow
+          icon={Calendar03Icon}
+          title={getCollectionName(collection, t)}
+          subtitle={collection.sourceName}
+          value={collection.isReadOnly ? t('readOnly') : undefined}
+        />
       </Card>
       <MessageLinkCard url={url} />
       {Boolean(values.notes.trim()) && (
         <Card title={t('fields.notes')}>
-          <Text selectable style={styles.notes}>{values.notes.trim()}</Text>
+          <Text selectable style={styles.notes}>
+            {values.notes.trim()}
+          </Text>
         </Card>
       )}
       <ParticipantsCard organizer={details.organizer} attendees={details.attendees} />
       {!collection.isReadOnly && (
         <Card>
-          <CardRow icon={Delete02Icon} title={t('deleteEvent')} isDestructive onPress={() => onDelete(details)} />
+          <CardRow
+            icon={Delete02Icon}
+            title={t('deleteEvent')}
+            isDestructive
+            onPress={() => onDelete(details)}
+          />
         </Card>
       )}
     </>

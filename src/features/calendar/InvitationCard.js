@@ -29,7 +29,13 @@ const NOTE_STYLES = {
   warning: { icon: Alert02Icon, color: 'warningText' },
   danger: { icon: Alert02Icon, color: 'dangerText' },
 };
-const STATE_TONES = { cancelled: 'danger', outdated: 'info', unverified: 'warning', organizing: 'info', added: 'success' };
+const STATE_TONES = {
+  cancelled: 'danger',
+  outdated: 'info',
+  unverified: 'warning',
+  organizing: 'info',
+  added: 'success',
+};
 
 function listClashNotes(clashes, t) {
   const notes = clashes.slice(0, MAX_CLASH_COUNT).map((clash) => ({
@@ -44,11 +50,18 @@ function listNotes({ state, answer, clashes, organizer, respondent }, sender, t)
   const isUnanswered = answer === 'NEEDS-ACTION';
   return [
     state in STATE_TONES && { tone: STATE_TONES[state], text: t(`invitation.states.${state}`) },
-    respondent && { tone: 'info', text: `${getDisplayName(respondent)}: ${t(`statuses.${respondent.status}`)}` },
+    respondent && {
+      tone: 'info',
+      text: `${getDisplayName(respondent)}: ${t(`statuses.${respondent.status}`)}`,
+    },
     state === 'open' && !isUnanswered && { tone: 'success', text: t(`invitation.answered.${answer}`) },
     clashes?.length === 0 && isUnanswered && { tone: 'success', text: t('invitation.noClash') },
     ...listClashNotes(clashes ?? [], t),
-    state === 'open' && organizer.email !== sender?.email && { tone: 'info', text: t('invitation.recipient', { email: organizer.email }) },
+    state === 'open' &&
+      organizer.email !== sender?.email && {
+        tone: 'info',
+        text: t('invitation.recipient', { email: organizer.email }),
+      },
   ].filter(Boolean);
 }
 
@@ -57,18 +70,30 @@ function InvitationSummary({ card }) {
   const { openEvent } = useCalendarNavigation();
   const { occurrence, objectId, location, repeat } = card;
   const Container = objectId ? Touchable : View;
-  const lines = [occurrence && formatOccurrenceTime(occurrence), describeRepeat(repeat), location].filter(Boolean);
+  const lines = [occurrence && formatOccurrenceTime(occurrence), describeRepeat(repeat), location].filter(
+    Boolean,
+  );
   return (
     <Container onPress={objectId && (() => openEvent({ ...occurrence, objectId }))} style={styles.summary}>
       {occurrence && (
         <View aria-hidden style={styles.date}>
-          <Text variant="label" color="accentText" allowFontScaling={false}>{formatDate(occurrence.start, { month: 'short' })}</Text>
-          <Text variant="dialogTitle" allowFontScaling={false} style={styles.dayNumber}>{new Date(occurrence.start).getDate()}</Text>
+          <Text variant="label" color="accentText" allowFontScaling={false}>
+            {formatDate(occurrence.start, { month: 'short' })}
+          </Text>
+          <Text variant="dialogTitle" allowFontScaling={false} style={styles.dayNumber}>
+            {new Date(occurrence.start).getDate()}
+          </Text>
         </View>
       )}
       <View style={styles.texts}>
-        <Text variant="title" numberOfLines={3} style={card.state === 'cancelled' && CANCELLED_STYLE}>{getEventTitle(card)}</Text>
-        {lines.map((line, index) => <Text key={index} variant="preview" color="secondaryText" numberOfLines={2}>{line}</Text>)}
+        <Text variant="title" numberOfLines={3} style={card.state === 'cancelled' && CANCELLED_STYLE}>
+          {getEventTitle(card)}
+        </Text>
+        {lines.map((line, index) => (
+          <Text key={index} variant="preview" color="secondaryText" numberOfLines={2}>
+            {line}
+          </Text>
+        ))}
       </View>
     </Container>
   );
@@ -82,7 +107,9 @@ export function InvitationCard({ message, body }) {
   const { data: card } = useDatabaseQuery(['invitation', message.id], (connection) =>
     getInvitationCard(connection, message, body.calendarText, Date.now()),
   );
-  const { mutate, isPending } = useMutation({ mutationFn: (answer) => sendAnswer(runtime, message, body.calendarText, answer) });
+  const { mutate, isPending } = useMutation({
+    mutationFn: (answer) => sendAnswer(runtime, message, body.calendarText, answer),
+  });
   if (!card) return null;
 
   // An answer to spam would confirm the address to its sender.
@@ -93,7 +120,9 @@ export function InvitationCard({ message, body }) {
       {listNotes(card, message.headers.sender, t).map(({ tone, text }, index) => (
         <View key={index} style={styles.note}>
           <Icon size={17} {...NOTE_STYLES[tone]} />
-          <Text variant="preview" color={NOTE_STYLES[tone].color} style={styles.texts}>{text}</Text>
+          <Text variant="preview" color={NOTE_STYLES[tone].color} style={styles.texts}>
+            {text}
+          </Text>
         </View>
       ))}
       {isActionable && card.state === 'open' && (
@@ -114,16 +143,36 @@ export function InvitationCard({ message, body }) {
         </View>
       )}
       {isActionable && card.state === 'published' && (
-        <Button variant="secondary" isCompact label={t('invitation.add')} isBusy={isPending} onPress={() => mutate(null)} />
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('invitation.add')}
+          isBusy={isPending}
+          onPress={() => mutate(null)}
+        />
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACING.sm, marginHorizontal: -4, marginVertical: 6, padding: 10, borderRadius: RADII.md, backgroundColor: colors.background },
+  card: {
+    gap: SPACING.sm,
+    marginHorizontal: -4,
+    marginVertical: 6,
+    padding: 10,
+    borderRadius: RADII.md,
+    backgroundColor: colors.background,
+  },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, borderRadius: RADII.md },
-  date: { alignItems: 'center', justifyContent: 'center', width: 48, height: 52, borderRadius: RADII.md, backgroundColor: colors.selected },
+  date: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 48,
+    height: 52,
+    borderRadius: RADII.md,
+    backgroundColor: colors.selected,
+  },
   dayNumber: { lineHeight: 24 },
   texts: { flexShrink: 1 },
   note: { flexDirection: 'row', gap: 6 },

@@ -21,7 +21,9 @@ export function UpcomingMeetings({ emails }) {
   if (!meetings?.length) return null;
   return (
     <Card title={t('upcomingMeetings')}>
-      {meetings.map((occurrence) => <EventRow key={occurrence.key} occurrence={occurrence} onPress={openEvent} />)}
+      {meetings.map((occurrence) => (
+        <EventRow key={occurrence.key} occurrence={occurrence} onPress={openEvent} />
+      ))}
     </Card>
   );
 }

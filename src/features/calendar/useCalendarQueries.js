@@ -9,7 +9,11 @@ const LARGE_RESULT_OPTIONS = { structuralSharing: false };
 /** `days` are consecutive. */
 export function useOccurrences(days) {
   const range = [days[0], getNextDay(days.at(-1))];
-  return useDatabaseQuery(['occurrences', range], (connection) => listOccurrences(connection, ...range), LARGE_RESULT_OPTIONS);
+  return useDatabaseQuery(
+    ['occurrences', range],
+    (connection) => listOccurrences(connection, ...range),
+    LARGE_RESULT_OPTIONS,
+  );
 }
 
 export function useBusyDays(from, to) {
@@ -18,5 +22,7 @@ export function useBusyDays(from, to) {
 
 /** `target` is `{objectId, recurrenceId}`. */
 export function useEventDetails(target) {
-  return useDatabaseQuery(['eventDetails', target], (connection) => getEventDetails(connection, target), { gcTime: 0 });
+  return useDatabaseQuery(['eventDetails', target], (connection) => getEventDetails(connection, target), {
+    gcTime: 0,
+  });
 }

@@ -19,6 +19,11 @@ export function useDeleteEvent(onDeleted) {
   return async function requestDeletion(details) {
     const scope = details.isRecurring ? await requestScope('delete', listScopes(details)) : 'series';
     if (!scope || isPending) return;
-    mutate({ objectId: details.object.id, recurrenceId: details.occurrence.recurrenceId, scope, now: Date.now() });
+    mutate({
+      objectId: details.object.id,
+      recurrenceId: details.occurrence.recurrenceId,
+      scope,
+      now: Date.now(),
+    });
   };
 }

@@ -8,5 +8,9 @@ import { suggestStart } from '../../domain/calendar/eventValues';
 export function useNewEventAction(day) {
   const { t } = useTranslation('calendar');
   const { createEvent } = useCalendarNavigation();
-  return { icon: PlusSignIcon, label: t('newEvent'), onPress: () => createEvent({ start: suggestStart(day, Date.now()) }) };
+  return {
+    icon: PlusSignIcon,
+    label: t('newEvent'),
+    onPress: () => createEvent({ start: suggestStart(day, Date.now()) }),
+  };
 }

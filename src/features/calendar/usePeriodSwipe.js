@@ -19,7 +19,7 @@ const TIMING = { duration: ANIMATION_DURATION_MS };
  */
 export function usePeriodSwipe(onStep) {
   const offset = useSharedValue(0);
-  const lastSwipeTime = useSharedValue(-Infinity);
+  const isSwiping = useSharedValue(false);
 
   function stepPeriod(direction) {
     onStep(direction);
@@ -27,7 +27,7 @@ export function usePeriodSwipe(onStep) {
   }
 
   function finishSwipe(distance) {
-    lastSwipeTime.set(performance.now());
+    setTimeout(() => isSwiping.set(false), PRESS_SUPPRESSION_MS);
     if (Math.abs(distance) > STEP_DISTANCE) stepPeriod(-Math.sign(distance));
     else offset.set(withTiming(0, TIMING));
   }
@@ -35,6 +35,7 @@ export function usePeriodSwipe(onStep) {
   const gesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => isSwiping.set(true))
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX, velocityX }, isCompleted) =>
       scheduleOnRN(finishSwipe, isCompleted ? translationX + velocityX * PROJECTION_SECONDS : 0),
@@ -44,7 +45,7 @@ export function usePeriodSwipe(onStep) {
     transform: [{ translateX: offset.get() }],
   }));
   const guardPress = (onPress) => (value) => {
-    if (performance.now() - lastSwipeTime.get() > PRESS_SUPPRESSION_MS) onPress(value);
+    if (!isSwiping.get()) onPress(value);
   };
 
   return { gesture, animatedStyle, stepPeriod, guardPress };

@@ -1,7 +1,12 @@
 import moment from 'moment';
 
 import { sendAnswer } from './invitationAnswers';
-import { buildAlarmLines, buildEventText, buildInvitationText, formatUtcValue } from '../../../test/calendarFixtures';
+import {
+  buildAlarmLines,
+  buildEventText,
+  buildInvitationText,
+  formatUtcValue,
+} from '../../../test/calendarFixtures';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { ADA, BEN, CLEO } from '../../../test/factories';
 import { getInvitationCard } from '../../database/calendar/invitations';
@@ -25,7 +30,8 @@ async function createContext() {
     await runtime.bodyLoader.loadBodies([message.id]);
     return {
       sendAnswer: (answer) => sendAnswer(runtime, message, calendarText, answer),
-      getCard: () => database.read((connection) => getInvitationCard(connection, message, calendarText, Date.now())),
+      getCard: () =>
+        database.read((connection) => getInvitationCard(connection, message, calendarText, Date.now())),
     };
   }
 
@@ -38,12 +44,19 @@ async function createContext() {
       return invitation;
     },
     listEvents: () => database.read((connection) => listOccurrences(connection, START, START + WEEK_MS)),
-    listReplies: () => queryRows('SELECT headers_json, body_json FROM messages JOIN message_bodies ON message_id = id WHERE is_local'),
+    listReplies: () =>
+      queryRows(
+        'SELECT headers_json, body_json FROM messages JOIN message_bodies ON message_id = id WHERE is_local',
+      ),
   };
 }
 
 describe('answering', () => {
-  test.each([['ACCEPTED', 1], ['TENTATIVE', 1], ['DECLINED', 0]])('%s shows %i events and queues the reply', async (answer, eventCount) => {
+  test.each([
+    ['ACCEPTED', 1],
+    ['TENTATIVE', 1],
+    ['DECLINED', 0],
+  ])('%s shows %i events and queues the reply', async (answer, eventCount) => {
     const { receiveInvitation, listEvents, listReplies, services } = await createContext();
     const invitation = await receiveInvitation({ sequence: 2 });
 
@@ -52,7 +65,12 @@ describe('answering', () => {
     const [{ headers, body }] = await listReplies();
     const replyText = await services.files.readText(body.attachments[0].localPath);
     expect(headers.to).toEqual([ADA]);
-    expect(replyText.match(/^(METHOD|UID|SEQUENCE|ATTENDEE).*/gm)).toEqual(['METHOD:REPLY', 'UID:event-1', 'SEQUENCE:2', `ATTENDEE;PARTSTAT=${answer}:MAILTO:sam@work.example`]);
+    expect(replyText.match(/^(METHOD|UID|SEQUENCE|ATTENDEE).*/gm)).toEqual([
+      'METHOD:REPLY',
+      'UID:event-1',
+      'SEQUENCE:2',
+      `ATTENDEE;PARTSTAT=${answer}:MAILTO:sam@work.example`,
+    ]);
     expect(await listEvents()).toHaveLength(eventCount);
     expect(await invitation.getCard()).toMatchObject({ state: 'open', answer });
   });
@@ -77,16 +95,30 @@ describe('answering', () => {
   test("replaces the sender's alarms with the default reminder", async () => {
     const { acceptInvitation, listEvents } = await createContext();
 
-    await acceptInvitation({ lines: [...buildAlarmLines('TRIGGER:-PT7H'), ...buildAlarmLines('TRIGGER:-PT8H')] });
+    await acceptInvitation({
+      lines: [...buildAlarmLines('TRIGGER:-PT7H'), ...buildAlarmLines('TRIGGER:-PT8H')],
+    });
 
     expect((await listEvents())[0].event.alarms).toEqual([{ minutes: 10 }]);
   });
 
   test('lists only overlapping busy events as clashes', async () => {
     const { database, acceptInvitation } = await createContext();
-    for (const [title, start, ...lines] of [['Clash', START], ['Next', START + HOUR_MS], ['Free', START, 'TRANSP:TRANSPARENT']]) {
-      const text = buildEventText(`UID:${title}`, `SUMMARY:${title}`, `DTSTART:${formatUtcValue(start)}`, 'DURATION:PT30M', ...lines);
-      await database.write((connection) => saveObject(connection, { collectionId: LOCAL_COLLECTION_IDS.event, kind: 'event', text }));
+    for (const [title, start, ...lines] of [
+      ['Clash', START],
+      ['Next', START + HOUR_MS],
+      ['Free', START, 'TRANSP:TRANSPARENT'],
+    ]) {
+      const text = buildEventText(
+        `UID:${title}`,
+        `SUMMARY:${title}`,
+        `DTSTART:${formatUtcValue(start)}`,
+        'DURATION:PT30M',
+        ...lines,
+      );
+      await database.write((connection) =>
+        saveObject(connection, { collectionId: LOCAL_COLLECTION_IDS.event, kind: 'event', text }),
+      );
     }
 
     const { clashes } = await (await acceptInvitation()).getCard();
@@ -98,9 +130,14 @@ describe('answering', () => {
     const { database, acceptInvitation } = await createContext();
     await acceptInvitation({ lines: ['RRULE:FREQ=DAILY'] });
 
-    const listMeetings = ({ email }) => database.read((connection) => listUpcomingMeetings(connection, [email], Date.now()));
+    const listMeetings = ({ email }) =>
+      database.read((connection) => listUpcomingMeetings(connection, [email], Date.now()));
 
-    expect(await Promise.all([ADA, BEN, CLEO].map(listMeetings))).toMatchObject([[{ start: START }], [{ start: START }], []]);
+    expect(await Promise.all([ADA, BEN, CLEO].map(listMeetings))).toMatchObject([
+      [{ start: START }],
+      [{ start: START }],
+      [],
+    ]);
   });
 });
 
@@ -111,7 +148,9 @@ describe('mailed changes', () => {
 
     const update = await receiveInvitation({ sequence: 1, start: START + HOUR_MS });
 
-    expect(await listEvents()).toMatchObject([{ start: START + HOUR_MS, event: { alarms: [{ minutes: 10 }] } }]);
+    expect(await listEvents()).toMatchObject([
+      { start: START + HOUR_MS, event: { alarms: [{ minutes: 10 }] } },
+    ]);
     expect(await update.getCard()).toMatchObject({ state: 'open', answer: 'NEEDS-ACTION' });
     expect(await original.getCard()).toMatchObject({ state: 'outdated' });
   });

@@ -30,7 +30,9 @@ export function createReminderScheduler({ database, services: { notifications } 
     if ((await notifications.getPermission()) !== 'granted') return;
     const now = Date.now();
     const reminders = await database.read((connection) => listReminders(connection, now, MAX_REMINDER_COUNT));
-    const missingById = new Map(reminders.map(buildNotification).map((notification) => [notification.id, notification]));
+    const missingById = new Map(
+      reminders.map(buildNotification).map((notification) => [notification.id, notification]),
+    );
     for (const { id, channel, title, body, time } of await notifications.listScheduled()) {
       const expected = missingById.get(id);
       if (expected?.title === title && expected.body === body) missingById.delete(id);

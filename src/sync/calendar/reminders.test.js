@@ -20,7 +20,12 @@ async function createContext() {
     ...context,
     notifications,
     storeEvent({ id, start = `DTSTART:${formatUtcValue(START)}`, lines = ALARM } = {}) {
-      const object = { id, collectionId: LOCAL_COLLECTION_IDS.event, kind: 'event', text: buildEventText(start, ...lines) };
+      const object = {
+        id,
+        collectionId: LOCAL_COLLECTION_IDS.event,
+        kind: 'event',
+        text: buildEventText(start, ...lines),
+      };
       return context.database.write((connection) => saveObject(connection, object));
     },
     async scheduleTimes() {
@@ -43,7 +48,10 @@ test.each([
 
 test('an all-day reminder counts from local midnight', async () => {
   const { storeEvent, scheduleTimes } = await createContext();
-  await storeEvent({ start: `DTSTART;VALUE=DATE:${moment(START).format('YYYYMMDD')}`, lines: buildAlarmLines('TRIGGER:PT9H') });
+  await storeEvent({
+    start: `DTSTART;VALUE=DATE:${moment(START).format('YYYYMMDD')}`,
+    lines: buildAlarmLines('TRIGGER:PT9H'),
+  });
 
   expect(await scheduleTimes()).toEqual([moment(START).hour(9).valueOf()]);
 });
@@ -52,7 +60,9 @@ test('schedules the soonest 50 of an unbounded series', async () => {
   const { storeEvent, scheduleTimes } = await createContext();
   await storeEvent({ lines: ['RRULE:FREQ=DAILY', ...ALARM] });
 
-  expect(await scheduleTimes()).toEqual(Array.from({ length: 50 }, (_, index) => START + index * DAY_MS - 10 * MINUTE_MS));
+  expect(await scheduleTimes()).toEqual(
+    Array.from({ length: 50 }, (_, index) => START + index * DAY_MS - 10 * MINUTE_MS),
+  );
 });
 
 test('moves the reminder with its event', async () => {
@@ -101,5 +111,7 @@ test('the background task refills the reminders', async () => {
 
   await runBackgroundSync(runtime);
 
-  expect(await notifications.listScheduled()).toMatchObject([{ title: 'Review', target: { kind: 'event', objectId } }]);
+  expect(await notifications.listScheduled()).toMatchObject([
+    { title: 'Review', target: { kind: 'event', objectId } },
+  ]);
 });

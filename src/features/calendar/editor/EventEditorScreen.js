@@ -23,24 +23,59 @@ function EventForm({ source, ...pageProps }) {
   const { control, values, errors, updateValues, submitForm, isSaving } = useEventForm(source);
   const { start, end, isAllDay } = values;
   return (
-    <Page {...pageProps} actions={<Button isCompact label={t('general:save')} isBusy={isSaving} onPress={submitForm} />}>
-      <FormTextField control={control} name="title" label={t('fields.title')} autoFocus={source.initialValues.title === ''} enterKeyHint="done" />
+    <Page
+      {...pageProps}
+      actions={<Button isCompact label={t('general:save')} isBusy={isSaving} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        autoFocus={source.initialValues.title === ''}
+        enterKeyHint="done"
+      />
       <Card>
-        <SwitchRow title={t('fields.allDay')} isOn={isAllDay} onChange={(isOn) => updateValues(switchAllDay(values, isOn))} />
-        <DateTimeRow title={t('fields.start')} value={start} hasTime={!isAllDay} onChange={(value) => updateValues(moveStart(values, value))} />
-        <DateTimeRow title={t('fields.end')} value={end} hasTime={!isAllDay} error={errors.end && t(errors.end.message)} onChange={(value) => updateValues({ end: value })} />
+        <SwitchRow
+          title={t('fields.allDay')}
+          isOn={isAllDay}
+          onChange={(isOn) => updateValues(switchAllDay(values, isOn))}
+        />
+        <DateTimeRow
+          title={t('fields.start')}
+          value={start}
+          hasTime={!isAllDay}
+          onChange={(value) => updateValues(moveStart(values, value))}
+        />
+        <DateTimeRow
+          title={t('fields.end')}
+          value={end}
+          hasTime={!isAllDay}
+          error={errors.end && t(errors.end.message)}
+          onChange={(value) => updateValues({ end: value })}
+        />
       </Card>
       <FormTextField control={control} name="location" label={t('fields.location')} enterKeyHint="done" />
-      {source.details?.hasMaster !== false && <RepeatCard
-        repeat={values.repeat}
-        start={start}
-        hasCustomRule={source.initialValues.repeat.frequency === 'custom'}
-        error={errors.repeat && t(errors.repeat.message)}
-        onChange={(repeat) => updateValues({ repeat })}
-      />}
-      <ReminderCard minutes={values.reminderMinutes} isAllDay={isAllDay} onChange={(reminderMinutes) => updateValues({ reminderMinutes })} />
+      {source.details?.hasMaster !== false && (
+        <RepeatCard
+          repeat={values.repeat}
+          start={start}
+          hasCustomRule={source.initialValues.repeat.frequency === 'custom'}
+          error={errors.repeat && t(errors.repeat.message)}
+          onChange={(repeat) => updateValues({ repeat })}
+        />
+      )}
+      <ReminderCard
+        minutes={values.reminderMinutes}
+        isAllDay={isAllDay}
+        onChange={(reminderMinutes) => updateValues({ reminderMinutes })}
+      />
       <Card>
-        <CollectionRow kind="event" label={t('fields.calendar')} value={values.collectionId} onChange={(collectionId) => updateValues({ collectionId })} />
+        <CollectionRow
+          kind="event"
+          label={t('fields.calendar')}
+          value={values.collectionId}
+          onChange={(collectionId) => updateValues({ collectionId })}
+        />
       </Card>
       <FormTextField control={control} name="notes" label={t('fields.notes')} multiline />
       {Boolean(source.url) && <MessageLinkCard url={source.url} />}
@@ -61,5 +96,9 @@ export function EventEditorScreen({ navigation, route: { params } }) {
   // The form keeps what it started with, whatever a sync changes meanwhile.
   if (query.data && !source) setSource(query.data);
   const pageProps = { title: t(params.target ? 'editEvent' : 'newEvent'), onBack: navigation.goBack };
-  return source ? <EventForm source={source} {...pageProps} /> : <ObjectPlaceholderPage query={query} {...pageProps} />;
+  return source ? (
+    <EventForm source={source} {...pageProps} />
+  ) : (
+    <ObjectPlaceholderPage query={query} {...pageProps} />
+  );
 }

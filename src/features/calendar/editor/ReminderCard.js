@@ -19,12 +19,29 @@ export function ReminderCard({ minutes, isAllDay, onChange }) {
   const choices = [...new Set([null, ...listReminderChoices(isAllDay), minutes])];
   return (
     <Card>
-      <SelectRow icon={Notification01Icon} title={t('fields.reminder')} options={choices.map((value) => ({ value, label: describeReminder(value, isAllDay) }))} value={minutes} onChange={onChange} />
+      <SelectRow
+        icon={Notification01Icon}
+        title={t('fields.reminder')}
+        options={choices.map((value) => ({ value, label: describeReminder(value, isAllDay) }))}
+        value={minutes}
+        onChange={onChange}
+      />
       {minutes !== null && permission === 'denied' && (
-        <CardRow icon={NotificationOff01Icon} title={t('reminder.blockedTitle')} subtitle={t('reminder.blockedMessage')} subtitleColor="warningText" onPress={openSystemSettings} />
+        <CardRow
+          icon={NotificationOff01Icon}
+          title={t('reminder.blockedTitle')}
+          subtitle={t('reminder.blockedMessage')}
+          subtitleColor="warningText"
+          onPress={openSystemSettings}
+        />
       )}
       {minutes !== null && openExactAlarmSettings && (
-        <CardRow icon={AlarmClockIcon} title={t('reminder.exactTitle')} subtitle={t('reminder.exactMessage')} onPress={() => openExactAlarmSettings().catch(showErrorToast)} />
+        <CardRow
+          icon={AlarmClockIcon}
+          title={t('reminder.exactTitle')}
+          subtitle={t('reminder.exactMessage')}
+          onPress={() => openExactAlarmSettings().catch(showErrorToast)}
+        />
       )}
     </Card>
   );

@@ -30,8 +30,19 @@ function WeekdayPicker({ weekdays, startWeekday, onChange }) {
       {listWeekdays().map((weekday) => {
         const isSelected = selectedWeekdays.includes(weekday);
         return (
-          <Touchable key={weekday} role="checkbox" aria-checked={isSelected} aria-label={formatWeekday(weekday, 'long')} onPress={() => toggleWeekday(weekday)} style={[styles.weekday, isSelected && styles.selectedWeekday]}>
-            <Text variant="label" color={isSelected ? 'onAccent' : 'secondaryText'} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-checked={isSelected}
+            aria-label={formatWeekday(weekday, 'long')}
+            onPress={() => toggleWeekday(weekday)}
+            style={[styles.weekday, isSelected && styles.selectedWeekday]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'onAccent' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {formatWeekday(weekday, 'short')}
             </Text>
           </Touchable>
@@ -43,7 +54,11 @@ function WeekdayPicker({ weekdays, startWeekday, onChange }) {
 
 function listMonthlyOptions(start, selectedMode, t) {
   const day = moment(start).date();
-  const labelValues = { day, ordinal: t(`repeat.ordinals.${getWeekdayOrdinal(day)}`), weekday: formatWeekday(moment(start).day(), 'long') };
+  const labelValues = {
+    day,
+    ordinal: t(`repeat.ordinals.${getWeekdayOrdinal(day)}`),
+    weekday: formatWeekday(moment(start).day(), 'long'),
+  };
   const offersLastWeekday = day + 7 > moment(start).daysInMonth() || selectedMode === 'lastWeekday';
   const modes = offersLastWeekday ? ['day', 'weekday', 'lastWeekday'] : ['day', 'weekday'];
   return modes.map((value) => ({ value, label: t(`repeat.monthly.${value}`, labelValues) }));
@@ -58,23 +73,44 @@ export function RepeatCard({ repeat, start, hasCustomRule, error, onChange }) {
   const isEditableRule = FREQUENCIES.includes(frequency);
 
   function changeFrequency(value) {
-    if (value !== frequency) onChange({ ...NO_REPEAT, frequency: value, ...(FREQUENCIES.includes(value) && { untilDate }) });
+    if (value !== frequency)
+      onChange({ ...NO_REPEAT, frequency: value, ...(FREQUENCIES.includes(value) && { untilDate }) });
   }
 
   return (
     <Card>
-      <SelectRow icon={RepeatIcon} title={t('fields.repeat')} options={frequencies.map((value) => ({ value, label: t(`repeat.names.${value}`) }))} value={frequency} onChange={changeFrequency} />
+      <SelectRow
+        icon={RepeatIcon}
+        title={t('fields.repeat')}
+        options={frequencies.map((value) => ({ value, label: t(`repeat.names.${value}`) }))}
+        value={frequency}
+        onChange={changeFrequency}
+      />
       {isEditableRule && (
         <SelectRow
           title={t('repeat.interval')}
-          options={[...new Set([...INTERVALS, interval])].map((value) => ({ value, label: describeRepeat({ frequency, interval: value, weekdays: [] }) }))}
+          options={[...new Set([...INTERVALS, interval])].map((value) => ({
+            value,
+            label: describeRepeat({ frequency, interval: value, weekdays: [] }),
+          }))}
           value={interval}
           onChange={(value) => update({ interval: value })}
         />
       )}
-      {frequency === 'WEEKLY' && <WeekdayPicker weekdays={weekdays} startWeekday={moment(start).day()} onChange={(value) => update({ weekdays: value })} />}
+      {frequency === 'WEEKLY' && (
+        <WeekdayPicker
+          weekdays={weekdays}
+          startWeekday={moment(start).day()}
+          onChange={(value) => update({ weekdays: value })}
+        />
+      )}
       {frequency === 'MONTHLY' && (
-        <SelectRow title={t('repeat.day')} options={listMonthlyOptions(start, monthlyMode, t)} value={monthlyMode} onChange={(value) => update({ monthlyMode: value })} />
+        <SelectRow
+          title={t('repeat.day')}
+          options={listMonthlyOptions(start, monthlyMode, t)}
+          value={monthlyMode}
+          onChange={(value) => update({ monthlyMode: value })}
+        />
       )}
       {isEditableRule && (
         <DateRow
@@ -92,6 +128,12 @@ export function RepeatCard({ repeat, start, hasCustomRule, error, onChange }) {
 
 const useStyles = createThemedStyles((colors) => ({
   weekdays: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.sm },
-  weekday: { flex: 1, alignItems: 'center', justifyContent: 'center', height: SIZES.touchTarget, borderRadius: RADII.full },
+  weekday: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: SIZES.touchTarget,
+    borderRadius: RADII.full,
+  },
   selectedWeekday: { backgroundColor: colors.accentFill },
 }));

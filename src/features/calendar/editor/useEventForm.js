@@ -16,12 +16,16 @@ export function useEventForm({ initialValues, details, url }) {
   const { services } = useRuntime();
   const [, rememberCalendarId] = useDefaultCollectionId('event');
   const { permission, requestPermission } = useNotificationPermission();
-  const { control, formState, handleSubmit, setValue, trigger } = useForm({ defaultValues: initialValues, resolver: zodResolver(eventValuesSchema) });
+  const { control, formState, handleSubmit, setValue, trigger } = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(eventValuesSchema),
+  });
   const values = useWatch({ control });
   const changes = pickChangedValues(initialValues, values);
   const hasChanges = Object.keys(changes).length > 0;
   const closeEditor = useDiscardConfirmation(hasChanges);
-  const mutation = useDatabaseMutation(saveEvent, {
+  const writeEvent = (connection, edit) => saveEvent(connection, { ...edit, uid: services.createUuid(), now: Date.now() });
+  const mutation = useDatabaseMutation(writeEvent, {
     onSuccess() {
       if (!details) rememberCalendarId(values.collectionId);
       closeEditor();
@@ -34,7 +38,7 @@ export function useEventForm({ initialValues, details, url }) {
     if (scope === null) return;
     if (values.reminderMinutes !== null && permission === 'undetermined') requestPermission();
     const target = details && { objectId: details.object.id, recurrenceId: details.occurrence.recurrenceId };
-    mutation.mutate({ target, scope, values, changes, url, uid: services.createUuid(), now: Date.now() });
+    mutation.mutate({ target, scope, values, changes, url });
   }
 
   function updateValues(newValues) {
@@ -42,5 +46,12 @@ export function useEventForm({ initialValues, details, url }) {
     trigger(['end', 'repeat']);
   }
 
-  return { control, values, errors: formState.errors, updateValues, submitForm: handleSubmit(saveValues), isSaving: mutation.isPending || mutation.isSuccess };
+  return {
+    control,
+    values,
+    errors: formState.errors,
+    updateValues,
+    submitForm: handleSubmit(saveValues),
+    isSaving: mutation.isPending || mutation.isSuccess,
+  };
 }

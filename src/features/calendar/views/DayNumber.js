@@ -8,7 +8,11 @@ import { MAX_CONTROL_FONT_SCALE, RADII } from '../../../ui/tokens';
 
 /** Returns the screen reader's label for the button of a day. `eventCount` is undefined while it loads. */
 export function getDayLabel(day, isToday, eventCount) {
-  const parts = [isToday && i18n.t('today'), formatWeekdayDate(day, 'long'), eventCount > 0 && i18n.t('calendar:eventCount', { count: eventCount })];
+  const parts = [
+    isToday && i18n.t('today'),
+    formatWeekdayDate(day, 'long'),
+    eventCount > 0 && i18n.t('calendar:eventCount', { count: eventCount }),
+  ];
   return parts.filter(Boolean).join(', ');
 }
 
@@ -16,7 +20,13 @@ export function DayNumber({ day, isFilled, isOutlined, isDimmed, size = 36 }) {
   const styles = useStyles();
   const plainColor = isDimmed ? 'secondaryText' : 'text';
   return (
-    <View style={[styles.circle, { width: size, height: size }, isFilled ? styles.filled : isOutlined && styles.outlined]}>
+    <View
+      style={[
+        styles.circle,
+        { width: size, height: size },
+        isFilled ? styles.filled : isOutlined && styles.outlined,
+      ]}
+    >
       <Text
         variant={isFilled || isOutlined ? 'title' : 'body'}
         color={isFilled ? 'onAccent' : plainColor}

@@ -31,7 +31,13 @@ export function EventBlock({ occurrence, frame, isBar, onPress }) {
     <Touchable
       aria-label={`${title}, ${formatOccurrenceTime(occurrence)}`}
       onPress={() => onPress(occurrence)}
-      style={[styles.block, isBar && styles.bar, isWide && styles.wideBlock, insetFrame(frame), { backgroundColor: getEventFill(color) }]}
+      style={[
+        styles.block,
+        isBar && styles.bar,
+        isWide && styles.wideBlock,
+        insetFrame(frame),
+        { backgroundColor: getEventFill(color) },
+      ]}
     >
       {!isBar && <View style={[styles.stripe, { backgroundColor: color }]} />}
       <Text
@@ -42,7 +48,11 @@ export function EventBlock({ occurrence, frame, isBar, onPress }) {
       >
         {title}
       </Text>
-      {hasTime && <Text {...TEXT_PROPS} numberOfLines={1}>{formatTimeRange(occurrence)}</Text>}
+      {hasTime && (
+        <Text {...TEXT_PROPS} numberOfLines={1}>
+          {formatTimeRange(occurrence)}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -52,7 +62,17 @@ export function OverflowBlock({ count, frame, onPress }) {
   const { t } = useTranslation('calendar');
   const colors = useColors();
   return (
-    <Touchable aria-label={t('more', { number: count })} onPress={onPress} style={[styles.block, styles.bar, styles.overflow, insetFrame(frame), { backgroundColor: colors.surface }]}>
+    <Touchable
+      aria-label={t('more', { number: count })}
+      onPress={onPress}
+      style={[
+        styles.block,
+        styles.bar,
+        styles.overflow,
+        insetFrame(frame),
+        { backgroundColor: colors.surface },
+      ]}
+    >
       <Text {...TEXT_PROPS} color="secondaryText" style={[styles.title, styles.narrowTitle]}>
         +{count}
       </Text>
@@ -61,7 +81,13 @@ export function OverflowBlock({ count, frame, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', paddingTop: STRIPE_HEIGHT + 2, paddingLeft: 3, borderRadius: 6, overflow: 'hidden' },
+  block: {
+    position: 'absolute',
+    paddingTop: STRIPE_HEIGHT + 2,
+    paddingLeft: 3,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
   wideBlock: { paddingLeft: 6, paddingRight: 4 },
   bar: { justifyContent: 'center', paddingTop: 0 },
   overflow: { alignItems: 'center', paddingLeft: 0 },

@@ -19,7 +19,9 @@ function EventDots({ occurrences }) {
   const styles = useStyles();
   return (
     <View style={styles.dots}>
-      {occurrences.slice(0, MAX_DOT_COUNT).map(({ color }, index) => <View key={index} style={[styles.dot, { backgroundColor: color }]} />)}
+      {occurrences.slice(0, MAX_DOT_COUNT).map(({ color }, index) => (
+        <View key={index} style={[styles.dot, { backgroundColor: color }]} />
+      ))}
     </View>
   );
 }
@@ -35,7 +37,11 @@ function EventTitles({ occurrences }) {
           key={index}
           variant="metadata"
           numberOfLines={1}
-          style={[styles.title, { backgroundColor: getEventFill(color) }, event.isCancelled && CANCELLED_STYLE]}
+          style={[
+            styles.title,
+            { backgroundColor: getEventFill(color) },
+            event.isCancelled && CANCELLED_STYLE,
+          ]}
         >
           {getEventTitle(event)}
         </Text>
@@ -58,7 +64,13 @@ export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onS
     <View style={hasTitles && styles.largeGrid}>
       <View aria-hidden style={styles.week}>
         {listWeekdays().map((weekday) => (
-          <Text key={weekday} variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.weekday}>
+          <Text
+            key={weekday}
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.weekday}
+          >
             {formatWeekday(weekday, hasTitles ? 'short' : 'narrow')}
           </Text>
         ))}
@@ -72,7 +84,11 @@ export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onS
               aria-current={day === selectedDay}
               accessibilityState={{ selected: day === selectedDay }}
               onPress={() => onSelectDay(day)}
-              style={[styles.cell, hasTitles && styles.largeCell, hasTitles && new Date(day).getMonth() === month && styles.filledCell]}
+              style={[
+                styles.cell,
+                hasTitles && styles.largeCell,
+                hasTitles && new Date(day).getMonth() === month && styles.filledCell,
+              ]}
             >
               <DayNumber
                 day={day}
@@ -99,5 +115,11 @@ const useStyles = createThemedStyles((colors) => ({
   filledCell: { backgroundColor: colors.capsule },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 2 },
   dot: { width: 5, height: 5, borderRadius: RADII.full },
-  title: { paddingHorizontal: 5, paddingVertical: 1, borderRadius: RADII.xs, overflow: 'hidden', fontWeight: '500' },
+  title: {
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: RADII.xs,
+    overflow: 'hidden',
+    fontWeight: '500',
+  },
 }));

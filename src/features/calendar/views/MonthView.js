@@ -25,8 +25,12 @@ function DayCard({ day, occurrences, query, onOpenEvent }) {
   return (
     <Card title={formatWeekdayDate(day, 'long')}>
       {query.isPending && <TextSkeleton style={styles.skeleton} />}
-      {query.isSuccess && occurrences.length === 0 && <CardRow icon={Calendar03Icon} title={t('emptyDay.title')} subtitle={t('emptyDay.hint')} />}
-      {occurrences.map((occurrence) => <EventRow key={occurrence.key} occurrence={occurrence} day={day} onPress={onOpenEvent} />)}
+      {query.isSuccess && occurrences.length === 0 && (
+        <CardRow icon={Calendar03Icon} title={t('emptyDay.title')} subtitle={t('emptyDay.hint')} />
+      )}
+      {occurrences.map((occurrence) => (
+        <EventRow key={occurrence.key} occurrence={occurrence} day={day} onPress={onOpenEvent} />
+      ))}
     </Card>
   );
 }
@@ -39,13 +43,29 @@ export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
   const days = listGridDays(day, 'month', getFirstWeekday());
   const query = useOccurrences(days);
   const occurrencesByDay = groupByDay(query.data ?? [], days);
-  const contentStyle = [styles.content, { paddingTop: topInset, paddingBottom: bottomInset + FLOATING_ACTION_CLEARANCE }];
-  const grid = <MonthGrid occurrencesByDay={occurrencesByDay} selectedDay={day} today={today} hasTitles={isWideLayout} onSelectDay={onSelectDay} />;
-  const dayCard = <DayCard day={day} occurrences={occurrencesByDay.get(day)} query={query} onOpenEvent={onOpenEvent} />;
+  const contentStyle = [
+    styles.content,
+    { paddingTop: topInset, paddingBottom: bottomInset + FLOATING_ACTION_CLEARANCE },
+  ];
+  const grid = (
+    <MonthGrid
+      occurrencesByDay={occurrencesByDay}
+      selectedDay={day}
+      today={today}
+      hasTitles={isWideLayout}
+      onSelectDay={onSelectDay}
+    />
+  );
+  const dayCard = (
+    <DayCard day={day} occurrences={occurrencesByDay.get(day)} query={query} onOpenEvent={onOpenEvent} />
+  );
 
   if (!hasSidePane) {
     return (
-      <ScrollView contentContainerStyle={contentStyle} refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}>
+      <ScrollView
+        contentContainerStyle={contentStyle}
+        refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
+      >
         {grid}
         {dayCard}
       </ScrollView>
@@ -55,9 +75,18 @@ export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
   return (
     <View style={styles.panes}>
       <View style={{ width: listPaneWidth }}>
-        <ScrollView contentContainerStyle={[contentStyle, { paddingTop: topInset + SPACING.md }]}>{dayCard}</ScrollView>
+        <ScrollView contentContainerStyle={[contentStyle, { paddingTop: topInset + SPACING.md }]}>
+          {dayCard}
+        </ScrollView>
       </View>
-      <ScrollView style={styles.gridPane} contentContainerStyle={[contentStyle, styles.gridContent, { paddingBottom: bottomInset - SIZES.tabBar }]}>
+      <ScrollView
+        style={styles.gridPane}
+        contentContainerStyle={[
+          contentStyle,
+          styles.gridContent,
+          { paddingBottom: bottomInset - SIZES.tabBar },
+        ]}
+      >
         {grid}
       </ScrollView>
     </View>

@@ -23,7 +23,10 @@ function CurrentTimeLine({ left, width }) {
   const styles = useStyles();
   const now = moment(useCurrentTime());
   return (
-    <View testID="current-time-line" style={[styles.nowLine, { top: (now.hour() + now.minute() / 60) * HOUR_HEIGHT }]}>
+    <View
+      testID="current-time-line"
+      style={[styles.nowLine, { top: (now.hour() + now.minute() / 60) * HOUR_HEIGHT }]}
+    >
       <View style={[styles.todayLine, { left, width }]} />
       <View style={[styles.nowDot, { left }]} />
     </View>
@@ -42,11 +45,25 @@ function DayColumn({ day, occurrences, width, onOpenDay, onOpenEvent, onCreateEv
 
   return (
     <View style={{ width }}>
-      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={createEventAtPress} style={styles.freeTime} />
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={createEventAtPress}
+        style={styles.freeTime}
+      />
       {blocks.map(({ occurrence, hiddenCount, from, to, lane, laneCount }, index) => {
         const laneWidth = width / laneCount;
-        const frame = { left: lane * laneWidth, width: laneWidth, top: from * HOUR_HEIGHT + 1, height: (to - from) * HOUR_HEIGHT };
-        if (!occurrence) return <OverflowBlock key={index} count={hiddenCount} frame={frame} onPress={() => onOpenDay(day)} />;
+        const frame = {
+          left: lane * laneWidth,
+          width: laneWidth,
+          top: from * HOUR_HEIGHT + 1,
+          height: (to - from) * HOUR_HEIGHT,
+        };
+        if (!occurrence)
+          return (
+            <OverflowBlock key={index} count={hiddenCount} frame={frame} onPress={() => onOpenDay(day)} />
+          );
         return <EventBlock key={index} occurrence={occurrence} frame={frame} onPress={onOpenEvent} />;
       })}
     </View>
@@ -63,16 +80,27 @@ export function TimeGrid({ occurrencesByDay, today, columnWidth, ...handlers }) 
   function scrollToInitialHour() {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const hour = todayIndex === -1 ? MORNING_HOUR : Math.max(MORNING_HOUR, moment().hour() - VISIBLE_HOUR_COUNT);
+    const hour =
+      todayIndex === -1 ? MORNING_HOUR : Math.max(MORNING_HOUR, moment().hour() - VISIBLE_HOUR_COUNT);
     scrollViewRef.current.scrollTo({ y: hour * HOUR_HEIGHT, animated: false });
   }
 
   return (
-    <ScrollView ref={scrollViewRef} tabIndex={0} onContentSizeChange={scrollToInitialHour} contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      onContentSizeChange={scrollToInitialHour}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       <View style={styles.columns}>
         {HOURS.map((hour) => (
           <View key={hour} aria-hidden style={[styles.hourLine, { top: hour * HOUR_HEIGHT }]}>
-            <Text variant="metadata" color="secondaryText" maxFontSizeMultiplier={1.15} style={styles.hourLabel}>
+            <Text
+              variant="metadata"
+              color="secondaryText"
+              maxFontSizeMultiplier={1.15}
+              style={styles.hourLabel}
+            >
               {formatHour(hour)}
             </Text>
           </View>
@@ -90,9 +118,31 @@ const useStyles = createThemedStyles((colors) => ({
   content: { paddingTop: SPACING.md, paddingLeft: HOUR_LABEL_WIDTH, paddingRight: SIZES.gutter },
   columns: { flexDirection: 'row', height: HOURS.length * HOUR_HEIGHT },
   hourLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
-  hourLabel: { position: 'absolute', top: -7, left: -HOUR_LABEL_WIDTH, width: HOUR_LABEL_WIDTH - 6, height: 18, textAlign: 'right' },
+  hourLabel: {
+    position: 'absolute',
+    top: -7,
+    left: -HOUR_LABEL_WIDTH,
+    width: HOUR_LABEL_WIDTH - 6,
+    height: 18,
+    textAlign: 'right',
+  },
   freeTime: { flex: 1, cursor: 'auto' },
-  nowLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: `${colors.dangerText}80`, pointerEvents: 'none' },
+  nowLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: `${colors.dangerText}80`,
+    pointerEvents: 'none',
+  },
   todayLine: { position: 'absolute', top: -0.5, height: 2, backgroundColor: colors.dangerText },
-  nowDot: { position: 'absolute', top: -4, width: 9, height: 9, marginLeft: -4, borderRadius: RADII.full, backgroundColor: colors.dangerText },
+  nowDot: {
+    position: 'absolute',
+    top: -4,
+    width: 9,
+    height: 9,
+    marginLeft: -4,
+    borderRadius: RADII.full,
+    backgroundColor: colors.dangerText,
+  },
 }));

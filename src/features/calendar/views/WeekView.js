@@ -21,16 +21,33 @@ function AllDayRow({ occurrences, days, columnWidth, onOpenDay, onOpenEvent }) {
   const bars = layOutAllDayRow(occurrences, days);
   const laneCount = countLanes(bars);
   const shownLaneCount = laneCount > MAX_BAR_LANE_COUNT ? MAX_BAR_LANE_COUNT - 1 : laneCount;
-  const getFrame = ({ from, to, lane }) => ({ left: from * columnWidth, width: (to - from) * columnWidth, top: lane * BAR_HEIGHT, height: BAR_HEIGHT });
+  const getFrame = ({ from, to, lane }) => ({
+    left: from * columnWidth,
+    width: (to - from) * columnWidth,
+    top: lane * BAR_HEIGHT,
+    height: BAR_HEIGHT,
+  });
   return (
     <View style={[styles.row, { height: Math.min(laneCount, MAX_BAR_LANE_COUNT) * BAR_HEIGHT }]}>
       {bars
         .filter(({ lane }) => lane < shownLaneCount)
-        .map((bar) => <EventBlock key={bar.occurrence.key} occurrence={bar.occurrence} frame={getFrame(bar)} isBar onPress={onOpenEvent} />)}
+        .map((bar) => (
+          <EventBlock
+            key={bar.occurrence.key}
+            occurrence={bar.occurrence}
+            frame={getFrame(bar)}
+            isBar
+            onPress={onOpenEvent}
+          />
+        ))}
       {days.map((day, index) => {
-        const count = bars.filter(({ from, to, lane }) => lane >= shownLaneCount && from <= index && index < to).length;
+        const count = bars.filter(
+          ({ from, to, lane }) => lane >= shownLaneCount && from <= index && index < to,
+        ).length;
         const frame = getFrame({ from: index, to: index + 1, lane: shownLaneCount });
-        return count > 0 && <OverflowBlock key={day} count={count} frame={frame} onPress={() => onOpenDay(day)} />;
+        return (
+          count > 0 && <OverflowBlock key={day} count={count} frame={frame} onPress={() => onOpenDay(day)} />
+        );
       })}
     </View>
   );
@@ -39,7 +56,8 @@ function AllDayRow({ occurrences, days, columnWidth, onOpenDay, onOpenEvent }) {
 export function WeekView({ day: selectedDay, today, topInset, onOpenDay, onOpenEvent, onCreateEvent }) {
   const isWideLayout = useIsWideLayout();
   const insets = useSafeAreaInsets();
-  const gridWidth = useWindowDimensions().width - insets.left - insets.right - HOUR_LABEL_WIDTH - SIZES.gutter;
+  const gridWidth =
+    useWindowDimensions().width - insets.left - insets.right - HOUR_LABEL_WIDTH - SIZES.gutter;
   const days = listGridDays(selectedDay, 'week', getFirstWeekday());
   const { data: occurrences = [], error, refetch } = useOccurrences(days);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -50,7 +68,12 @@ export function WeekView({ day: selectedDay, today, topInset, onOpenDay, onOpenE
     <View style={[styles.view, { paddingTop: topInset }]}>
       <View style={styles.row}>
         {days.map((day, index) => (
-          <Touchable key={index} aria-label={getDayLabel(day, day === today, occurrencesByDay.get(day).length)} onPress={() => onOpenDay(day)} style={styles.dayButton}>
+          <Touchable
+            key={index}
+            aria-label={getDayLabel(day, day === today, occurrencesByDay.get(day).length)}
+            onPress={() => onOpenDay(day)}
+            style={styles.dayButton}
+          >
             <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {formatDate(day, { weekday: isWideLayout ? 'short' : 'narrow' })}
             </Text>
@@ -59,7 +82,12 @@ export function WeekView({ day: selectedDay, today, topInset, onOpenDay, onOpenE
         ))}
       </View>
       <AllDayRow occurrences={occurrences} days={days} {...sharedProps} />
-      <TimeGrid occurrencesByDay={occurrencesByDay} today={today} onCreateEvent={onCreateEvent} {...sharedProps} />
+      <TimeGrid
+        occurrencesByDay={occurrencesByDay}
+        today={today}
+        onCreateEvent={onCreateEvent}
+        {...sharedProps}
+      />
     </View>
   );
 }

@@ -42,7 +42,13 @@ export function YearMonth({ firstDay, today, busyDays, width, onPress }) {
       onPress={() => onPress(todayCell ? today : firstDay)}
       style={[styles.month, { width, paddingHorizontal: padding }]}
     >
-      <Text variant="title" color={todayCell ? 'accentText' : 'text'} numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={{ paddingLeft: columnWidth / 5 }}>
+      <Text
+        variant="title"
+        color={todayCell ? 'accentText' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={{ paddingLeft: columnWidth / 5 }}
+      >
         {name}
       </Text>
       <View aria-hidden style={[styles.days, { height: ROW_COUNT * rowHeight }]}>
@@ -60,7 +66,12 @@ export function YearMonth({ firstDay, today, busyDays, width, onPress }) {
           />
         </Svg>
         {todayCell && (
-          <View style={[styles.today, { left: todayCell.centerX - rowHeight / 2, top: todayCell.top, width: rowHeight }]}>
+          <View
+            style={[
+              styles.today,
+              { left: todayCell.centerX - rowHeight / 2, top: todayCell.top, width: rowHeight },
+            ]}
+          >
             <Text variant="title" color="onAccent" allowFontScaling={false} style={numberStyle}>
               {todayCell.number}
             </Text>
@@ -78,5 +89,13 @@ const useStyles = createThemedStyles((colors) => ({
   number: { textAlign: 'center', letterSpacing: -0.3 },
   dots: { position: 'absolute' },
   today: { position: 'absolute', borderRadius: RADII.full, backgroundColor: colors.accentFill },
-  todayDot: { position: 'absolute', bottom: '5%', alignSelf: 'center', width: 3, height: 3, borderRadius: RADII.full, backgroundColor: colors.onAccent },
+  todayDot: {
+    position: 'absolute',
+    bottom: '5%',
+    alignSelf: 'center',
+    width: 3,
+    height: 3,
+    borderRadius: RADII.full,
+    backgroundColor: colors.onAccent,
+  },
 }));

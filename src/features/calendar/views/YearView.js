@@ -25,9 +25,19 @@ export function YearView({ day, today, topInset, onOpenMonth }) {
   const monthWidth = Math.floor((width - insets.left - insets.right - 2 * SPACING.sm) / columnCount);
   return (
     // A desktop scroll bar would take its width from the months.
-    <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={[styles.months, { paddingTop: topInset, paddingBottom }]}>
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.months, { paddingTop: topInset, paddingBottom }]}
+    >
       {Array.from({ length: MONTH_COUNT }, (_, index) => (
-        <YearMonth key={index} firstDay={addPeriods(yearStart, 'month', index)} today={today} busyDays={busyDays} width={monthWidth} onPress={onOpenMonth} />
+        <YearMonth
+          key={index}
+          firstDay={addPeriods(yearStart, 'month', index)}
+          today={today}
+          busyDays={busyDays}
+          width={monthWidth}
+          onPress={onOpenMonth}
+        />
       ))}
     </ScrollView>
   );
