@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { ConversationAvatar } from '../../ui/ConversationAvatar';
 import { FloatingSurface } from '../../ui/FloatingSurface';
 import { Text } from '../../ui/Text';
 import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
@@ -18,13 +20,21 @@ function describeParticipants({ kind, participants, receivingAddress }, t) {
 /** The header's title capsule. It is empty until `conversation` has loaded. */
 export function ConversationTitle({ conversation, visibility }) {
   const { t } = useTranslation('conversation');
+  const navigation = useNavigation();
   if (!conversation) return <FloatingSurface style={styles.surface} />;
 
   const mailboxName = visibility !== 'feed' && t(`header.${visibility}`);
   const subtitle = [mailboxName, describeParticipants(conversation, t)].filter(Boolean).join(' · ');
   return (
     <FloatingSurface style={styles.surface}>
-      <View style={styles.content}>
+      <Touchable
+        accessibilityHint={t('contacts:details.title')}
+        onPress={() =>
+          navigation.navigate('ConversationDetails', { conversationId: conversation.id, visibility })
+        }
+        style={styles.content}
+        testID="conversation-title"
+      >
         <ConversationAvatar conversation={conversation} size={42} />
         <View style={styles.texts}>
           <Text variant="header" role="heading" {...LINE_PROPS}>
@@ -34,7 +44,7 @@ export function ConversationTitle({ conversation, visibility }) {
             {subtitle}
           </Text>
         </View>
-      </View>
+      </Touchable>
     </FloatingSurface>
   );
 }

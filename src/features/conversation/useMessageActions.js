@@ -5,6 +5,7 @@ import { i18n } from '../../i18n';
 import { showToast } from '../../ui/overlays/overlayStore';
 import { useOpenComposer } from '../composer/useOpenComposer';
 import { useDatabaseMutation } from '../runtime/queries';
+import { useCreateTaskFromMessage } from '../tasks/useCreateTaskFromMessage';
 import { useConversationActions } from '../triage/useConversationActions';
 
 /** A bubble shows its star, but not that it is unread. */
@@ -15,13 +16,14 @@ function confirmFlagChange(_result, { flag, isSet }) {
 /** Returns the handlers behind the menu of a bubble. The result keeps its identity while the arguments do. */
 export function useMessageActions({ selectReply, showDetails }) {
   const openComposer = useOpenComposer();
+  const createTask = useCreateTaskFromMessage();
   const { deleteMessage } = useConversationActions();
   const { mutate: setFlag } = useDatabaseMutation(
     (connection, { message, flag, isSet }) => enqueueFlagChange(connection, [message.id], flag, isSet),
     { onSuccess: confirmFlagChange },
   );
   return useMemo(
-    () => ({ selectReply, showDetails, openComposer, setFlag, deleteMessage }),
-    [selectReply, showDetails, openComposer, setFlag, deleteMessage],
+    () => ({ selectReply, showDetails, openComposer, setFlag, createTask, deleteMessage }),
+    [selectReply, showDetails, openComposer, setFlag, createTask, deleteMessage],
   );
 }

@@ -1,4 +1,5 @@
 import CornerUpRightIcon from '@hugeicons/core-free-icons/CornerUpRightIcon';
+import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
@@ -51,6 +52,11 @@ export function useMessageMenu(message, body, identityAddresses) {
       label: t(isSeen ? 'menu.markUnread' : 'menu.markRead'),
       icon: isSeen ? Mail01Icon : MailOpen01Icon,
       onPress: () => actions.setFlag({ message, flag: 'seen', isSet: !isSeen }),
+    },
+    canReply && {
+      label: t('tasks:createFromMessage'),
+      icon: CheckmarkCircle02Icon,
+      onPress: () => actions.createTask(message),
     },
     { label: t('menu.details'), icon: InformationCircleIcon, onPress: () => actions.showDetails(message) },
     ...contentItems,
