@@ -1,5 +1,7 @@
 import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
+import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
+import UserMultipleIcon from '@hugeicons/core-free-icons/UserMultipleIcon';
 
 import { AddAccountScreen } from '../features/accounts/AddAccountScreen';
 import { GatewayScreen } from '../features/accounts/GatewayScreen';
@@ -8,7 +10,11 @@ import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
 import { ComposerScreen } from '../features/composer/ComposerScreen';
 import { DraftsScreen } from '../features/composer/DraftsScreen';
 import { AttachmentPreviewScreen } from '../features/attachments/AttachmentPreviewScreen';
+import { ContactEditorScreen } from '../features/contacts/ContactEditorScreen';
+import { ContactScreen } from '../features/contacts/ContactScreen';
+import { ContactsScreen } from '../features/contacts/ContactsScreen';
 import { ConversationScreen } from '../features/conversation/ConversationScreen';
+import { ConversationDetailsScreen } from '../features/conversation-details/ConversationDetailsScreen';
 import { MailboxesScreen } from '../features/conversation-list/MailboxesScreen';
 import { MailScreen } from '../features/conversation-list/MailScreen';
 import { MailViewScreen } from '../features/conversation-list/MailViewScreen';
@@ -19,10 +25,15 @@ import { OutboxScreen } from '../features/outbox/OutboxScreen';
 import { FullMessageScreen } from '../features/message-content/FullMessageScreen';
 import { MessageSourceScreen } from '../features/message-content/MessageSourceScreen';
 import { SettingsPageScreen, SettingsScreen } from '../features/settings/SettingsScreen';
+import { SourceEditorScreen } from '../features/sources/SourceEditorScreen';
+import { TaskEditorScreen } from '../features/tasks/TaskEditorScreen';
+import { TasksScreen } from '../features/tasks/TasksScreen';
 
 /** The sections of the tab bar, in display order. */
 export const SECTIONS = {
   Mail: { component: MailScreen, icon: BubbleChatIcon },
+  Tasks: { component: TasksScreen, icon: CheckmarkCircle02Icon },
+  Contacts: { component: ContactsScreen, icon: UserMultipleIcon },
   Settings: { component: SettingsScreen, icon: Settings01Icon },
 };
 
@@ -50,5 +61,10 @@ export const STACK_SCREENS = {
   AddAccount: AddAccountScreen,
   SignIn: SignInScreen,
   Gateway: GatewayScreen,
+  ConversationDetails: ConversationDetailsScreen,
+  TaskEditor: TaskEditorScreen,
+  Contact: ContactScreen,
+  ContactEditor: ContactEditorScreen,
+  SourceEditor: SourceEditorScreen,
   SettingsPage: SettingsPageScreen,
 };
