@@ -9,7 +9,8 @@ import {
   startSwipe,
   swipeRow,
 } from '../e2e/pages/conversationList';
-import { test as baseTest } from '../e2e/support/fixtures';
+import { recordNotifications } from '../e2e/pages/notifications';
+import { expect, test as baseTest } from '../e2e/support/fixtures';
 
 const buildFolder = (name, ...domains) => ({
   name,
@@ -24,6 +25,7 @@ const RULE_FILE = JSON.stringify({
   ],
 });
 const SENT_SNIPPET = 'all yours from six tomorrow';
+const FIRST_SYNC_TIMEOUT_MS = 60_000;
 const PERSON = 'Inês Carvalho';
 
 const test = baseTest.extend({
@@ -47,10 +49,17 @@ const test = baseTest.extend({
   },
 });
 
+async function addDemoAccount(page, account) {
+  await recordNotifications(page);
+  await addImapAccount(page, account);
+  await page.getByText(SENT_SNIPPET).waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
+  // This row gets its title from the regrouping that ends the first sync.
+  await getConversationRow(page, 'Rosa Delgado').waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
+}
+
 test('list and dialogue folders', async ({ page, stack, demoAccount, capture, controls }) => {
   test.slow();
-  await addImapAccount(page, demoAccount);
-  await page.getByText(SENT_SNIPPET).waitFor();
+  await addDemoAccount(page, demoAccount);
   await capture('list-without-folders');
   await addImapAccount(page, await stack.createImapAccount({ demo: 'home' }));
 
@@ -67,6 +76,7 @@ test('list and dialogue folders', async ({ page, stack, demoAccount, capture, co
   await page.getByRole('button', { name: /^Work, / }).waitFor();
   await capture('folders');
   await page.getByRole('button', { name: /^Reading, / }).click();
+  await page.getByRole('heading', { name: /^3 / }).waitFor();
   await capture('folder-editor');
   await controls.pressButton('general:back');
   await controls.pressButton('general:back');
@@ -84,8 +94,7 @@ test('list and dialogue folders', async ({ page, stack, demoAccount, capture, co
 
 test('triage', async ({ page, demoAccount, capture, controls }) => {
   test.slow();
-  await addImapAccount(page, demoAccount);
-  await page.getByText(SENT_SNIPPET).waitFor();
+  await addDemoAccount(page, demoAccount);
   await startSwipe(page, PERSON, 140);
   await capture('list-swipe-right');
   await page.mouse.up();
@@ -103,10 +112,12 @@ test('triage', async ({ page, demoAccount, capture, controls }) => {
   await controls.pressButton('list:listMenu');
   await capture('list-menu');
   await controls.chooseItem('list:titles.mailboxes');
+  await page.getByText('Receipts').waitFor();
   await capture('mailboxes');
   for (const kind of ['archive', 'starred', 'spam', 'trash']) {
     await controls.pressButton('general:back');
     await controls.openScreen(`list:titles.${kind}`);
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
     await capture(`list-${kind}`);
   }
 });

@@ -58,7 +58,7 @@ export function ConversationList({ list, headerHeight }) {
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      ListHeaderComponent={view.kind === 'main' ? NotificationPrompt : null}
+      ListHeaderComponent={view.kind === 'main' && rows?.length > 0 ? NotificationPrompt : null}
       ListEmptyComponent={<ListPlaceholder list={list} />}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={2}

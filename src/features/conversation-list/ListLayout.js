@@ -1,6 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ConversationList } from './ConversationList';
 import { SelectionControls } from './SelectionControls';
+import { EdgeFade } from '../../ui/EdgeFade';
 import { Header, useHeaderHeight } from '../../ui/Header';
+import { useBottomInset, useIsWideLayout } from '../../ui/layout';
 import { SyncBanner } from '../accounts/SyncBanner';
 import { ConversationPane } from '../conversation/ConversationPane';
 import { OutboxBanner } from '../outbox/OutboxBanner';
@@ -12,6 +16,8 @@ import { SplitView } from '../runtime/SplitView';
  */
 export function ListLayout({ list, belowHeader, floatingAction, search, children }) {
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
+  const isWideLayout = useIsWideLayout();
+  const bottomInset = useBottomInset();
   const listPane = (
     <>
       <Header
@@ -26,8 +32,18 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
         {list.isSelecting ? <SelectionControls list={list} /> : children}
       </Header>
       <ConversationList list={list} headerHeight={headerHeight} />
+      {isWideLayout && (
+        <View style={[styles.bottomFade, { height: bottomInset }]}>
+          <EdgeFade edge="bottom" />
+        </View>
+      )}
       {!list.isSelecting && floatingAction}
     </>
   );
   return <SplitView list={search || listPane} detail={<ConversationPane />} />;
 }
+
+const styles = StyleSheet.create({
+  // In a narrow layout the tab bar draws this fade.
+  bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+});
