@@ -1,19 +1,18 @@
+import { listFoldedWords } from '../../domain/search/words';
+import { getPeople } from '../correspondents';
+
 const SUGGESTION_COUNT = 5;
 
-/** LIKE ignores case only for ASCII letters, so the pattern lists both cases of each character. */
-function createPrefixPattern(text) {
-  const characterClasses = [...text].map((character) =>
-    '^]'.includes(character) ? character : `[${character.toLowerCase()}${character.toUpperCase()}]`,
-  );
-  return `${characterClasses.join('')}*`;
-}
-
-/** Returns the people with a word that starts with `text`. Those whom the user writes to most come first. */
-export function suggestRecipients(connection, text, excludedEmails) {
-  return connection.getAll(
-    `SELECT email, max(name) AS name FROM correspondents
-     WHERE (' ' || name || ' ' || email) GLOB ? AND email NOT IN (SELECT value FROM json_each(?))
+/** Returns the people whose words start with those of `text`. Those written to most come first. */
+export async function suggestRecipients(connection, text, excludedEmails) {
+  const prefixes = listFoldedWords(text).map((word) => ` ${word}`);
+  if (prefixes.length === 0) return [];
+  const condition = prefixes.map(() => 'instr(search_text, ?)').join(' AND ');
+  const emails = await connection.getColumn(
+    `SELECT email FROM correspondents WHERE ${condition} AND email NOT IN (SELECT value FROM json_each(?))
      GROUP BY email ORDER BY sum(sent_count) DESC, max(last_message_at) DESC LIMIT ?`,
-    [`*[ .@_-]${createPrefixPattern(text)}`, excludedEmails, SUGGESTION_COUNT],
+    [...prefixes, excludedEmails, SUGGESTION_COUNT],
   );
+  const people = await getPeople(connection, emails);
+  return emails.map((email) => people.get(email));
 }

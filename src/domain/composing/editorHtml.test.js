@@ -36,3 +36,11 @@ test('keeps indentation and blank lines in mail', () => {
     '<div dir="auto">\u00a0 a</div><div dir="auto"><br></div>',
   );
 });
+
+test.each([
+  ['<a href="www.example.org">Menu</a>', 'https://www.example.org'],
+  ['<a href="javascript:void(0)">Menu</a>', null],
+  ['<img src="https://example.org/a.png"/>', 'https://example.org/a.png'],
+])('reads the link of %s', (html, expectedHref) => {
+  expect(parseEditorHtml(`<html><p>${html}</p></html>`)).toMatchObject([{ spans: [{ href: expectedHref }] }]);
+});

@@ -1,6 +1,7 @@
 import { parseFragment } from 'parse5';
 
 import { createLine } from './lines';
+import { normalizeLinkUrl } from './links';
 
 const STYLES_BY_TAG = {
   b: 'bold',
@@ -17,9 +18,16 @@ function addStyle(styles, { nodeName }) {
   return style && !styles.includes(style) ? [style, ...styles] : styles;
 }
 
+/** A link that the editor detected in typed text can lack its scheme. */
+function readUrl(node, attributeName) {
+  return normalizeLinkUrl(node.attrs?.find(({ name }) => name === attributeName)?.value ?? '');
+}
+
 function readSpans(node, styles, href) {
   if (node.nodeName === '#text') return [{ text: node.value, styles, href }];
-  const ownHref = node.attrs?.find(({ name }) => name === 'href')?.value;
+  const imageUrl = node.nodeName === 'img' && readUrl(node, 'src');
+  if (imageUrl) return [{ text: imageUrl, styles, href: imageUrl }];
+  const ownHref = readUrl(node, 'href');
   return (node.childNodes ?? []).flatMap((child) =>
     readSpans(child, addStyle(styles, node), ownHref ?? href),
   );

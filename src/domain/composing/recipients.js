@@ -6,6 +6,9 @@ export const RECIPIENT_FIELDS = ['to', 'cc', 'bcc'];
 
 const MAX_ADDRESS_LENGTH = 254;
 const MAX_ENTRY_LENGTH = 1000;
+// The parser's time grows with the square of the nesting depth of comments.
+const MAX_COMMENT_COUNT = 4;
+const PLAIN_ADDRESS_PATTERN = /^[\w+-]+(?:\.[\w+-]+)*@[^@]+$/;
 const DOMAIN_PATTERN =
   /^(?:[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}-]*[\p{L}\p{M}\p{N}])?\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
 // An entry ends at a separator that is outside quotes and parentheses.
@@ -14,7 +17,7 @@ const ENTRY_PATTERN = /(?:"(?:[^"\\\r\n]|\\.)*"|\([^()\r\n]*\)|[^,;，；、\r\n
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
 function parseMailbox(input) {
-  if (input.length > MAX_ENTRY_LENGTH) return null;
+  if (input.length > MAX_ENTRY_LENGTH || input.match(/\(/g)?.length > MAX_COMMENT_COUNT) return null;
   const mailbox = emailAddresses.parseOneAddress({ input, rfc6532: true, atInDisplayName: true });
   if (mailbox?.type !== 'mailbox') return null;
   return { name: mailbox.name ?? '', email: mailbox.address.toLowerCase() };
@@ -25,7 +28,8 @@ export function isValidAddress(email) {
     email.length <= MAX_ADDRESS_LENGTH &&
     !/\s/.test(email) &&
     DOMAIN_PATTERN.test(email.slice(email.lastIndexOf('@') + 1)) &&
-    parseMailbox(email)?.email === email.toLowerCase()
+    // Every chip is checked on each keystroke, so the usual form skips the parser.
+    (PLAIN_ADDRESS_PATTERN.test(email) || parseMailbox(email)?.email === email.toLowerCase())
   );
 }
 

@@ -22,7 +22,7 @@ function describeItem(t, { state, lastError, refusedRecipients, nextAttemptAt, i
 }
 
 /** Says why a message has not been sent, and offers what the user can do about it. */
-export function OutboxActions({ item }) {
+export function OutboxActions({ item, noteStyle }) {
   const { t } = useTranslation('composer');
   const note = describeItem(t, item, useIsOnline());
   const actions = useOutboxItemActions(item);
@@ -32,7 +32,7 @@ export function OutboxActions({ item }) {
         <Text
           variant="caption"
           color={item.state === 'queued' ? 'secondaryText' : 'dangerText'}
-          style={styles.note}
+          style={[styles.note, noteStyle]}
         >
           {note}
         </Text>

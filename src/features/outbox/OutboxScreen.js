@@ -26,7 +26,7 @@ function OutboxRow({ item }) {
         status={<OutboxStatus item={item} color="secondaryText" />}
         onPress={() => openConversation({ conversationId, messageId })}
       />
-      <OutboxActions item={item} />
+      <OutboxActions item={item} noteStyle={styles.note} />
     </View>
   );
 }
@@ -52,4 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.xl,
     backgroundColor: colors.surface,
   },
+  note: { alignSelf: 'flex-start', paddingTop: 0, textAlign: 'left' },
 }));
