@@ -27,7 +27,10 @@ function describeTask({ text }) {
 
 function inspectContent(bytes, from, to) {
   let missingUidCount = 0;
-  const { objects, errors } = splitCalendarFile(decodeObjectFile(bytes), () => `missing-uid-${++missingUidCount}`);
+  const { objects, errors } = splitCalendarFile(
+    decodeObjectFile(bytes),
+    () => `missing-uid-${++missingUidCount}`,
+  );
   if (objects.length === 0 && errors.length > 0) throw errors[0].error;
   const occurrences = objects
     .filter(({ kind }) => kind === 'event')

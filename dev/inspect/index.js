@@ -1,4 +1,5 @@
 /** Runs files through the production parsing and grouping code, and prints one JSON object per line. */
+import { inspectCalendar } from './calendar';
 import { inspectContacts } from './contacts';
 import { inspectMailbox } from './mailbox';
 import { runPythonCommand } from './python';
@@ -7,6 +8,7 @@ import { inspectRules } from './rules';
 /** Each takes the remaining arguments and returns the objects to print. */
 const COMMANDS = {
   autoconfig: (commandArguments) => runPythonCommand('autoconfig', commandArguments),
+  calendar: inspectCalendar,
   contacts: inspectContacts,
   mailbox: inspectMailbox,
   message: (commandArguments) => runPythonCommand('message', commandArguments),

@@ -8,6 +8,8 @@ const DEFAULT_SETTINGS = {
   language: 'system',
   /** 'ask' or 'always': whether remote images load for a sender without a permission. */
   imagePolicy: 'ask',
+  /** 'week', 'month' or 'year'. */
+  calendarView: 'month',
   listPaneWidth: 360,
   /** Null turns the background task off. */
   backgroundFetchMinutes: 15,

@@ -1,4 +1,5 @@
 import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import UserMultipleIcon from '@hugeicons/core-free-icons/UserMultipleIcon';
@@ -7,6 +8,10 @@ import { AddAccountScreen } from '../features/accounts/AddAccountScreen';
 import { GatewayScreen } from '../features/accounts/GatewayScreen';
 import { SignInScreen } from '../features/accounts/SignInScreen';
 import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
+import { CalendarScreen } from '../features/calendar/CalendarScreen';
+import { DayScreen } from '../features/calendar/DayScreen';
+import { EventEditorScreen } from '../features/calendar/editor/EventEditorScreen';
+import { EventScreen } from '../features/calendar/EventScreen';
 import { ComposerScreen } from '../features/composer/ComposerScreen';
 import { DraftsScreen } from '../features/composer/DraftsScreen';
 import { AttachmentPreviewScreen } from '../features/attachments/AttachmentPreviewScreen';
@@ -32,6 +37,7 @@ import { TasksScreen } from '../features/tasks/TasksScreen';
 /** The sections of the tab bar, in display order. */
 export const SECTIONS = {
   Mail: { component: MailScreen, icon: BubbleChatIcon },
+  Calendar: { component: CalendarScreen, icon: Calendar03Icon },
   Tasks: { component: TasksScreen, icon: CheckmarkCircle02Icon },
   Contacts: { component: ContactsScreen, icon: UserMultipleIcon },
   Settings: { component: SettingsScreen, icon: Settings01Icon },
@@ -58,6 +64,9 @@ export const STACK_SCREENS = {
   Composer: ComposerScreen,
   Drafts: DraftsScreen,
   Outbox: OutboxScreen,
+  CalendarDay: DayScreen,
+  Event: EventScreen,
+  EventEditor: EventEditorScreen,
   AddAccount: AddAccountScreen,
   SignIn: SignInScreen,
   Gateway: GatewayScreen,

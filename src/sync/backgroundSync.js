@@ -8,6 +8,7 @@ const BACKGROUND_STEPS = {
   updateNotifications: ({ mailNotifier }) => mailNotifier.requestUpdate(),
   syncDrafts: ({ draftSync }) => draftSync.syncDrafts(),
   syncCollections: ({ collectionSync }) => collectionSync.syncAllSources(),
+  scheduleReminders: ({ scheduleReminders }) => scheduleReminders(),
 };
 
 /** Runs every step, also after one has failed. Returns true when none threw. */

@@ -1,5 +1,6 @@
 import { resumeAccountRemovals } from './accounts/removeAccount';
 import { startBackgroundScheduling } from './backgroundSync';
+import { createReminderScheduler, startReminderScheduling } from './calendar/reminders';
 import { createCollectionSync } from './collections/collectionSync';
 import { startForegroundCollectionSync } from './collections/foregroundCollectionSync';
 import { createDraftSync } from './drafts/draftSync';
@@ -28,6 +29,7 @@ const FOREGROUND_TASKS = [
   startForegroundOutbox,
   startForegroundDraftSync,
   startForegroundCollectionSync,
+  startReminderScheduling,
 ];
 
 const runtimesByServices = new WeakMap();
@@ -48,6 +50,7 @@ export async function createRuntime(services) {
   runtime.outbox = createOutbox(runtime);
   runtime.draftSync = createDraftSync(runtime);
   runtime.collectionSync = createCollectionSync(runtime);
+  runtime.scheduleReminders = createReminderScheduler(runtime);
   return runtime;
 }
 

@@ -1,7 +1,8 @@
 import { buildInvitationText } from '../calendarFixtures';
 import { ADA } from '../factories';
 import { addImapAccount } from './pages/accounts';
-import { openCalendar, selectCalendarView } from './pages/calendar';
+import { selectCalendarView } from './pages/calendar';
+import { openSection } from './pages/collections';
 import { getBubble, leaveConversation, openBubbleMenu } from './pages/conversation';
 import { chooseMenuItem } from './pages/conversationList';
 import { openOnlyConversation } from './pages/messageContent';
@@ -20,7 +21,7 @@ test(
     // The day before DST starts.
     await page.clock.install({ time: '2026-03-07T12:00:00-08:00' });
     await addImapAccount(page, imapAccount);
-    await openCalendar(page);
+    await openSection(page, 'Calendar');
 
     await pressButton(page, 'New event');
     await page.getByLabel('Title').fill('Dentist');
@@ -54,7 +55,7 @@ test.describe('the week view', () => {
   test.beforeEach(async ({ page, imapAccount }) => {
     await page.clock.install({ time: '2026-03-04T12:00:00-08:00' });
     await addImapAccount(page, imapAccount);
-    await openCalendar(page);
+    await openSection(page, 'Calendar');
     await selectCalendarView(page, 'week');
   });
 
@@ -107,7 +108,7 @@ test('accepting an invitation mails the reply, and a cancellation applies', asyn
 
   await deliverInvitation('CANCEL', 1);
   await leaveConversation(page);
-  await openCalendar(page);
+  await openSection(page, 'Calendar');
   await expect(page.getByTestId('calendar-month').getByRole('button', { name: 'Review' })).toContainText(
     'Cancelled',
   );
@@ -123,7 +124,7 @@ test('an event made from a bubble links back to it', async ({ page, stack, imapA
   await pressButton(page, 'Save');
   await expect(page.getByLabel('Title')).toBeHidden();
   await leaveConversation(page);
-  await openCalendar(page);
+  await openSection(page, 'Calendar');
   await pressButton(page, new RegExp(` ${dayOfMonth},.* 1 event`));
   await page.getByTestId('calendar-month').getByText('Lunch').click();
 

@@ -1,3 +1,4 @@
+import { EVENT_INDEXER } from '../calendar/eventIndexer';
 import { CONTACT_INDEXER } from '../contacts/contactIndexer';
 import { TASK_INDEXER } from '../tasks';
 
@@ -10,4 +11,4 @@ import { TASK_INDEXER } from '../tasks';
  */
 
 /** @type {Record<'event' | 'task' | 'contact', Indexer>} */
-export const INDEXERS = { task: TASK_INDEXER, contact: CONTACT_INDEXER };
+export const INDEXERS = { event: EVENT_INDEXER, task: TASK_INDEXER, contact: CONTACT_INDEXER };

@@ -1,4 +1,5 @@
 import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_CALENDAR } from './createCalendar';
 import { CREATE_COLLECTIONS } from './createCollections';
 import { CREATE_IMAGE_PERMISSIONS } from './createImagePermissions';
 import { CREATE_MAIL } from './createMail';
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
   CREATE_OUTBOX,
   CREATE_COLLECTIONS,
   CREATE_TASKS_AND_CONTACTS,
+  CREATE_CALENDAR,
 ];

@@ -10,6 +10,7 @@ import { formatTime } from '../../i18n/formats';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { createMenuTriggerProps } from '../../ui/Touchable';
+import { InvitationCard } from '../calendar/InvitationCard';
 import { isWideContent, MessageContent } from '../message-content/MessageContent';
 import { OutboxActions } from '../outbox/OutboxActions';
 import { useOutboxItem } from '../outbox/useOutboxItems';
@@ -79,6 +80,7 @@ export function MessageBubble({
             hasSenderName={hasSenderName}
             isPrivate={isPrivate}
           />
+          {Boolean(body?.calendarText) && <InvitationCard key={message.id} message={message} body={body} />}
           <MessageContent message={message} body={body} isOutgoing={isOutgoing} onLongPress={openMenu} />
           <BubbleMetadata
             message={message}

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasReplyAllRecipients } from '../../domain/replies';
 import { showMenu } from '../../ui/overlays/overlayStore';
+import { useCreateEventMenuItem } from '../calendar/useCreateEventMenuItem';
 import { useContentMenuItems } from '../message-content/useContentMenuItems';
 
 /** Holds the result of `useMessageActions`, so that the bubbles of a feed share one set of mutations. */
@@ -23,6 +24,7 @@ export function useMessageMenu(message, body, identityAddresses) {
   const { t } = useTranslation('conversation');
   const actions = useContext(MessageActionsContext);
   const contentItems = useContentMenuItems(message, body);
+  const createEventItem = useCreateEventMenuItem(message);
   const { isFlagged, isSeen, isLocal, isOutgoing } = message;
   const canReply = message.visibility === 'feed';
 
@@ -58,6 +60,7 @@ export function useMessageMenu(message, body, identityAddresses) {
       icon: CheckmarkCircle02Icon,
       onPress: () => actions.createTask(message),
     },
+    canReply && createEventItem,
     { label: t('menu.details'), icon: InformationCircleIcon, onPress: () => actions.showDetails(message) },
     ...contentItems,
     !isLocal && {

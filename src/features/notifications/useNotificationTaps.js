@@ -11,6 +11,7 @@ function useTargetOpeners() {
   return {
     conversation: ({ conversationId }) => openConversation({ conversationId }),
     conversationList: () => navigation.navigate('Sections', { screen: 'Mail' }, { pop: true }),
+    event: ({ objectId, recurrenceId }) => navigation.navigate('Event', { objectId, recurrenceId }),
   };
 }
 

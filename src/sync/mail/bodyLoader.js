@@ -1,5 +1,6 @@
 import { getMailboxReference } from './mailboxReference';
 import { filterMessageIdsWithoutBody, findMessageIdsWithoutBody, storeBodies } from '../../database/bodies';
+import { storeInvitations } from '../../database/calendar/invitations';
 import { listLocations } from '../../database/locations';
 import { groupBy, splitIntoBatches } from '../../domain/arrays';
 
@@ -18,7 +19,10 @@ export function createBodyLoader({ database, transports }) {
       uids: [...messageIdsByUid.keys()],
     });
     const entries = bodies.map(({ uid, body }) => ({ messageId: messageIdsByUid.get(uid), body }));
-    await database.write((connection) => storeBodies(connection, entries));
+    await database.write(async (connection) => {
+      await storeBodies(connection, entries);
+      await storeInvitations(connection, entries);
+    });
   }
 
   function startBatch(locations) {

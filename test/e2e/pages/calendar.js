@@ -1,7 +1,3 @@
-export function openCalendar(page) {
-  return page.getByTestId('section-Calendar').click();
-}
-
 /** `view` is 'week', 'month' or 'year'. Returns the view's element. */
 export async function selectCalendarView(page, view) {
   await page

@@ -24,7 +24,8 @@ export function useEventForm({ initialValues, details, url }) {
   const changes = pickChangedValues(initialValues, values);
   const hasChanges = Object.keys(changes).length > 0;
   const closeEditor = useDiscardConfirmation(hasChanges);
-  const writeEvent = (connection, edit) => saveEvent(connection, { ...edit, uid: services.createUuid(), now: Date.now() });
+  const writeEvent = (connection, edit) =>
+    saveEvent(connection, { ...edit, uid: services.createUuid(), now: Date.now() });
   const mutation = useDatabaseMutation(writeEvent, {
     onSuccess() {
       if (!details) rememberCalendarId(values.collectionId);
