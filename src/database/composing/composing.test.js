@@ -3,8 +3,11 @@ import { suggestRecipients } from './recipientSuggestions';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { buildDraft } from '../../../test/drafts';
 import { ADA, BEN, SAM } from '../../../test/factories';
+import { createContactText } from '../../domain/vcard/editContact';
+import { saveObject } from '../collections/objects';
 import { addIdentities } from '../identities';
 
+const LOCAL_ADDRESS_BOOK_ID = 3;
 const YULIA = { name: 'Юлия Орлова', email: 'orlova@post.example' };
 
 test.each([
@@ -23,6 +26,22 @@ test.each([
   expect(
     await database.read((connection) => suggestRecipients(connection, text, excludedEmails)),
   ).toMatchObject(expected);
+});
+
+test('completes a contact without any mail, and ignores accents', async () => {
+  const { database } = await createTestRuntime();
+  const contact = { name: 'Zoë Adler', email: 'adler@post.example' };
+  const text = createContactText('zoe', {
+    name: contact.name,
+    emails: [{ value: contact.email, label: '' }],
+  });
+  await database.write((connection) =>
+    saveObject(connection, { kind: 'contact', collectionId: LOCAL_ADDRESS_BOOK_ID, text }),
+  );
+
+  expect(await database.read((connection) => suggestRecipients(connection, 'zoe', []))).toMatchObject([
+    contact,
+  ]);
 });
 
 test('a draft follows its conversation through regrouping', async () => {
