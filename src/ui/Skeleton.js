@@ -1,24 +1,30 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors } from './theme';
 import { RADII, SPACING } from './tokens';
 
-const PULSE_DURATION_MS = 800;
+// A CSS animation leaves the browser's main thread to the work that the user is waiting for.
+const PULSE_STYLE = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 const TITLE_WIDTHS = ['45%', '30%', '55%', '38%', '50%', '34%', '42%'];
 
 /** Pulses its SkeletonBlock children, and announces them as one loading indicator. */
 export function Skeleton({ style, children }) {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+  const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[style, animatedStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[style, !isMotionReduced && PULSE_STYLE]}
+    >
       {children}
     </Animated.View>
   );
