@@ -55,6 +55,7 @@ test('designed mail and attachments', async ({ page, demoAccount, capture }) => 
   await addImapAccount(page, demoAccount);
   await openConversation(page, 'Tidelines');
   await getBubbles(page).locator('iframe').first().waitFor();
+  await getBubbles(page).getByRole('progressbar').waitFor({ state: 'hidden' });
   await capture('content-card');
 
   await pressButton(page, /Open full message|Ganze Nachricht öffnen/);

@@ -5,6 +5,7 @@ import {
   buildFitStyles,
   DEFAULT_STYLES,
   PADDING_STYLES,
+  WRAPPER_STYLES,
 } from './htmlStyles';
 
 const IMAGE_PLACEHOLDER = /kithmail-remote:(\d+)|kithmail-part:([\d.]+(?:#\d+)?)/g;
@@ -48,7 +49,7 @@ export function buildHtmlDocument(
     });
   const styles = [
     DEFAULT_STYLES,
-    LEADING_BACKGROUND.test(html.replace(STYLE_SHEET, '')) ? '' : PADDING_STYLES,
+    LEADING_BACKGROUND.test(html.replace(STYLE_SHEET, '')) ? WRAPPER_STYLES : PADDING_STYLES,
     // Logos and text over pictures are drawn for the sender's colors, so mail with images keeps them.
     darkBackground && !IMAGE_SOURCE.test(html) ? buildDarkStyles(darkBackground) : '',
     buildFitStyles(html),

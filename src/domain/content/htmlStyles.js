@@ -29,6 +29,9 @@ background:rgba(128,128,128,.14) url("${IMAGE_ICON_URI}") center/min(28px,60%) m
 /** For mail that paints no background of its own, whose text would touch the edges. */
 export const PADDING_STYLES = 'body{padding:12px}';
 
+/** The server moves the style of the mail's body to a wrapper, whose background must fill the view. */
+export const WRAPPER_STYLES = 'body>div:only-child,body>style:first-child+div:last-child{min-height:100vh}';
+
 /** Inverting swaps light and dark, the rotation restores the hues, and the blend turns black into `background`. */
 export function buildDarkStyles(background) {
   return `html{background:${background}!important}

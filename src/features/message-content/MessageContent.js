@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { CARD_BLEED_STYLE, DesignedMailCard } from './DesignedMailCard';
 import { ImagesHiddenBanner } from './ImagesHiddenBanner';
 import { TextAction } from './TextAction';
 import { useImageAccess } from './useImageAccess';
+import { useQuotedText } from './useQuotedText';
 import { countRemoteImages } from '../../domain/content/imagePolicy';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
@@ -31,7 +31,7 @@ function isEmptyBody({ status, html, calendarText, blocks, quotedBlocks, attachm
 function LoadedBody({ message, body, onLongPress }) {
   const { t } = useTranslation('content');
   const { secondaryText } = useBubbleColors();
-  const [isQuoteExpanded, setIsQuoteExpanded] = useRecyclingState(false, [message.id]);
+  const { isExpanded: isQuoteExpanded, hasBubbleToggle, toggleQuote } = useQuotedText(message, body);
   const { access, loadOnce, allowSender } = useImageAccess(message, body);
   const areImagesAllowed = access === 'allowed';
   const hiddenImageCount = access === 'ask' ? countRemoteImages(body, isQuoteExpanded) : 0;
@@ -62,11 +62,11 @@ function LoadedBody({ message, body, onLongPress }) {
         />
       )}
       {body.blocks.length > 0 && <BlockList blocks={body.blocks} {...blockProps} />}
-      {body.quotedBlocks.length > 0 && (
+      {hasBubbleToggle && (
         <TextAction
           label={t(isQuoteExpanded ? 'hideQuotedText' : 'showQuotedText')}
           aria-expanded={isQuoteExpanded}
-          onPress={() => setIsQuoteExpanded(!isQuoteExpanded)}
+          onPress={toggleQuote}
         />
       )}
       {isQuoteExpanded && <BlockList blocks={body.quotedBlocks} isInitiallyExpanded {...blockProps} />}

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useLoadedOnceStore } from './useImageAccess';
+import { useExpandedQuoteStore } from './useQuotedText';
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import { ADA, buildBody } from '../../../test/factories';
+import { ADA, buildBody, SAM } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { useDownloadStore } from '../attachments/useAttachmentFile';
 import { useOpenConversationStore } from '../conversation/useOpenConversation';
@@ -12,7 +13,12 @@ const PLAN = { partId: '2', filename: 'plan.pdf', mime: 'application/pdf', size:
 const OLD_DATE = '2020-01-01T00:00:00Z';
 
 beforeEach(() => {
-  for (const store of [useOpenConversationStore, useLoadedOnceStore, useDownloadStore]) {
+  for (const store of [
+    useOpenConversationStore,
+    useLoadedOnceStore,
+    useExpandedQuoteStore,
+    useDownloadStore,
+  ]) {
     store.setState(store.getInitialState(), true);
   }
 });
@@ -60,6 +66,26 @@ describe('text', () => {
     await pressControl('Show quoted text');
 
     expect(screen.getByText('Lunch?')).toBeOnTheScreen();
+  });
+
+  test('offers the quoted history of an own reply in its menu', async () => {
+    const reply = {
+      mailbox: 'Sent',
+      sender: SAM,
+      to: [ADA],
+      inReplyTo: 'lunch@studio.example',
+      subject: 'Re: Plans',
+    };
+    const { pressControl } = await openConversation([
+      { messageId: reply.inReplyTo },
+      { ...reply, body: { quotedBlocks: buildBody('Lunch?').blocks } },
+    ]);
+    fireEvent(await screen.findByText(/^You to/), 'longPress');
+    expect(screen.queryByRole('button', { name: 'Show quoted text' })).toBeNull();
+
+    await pressControl('Show quoted text', 'menuitem');
+
+    expect(await screen.findByText('Lunch?')).toBeOnTheScreen();
   });
 
   test('folds long text behind "Show more"', async () => {

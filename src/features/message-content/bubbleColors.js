@@ -2,8 +2,8 @@ import { createContext, useContext } from 'react';
 
 /** Each value is a key of the palette. */
 export const BUBBLE_COLORS = {
-  incoming: { fill: 'surface', text: 'text', secondaryText: 'secondaryText', accent: 'accentText' },
-  outgoing: { fill: 'accentFill', text: 'onAccent', secondaryText: 'onAccent', accent: 'onAccent' },
+  incoming: { text: 'text', secondaryText: 'secondaryText', accent: 'accentText' },
+  outgoing: { text: 'onAccent', secondaryText: 'onAccent', accent: 'onAccent' },
 };
 
 export const BubbleColorsContext = createContext(BUBBLE_COLORS.incoming);
