@@ -2,6 +2,7 @@ import { buildMatchExpression } from './matchExpression';
 import { SEARCHABLE_BODY_COLUMNS } from './searchIndex';
 import { MATCHED_MESSAGE_ID_SQL } from './searchKeys';
 import { parseQuery } from '../../domain/search/query';
+import { applySenderName } from '../conversation-list/conversationRows';
 import { attachParticipants } from '../conversations';
 
 /**
@@ -46,7 +47,8 @@ export async function findMatchingMessageIds(connection, query, limit = -1) {
 async function getSearchResults(connection, messageIds, visibility = 'feed') {
   const rows = await connection.getAll(
     `SELECT messages.id, messages.account_id, conversation_id, conversations.participant_key, color, date,
-       is_outgoing, has_attachments, has_body, snippet, headers_json, ${SEARCHABLE_BODY_COLUMNS}
+       is_outgoing, has_attachments, has_body, snippet, headers_json, headers_json -> 'sender' AS sender_json,
+       ${SEARCHABLE_BODY_COLUMNS}
      FROM messages CROSS JOIN conversations ON conversations.id = conversation_id
        LEFT JOIN message_bodies ON message_id = messages.id
        LEFT JOIN identities ON identities.account_id = messages.account_id AND address = messages.receiving_address
@@ -54,7 +56,7 @@ async function getSearchResults(connection, messageIds, visibility = 'feed') {
      ORDER BY date DESC, messages.id DESC`,
     [messageIds, visibility],
   );
-  return attachParticipants(connection, rows);
+  return (await attachParticipants(connection, rows)).map(applySenderName);
 }
 
 /**

@@ -82,7 +82,7 @@ export function choosePreview({ bodyText, filenames, headers, snippet }, phrases
   if (filename) return { kind: 'filename', text: filename };
   const participant = [headers.sender, ...headers.to, ...headers.cc, ...headers.bcc]
     .filter(Boolean)
-    .map(({ name, email }) => (name ? `${name} <${email}>` : email))
+    .flatMap(({ name, email }) => [name, email])
     .find((candidate) => containsMatch(candidate, hiddenPhrases));
   return participant ? { kind: 'participant', text: participant } : { kind: 'body', text: snippet };
 }

@@ -32,11 +32,7 @@ describe('choosePreview', () => {
       { kind: 'body', text: '…we agreed on the harbour office.' },
     ],
     ['the matching file name', 'lease', { kind: 'filename', text: 'lease.pdf' }],
-    [
-      'a participant who is not in the title',
-      'cleo',
-      { kind: 'participant', text: 'Cleo Marsh <cleo@club.example>' },
-    ],
+    ['a participant who is not in the title', 'cleo', { kind: 'participant', text: 'Cleo Marsh' }],
     ['the snippet when the title shows the match', 'ada', { kind: 'body', text: 'Hello Sam' }],
   ])('returns %s', (_description, query, expected) => {
     expect(choosePreview(result, parseQuery(query), 'Ada Byrne Plans')).toEqual(expected);
