@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -19,6 +20,7 @@ const PEOPLE_LIMIT = 4;
  */
 export function useMailSearch(query) {
   const runtime = useRuntime();
+  const isFocused = useIsFocused();
   const [paging, setPaging] = useState(null);
   const limit = paging?.text === query.text ? paging.limit : PAGE_SIZE;
 
@@ -50,7 +52,8 @@ export function useMailSearch(query) {
   );
 
   function loadNextPage() {
-    if (messages.length === limit) setPaging({ text: query.text, limit: limit + PAGE_SIZE });
+    // On the web, the rows of a covered screen have no height, so the list always reports its end.
+    if (isFocused && messages.length === limit) setPaging({ text: query.text, limit: limit + PAGE_SIZE });
   }
 
   return { results, error, refetch, loadNextPage, serverSearch };
