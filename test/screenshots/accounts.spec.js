@@ -74,5 +74,6 @@ test('settings', async ({ page, stack, demoAccount, standInAccount, capture }) =
 
   await openSettingsPage(page, 'account');
   await page.getByTestId('remove-account').click();
+  await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
   await capture('remove-account');
 });
