@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
@@ -24,6 +24,7 @@ const getRowKey = ({ id }) => String(id);
 export function ConversationList({ list, headerHeight }) {
   const { view, rows, isSelecting, checkedIds, toggleRow } = list;
   const colors = useColors();
+  const navigation = useNavigation();
   const listRef = useRef(null);
   const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
   const isWideLayout = useIsWideLayout();
@@ -60,7 +61,8 @@ export function ConversationList({ list, headerHeight }) {
       renderItem={renderRow}
       ListHeaderComponent={view.kind === 'main' && rows?.length > 0 ? NotificationPrompt : null}
       ListEmptyComponent={<ListPlaceholder list={list} />}
-      onEndReached={list.loadNextPage}
+      // In a browser the rows of a covered screen measure 0, so every page would reach the end.
+      onEndReached={() => navigation.isFocused() && list.loadNextPage()}
       onEndReachedThreshold={2}
       onScrollBeginDrag={() => setSwipedId(null)}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
