@@ -50,26 +50,36 @@ test('swipes change the read state, reveal actions and archive on the server', a
   await expect.poll(() => stack.listMessages(imapAccount, 'Archive')).toHaveLength(1);
 });
 
-test('an old row beyond the first page gets its snippet when it is scrolled into view', async ({
-  page,
-  stack,
-  imapAccount,
-}) => {
-  const deliveries = Array.from({ length: 120 }, (_, index) => ({
-    from: `Person ${index} <person${index}@example.org>`,
-    text: `Snippet ${index}`,
-    date: new Date(Date.UTC(2020, 0, 1 + index)),
-  }));
-  await stack.deliverAll(imapAccount, deliveries);
-  await addImapAccount(page, imapAccount);
-  await getConversationRow(page, 'Person 119').hover();
+test.describe('a list that is scrolled beyond its first page', () => {
+  const OLDEST_TITLE = /^Person 0$/;
 
-  const oldestRow = getConversationRow(page, /^Person 0$/);
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(oldestRow).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  test.beforeEach(async ({ page, stack, imapAccount }) => {
+    const deliveries = Array.from({ length: 120 }, (_, index) => ({
+      from: `Person ${index} <person${index}@example.org>`,
+      text: `Snippet ${index}`,
+      date: new Date(Date.UTC(2020, 0, 1 + index)),
+    }));
+    await stack.deliverAll(imapAccount, deliveries);
+    await addImapAccount(page, imapAccount);
+    await getConversationRow(page, 'Person 119').hover();
 
-  await expect(oldestRow).toContainText('Snippet 0');
-  expect(await getConversationRows(page).count()).toBeLessThan(60);
+    await expect(async () => {
+      await page.mouse.wheel(0, 4000);
+      await expect(getConversationRow(page, OLDEST_TITLE)).toBeInViewport({ timeout: 1000 });
+    }).toPass();
+  });
+
+  test('loads the snippets of old rows and renders only those nearby', async ({ page }) => {
+    await expect(getConversationRow(page, OLDEST_TITLE)).toContainText('Snippet 0');
+    expect(await getConversationRows(page).count()).toBeLessThan(60);
+  });
+
+  test('keeps its position while a conversation is open', async ({ page }) => {
+    await openConversation(page, OLDEST_TITLE);
+    await expect(getConversationRows(page)).toHaveCount(0);
+
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(getConversationRow(page, OLDEST_TITLE)).toBeInViewport();
+  });
 });

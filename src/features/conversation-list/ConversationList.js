@@ -11,6 +11,7 @@ import { useSnippetLoading } from './useSnippetLoading';
 import { useUnsentState } from './useUnsentState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset, useIsWideLayout } from '../../ui/layout';
+import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { useColors } from '../../ui/theme';
 import { useOpenConversationStore } from '../conversation/useOpenConversation';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
@@ -53,31 +54,33 @@ export function ConversationList({ list, headerHeight }) {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="conversation-list"
-      data={rows}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      ListHeaderComponent={view.kind === 'main' && rows?.length > 0 ? NotificationPrompt : null}
-      ListEmptyComponent={<ListPlaceholder list={list} />}
-      // In a browser the rows of a covered screen measure 0, so every page would reach the end.
-      onEndReached={() => navigation.isFocused() && list.loadNextPage()}
-      onEndReachedThreshold={2}
-      onScrollBeginDrag={() => setSwipedId(null)}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
-      contentContainerStyle={{ flexGrow: 1, paddingTop: headerHeight, paddingBottom }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshMail}
-          progressViewOffset={headerHeight}
-          tintColor={colors.accentText}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.overlay}
-        />
-      }
-      {...viewabilityProps}
-    />
+    <PausedWhileCovered>
+      <FlashList
+        ref={listRef}
+        testID="conversation-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={view.kind === 'main' && rows?.length > 0 ? NotificationPrompt : null}
+        ListEmptyComponent={<ListPlaceholder list={list} />}
+        // In a browser the rows of a covered screen measure 0, so every page would reach the end.
+        onEndReached={() => navigation.isFocused() && list.loadNextPage()}
+        onEndReachedThreshold={2}
+        onScrollBeginDrag={() => setSwipedId(null)}
+        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: headerHeight, paddingBottom }}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshMail}
+            progressViewOffset={headerHeight}
+            tintColor={colors.accentText}
+            colors={[colors.accentText]}
+            progressBackgroundColor={colors.overlay}
+          />
+        }
+        {...viewabilityProps}
+      />
+    </PausedWhileCovered>
   );
 }
