@@ -64,7 +64,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'] },
   },
   {
-    files: ['*.config.js', 'bench/**', 'dev/**', 'scripts/**', 'test/**', '**/*.test.js'],
+    files: ['*.config.js', 'bench/**', 'dev/**', 'plugins/**', 'scripts/**', 'test/**', '**/*.test.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {

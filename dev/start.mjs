@@ -7,6 +7,8 @@ import { spawnExpo } from './spawnExpo.js';
 import { spawnStack } from './spawnStack.js';
 
 const DEFAULT_PORT = '8081';
+// dev/package.json lists no packages, so Expo would otherwise print a QR code for Expo Go.
+const DEV_CLIENT_ARGUMENTS = ['--dev-client', '--scheme', 'exp+kithmail'];
 
 function findNetworkHost() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -60,7 +62,7 @@ async function runUntilStopped() {
   if (!description || isStopping) return stack.exited;
   console.log(formatInstructions(description, networkHost));
 
-  const expo = spawnExpo(['start', '--port', port, ...process.argv.slice(2)]);
+  const expo = spawnExpo(['start', ...DEV_CLIENT_ARGUMENTS, '--port', port, ...process.argv.slice(2)]);
   stack.exited.then(() => expo.kill());
   const [expoExitCode] = await once(expo, 'exit');
   const stackExitCode = await stack.stop();
