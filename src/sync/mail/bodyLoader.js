@@ -3,11 +3,13 @@ import { filterMessageIdsWithoutBody, findMessageIdsWithoutBody, storeBodies } f
 import { storeInvitations } from '../../database/calendar/invitations';
 import { listLocations } from '../../database/locations';
 import { groupBy, splitIntoBatches } from '../../domain/arrays';
+import { createSerialTask } from '../serialTask';
 
 const BATCH_SIZE = 50;
 const PREFETCH_PERIOD_MS = 90 * 24 * 60 * 60 * 1000;
 
 export function createBodyLoader({ database, transports }) {
+  const requestedIds = new Set();
   const pendingLoadsByMessageId = new Map();
 
   /** `locations` are in one mailbox. */
@@ -32,8 +34,10 @@ export function createBodyLoader({ database, transports }) {
     locations.forEach(({ messageId }) => pendingLoadsByMessageId.set(messageId, load));
   }
 
-  /** Fetches and stores those bodies of `messageIds` that are neither stored nor being fetched. */
-  async function loadBodies(messageIds) {
+  // The bubbles of a feed ask for their bodies one by one, and share one query and one request here.
+  const startRequestedLoads = createSerialTask(async () => {
+    const messageIds = [...requestedIds];
+    requestedIds.clear();
     const locations = await database.read(async (connection) =>
       listLocations(connection, await filterMessageIdsWithoutBody(connection, messageIds)),
     );
@@ -43,7 +47,14 @@ export function createBodyLoader({ database, transports }) {
     for (const group of groupBy(locationsToFetch, ({ mailboxId }) => mailboxId).values()) {
       splitIntoBatches(group, BATCH_SIZE).forEach(startBatch);
     }
-    await Promise.all(messageIds.map((messageId) => pendingLoadsByMessageId.get(messageId)));
+    return new Map(pendingLoadsByMessageId);
+  });
+
+  /** Fetches and stores those bodies of `messageIds` that are neither stored nor being fetched. */
+  async function loadBodies(messageIds) {
+    messageIds.forEach((messageId) => requestedIds.add(messageId));
+    const loadsByMessageId = await startRequestedLoads();
+    await Promise.all(messageIds.map((messageId) => loadsByMessageId.get(messageId)));
   }
 
   /** Loads the next bodies of the last 90 days, newest first. Returns true when any was stored. */

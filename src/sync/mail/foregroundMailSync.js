@@ -56,6 +56,11 @@ export function startForegroundMailSync(runtime) {
     accountIds.forEach((accountId) => mailSync.refreshAccount(accountId));
   }
 
+  async function regroupAllAccounts() {
+    const accounts = await database.read(listAccounts);
+    await Promise.all(accounts.map(({ id }) => mailSync.regroupMessages(id)));
+  }
+
   function retryFailedAccounts() {
     for (const [accountId, { error, isRefreshing }] of Object.entries(mailSync.statusStore.getState())) {
       if (error && !isRefreshing && services.connectivity.isOnline())
@@ -72,6 +77,8 @@ export function startForegroundMailSync(runtime) {
     startLiveUpdates(runtime),
     services.connectivity.subscribe((isOnline) => isOnline && mailSync.refreshAllAccounts()),
     database.subscribe((tables) => tables.has('operations') && replayQueuedOperations()),
+    // An alias that a first sync finds in Sent must not stay in the list until that sync ends.
+    database.subscribe((tables) => tables.has('identities') && regroupAllAccounts()),
   ];
   return () => {
     timers.forEach((timer) => clearInterval(timer));

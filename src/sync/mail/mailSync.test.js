@@ -127,3 +127,13 @@ test('a slow account does not delay another', async () => {
 
   expect(await context.runtime.mailSync.syncAccountFully(otherAccount.id)).toBe(true);
 });
+
+test('concurrent body loads share one request', async () => {
+  addOldMessages(3);
+  await context.syncMail();
+  const messages = await context.queryRows('SELECT id FROM messages');
+
+  await Promise.all(messages.map(({ id }) => context.runtime.bodyLoader.loadBodies([id])));
+
+  expect(context.server.calls.filter(({ method }) => method === 'fetchBodies')).toHaveLength(1);
+});
