@@ -8,7 +8,8 @@ test('search', async ({ page, context, demoAccount, capture }) => {
   await searchMail(page, '');
   await capture('search-intro');
 
-  for (const [name, text] of Object.entries({ people: 'ma', files: 'pdf', messages: 'light' })) {
+  // A file name matches only once the bodies have loaded.
+  for (const [name, text] of Object.entries({ files: 'pdf', messages: 'light', people: 'mar' })) {
     await getSearchField(page).fill(text);
     await getMessageResults(page).getByTestId('search-match').filter({ hasText: text }).first().waitFor();
     await capture(`search-${name}`);
@@ -39,7 +40,7 @@ test('search', async ({ page, context, demoAccount, capture }) => {
 test('notifications', async ({ page, demoAccount, capture }) => {
   await recordNotifications(page, 'default');
   await addImapAccount(page, demoAccount);
-  await page.getByTestId('conversation-row').first().waitFor();
+  await page.getByTestId('conversation-row').filter({ hasText: 'birthday' }).first().waitFor();
   await capture('notification-prompt');
 
   await openSettingsPage(page, 'notifications');
