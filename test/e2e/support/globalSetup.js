@@ -1,19 +1,6 @@
-import { once } from 'node:events';
-import path from 'node:path';
-
-import { spawnExpo } from '../../../dev/spawnExpo';
-import { ROOT_DIRECTORY } from '../../../dev/spawnStack';
-import { connectStack, startStack } from '../../stack';
+import { connectStack, exportWebBuild, startStack, WEB_DIRECTORY } from '../../stack';
 
 const CONTROL_PORT_OFFSET = 2;
-// Expo exports only into its project root.
-const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.state/web');
-
-async function exportWebBuild() {
-  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY]);
-  const [exitCode] = await once(expo, 'exit');
-  if (exitCode !== 0) throw new Error(`expo export exited with status ${exitCode}.`);
-}
 
 async function connectDevStack(port) {
   try {
