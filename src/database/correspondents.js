@@ -1,5 +1,5 @@
 import { getPhotoUris } from './contacts/contactPhotos';
-import { listFoldedWords } from '../domain/search/words';
+import { buildSearchText } from '../domain/collections/searchText';
 
 /** A person's own From name outranks the name that others use for them, and a later name an earlier one. */
 function rankName(name, isSender, date) {
@@ -30,7 +30,7 @@ export function recordCorrespondents(connection, accountId, messages) {
     }
   }
   for (const entry of entriesByEmail.values()) {
-    entry.searchText = ` ${listFoldedWords(`${entry.name} ${entry.email}`).join(' ')}`;
+    entry.searchText = buildSearchText([entry.name, entry.email]);
   }
   return connection.run(
     `INSERT INTO correspondents (account_id, email, name, name_rank, last_message_at, sent_count, search_text)

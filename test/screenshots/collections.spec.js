@@ -48,7 +48,8 @@ test('empty sections, a new source and its problems', async ({
   await page.getByTestId('contact-name-field').fill('Ada Lind');
   await saveEditor(page, 'contact');
   await closeScreen(page);
-  await getContactRow(page, 'Ada Lind').click();
+  await getContactRow(page, /Ada Lind.*(Conflict|Konflikt)/).click();
+  await page.getByRole('button', { name: /^(Keep|Behalten)$/ }).waitFor();
   await capture('contact-conflict');
   await closeScreen(page);
 
@@ -72,6 +73,7 @@ test.describe('with demo data', () => {
     await page.getByTestId('contact-search').click();
     await page.getByRole('searchbox').fill('ines');
     await getContactRow(page, 'Inês Carvalho').first().click();
+    await page.getByRole('button', { name: /^(Open conversation|Unterhaltung öffnen)$/ }).waitFor();
     await capture('contact');
     await page.getByTestId('edit-contact').click();
     await capture('contact-editor');

@@ -1,4 +1,5 @@
 import { listWordPrefixes } from '../../domain/collections/searchText';
+import { buildWordMatchSql } from '../collections/listingSql';
 import { getPeople } from '../correspondents';
 
 const SUGGESTION_COUNT = 5;
@@ -9,7 +10,7 @@ const CONTACT_WEIGHT = 3;
 export async function suggestRecipients(connection, text, excludedEmails) {
   const prefixes = listWordPrefixes(text);
   if (prefixes.length === 0) return [];
-  const condition = prefixes.map(() => 'instr(search_text, ?)').join(' AND ');
+  const condition = buildWordMatchSql(prefixes);
   const emails = await connection.getColumn(
     `SELECT email FROM (
        SELECT email, sent_count AS weight, last_message_at FROM correspondents WHERE ${condition}

@@ -16,7 +16,8 @@ export function splitContentLines(text) {
   const lines = [];
   let parts = null;
   for (const line of text.split(/\r*\n|\r/)) {
-    const hasSoftBreak = parts?.at(-1).trimEnd().endsWith('=') && QUOTED_PRINTABLE_HEAD_PATTERN.test(parts[0]);
+    const hasSoftBreak =
+      parts?.at(-1).trimEnd().endsWith('=') && QUOTED_PRINTABLE_HEAD_PATTERN.test(parts[0]);
     if (/^(BEGIN|END): *VCARD\s*$/i.test(line)) {
       lines.push([line.replace(/\s/g, '').toUpperCase()]);
       parts = null;

@@ -100,7 +100,8 @@ export function getValue(properties, name) {
 export function setValue(properties, name, value) {
   const [target] = filterProperties(properties, name);
   // FN is required, also for a contact without a name (RFC 6350, section 6.2.1).
-  const newProperties = value === '' && name !== 'fn' ? [] : [createProperty(target?.head ?? name.toUpperCase(), value)];
+  const newProperties =
+    value === '' && name !== 'fn' ? [] : [createProperty(target?.head ?? name.toUpperCase(), value)];
   if (!target) return [...properties, ...newProperties];
   return properties.flatMap((property) => (property === target ? newProperties : property));
 }

@@ -71,13 +71,7 @@ test('converts an imported vCard 2.1 to what a CardDAV server accepts', () => {
   ).texts;
 
   expect(text.replace(/UID:.+/, 'UID:1')).toBe(
-    buildVCard([
-      'EMAIL;TYPE=PREF:ada@example.org',
-      'NOTE:a\\,b\\nc',
-      'FN:',
-      'N:;;;;',
-      'UID:1',
-    ]),
+    buildVCard(['EMAIL;TYPE=PREF:ada@example.org', 'NOTE:a\\,b\\nc', 'FN:', 'N:;;;;', 'UID:1']),
   );
 });
 

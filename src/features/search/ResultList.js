@@ -10,6 +10,7 @@ import { ServerSearchFooter } from './ServerSearchFooter';
 import { SectionTitle } from '../../ui/Card';
 import { useBottomInset } from '../../ui/layout';
 import { SIZES, SPACING } from '../../ui/tokens';
+import { ContactResults } from '../contacts/ContactResults';
 import { useOpenConversation } from '../conversation/useOpenConversation';
 
 function ResultHeading({ title }) {
@@ -23,7 +24,8 @@ function ResultHeading({ title }) {
 /** `search` is the result of `useMailSearch`. */
 export function ResultList({ search: { results, loadNextPage, serverSearch }, visibility, topInset }) {
   const { t } = useTranslation('search');
-  const { text, phrases, people, messages } = results;
+  const { text, phrases, people, contacts, messages } = results;
+  const peopleCount = people.length + contacts.length;
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const paddingBottom = Math.max(useBottomInset(), keyboardHeight);
   const openConversation = useOpenConversation();
@@ -40,10 +42,11 @@ export function ResultList({ search: { results, loadNextPage, serverSearch }, vi
 
   const header = (
     <>
-      {people.length > 0 && <ResultHeading title={t('people')} />}
+      {peopleCount > 0 && <ResultHeading title={t('people')} />}
       {people.map((person) => (
         <PersonResultRow key={person.conversationId} result={person} onOpen={openResult} />
       ))}
+      <ContactResults contacts={contacts} />
       {messages.length > 0 && <ResultHeading title={t('messages')} />}
     </>
   );
@@ -56,7 +59,7 @@ export function ResultList({ search: { results, loadNextPage, serverSearch }, vi
         renderItem={({ item }) => <MessageResultRow result={item} onOpen={openResult} />}
         ListHeaderComponent={header}
         ListFooterComponent={
-          <ServerSearchFooter serverSearch={serverSearch} hasResults={people.length + messages.length > 0} />
+          <ServerSearchFooter serverSearch={serverSearch} hasResults={peopleCount + messages.length > 0} />
         }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}

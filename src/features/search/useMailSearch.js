@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { searchContactsWithoutConversation } from '../../database/contacts/contacts';
 import { searchMessages } from '../../database/search/messageSearch';
 import { searchPeople } from '../../database/search/peopleSearch';
 import { parseQuery } from '../../domain/search/query';
@@ -42,6 +43,10 @@ export function useMailSearch(query) {
       text: query.text,
       phrases: parseQuery(query.text),
       people: query.visibility === 'feed' ? await searchPeople(connection, query, PEOPLE_LIMIT) : [],
+      contacts:
+        query.visibility === 'feed'
+          ? await searchContactsWithoutConversation(connection, query.text, PEOPLE_LIMIT)
+          : [],
       messages: await searchMessages(connection, query, limit, serverMatchIds),
     }),
     { placeholderData: keepPreviousData, gcTime: 0 },

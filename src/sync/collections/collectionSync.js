@@ -67,8 +67,9 @@ export function createCollectionSync(runtime) {
     } catch (error) {
       syncError = error;
     }
-    activityStore.setState({ [sourceId]: false });
-    await database.write((connection) => recordSyncResult(connection, source, syncError));
+    await database
+      .write((connection) => recordSyncResult(connection, source, syncError))
+      .finally(() => activityStore.setState({ [sourceId]: false }));
     return syncError;
   });
 
