@@ -4,6 +4,7 @@ import { formatDate, formatTime, formatWeekdayDate, getFirstWeekday } from './fo
 import { i18n } from './index';
 
 const MINUTES_BY_UNIT = { weeks: 7 * 24 * 60, days: 24 * 60, hours: 60, minutes: 1 };
+const NO_BREAK_SPACE = '\u00A0';
 const WORKING_WEEKDAYS = '1,2,3,4,5';
 
 const translate = (key, options) => i18n.t(`calendar:${key}`, options);
@@ -48,7 +49,9 @@ export function formatOccurrenceTime({ start, end, isAllDay }, width = 'short') 
 }
 
 export function formatTimeRange({ start, end }) {
-  return start === end ? formatTime(start) : `${formatTime(start)} – ${formatTime(end)}`;
+  return [...new Set([start, end])]
+    .map((time) => formatTime(time).replaceAll(' ', NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}– `);
 }
 
 /** @param {import('../domain/calendar/repeat').Repeat} repeat */

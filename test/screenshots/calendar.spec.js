@@ -81,8 +81,8 @@ test('editor', async ({ page, imapAccount, capture }) => {
   await capture('calendar-date-picker');
   await page.getByRole('dialog').getByText('15', { exact: true }).click();
   await pressButton(page, /^(End, time|Ende, Uhrzeit)/);
-  await page.getByRole('radio').nth(7).click();
   await capture('calendar-time-picker');
+  await page.getByRole('radio').nth(7).click();
   await closeSheet(page);
   await capture('calendar-editor-error');
 });

@@ -36,7 +36,7 @@ export async function storeInvitations(connection, entries) {
     if (!object) continue;
     const calendar = parseCalendar(object.text);
     const identityAddresses = await getIdentityAddresses(connection, message.accountId);
-    if (applyUpdate(calendar, invitation, message.headers.sender?.email, identityAddresses))
+    if (applyUpdate(calendar, { invitation, senderEmail: message.headers.sender?.email }, identityAddresses))
       await saveObject(connection, { ...object, text: formatComponent(calendar) });
   }
 }

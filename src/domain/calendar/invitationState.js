@@ -34,7 +34,7 @@ function buildCurrentCalendar({ invitation, storedText, relatedMessages, identit
   if (!storedText && !invitation.series) return null;
   const calendar = storedText ? parseCalendar(storedText) : cloneComponent(invitation.calendar);
   for (const message of relatedMessages)
-    applyUpdate(calendar, message.invitation, message.senderEmail, identityAddresses);
+    applyUpdate(calendar, { ...message, isReplay: Boolean(storedText) }, identityAddresses);
   return calendar;
 }
 

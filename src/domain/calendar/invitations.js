@@ -15,6 +15,7 @@ import {
 import {
   getKeyword,
   getProperties,
+  getProperty,
   getSequence,
   getText,
   getUid,
@@ -152,6 +153,13 @@ function applyCancellation(calendar, recurrenceId, component) {
   if (recurrenceId !== null && !findGoverningComponent(calendar, recurrenceId)) return;
   const targets =
     recurrenceId === null ? getChildren(calendar, 'VEVENT') : [ensureOverride(calendar, recurrenceId)];
+  const range = getProperty(component, 'RECURRENCE-ID')?.parameters.range;
+  if (range && recurrenceId !== null) {
+    const property = getProperty(targets[0], 'RECURRENCE-ID');
+    setProperties(targets[0], 'RECURRENCE-ID', [
+      { ...property, parameters: { ...property.parameters, range } },
+    ]);
+  }
   for (const target of targets) {
     setText(target, 'STATUS', 'CANCELLED');
     setText(target, 'SEQUENCE', String(Math.max(getSequence(target), getSequence(component))));
@@ -161,9 +169,9 @@ function applyCancellation(calendar, recurrenceId, component) {
 
 /**
  * Applies a REQUEST or CANCEL to the stored `calendar`, in place, if `senderEmail` is its ORGANIZER and the
- * revision is not older. Returns true when it applied.
+ * revision is not older. `isReplay` marks a message that did not just arrive. Returns true when it applied.
  */
-export function applyUpdate(calendar, invitation, senderEmail, identityAddresses) {
+export function applyUpdate(calendar, { invitation, senderEmail, isReplay }, identityAddresses) {
   const { method, calendar: source } = invitation;
   if (!['REQUEST', 'CANCEL'].includes(method) || !isOrganizer(calendar, senderEmail)) return false;
   const updates = [...new Set([invitation.component, ...getChildren(source, 'VEVENT')])].filter(
@@ -173,8 +181,9 @@ export function applyUpdate(calendar, invitation, senderEmail, identityAddresses
       if (order !== 0) return order > 0;
       // Mail syncs newest first, so on a tie a cancellation must win over the invitation that preceded it.
       if (getKeyword(stored, 'STATUS') === 'CANCELLED') return false;
-      // The original invitation of an event that came from the CalDAV server must not cause an upload.
-      return method === 'CANCEL' || describeContent(stored, calendar) !== describeContent(component, source);
+      if (method === 'CANCEL') return true;
+      // Repeating a revision must neither undo the user's edits nor cause an upload.
+      return !isReplay && describeContent(stored, calendar) !== describeContent(component, source);
     },
   );
   const applyComponent = method === 'CANCEL' ? applyCancellation : applyRequest;

@@ -25,38 +25,53 @@ export function addImpliedParts(rule, start) {
 }
 
 /** Returns true when `day` is in the unit of `range` that `position` names. -1 is the last unit. */
-function isAtPosition(day, position, [rangeStart, rangeEnd], unitMs) {
-  if (position > 0) return Math.floor((day - rangeStart) / unitMs) + 1 === position;
-  return Math.floor((day - rangeEnd) / unitMs) === position;
+function isAtPosition(day, position, range, unitMs) {
+  if (position > 0) return Math.floor((day - range.start) / unitMs) + 1 === position;
+  return Math.floor((day - range.end) / unitMs) === position;
 }
 
 /** Returns the range of the numbered weeks around `day`. Week 1 is the one that contains 4 January. */
 function getWeekYearRange(day, firstWeekday) {
   const year = new Date(getWeekStart(day, firstWeekday) + 3 * DAY_MS).getUTCFullYear();
-  return [year, year + 1].map((value) => getWeekStart(Date.UTC(value, 0, 4), firstWeekday));
+  const [start, end] = [year, year + 1].map((value) => getWeekStart(Date.UTC(value, 0, 4), firstWeekday));
+  return { start, end };
 }
 
-export function matchesDay({ freq, weekStart, byday, bymonth, bymonthday, byyearday, byweekno }, day) {
-  const weekday = getWeekday(day);
-  if (byday && !byday.some((entry) => entry.weekday === weekday)) return false;
-  const allowsOrdinals = freq === 'MONTHLY' || freq === 'YEARLY';
-  if (!(allowsOrdinals || bymonth || bymonthday || byyearday || byweekno)) return true;
+function matchesPart(positions, day, range, unitMs) {
+  return !positions || positions.some((position) => isAtPosition(day, position, range, unitMs));
+}
 
+function describeMonth(day) {
   const date = new Date(day);
   const year = date.getUTCFullYear();
-  const month = date.getUTCMonth();
-  const monthRange = [Date.UTC(year, month), Date.UTC(year, month + 1)];
-  const yearRange = [Date.UTC(year, 0), Date.UTC(year + 1, 0)];
-  const matchesPart = (positions, range, unitMs) =>
-    !positions || positions.some((position) => isAtPosition(day, position, range, unitMs));
-  const ordinals = byday?.filter((entry) => entry.weekday === weekday).map(({ ordinal }) => ordinal);
-  return (
-    (!bymonth || bymonth.includes(month + 1)) &&
-    matchesPart(bymonthday, monthRange, DAY_MS) &&
-    matchesPart(byyearday, yearRange, DAY_MS) &&
-    (!byweekno || matchesPart(byweekno, getWeekYearRange(day, weekStart), WEEK_MS)) &&
-    (!allowsOrdinals ||
-      ordinals?.includes(0) ||
-      matchesPart(ordinals, freq === 'MONTHLY' || bymonth ? monthRange : yearRange, WEEK_MS))
-  );
+  const index = date.getUTCMonth();
+  return {
+    number: index + 1,
+    range: { start: Date.UTC(year, index), end: Date.UTC(year, index + 1) },
+    yearRange: { start: Date.UTC(year, 0), end: Date.UTC(year + 1, 0) },
+  };
+}
+
+/** Returns the function that tells whether the rule selects a day. */
+export function createDayMatcher({ freq, weekStart, byday, bymonth, bymonthday, byyearday, byweekno }) {
+  const allowsOrdinals = freq === 'MONTHLY' || freq === 'YEARLY';
+  // Consecutive calls are mostly about one month, and describing it takes longer than all the checks.
+  let month = null;
+
+  function matchesWeekday({ weekday, ordinal }, day) {
+    if (weekday !== getWeekday(day)) return false;
+    const range = freq === 'MONTHLY' || bymonth ? month.range : month.yearRange;
+    return ordinal === 0 || !allowsOrdinals || isAtPosition(day, ordinal, range, WEEK_MS);
+  }
+
+  return function matchesDay(day) {
+    if (!month || day < month.range.start || day >= month.range.end) month = describeMonth(day);
+    return (
+      (!bymonth || bymonth.includes(month.number)) &&
+      (!byday || byday.some((entry) => matchesWeekday(entry, day))) &&
+      matchesPart(bymonthday, day, month.range, DAY_MS) &&
+      matchesPart(byyearday, day, month.yearRange, DAY_MS) &&
+      (!byweekno || matchesPart(byweekno, day, getWeekYearRange(day, weekStart), WEEK_MS))
+    );
+  };
 }

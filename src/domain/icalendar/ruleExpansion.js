@@ -2,7 +2,7 @@
  * Expands a Rule in wall time (RFC 5545 section 3.3.10). The iterator of ical.js always walks from DTSTART,
  * and never returns for a rule that matches no date. This one starts at the requested range and has a step limit.
  */
-import { addImpliedParts, getWeekStart, matchesDay } from './ruleDays';
+import { addImpliedParts, createDayMatcher, getWeekStart } from './ruleDays';
 import { DAY_MS, floorToUnit, HOUR_MS, MINUTE_MS, SECOND_MS, WEEK_MS } from './wallTime';
 
 export const MAX_WALL_TIME = Date.UTC(9999, 0);
@@ -82,12 +82,13 @@ function walkInstances(statedRule, start, from, to, visitInstance) {
   const slotMs = Math.min(PERIOD_MS[rule.freq] ?? DAY_MS, DAY_MS);
   const slotOffsets = listSlotOffsets(rule, start, slotMs);
   const limitingParts = TIME_PARTS.filter(({ name, unitMs }) => unitMs >= slotMs && rule[name]);
+  const matchesDay = createDayMatcher(rule);
   let cursor = Math.max(from, start);
   let stepCount = 0;
 
   /** Returns the length of the day, hour, minute or second around `slot` that the rule excludes, if any. */
   function findExcludedUnit(slot) {
-    if (!matchesDay(rule, floorToUnit(slot, DAY_MS))) return DAY_MS;
+    if (!matchesDay(floorToUnit(slot, DAY_MS))) return DAY_MS;
     return limitingParts.find((part) => !rule[part.name].includes(getTimePart(slot, part)))?.unitMs;
   }
 

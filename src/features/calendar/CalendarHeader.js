@@ -14,6 +14,7 @@ import { formatDayRange, formatMonthName } from '../../i18n/eventTexts';
 import { getFirstWeekday } from '../../i18n/formats';
 import { Button } from '../../ui/Button';
 import { Header, HeaderButton, HeaderTitle } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
 import { useIsWideLayout } from '../../ui/layout';
 import { showMenu } from '../../ui/overlays/overlayStore';
 import { DateSheet } from '../../ui/pickers/DateSheet';
@@ -85,6 +86,7 @@ export function CalendarHeader({
           <Button variant="secondary" isCompact label={t('general:today')} onPress={onShowToday} />
         )}
         {isWideLayout && viewControls}
+        {isWideLayout && <IconButton color="onAccent" fill="accentFill" {...newEventAction} />}
       </Header>
       <CalendarsSheet isOpen={openSheet === 'calendars'} onClose={closeSheet} />
       <DateSheet
@@ -100,6 +102,6 @@ export function CalendarHeader({
 
 const styles = StyleSheet.create({
   viewControls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  wideViewControls: { width: 310 },
+  wideViewControls: { width: 290 },
   segments: { flex: 1 },
 });

@@ -50,6 +50,7 @@ export function CalendarScreen() {
       <CalendarHeader
         view={view}
         day={day}
+        newEventAction={newEventAction}
         onChangeView={setView}
         onSelectDay={setSelectedDay}
         onStep={stepPeriod}
@@ -79,7 +80,7 @@ export function CalendarScreen() {
           style={[styles.todayButton, { bottom }]}
         />
       )}
-      <FloatingActionButton {...newEventAction} />
+      {!isWideLayout && <FloatingActionButton {...newEventAction} />}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ConflictBadge } from '../sources/ConflictBadge';
 
-const TIME_COLUMN_WIDTH = 64;
+const TIME_COLUMN_WIDTH = 68;
 
 export const CANCELLED_STYLE = { textDecorationLine: 'line-through' };
 

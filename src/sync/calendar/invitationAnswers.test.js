@@ -75,6 +75,19 @@ describe('answering', () => {
     expect(await invitation.getCard()).toMatchObject({ state: 'open', answer });
   });
 
+  test("changing the answer keeps the user's edits", async () => {
+    const { database, acceptInvitation, listEvents, queryRows } = await createContext();
+    const invitation = await acceptInvitation();
+    const [object] = await queryRows('SELECT * FROM collection_objects');
+    await database.write((connection) =>
+      saveObject(connection, { ...object, text: object.text.replace('Review', 'Renamed') }),
+    );
+
+    await invitation.sendAnswer('TENTATIVE');
+
+    expect(await listEvents()).toMatchObject([{ event: { title: 'Renamed' } }]);
+  });
+
   test('an unanswered invitation stays out of the calendar', async () => {
     const { receiveInvitation, listEvents } = await createContext();
 
@@ -167,6 +180,7 @@ describe('mailed changes', () => {
 
   test.each([
     ['the series', [], [true, true]],
+    ['a range', [`RECURRENCE-ID;RANGE=THISANDFUTURE:${formatUtcValue(START)}`], [true, true]],
     ['one occurrence', [`RECURRENCE-ID:${formatUtcValue(START + DAY_MS)}`], [false, true]],
   ])('the organizer cancels %s', async (_name, lines, expected) => {
     const { acceptInvitation, receiveInvitation, listEvents } = await createContext();

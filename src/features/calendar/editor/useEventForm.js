@@ -1,9 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { saveEvent } from '../../../database/calendar/events';
 import { listScopes } from '../../../domain/calendar/eventEdits';
 import { eventValuesSchema, pickChangedValues } from '../../../domain/calendar/eventValues';
+import { formatWeekdayDate } from '../../../i18n/formats';
+import { showToast } from '../../../ui/overlays/overlayStore';
 import { useDiscardConfirmation } from '../../../ui/useDiscardConfirmation';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 import { useDatabaseMutation } from '../../runtime/queries';
@@ -13,6 +16,7 @@ import { requestScope } from '../requestScope';
 
 /** `details` is the result of `getEventDetails`, or undefined for a new event, which gets `url`. */
 export function useEventForm({ initialValues, details, url }) {
+  const { t } = useTranslation('calendar');
   const { services } = useRuntime();
   const [, rememberCalendarId] = useDefaultCollectionId('event');
   const { permission, requestPermission } = useNotificationPermission();
@@ -29,6 +33,8 @@ export function useEventForm({ initialValues, details, url }) {
   const mutation = useDatabaseMutation(writeEvent, {
     onSuccess() {
       if (!details) rememberCalendarId(values.collectionId);
+      // An event made from a message returns to the conversation, where nothing else shows the result.
+      if (url) showToast({ message: t('eventSaved', { date: formatWeekdayDate(values.start) }) });
       closeEditor();
     },
   });

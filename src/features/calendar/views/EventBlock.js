@@ -11,8 +11,10 @@ import { CANCELLED_STYLE } from '../EventRow';
 
 const GAP = 2;
 const STRIPE_HEIGHT = 3;
+const TEXT_INSET = STRIPE_HEIGHT + 2;
 const LINE_HEIGHT = 13;
-const MIN_DETAILED_WIDTH = 90;
+const MIN_WIDE_WIDTH = 72;
+const MIN_TIME_WIDTH = 120;
 const MIN_WRAPPING_WIDTH = 36;
 const TEXT_PROPS = { variant: 'metadata', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
@@ -20,13 +22,27 @@ function insetFrame({ width, height, ...position }) {
   return { ...position, width: width - GAP, height: height - GAP };
 }
 
+/** Turns the title of a block that is too narrow for a word, so that it runs down the block. */
+function getVerticalTitleStyle({ width, height }) {
+  const length = height - GAP - TEXT_INSET;
+  return {
+    position: 'absolute',
+    width: length,
+    maxWidth: length,
+    left: (width - GAP - length) / 2,
+    top: TEXT_INSET + (length - LINE_HEIGHT) / 2,
+    transform: [{ rotate: '90deg' }],
+  };
+}
+
 /** An event of the week view. `frame` is `{left, top, width, height}`. */
 export function EventBlock({ occurrence, frame, isBar, onPress }) {
   const { event, color } = occurrence;
   const title = getEventTitle(event);
-  const lineCount = Math.max(1, Math.floor((frame.height - GAP - STRIPE_HEIGHT - 4) / LINE_HEIGHT));
-  const isWide = frame.width >= MIN_DETAILED_WIDTH;
-  const hasTime = isWide && !isBar && lineCount > 1;
+  const lineCount = Math.max(1, Math.floor((frame.height - GAP - TEXT_INSET) / LINE_HEIGHT));
+  const isWide = frame.width >= MIN_WIDE_WIDTH;
+  const hasTime = frame.width >= MIN_TIME_WIDTH && !isBar && lineCount > 1;
+  const isVertical = !isBar && frame.width < MIN_WRAPPING_WIDTH;
   return (
     <Touchable
       aria-label={`${title}, ${formatOccurrenceTime(occurrence)}`}
@@ -42,9 +58,14 @@ export function EventBlock({ occurrence, frame, isBar, onPress }) {
       {!isBar && <View style={[styles.stripe, { backgroundColor: color }]} />}
       <Text
         {...TEXT_PROPS}
-        numberOfLines={frame.width < MIN_WRAPPING_WIDTH ? 1 : lineCount - Number(hasTime)}
+        numberOfLines={isVertical ? 1 : lineCount - Number(hasTime)}
         ellipsizeMode={isWide ? 'tail' : 'clip'}
-        style={[styles.title, !isWide && styles.narrowTitle, event.isCancelled && CANCELLED_STYLE]}
+        style={[
+          styles.title,
+          !isWide && styles.narrowTitle,
+          isVertical && getVerticalTitleStyle(frame),
+          event.isCancelled && CANCELLED_STYLE,
+        ]}
       >
         {title}
       </Text>
@@ -83,7 +104,7 @@ export function OverflowBlock({ count, frame, onPress }) {
 const styles = StyleSheet.create({
   block: {
     position: 'absolute',
-    paddingTop: STRIPE_HEIGHT + 2,
+    paddingTop: TEXT_INSET,
     paddingLeft: 3,
     borderRadius: 6,
     overflow: 'hidden',

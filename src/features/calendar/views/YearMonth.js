@@ -12,8 +12,8 @@ import { Touchable } from '../../../ui/Touchable';
 
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 const ROW_COUNT = 6;
-const MIN_ROW_HEIGHT = 19;
-const MAX_ROW_HEIGHT = 29;
+const MIN_ROW_HEIGHT = 21;
+const MAX_ROW_HEIGHT = 32;
 
 /** One text per weekday and one path for all dots keep a year at about 150 views instead of 1,000. */
 export function YearMonth({ firstDay, today, busyDays, width, onPress }) {
@@ -23,7 +23,7 @@ export function YearMonth({ firstDay, today, busyDays, width, onPress }) {
   const padding = Math.round(width * 0.05);
   const columnWidth = (width - 2 * padding) / COLUMNS.length;
   const rowHeight = Math.round(Math.min(Math.max(columnWidth, MIN_ROW_HEIGHT), MAX_ROW_HEIGHT));
-  const numberStyle = [styles.number, { fontSize: Math.min(13, columnWidth * 0.63), lineHeight: rowHeight }];
+  const numberStyle = [styles.number, { fontSize: Math.min(13, columnWidth * 0.61), lineHeight: rowHeight }];
   const month = new Date(firstDay).getMonth();
   const cells = listGridDays(firstDay, 'month', getFirstWeekday()).map((day, index) => ({
     day,
@@ -59,9 +59,9 @@ export function YearMonth({ firstDay, today, busyDays, width, onPress }) {
         ))}
         <Svg width={width - 2 * padding} height={ROW_COUNT * rowHeight} style={styles.dots}>
           <Path
-            d={busyCells.map(({ centerX, top }) => `M${centerX} ${top + rowHeight * 0.9}h0.01`).join('')}
+            d={busyCells.map(({ centerX, top }) => `M${centerX} ${top + rowHeight * 0.86}h0.01`).join('')}
             stroke={colors.accentText}
-            strokeWidth={rowHeight * 0.16}
+            strokeWidth={rowHeight * 0.14}
             strokeLinecap="round"
           />
         </Svg>
