@@ -5,9 +5,9 @@ import { formatRepeat, formatUntilPart, getLastRuleDay } from './repeat';
 import { indexEventComponents, readSeries } from './series';
 import { cloneComponent } from '../icalendar/components';
 import { removeProperties, setProperties } from '../icalendar/properties';
-import { expandRule, MAX_WALL_TIME } from '../icalendar/ruleExpansion';
+import { expandRule } from '../icalendar/ruleExpansion';
 import { formatTimeProperty, setTime } from '../icalendar/times';
-import { DAY_MS, floorToUnit, SECOND_MS } from '../icalendar/wallTime';
+import { DAY_MS, floorToUnit, MAX_WALL_TIME, SECOND_MS } from '../icalendar/wallTime';
 
 const RECURRENCE_NAMES = ['RRULE', 'RDATE', 'EXDATE', 'EXRULE'];
 const MAX_ALIGNMENT_MS = 62 * DAY_MS;

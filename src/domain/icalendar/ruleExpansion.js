@@ -3,9 +3,8 @@
  * and never returns for a rule that matches no date. This one starts at the requested range and has a step limit.
  */
 import { addImpliedParts, createDayMatcher, getWeekStart } from './ruleDays';
-import { DAY_MS, floorToUnit, HOUR_MS, MINUTE_MS, SECOND_MS, WEEK_MS } from './wallTime';
+import { DAY_MS, floorToUnit, HOUR_MS, MAX_WALL_TIME, MINUTE_MS, SECOND_MS, WEEK_MS } from './wallTime';
 
-export const MAX_WALL_TIME = Date.UTC(9999, 0);
 export const MAX_INSTANCES_PER_DAY = 100;
 const MAX_STEP_COUNT = 100_000;
 

@@ -7,6 +7,8 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const WEEK_MS = 7 * DAY_MS;
+/** A year has four digits. */
+export const MAX_WALL_TIME = Date.UTC(10_000, 0) - SECOND_MS;
 
 // Also accepts the separators of ISO 8601 and omitted seconds, which some exporters write.
 const VALUE_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d)(?::?(\d\d))?(?:\.\d+)?)?(Z)?$/i;
@@ -28,7 +30,7 @@ export function parseWallTime(value) {
 }
 
 export function formatWallTime(wallTime, isDate = false) {
-  return new Date(wallTime)
+  return new Date(Math.min(wallTime, MAX_WALL_TIME))
     .toISOString()
     .replace(/[-:]/g, '')
     .slice(0, isDate ? 8 : 15);

@@ -34,6 +34,7 @@ function formatPeriod(view, day) {
 export function CalendarHeader({
   view,
   day,
+  newEventAction,
   onChangeView,
   onSelectDay,
   onStep,

@@ -180,6 +180,7 @@ describe('mailed changes', () => {
 
   test.each([
     ['the series', [], [true, true]],
+    ['an instance that ends after the year 9999', ['RECURRENCE-ID:99991231T235959Z'], [false, false]],
     ['a range', [`RECURRENCE-ID;RANGE=THISANDFUTURE:${formatUtcValue(START)}`], [true, true]],
     ['one occurrence', [`RECURRENCE-ID:${formatUtcValue(START + DAY_MS)}`], [false, true]],
   ])('the organizer cancels %s', async (_name, lines, expected) => {
