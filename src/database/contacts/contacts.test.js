@@ -1,12 +1,15 @@
-import { listContacts } from './contacts';
+import { listContactConversations, listContacts, searchContactsWithoutConversation } from './contacts';
 import { openAddressBook } from '../../../test/addressBook';
 import { buildNamedVCard } from '../../../test/objectTexts';
 import { createTestRuntime } from '../../../test/createTestRuntime';
+import { ADA } from '../../../test/factories';
 import { deleteObject } from '../collections/objects';
 import { getPeople } from '../correspondents';
 
 async function createContacts(...texts) {
-  const { runtime, database } = await createTestRuntime();
+  const { runtime, database, mailStore, syncMail } = await createTestRuntime();
+  mailStore.addMessage({ sender: ADA });
+  await syncMail();
   const { createContact } = await openAddressBook(runtime);
   return { database, ids: await Promise.all(texts.map(createContact)) };
 }
@@ -53,4 +56,25 @@ test('mail shows the name and the embedded photo of a contact until it is delete
   await database.write((connection) => deleteObject(connection, ids[0]));
 
   expect(await getPerson(database, 'ada@example.org')).toMatchObject({ name: '', photoUri: null });
+});
+
+test('finds the conversation with any address of a contact', async () => {
+  const { database, ids } = await createContacts(
+    buildNamedVCard('Ada', ['EMAIL:a@example.org', `EMAIL:${ADA.email}`]),
+  );
+
+  expect(await database.read((connection) => listContactConversations(connection, ids[0]))).toMatchObject([
+    { email: ADA.email },
+  ]);
+});
+
+test('mail search lists a contact only when no conversation stands for it', async () => {
+  const { database } = await createContacts(
+    buildNamedVCard('Ada', [`EMAIL:${ADA.email}`]),
+    buildNamedVCard('Adam'),
+  );
+
+  expect(
+    await database.read((connection) => searchContactsWithoutConversation(connection, 'ada', 5)),
+  ).toMatchObject([{ title: 'Adam' }]);
 });

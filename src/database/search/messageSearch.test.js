@@ -2,6 +2,7 @@ import { findMatchingMessageIds, searchMessages } from './messageSearch';
 import { searchPeople } from './peopleSearch';
 import { addTestAccount, createTestRuntime } from '../../../test/createTestRuntime';
 import { ADA, BEN, buildHeaders, CLEO, SAM } from '../../../test/factories';
+import { buildNamedVCard } from '../../../test/objectTexts';
 import { removeAccount } from '../../sync/accounts/removeAccount';
 import { storeLocalMessage } from '../messageStorage';
 
@@ -165,6 +166,14 @@ describe('people', () => {
     await receiveMessages({ sender: ADA });
     await receiveMessages({ sender: { ...ADA, name: 'Ada Lindqvist' } });
     expect(await findNames('lind')).toEqual(['Ada Lindqvist']);
+  });
+
+  test('finds a person by the name of their contact', async () => {
+    await receiveMessages({ sender: ADA });
+    await (
+      await openAddressBook(context.runtime)
+    ).createContact(buildNamedVCard('Mum', [`EMAIL:${ADA.email}`]));
+    expect(await findNames('mum')).toEqual(['Mum']);
   });
 
   test('omits a sender who has only spam', async () => {

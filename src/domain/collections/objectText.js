@@ -31,14 +31,17 @@ export function deriveUid(text) {
 
 const isUserContent = ([name]) => !SERVER_MANAGED_NAMES.has(name);
 
-function canonicalizeProperty([name, parameters, , ...values]) {
+function canonicalizeValue(type, value) {
+  if (type === 'recur') return Object.entries(value).sort();
+  return type === 'duration' ? ICAL.Duration.fromString(value).toSeconds() : value;
+}
+
+function canonicalizeProperty([name, parameters, type, ...values]) {
   const canonicalParameters = Object.entries(parameters)
     .filter(isUserContent)
     .map(([key, value]) => `${key}=${String(value).toLowerCase().split(',').sort()}`);
   // Servers differ in what they escape, and pad structured values with empty components.
-  const canonicalValues = values.map((value) =>
-    value?.constructor === Object ? Object.entries(value).sort() : value,
-  );
+  const canonicalValues = values.map((value) => canonicalizeValue(type, value));
   return `${name};${canonicalParameters.sort()}:${String(canonicalValues).replace(/\\|,+$/g, '')}`;
 }
 

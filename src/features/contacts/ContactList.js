@@ -14,6 +14,7 @@ import { SectionTitle } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
+import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { SIZES, SPACING } from '../../ui/tokens';
@@ -91,20 +92,22 @@ export function ContactList({ filter: { collectionId, query }, openId, onOpen, t
     ) : null;
   return (
     <>
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        ListEmptyComponent={<ContactListPlaceholder query={contactsQuery} isSearching={query !== ''} />}
-        ListFooterComponent={footer}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={() => Keyboard.dismiss()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
-        contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom: bottomInset }}
-      />
+      <PausedWhileCovered>
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          renderItem={renderItem}
+          ListEmptyComponent={<ContactListPlaceholder query={contactsQuery} isSearching={query !== ''} />}
+          ListFooterComponent={footer}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
+          contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom: bottomInset }}
+        />
+      </PausedWhileCovered>
       {query === '' && contacts?.length >= MIN_INDEXED_CONTACT_COUNT && (
         <SectionIndex letters={letters} top={topInset} bottom={bottomInset} onSelect={scrollToSection} />
       )}

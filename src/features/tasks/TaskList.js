@@ -13,6 +13,7 @@ import { SectionTitle } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
+import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
@@ -90,22 +91,24 @@ export function TaskList({ list, header, topInset }) {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<TaskListPlaceholder list={list} />}
-      onEndReached={list.loadNextPage}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => Keyboard.dismiss()}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
-      contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom }}
-    />
+    <PausedWhileCovered>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<TaskListPlaceholder list={list} />}
+        onEndReached={list.loadNextPage}
+        onEndReachedThreshold={2}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom }}
+      />
+    </PausedWhileCovered>
   );
 }
 
