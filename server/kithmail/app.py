@@ -1,4 +1,4 @@
-from flask import Flask
+from flask import Flask, Response
 from flask_cors import CORS
 
 from kithmail.api import init_api
@@ -22,6 +22,12 @@ ENGINE_OPTIONS = {
 }
 
 
+def forbid_caching(response: Response) -> Response:
+    """Keep iOS from writing a response to its URL cache, together with the credentials in the request."""
+    response.cache_control.no_store = True
+    return response
+
+
 def create_app(settings: Settings | None = None, resolver: Resolver | None = None) -> Flask:
     """Create the application. Without `settings`, they are read from the environment."""
     settings = settings or load_settings()
@@ -33,6 +39,7 @@ def create_app(settings: Settings | None = None, resolver: Resolver | None = Non
         MAX_CONTENT_LENGTH=MAX_ATTACHMENT_BYTES + MAX_FORM_FIELD_BYTES,
     )
     init_request_logs(app)
+    app.after_request(forbid_caching)
     db.init_app(app)
     init_redis(app, settings)
     init_rate_limits(app, settings)
