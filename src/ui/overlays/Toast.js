@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,17 +9,30 @@ import { ColorSchemeContext } from '../theme';
 import { FLOATING_SHADOW, PALETTES, RADII, SIZES, SPACING } from '../tokens';
 
 const VISIBLE_DURATION_MS = 5000;
+const SCREEN_READER_DURATION_MS = 30_000;
+
+/** With a screen reader, reaching the action takes many gestures. */
+function useVisibleDuration(hasAction) {
+  const [hasScreenReader, setHasScreenReader] = useState(false);
+  useEffect(() => {
+    // A browser cannot detect a screen reader, so react-native-web always reports one.
+    if (Platform.OS === 'web') return;
+    AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) => isEnabled && setHasScreenReader(true));
+  }, []);
+  return hasAction && hasScreenReader ? SCREEN_READER_DURATION_MS : VISIBLE_DURATION_MS;
+}
 
 /** A short notice above the tab bar. It is dark in both color schemes. */
 export function Toast({ toast, onHide }) {
   const bottom = useSafeAreaInsets().bottom + SIZES.tabBar + SPACING.xl + SPACING.md;
   const { message, action } = toast;
+  const durationMs = useVisibleDuration(Boolean(action));
 
+  useEffect(() => AccessibilityInfo.announceForAccessibility(toast.message), [toast]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onHide, VISIBLE_DURATION_MS);
+    const timer = setTimeout(onHide, durationMs);
     return () => clearTimeout(timer);
-  }, [toast, onHide]);
+  }, [toast, onHide, durationMs]);
 
   function runAction() {
     onHide();

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { describeError } from '../../i18n/describeError';
 
-export const useOverlayStore = create(() => ({ menu: null, dialog: null, toast: null }));
+export const useOverlayStore = create(() => ({ menu: null, dialog: null, toast: null, modalKey: 0 }));
 
 /**
  * Opens a menu: at the position of `event` in a wide layout, else in a sheet. Falsy items are skipped.
@@ -12,6 +12,8 @@ export const useOverlayStore = create(() => ({ menu: null, dialog: null, toast: 
  *   onPress: () => void}[]}} menu
  */
 export function showMenu({ title, items, event }) {
+  // A menu whose items loaded late must not replace a question.
+  if (useOverlayStore.getState().dialog) return;
   const { pageX, pageY } = event?.nativeEvent ?? {};
   const anchor = pageX ? { x: pageX, y: pageY } : null;
   useOverlayStore.setState({ menu: { title, items: items.filter(Boolean), anchor } });
