@@ -13,20 +13,20 @@ import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { getSharedRuntime, startForegroundTasks } from './sync/runtime';
 import { ErrorState } from './ui/EmptyState';
+import { ErrorBoundary } from './ui/ErrorBoundary';
 import { OverlayHost } from './ui/overlays/OverlayHost';
 import { ColorSchemeContext } from './ui/theme';
 import { PALETTES } from './ui/tokens';
 
-function ThemedWindow({ appearance = 'system', children }) {
+function ThemedWindow({ services, appearance = 'system', children }) {
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  const backgroundColor = PALETTES[colorScheme].background;
+  useEffect(() => void services.setWindowColor?.(backgroundColor), [backgroundColor, services]);
   return (
     <ColorSchemeContext value={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <SafeAreaView
-        edges={['left', 'right']}
-        style={[styles.window, { backgroundColor: PALETTES[colorScheme].background }]}
-      >
+      <SafeAreaView edges={['left', 'right']} style={[styles.window, { backgroundColor }]}>
         {children}
         <OverlayHost />
       </SafeAreaView>
@@ -45,8 +45,10 @@ function RunningApp() {
   useEffect(() => (isInForeground ? startForegroundTasks(runtime) : undefined), [isInForeground, runtime]);
 
   return (
-    <ThemedWindow appearance={appearance}>
-      <RootNavigator />
+    <ThemedWindow services={runtime.services} appearance={appearance}>
+      <ErrorBoundary onError={runtime.services.hideSplashScreen}>
+        <RootNavigator />
+      </ErrorBoundary>
     </ThemedWindow>
   );
 }
@@ -61,7 +63,16 @@ function RuntimeLoader({ services }) {
     queryFn: () => getSharedRuntime(services),
     structuralSharing: false,
   });
-  if (!runtime) return <ThemedWindow>{error && <ErrorState error={error} onRetry={refetch} />}</ThemedWindow>;
+  useEffect(() => {
+    if (error) services.hideSplashScreen?.();
+  }, [error, services]);
+  if (!runtime) {
+    return (
+      <ThemedWindow services={services}>
+        {error && <ErrorState error={error} onRetry={refetch} />}
+      </ThemedWindow>
+    );
+  }
   return (
     <RuntimeContext value={runtime}>
       <RunningApp />

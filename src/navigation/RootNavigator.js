@@ -1,13 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ONBOARDING_SCREENS, SECTIONS, STACK_SCREENS } from './routes';
 import { SectionTabBar } from './SectionTabBar';
 import { useAccounts } from '../features/accounts/useAccounts';
 import { useMailtoLinks } from '../features/composer/useMailtoLinks';
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
+import { useRuntime } from '../features/runtime/RuntimeContext';
 import { ErrorState } from '../ui/EmptyState';
 import { TabBarOverlapContext } from '../ui/layout';
 import { useColors } from '../ui/theme';
@@ -17,6 +19,11 @@ const Tabs = createBottomTabNavigator();
 
 // On the web a card grows with its content unless it has `flex: 1`, and a list would render every row.
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// Unlike the option `animation: 'fade'`, this keeps the direction of the iOS back gesture.
+const REDUCED_MOTION_OPTIONS = {
+  ...STACK_OPTIONS,
+  cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter,
+};
 const DOCUMENT_TITLE = { formatter: () => 'Kithmail' };
 
 function SectionTabs() {
@@ -39,13 +46,18 @@ export function RootNavigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
-  const { data: accounts, error, refetch } = useAccounts();
+  const { data: accounts, error, isPending, refetch } = useAccounts();
+  const isMotionReduced = useReducedMotion();
+  const { hideSplashScreen } = useRuntime().services;
+  useEffect(() => {
+    if (!isPending) hideSplashScreen?.();
+  }, [hideSplashScreen, isPending]);
   if (!accounts) return error && <ErrorState error={error} onRetry={refetch} />;
 
   const screens = accounts.length === 0 ? ONBOARDING_SCREENS : { Sections: SectionTabs, ...STACK_SCREENS };
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : STACK_OPTIONS}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

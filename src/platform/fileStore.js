@@ -12,8 +12,8 @@ function validatePath(path) {
 }
 
 /**
- * Builds `services.files` on a platform's driver. Paths are relative: those below `drafts/` are durable, and the
- * system may evict the others. A write creates the parent directories and replaces an existing file.
+ * Builds `services.files` on a platform's driver. Paths are relative: those below `drafts/` and `backup/` are
+ * durable, and the system may evict the others. A write creates the parent directories and replaces an existing file.
  */
 export function createFileStore(driver) {
   let temporaryFileCount = 0;

@@ -2,6 +2,7 @@ import { createSerialTask } from './serialTask';
 
 /** Each step is `(runtime) => Promise`. They run in this order, because the system can end the task early. */
 const BACKGROUND_STEPS = {
+  refreshConnectivity: ({ services }) => services.connectivity.refreshState(),
   // Concurrent, so that a large upload does not delay new mail.
   exchangeMail: ({ mailSync, outbox }) =>
     Promise.all([mailSync.refreshAllAccounts(), outbox.sendDueItems({ shouldRetryEarly: true })]),

@@ -3,6 +3,7 @@ import { startBackgroundScheduling } from './backgroundSync';
 import { createReminderScheduler, startReminderScheduling } from './calendar/reminders';
 import { createCollectionSync } from './collections/collectionSync';
 import { startForegroundCollectionSync } from './collections/foregroundCollectionSync';
+import { createBackupUpdater, startDeviceBackup } from './deviceBackup';
 import { createDraftSync } from './drafts/draftSync';
 import { startForegroundDraftSync } from './drafts/foregroundDraftSync';
 import { createEventEmitter } from './eventEmitter';
@@ -21,6 +22,7 @@ import { applyLanguage } from '../i18n';
 
 /** Each starts timers or subscriptions, and returns the function that stops them. */
 const FOREGROUND_TASKS = [
+  startDeviceBackup,
   resumeAccountRemovals,
   startForegroundNotifications,
   startBackgroundScheduling,
@@ -40,6 +42,8 @@ export async function createRuntime(services) {
   const updateLanguage = ({ language }) => applyLanguage(language, services.getDeviceLocale());
   updateLanguage(settings.getState());
   settings.subscribe(updateLanguage);
+  // Android changes its language and clock format without restarting the app.
+  services.lifecycle.subscribe(() => updateLanguage(settings.getState()));
 
   const database = await openDatabase(await services.openDatabaseDriver());
   const runtime = { services, settings, database, events: createEventEmitter() };
@@ -51,6 +55,7 @@ export async function createRuntime(services) {
   runtime.draftSync = createDraftSync(runtime);
   runtime.collectionSync = createCollectionSync(runtime);
   runtime.scheduleReminders = createReminderScheduler(runtime);
+  runtime.updateBackup = createBackupUpdater(runtime);
   return runtime;
 }
 

@@ -22,6 +22,7 @@ export function Page({ title, onBack, actions, belowHeader, scrollViewRef, child
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         <View style={[styles.content, { paddingTop: headerHeight + SPACING.sm, paddingBottom }]}>

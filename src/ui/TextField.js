@@ -27,6 +27,7 @@ export function TextField({ label, error, hint, trailing, onBlur, style, ...inpu
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}

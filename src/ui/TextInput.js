@@ -11,6 +11,8 @@ export function TextInput({ style, ...inputProps }) {
     <NativeTextInput
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accentText}
+      // In landscape, Android would cover the screen with its own editor.
+      disableFullscreenUI
       keyboardAppearance={colorScheme}
       style={[styles.input, { color: colors.text }, style]}
       {...inputProps}

@@ -78,12 +78,18 @@ export function createNodeServices(overrides) {
       firstWeekday: 1,
     }),
     openDatabaseDriver: async () => driver,
-    connectivity: { isOnline: online.getValue, setOnline: online.setValue, subscribe: online.subscribe },
+    connectivity: {
+      isOnline: online.getValue,
+      setOnline: online.setValue,
+      refreshState: async () => {},
+      subscribe: online.subscribe,
+    },
     incomingLinks: createIncomingLinks(),
     lifecycle: {
       isInForeground: foreground.getValue,
       setInForeground: foreground.setValue,
       subscribe: foreground.subscribe,
+      delaySuspension: (task) => task(),
     },
     ...overrides,
   };

@@ -1,4 +1,5 @@
 import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_BACKUP } from './createBackup';
 import { CREATE_CALENDAR } from './createCalendar';
 import { CREATE_COLLECTIONS } from './createCollections';
 import { CREATE_IMAGE_PERMISSIONS } from './createImagePermissions';
@@ -19,4 +20,5 @@ export const MIGRATIONS = [
   CREATE_COLLECTIONS,
   CREATE_TASKS_AND_CONTACTS,
   CREATE_CALENDAR,
+  CREATE_BACKUP,
 ];

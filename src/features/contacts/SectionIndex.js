@@ -45,7 +45,8 @@ export function SectionIndex({ letters, top, bottom, onSelect }) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // role="slider" lacks the trait that lets VoiceOver change the value.
+          accessibilityRole="adjustable"
           aria-label={t('sectionIndex')}
           aria-valuemin={0}
           aria-valuemax={letters.length - 1}

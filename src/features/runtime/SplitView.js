@@ -45,7 +45,8 @@ export function SplitView({ list, detail }) {
           <GestureDetector gesture={resizeGesture}>
             <View
               accessible
-              role="slider"
+              // role="slider" lacks the trait that lets VoiceOver change the value.
+              accessibilityRole="adjustable"
               aria-label={t('listWidth')}
               aria-valuenow={width}
               accessibilityActions={Object.keys(ACCESSIBILITY_STEPS).map((name) => ({ name }))}

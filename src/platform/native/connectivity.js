@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function createConnectivity() {
   // By default NetInfo probes a third party's URL.
@@ -13,7 +14,11 @@ export function createConnectivity() {
     listeners.forEach((listener) => listener(isOnline));
   });
 
+  // iOS reports no change that happens while the app is suspended.
+  AppState.addEventListener('change', (state) => state === 'active' && refresh());
+
   return {
+    refreshState: refresh,
     isOnline: () => isOnline,
     subscribe(listener) {
       listeners.add(listener);

@@ -1,3 +1,4 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Platform } from 'react-native';
 
 import { applyAppearance } from './appearance';
@@ -11,6 +12,7 @@ import { lifecycle } from './lifecycle';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { secretStore } from './secretStore';
+import { retainSplashScreen } from './splashScreen';
 import { createServices } from '../createServices';
 import { createFileStore } from '../fileStore';
 
@@ -20,6 +22,8 @@ export function createNativeServices() {
     backgroundTask,
     connectivity: createConnectivity(),
     files: createFileStore(fileDriver),
+    hasDeviceBackup: true,
+    hideSplashScreen: retainSplashScreen(),
     incomingLinks: createIncomingLinks(),
     HtmlView,
     PdfView: Platform.OS === 'ios' ? PdfView : undefined,
@@ -27,5 +31,7 @@ export function createNativeServices() {
     notifications: createNotifications(),
     openDatabaseDriver,
     secretStore,
+    // The window shows behind the app during a rotation.
+    setWindowColor: setBackgroundColorAsync,
   });
 }

@@ -1,16 +1,16 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { getRootDirectory } from './directories';
 import { BINARY_MIME } from '../../domain/content/attachments';
 import { pickAssets } from '../documentPicker';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
-const getRoot = (path) => (path.split('/')[0] === 'drafts' ? Paths.document : Paths.cache);
-export const getFile = (path) => new File(getRoot(path), path);
-const getDirectory = (path) => new Directory(getRoot(path), path);
+export const getFile = (path) => new File(getRootDirectory(path), path);
+const getDirectory = (path) => new Directory(getRootDirectory(path), path);
 
 function prepareDestination(path) {
   const file = getFile(path);

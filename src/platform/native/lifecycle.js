@@ -1,9 +1,22 @@
 import { AppState } from 'react-native';
 
+import { systemIntegration } from './systemIntegration';
+
 export const lifecycle = {
   isInForeground: () => AppState.currentState !== 'background',
+
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', listener);
     return () => subscription.remove();
+  },
+
+  /** Runs `task`, during which iOS grants about 30 seconds in the background instead of about 5. */
+  async delaySuspension(task) {
+    const taskId = await systemIntegration?.beginBackgroundTask();
+    try {
+      return await task();
+    } finally {
+      await systemIntegration?.endBackgroundTask(taskId);
+    }
   },
 };

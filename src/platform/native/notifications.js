@@ -30,6 +30,8 @@ import { Linking, Platform } from 'react-native';
  * @property {number} [time] When a scheduled notification is due, in epoch milliseconds.
  */
 
+const MIN_DELAY_MS = 2000;
+
 function convertPermission({ granted, canAskAgain, status }) {
   if (status === 'granted') return 'granted';
   // Android 13 reports the status "denied" before the first request too.
@@ -50,6 +52,35 @@ function convertRequests(requests) {
       .filter(({ content }) => content.data?.target)
       .map(({ identifier, content: { title, body, data } }) => ({ id: identifier, title, body, ...data }))
   );
+}
+
+function showNotification(notification) {
+  return submitRequest(notification, { channelId: notification.channel });
+}
+
+function scheduleNotification(notification) {
+  const { time, channel } = notification;
+  // iOS rounds the time down to a second, and throws when the result has passed.
+  if (time < Date.now() + MIN_DELAY_MS) return showNotification(notification);
+  return submitRequest(notification, {
+    type: SchedulableTriggerInputTypes.DATE,
+    date: time,
+    channelId: channel,
+  });
+}
+
+async function listScheduled() {
+  return convertRequests(await getAllScheduledNotificationsAsync());
+}
+
+/**
+ * Android cancels an app's alarms at a force stop and when the exact alarm permission is revoked, while the
+ * library still lists them. An alarm that was set without the permission also stays inexact.
+ */
+async function renewAlarms() {
+  for (const notification of await listScheduled()) {
+    if (notification.time > Date.now() + MIN_DELAY_MS) await scheduleNotification(notification);
+  }
 }
 
 async function createChannels(names) {
@@ -78,13 +109,16 @@ function subscribeToTaps(listener) {
   return () => subscription.remove();
 }
 
-function openExactAlarmSettings() {
-  return startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+async function openExactAlarmSettings() {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
     data: `package:${Constants.expoConfig.android.package}`,
   });
+  await renewAlarms();
 }
 
 export function createNotifications() {
+  let needsAlarmRenewal = Platform.OS === 'android';
+
   // Without a handler, a notification that is due while the app is open is dropped.
   setNotificationHandler({
     handleNotification: async () => ({
@@ -103,17 +137,16 @@ export function createNotifications() {
     openExactAlarmSettings:
       Platform.OS === 'android' && Platform.Version >= 31 ? openExactAlarmSettings : null,
     createChannels,
-    showNotification: (notification) => submitRequest(notification, { channelId: notification.channel }),
+    showNotification,
     listPresented: async () =>
       convertRequests((await getPresentedNotificationsAsync()).map(({ request }) => request)),
     dismissNotification: dismissNotificationAsync,
-    scheduleNotification: (notification) =>
-      submitRequest(notification, {
-        type: SchedulableTriggerInputTypes.DATE,
-        date: notification.time,
-        channelId: notification.channel,
-      }),
-    listScheduled: async () => convertRequests(await getAllScheduledNotificationsAsync()),
+    scheduleNotification,
+    async listScheduled() {
+      if (needsAlarmRenewal) await renewAlarms();
+      needsAlarmRenewal = false;
+      return listScheduled();
+    },
     cancelScheduled: cancelScheduledNotificationAsync,
     setBadgeCount,
     subscribeToTaps,

@@ -16,6 +16,12 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const TARGET = { kind: 'conversation', conversationId: 7 };
+const REMINDER = { id: 'a', channel: 'reminders', title: 'Review', body: '', target: TARGET, time: 5000 };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Date, 'now').mockReturnValue(0);
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -30,12 +36,31 @@ test('reports and then clears the tap that started the app', () => {
 
 test('lists a scheduled notification as it was submitted', async () => {
   const notifications = createNotifications();
-  const reminder = { id: 'a', channel: 'reminders', title: 'Review', body: '', target: TARGET, time: 5000 };
-  await notifications.scheduleNotification(reminder);
+  await notifications.scheduleNotification(REMINDER);
   const [request] = expoNotifications.scheduleNotificationAsync.mock.lastCall;
   expoNotifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
   expect(request.trigger).toEqual({ type: 'date', date: 5000, channelId: 'reminders' });
-  expect(await notifications.listScheduled()).toEqual([reminder]);
+  expect(await notifications.listScheduled()).toEqual([REMINDER]);
+});
+
+test('shows a reminder at once when it became due while it was being scheduled', async () => {
+  Date.now.mockReturnValue(REMINDER.time);
+  await createNotifications().scheduleNotification(REMINDER);
+  expect(expoNotifications.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({
+    channelId: 'reminders',
+  });
+});
+
+test('sets the alarms of an earlier process again, once and only on Android', async () => {
+  await createNotifications().scheduleNotification(REMINDER);
+  const [request] = expoNotifications.scheduleNotificationAsync.mock.lastCall;
+  expoNotifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
+  const notifications = createNotifications();
+  await notifications.listScheduled();
+  await notifications.listScheduled();
+  expect(expoNotifications.scheduleNotificationAsync.mock.calls.slice(1)).toEqual(
+    Platform.select({ ios: [], android: [[request]] }),
+  );
 });
 
 test.each([

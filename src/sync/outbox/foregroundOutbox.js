@@ -46,6 +46,6 @@ export function startForegroundOutbox({ database, mailSync, outbox, services }) 
     clearTimers();
     stopFunctions.forEach((stop) => stop());
     // A phone runs no timer in the background, so a message would wait for the next background fetch.
-    if (!services.lifecycle.isInForeground()) sendBeforeSuspension();
+    if (!services.lifecycle.isInForeground()) services.lifecycle.delaySuspension(sendBeforeSuspension);
   };
 }
