@@ -86,7 +86,7 @@ test('a sender is added in one step, and mail shows the name of the contact', as
   await stack.deliver(imapAccount);
   await addImapAccount(page, imapAccount);
   await openConversation(page, 'Alex Rivera');
-  await page.getByTestId('conversation-title').click();
+  await page.getByTestId('open-details').click();
 
   await page.getByRole('button', { name: 'Add Alex Rivera to contacts' }).click();
   await page.getByRole('button', { name: 'View', exact: true }).click();

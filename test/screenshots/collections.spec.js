@@ -87,7 +87,7 @@ test.describe('with demo data', () => {
   test('tasks and conversation details', async ({ page, capture }) => {
     await openSection(page, 'Mail');
     await openConversation(page, 'Inês Carvalho');
-    await page.getByTestId('conversation-title').click();
+    await page.getByTestId('open-details').click();
     await page.getByRole('button', { name: /^(New task|Neue Aufgabe)$/ }).click();
     await page.getByRole('textbox').first().fill('Confirm the print run');
     await capture('task-editor');

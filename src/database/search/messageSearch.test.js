@@ -1,5 +1,6 @@
 import { findMatchingMessageIds, searchMessages } from './messageSearch';
 import { searchPeople } from './peopleSearch';
+import { openAddressBook } from '../../../test/addressBook';
 import { addTestAccount, createTestRuntime } from '../../../test/createTestRuntime';
 import { ADA, BEN, buildHeaders, CLEO, SAM } from '../../../test/factories';
 import { buildNamedVCard } from '../../../test/objectTexts';
@@ -170,9 +171,8 @@ describe('people', () => {
 
   test('finds a person by the name of their contact', async () => {
     await receiveMessages({ sender: ADA });
-    await (
-      await openAddressBook(context.runtime)
-    ).createContact(buildNamedVCard('Mum', [`EMAIL:${ADA.email}`]));
+    const { createContact } = await openAddressBook(context.runtime);
+    await createContact(buildNamedVCard('Mum', [`EMAIL:${ADA.email}`]));
     expect(await findNames('mum')).toEqual(['Mum']);
   });
 

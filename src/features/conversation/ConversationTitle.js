@@ -33,7 +33,7 @@ export function ConversationTitle({ conversation, visibility }) {
           navigation.navigate('ConversationDetails', { conversationId: conversation.id, visibility })
         }
         style={styles.content}
-        testID="conversation-title"
+        testID="open-details"
       >
         <ConversationAvatar conversation={conversation} size={42} />
         <View style={styles.texts}>
