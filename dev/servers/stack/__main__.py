@@ -30,7 +30,7 @@ def select_ports(first_port: int | None) -> Ports:
     for port in astuple(ports):
         if not is_port_free(port):
             raise click.ClickException(
-                f"Port {port} is in use. Set KITHMAIL_PORT to the first of 14 free ports."
+                f"Port {port} is in use. Set KITHMAIL_PORT to the first of 16 free ports."
             )
     return ports
 

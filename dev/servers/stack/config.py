@@ -29,6 +29,9 @@ class Ports:
     lmtp: int
     vendor_stand_in: int
     closed: int
+    #: The gateway may connect to these two. The benchmarks serve delaying proxies on them.
+    imap_proxy: int
+    smtp_proxy: int
 
     @classmethod
     def from_first(cls, first_port: int) -> Self:
