@@ -28,12 +28,14 @@ export function createReminderScheduler({ database, services: { notifications } 
   return createSerialTask(async () => {
     // iOS refuses to schedule without the permission.
     if ((await notifications.getPermission()) !== 'granted') return;
+    // Listed before the clock is read, so that a reminder that fires during this run is not scheduled again.
+    const scheduledNotifications = await notifications.listScheduled();
     const now = Date.now();
     const reminders = await database.read((connection) => listReminders(connection, now, MAX_REMINDER_COUNT));
     const missingById = new Map(
       reminders.map(buildNotification).map((notification) => [notification.id, notification]),
     );
-    for (const { id, channel, title, body, time } of await notifications.listScheduled()) {
+    for (const { id, channel, title, body, time } of scheduledNotifications) {
       const expected = missingById.get(id);
       if (expected?.title === title && expected.body === body) missingById.delete(id);
       // Without exact alarms Android delivers late, so an overdue reminder can still be waiting.

@@ -105,6 +105,18 @@ test.each([
   expect(await notifications.listScheduled()).toEqual([]);
 });
 
+test('a reminder that fires during rescheduling is not scheduled again', async () => {
+  const { database, notifications, storeEvent, scheduleTimes } = await createContext();
+  await storeEvent();
+  await scheduleTimes();
+  const [{ id }] = await notifications.listScheduled();
+
+  // Holds the database until the scheduler waits for it. Delivery removes a notification from the schedule.
+  database.read(() => new Promise(setImmediate).then(() => notifications.cancelScheduled(id)));
+
+  expect(await scheduleTimes()).toEqual([]);
+});
+
 test('the background task refills the reminders', async () => {
   const { runtime, notifications, storeEvent } = await createContext();
   const objectId = await storeEvent();

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { EventBlock, OverflowBlock } from './EventBlock';
@@ -70,26 +70,30 @@ function DayColumn({ day, occurrences, width, onOpenDay, onOpenEvent, onCreateEv
   );
 }
 
+/** Starts in the morning, or later if the current time would be out of view. */
+function getInitialOffset(showsToday) {
+  const hour = showsToday ? Math.max(MORNING_HOUR, moment().hour() - VISIBLE_HOUR_COUNT) : MORNING_HOUR;
+  return { x: 0, y: hour * HOUR_HEIGHT };
+}
+
 export function TimeGrid({ occurrencesByDay, today, columnWidth, ...handlers }) {
   const styles = useStyles();
   const scrollViewRef = useRef(null);
-  const hasScrolledRef = useRef(false);
   const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
   const todayIndex = [...occurrencesByDay.keys()].indexOf(today);
+  const [initialOffset] = useState(() => getInitialOffset(todayIndex !== -1));
 
-  function scrollToInitialHour() {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    const hour =
-      todayIndex === -1 ? MORNING_HOUR : Math.max(MORNING_HOUR, moment().hour() - VISIBLE_HOUR_COUNT);
-    scrollViewRef.current.scrollTo({ y: hour * HOUR_HEIGHT, animated: false });
-  }
+  // The web ignores `contentOffset`.
+  useLayoutEffect(
+    () => void scrollViewRef.current.scrollTo({ ...initialOffset, animated: false }),
+    [initialOffset],
+  );
 
   return (
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
-      onContentSizeChange={scrollToInitialHour}
+      contentOffset={initialOffset}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={styles.columns}>
