@@ -45,8 +45,12 @@ export class FakeCollectionStore {
     return { name, etag };
   }
 
+  listObjects(collectionId) {
+    return [...this.#getObjects(collectionId).values()];
+  }
+
   listTexts(collectionId) {
-    return [...this.#getObjects(collectionId).values()].map(({ text }) => text);
+    return this.listObjects(collectionId).map(({ text }) => text);
   }
 
   listCollections() {
@@ -54,7 +58,7 @@ export class FakeCollectionStore {
   }
 
   syncCollection({ collectionId }) {
-    const versions = [...this.#getObjects(collectionId).values()].map(({ name, etag }) => ({ name, etag }));
+    const versions = this.listObjects(collectionId).map(({ name, etag }) => ({ name, etag }));
     return { syncToken: null, isFullListing: true, versions, deletedNames: [] };
   }
 

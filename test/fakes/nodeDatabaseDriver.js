@@ -4,6 +4,11 @@ import Database from 'better-sqlite3';
 export function openNodeDatabaseDriver(filename = ':memory:') {
   const database = new Database(filename);
   database.pragma('journal_mode = WAL');
+  return createNodeDatabaseDriver(database);
+}
+
+/** @param {Database} database An open better-sqlite3 connection. */
+export function createNodeDatabaseDriver(database) {
   // Every number is bound as REAL, as on iOS. Android and the browser bind an integer as INTEGER.
   return {
     execute: async (script) => void database.exec(script),
