@@ -38,9 +38,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 // The text of this input is the editor's markup.
 jest.mock('react-native-enriched-html', () => {
   const { TextInput } = jest.requireActual('react-native');
-  function EnrichedTextInput({ accessibilityLabel, defaultValue, onFocus, onChangeHtml }) {
+  function EnrichedTextInput({ ref, accessibilityLabel, defaultValue, onFocus, onChangeHtml }) {
     const reportHtml = (value) => onChangeHtml({ nativeEvent: { value } });
-    return <TextInput {...{ accessibilityLabel, defaultValue, onFocus }} onChangeText={reportHtml} />;
+    return <TextInput {...{ ref, accessibilityLabel, defaultValue, onFocus }} onChangeText={reportHtml} />;
   }
   return { EnrichedTextInput };
 });

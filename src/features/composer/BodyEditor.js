@@ -76,6 +76,8 @@ export function BodyEditor({ initialLines, minHeight, onChangeLines, ...editorPr
         defaultValue={defaultValue}
         scrollEnabled={false}
         mentionIndicators={NO_MENTION_INDICATORS}
+        // The page would treat an unhandled tap as one outside the inputs, and hide the keyboard.
+        onStartShouldSetResponder={() => true}
         onFocus={() => {
           isEditedRef.current = true;
         }}

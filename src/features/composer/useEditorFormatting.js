@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 
 /** Connects a toolbar to the BodyEditor that receives the returned `editorProps`. */
 export function useEditorFormatting() {
@@ -6,6 +7,10 @@ export function useEditorFormatting() {
   const selectionRef = useRef({ start: 0, end: 0, text: '' });
   const linkRef = useRef(null);
   const [formatStates, setFormatStates] = useState({});
+  const navigation = useNavigation();
+
+  // The navigator hides the keyboard only for a TextInput, which the editor is not.
+  useEffect(() => navigation.addListener('blur', () => editorRef.current?.blur()), [navigation]);
 
   const editorProps = {
     ref: editorRef,

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { buildDraft } from '../../../test/drafts';
@@ -152,6 +153,16 @@ describe('Composer', () => {
         { snippet: 'Unfinished', content: { to: [{ email: 'half' }] } },
       ]),
     );
+  });
+
+  test('hides the keyboard of the body editor when it closes', async () => {
+    await openMailtoUrl('mailto:');
+    TextInput.prototype.blur.mockClear();
+
+    await pressButton('Back');
+
+    const blurredLabels = TextInput.prototype.blur.mock.contexts.map(({ props }) => props.accessibilityLabel);
+    expect(blurredLabels).toContain('Message');
   });
 
   test('deletes the draft after Discard is confirmed', async () => {

@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { ANIMATION_DURATION_MS, SPACING, TYPOGRAPHY } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useRuntime } from '../runtime/RuntimeContext';
 
 const TEXT_HEIGHT = TYPOGRAPHY.body.lineHeight + TYPOGRAPHY.preview.lineHeight;
 const INDEX_STEPS = { moveUp: -1, moveDown: 1 };
@@ -22,6 +23,7 @@ function FolderRow({ folder, index, folderCount, rowHeight, orderedIds, onOpen, 
   const { t } = useTranslation('folders');
   const styles = useStyles();
   const { surface, selected } = useColors();
+  const { playImpact } = useRuntime().services.haptics;
   const { id, name, rules } = folder;
   const dragTop = useSharedValue(null);
   const ruleCount = t('ruleCount', { count: rules.length });
@@ -35,6 +37,7 @@ function FolderRow({ folder, index, folderCount, rowHeight, orderedIds, onOpen, 
       if (orderedIds.get()[targetIndex] === id) return;
       const otherIds = orderedIds.get().filter((otherId) => otherId !== id);
       orderedIds.set([...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)]);
+      scheduleOnRN(playImpact);
     })
     .onEnd(() => {
       const targetIndex = orderedIds.get().indexOf(id);

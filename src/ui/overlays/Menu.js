@@ -1,5 +1,6 @@
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from './ModalLayer';
 import { Sheet } from './Sheet';
@@ -43,15 +44,16 @@ function MenuItem({ item, onPress }) {
 }
 
 /** Opens the popover from `anchor` toward the larger part of the window. */
-function computePopoverPosition({ x, y }, { width, height }) {
-  const left = Math.min(x, width - POPOVER_WIDTH - SIZES.gutter);
-  if (y < height / 2) return { left, top: y, maxHeight: height - y - SPACING.xl };
-  return { left, bottom: height - y, maxHeight: y - SPACING.xl };
+function computePopoverPosition({ x, y }, { width, height }, insets) {
+  const left = Math.min(x, width - insets.right - POPOVER_WIDTH - SIZES.gutter);
+  if (y < height / 2) return { left, top: y, maxHeight: height - y - insets.bottom - SPACING.xl };
+  return { left, bottom: height - y, maxHeight: y - insets.top - SPACING.xl };
 }
 
 export function Menu({ title, items, anchor, onFinish }) {
   const styles = useStyles();
   const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   const { layerProps, chooseValue } = useModalChoice(onFinish);
   const list = (
@@ -72,7 +74,7 @@ export function Menu({ title, items, anchor, onFinish }) {
   return (
     <ModalLayer label={title} isDimmed={false} {...layerProps}>
       <ScrollView
-        style={[styles.popover, computePopoverPosition(anchor, windowSize)]}
+        style={[styles.popover, computePopoverPosition(anchor, windowSize, insets)]}
         contentContainerStyle={styles.popoverContent}
       >
         {list}
