@@ -20,6 +20,15 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
   except: [layer, ...allowedLayers].map((directory) => `./${directory}`),
 }));
 
+/** Node and browsers have these, so no test would fail. */
+const HERMES_MISSING_PROPERTIES = [
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { property: 'formatRange' },
+  { property: 'toSorted' },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   globalIgnores([
     'server/',
@@ -61,7 +70,10 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: ['src/platform/web/**'],
-    rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'] },
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto'],
+      'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
+    },
   },
   {
     files: ['*.config.js', 'bench/**', 'dev/**', 'plugins/**', 'scripts/**', 'test/**', '**/*.test.js'],
