@@ -97,6 +97,7 @@ test.describe('with demo data', () => {
     await closeScreen(page);
 
     await openSection(page, 'Tasks');
+    await page.getByTestId('task-row').first().waitFor();
     await capture('tasks');
     await page.getByTestId('quick-add').fill('Order more paper');
     await capture('tasks-quick-add');

@@ -1,30 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenContact } from './useOpenContact';
-import { saveObject } from '../../database/collections/objects';
 import { findContactId } from '../../database/contacts/contacts';
 import { createContactText } from '../../domain/vcard/editContact';
 import { getDisplayName } from '../../i18n/names';
 import { showToast } from '../../ui/overlays/overlayStore';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { useDefaultCollectionId } from '../sources/useCollections';
+import { useDefaultCollectionWriter } from '../sources/useCollections';
 
 /** Returns the function that saves a mail address `{name, email}` as a contact, unless a contact has it. */
 export function useAddContact() {
   const { t } = useTranslation('contacts');
   const { createUuid } = useRuntime().services;
-  const [collectionId] = useDefaultCollectionId('contact');
+  const createObject = useDefaultCollectionWriter('contact');
   const openContact = useOpenContact();
 
   async function addContact(connection, { name, email }) {
     const existingId = await findContactId(connection, email);
     if (existingId) return { contactId: existingId, result: 'exists' };
     const text = createContactText(createUuid(), { name, emails: [{ value: email, label: '' }] });
-    return {
-      contactId: await saveObject(connection, { kind: 'contact', collectionId, text }),
-      result: 'added',
-    };
+    return { contactId: await createObject(connection, text), result: 'added' };
   }
 
   return useDatabaseMutation(addContact, {

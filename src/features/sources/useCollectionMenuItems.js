@@ -6,23 +6,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { describeCollectionItem } from './CollectionRow';
-import { useCollections } from './useCollections';
 import { useCollectionExport, useFileImport } from './useObjectFiles';
-import { useManualSync } from './useSources';
+import { useManualSync, useSources } from './useSources';
+import { listCollections } from '../../database/collections/collections';
 import { getObjectFormat } from '../../domain/collections/objectFormats';
 import { showMenu, showToast } from '../../ui/overlays/overlayStore';
+import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Returns the menu items that the Calendar, Tasks and Contacts sections share. */
 export function useCollectionMenuItems(kind) {
   const { t } = useTranslation('sources');
   const navigation = useNavigation();
-  const collections = useCollections(kind);
+  const { database } = useRuntime();
+  const { data: sources } = useSources();
   const importFile = useFileImport();
   const exportCollection = useCollectionExport();
   const { mutate: syncSources } = useManualSync(() => showToast({ message: t('status.upToDate') }));
   const { extension } = getObjectFormat(kind);
 
-  function chooseExportedCollection() {
+  async function chooseExportedCollection() {
+    const collections = await database.read((connection) => listCollections(connection, kind));
     if (collections.length === 1) return exportCollection(collections[0]);
     const items = collections.map((collection) => ({
       ...describeCollectionItem(collection, t),
@@ -32,7 +35,7 @@ export function useCollectionMenuItems(kind) {
   }
 
   return [
-    collections.some(({ isLocal }) => !isLocal) && {
+    sources?.length !== 0 && {
       label: t('syncNow'),
       icon: RefreshIcon,
       onPress: () => syncSources(),

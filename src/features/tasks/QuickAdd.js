@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDue } from './taskLabels';
-import { saveObject } from '../../database/collections/objects';
 import { getRelativeDate } from '../../domain/tasks/dueGroups';
 import { createTaskText } from '../../domain/tasks/editTask';
 import { Button } from '../../ui/Button';
@@ -18,6 +17,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { useDefaultCollectionWriter } from '../sources/useCollections';
 
 function DueDateChoices({ value, onChange }) {
   const { t } = useTranslation('tasks');
@@ -61,6 +61,7 @@ export function QuickAdd({ collectionId, isHidden }) {
   const { t } = useTranslation('tasks');
   const styles = useStyles();
   const { createUuid } = useRuntime().services;
+  const createObject = useDefaultCollectionWriter('task', collectionId);
   const inputRef = useRef(null);
   const [title, setTitle] = useState('');
   const [dueDate, setDueDate] = useState(null);
@@ -68,8 +69,7 @@ export function QuickAdd({ collectionId, isHidden }) {
   const hasTitle = title.trim() !== '';
 
   const { mutate: createTask } = useDatabaseMutation(
-    (connection, values) =>
-      saveObject(connection, { kind: 'task', collectionId, text: createTaskText(createUuid(), values) }),
+    (connection, values) => createObject(connection, createTaskText(createUuid(), values)),
     {
       onSuccess: () => showToast({ message: t('results.added') }),
       onError: (_error, values) => setTitle(values.title),

@@ -11,7 +11,6 @@ import { useHeaderHeight } from '../../ui/Header';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SIZES } from '../../ui/tokens';
 import { CollectionHeader, useCollectionFilter } from '../sources/CollectionHeader';
-import { useDefaultCollectionId } from '../sources/useCollections';
 
 export function TasksScreen({ navigation }) {
   const { t } = useTranslation('tasks');
@@ -19,7 +18,7 @@ export function TasksScreen({ navigation }) {
   const [status, setStatus] = useState('open');
   const filter = useCollectionFilter('task');
   const list = useTaskList(filter, status === 'done');
-  const [collectionId] = useDefaultCollectionId('task', filter.collectionId);
+  const { collectionId } = filter;
 
   const statusOptions = [
     { value: 'open', label: t('open'), count: list.data?.openCount },

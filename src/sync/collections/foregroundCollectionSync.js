@@ -5,10 +5,6 @@ const POLL_INTERVAL_MS = 5 * 60_000;
 const RETRY_INTERVAL_MS = 30_000;
 const WATCHED_TABLES = ['collection_objects', 'collection_deletions', 'accounts'];
 
-// A failing upload writes to a watched table too, so a source with an error waits for the retry timer.
-const hasNewWork = ({ error, lastSyncAt, hasQueuedChanges }) =>
-  !error && (lastSyncAt === null || hasQueuedChanges);
-
 const needsRetry = ({ error, accountId, hasQueuedChanges }) =>
   error !== null && (error.code === 'server_unreachable' || accountId !== null || hasQueuedChanges);
 
@@ -17,6 +13,12 @@ export function startForegroundCollectionSync({ collectionSync, database, events
   async function syncMatchingSources(isMatch) {
     const sources = await collectionSync.loadSources();
     sources.filter(isMatch).forEach(({ id }) => collectionSync.syncSource(id));
+  }
+
+  function hasNewWork({ id, error, lastSyncAt, hasQueuedChanges }) {
+    const awaitsFirstSync = lastSyncAt === null && !collectionSync.activityStore.getState()[id];
+    // A failing upload writes to a watched table too, so a source with an error waits for the retry timer.
+    return !error && (awaitsFirstSync || hasQueuedChanges);
   }
   const syncSourcesWithNewWork = createSerialTask(() => syncMatchingSources(hasNewWork));
 

@@ -1,6 +1,9 @@
 /** Drives the sources, tasks and contacts screens by test id, so that it works in every language. */
+import { expect } from '@playwright/test';
+
 import { openSettingsPage, submitPassword, waitUntilFormCloses } from './accounts';
 
+const FIRST_SYNC_TIMEOUT_MS = 60_000;
 const PROTOCOL_LABELS = { caldav: 'CalDAV', carddav: 'CardDAV' };
 
 /** Leaves a stack screen. It does nothing where there is no back button, as in the split view. */
@@ -22,11 +25,14 @@ export async function fillSourceForm(page, { url, username }, type) {
   await page.getByTestId('source-username-field').fill(username);
 }
 
-/** Ends in Settings, where the tab bar is visible. */
+/** Waits for the first sync, and ends in Settings, where the tab bar is visible. */
 export async function addDavSource(page, davAccount, type) {
   await fillSourceForm(page, davAccount, type);
   await submitPassword(page, davAccount.password);
   await waitUntilFormCloses(page);
+  await expect(page.getByText(/^(Last synced|Zuletzt synchronisiert):/)).toHaveCount(type ? 1 : 2, {
+    timeout: FIRST_SYNC_TIMEOUT_MS,
+  });
   await closeScreen(page);
 }
 
