@@ -69,6 +69,7 @@ export function createCollectionSync(runtime) {
     }
     await database
       .write((connection) => recordSyncResult(connection, source, syncError))
+      .catch((error) => console.error(`Recording the sync of source ${sourceId} failed.`, error))
       .finally(() => activityStore.setState({ [sourceId]: false }));
     return syncError;
   });
