@@ -3,9 +3,9 @@ import { create as createHttpClient, isAxiosError, isCancel } from 'axios';
 import { createApiError } from './ApiError';
 import * as schemas from './generated/schemas';
 import { subscribeToChanges } from './liveUpdates';
+import { uploadWithStallTimeout } from './stallTimeout';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
 /**
  * @typedef {object} TokenSource
@@ -65,7 +65,9 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
       data.append('message', JSON.stringify(message));
       for (const filePath of filePaths) data.append('files', await files.createFormPart(filePath));
       const headers = { ...authorizationHeaders, 'Content-Type': 'multipart/form-data' };
-      return sendRequest({ ...config, data, headers, timeout: UPLOAD_TIMEOUT_MS }, schema);
+      return uploadWithStallTimeout((options) =>
+        sendRequest({ ...config, ...options, data, headers }, schema),
+      );
     });
   }
 

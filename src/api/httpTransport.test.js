@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { createHttpTransport } from './httpTransport';
+import { STALL_TIMEOUT_MS } from './stallTimeout';
 
 const PROFILE = { displayName: 'Sam', addresses: [] };
 const buildError = (code) => ({ code, message: `Server text of ${code}.`, details: {} });
@@ -15,6 +16,7 @@ beforeEach(async () => {
   authorizationHeaders = [];
   server = createServer((request, response) => {
     authorizationHeaders.push(request.headers.authorization);
+    if (responses.length === 0) return;
     const [status, body] = responses.shift();
     response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
   }).listen(0, '127.0.0.1');
@@ -25,7 +27,10 @@ beforeEach(async () => {
   transport = createHttpTransport({ serverUrl: `http://127.0.0.1:${server.address().port}`, tokenSource });
 });
 
-afterEach(() => void server.close());
+afterEach(() => {
+  jest.useRealTimers();
+  server.close();
+});
 
 test('repeats a request with a new token after the server rejects the old one', async () => {
   responses = [
@@ -57,4 +62,16 @@ test('rejects a response that does not match its schema', async () => {
   responses = [[200, { displayName: 1 }]];
 
   await expect(transport.getProfile()).rejects.toMatchObject({ name: 'ZodError' });
+});
+
+test('reports an upload without progress as an unreachable server', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  responses = [];
+  const results = Promise.allSettled([transport.sendMessage('key', {}, [])]);
+  const [request] = await once(server, 'request');
+  await once(request.resume(), 'end');
+
+  await jest.advanceTimersByTimeAsync(2 * STALL_TIMEOUT_MS);
+
+  expect(await results).toMatchObject([{ reason: { code: 'server_unreachable' } }]);
 });
