@@ -39,3 +39,11 @@ export function isLoginError(error) {
 export function isRefusal(error) {
   return ['operation_refused', 'not_found', 'invalid_request', 'too_large'].includes(error.code);
 }
+
+/** The errors that only another password or other server settings resolve. */
+export const LOGIN_SETTINGS_CODES = [
+  'wrong_password',
+  'certificate_invalid',
+  'tls_unavailable',
+  'destination_refused',
+];

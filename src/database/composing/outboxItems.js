@@ -75,6 +75,15 @@ export function requeueInterruptedItems(connection, accountId) {
   );
 }
 
+/** Keeps the idempotency keys, so it cannot cause a second copy. */
+export function requeueFailedItems(connection, accountId, errorCodes) {
+  return connection.run(
+    `UPDATE outbox_items SET state = 'queued', attempt_count = 0, next_attempt_at = ?, last_error_json = NULL
+     WHERE account_id = ? AND state = 'failed' AND last_error_json ->> 'code' IN (SELECT value FROM json_each(?))`,
+    [Date.now(), accountId, errorCodes],
+  );
+}
+
 /** Marks the items that await the user's decision as sent once sync has found their message. */
 export function confirmItemsWithServerCopy(connection, accountId) {
   return connection.run(

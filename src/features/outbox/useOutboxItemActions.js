@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LOGIN_SETTINGS_CODES } from '../../api/ApiError';
 import { dismissRefusedRecipients } from '../../database/composing/outboxItems';
 import { discardDraft } from '../../sync/drafts/discardDrafts';
 import { markItemSent, resendItem, retryItem, withdrawItem } from '../../sync/outbox/itemActions';
@@ -39,6 +41,7 @@ function useIsBefore(time) {
 export function useOutboxItemActions(item) {
   const { t } = useTranslation('composer');
   const runtime = useRuntime();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const openComposer = useOpenComposer();
   const withdrawWithConfirmation = useWithdrawItem();
@@ -49,6 +52,7 @@ export function useOutboxItemActions(item) {
 
   const actions = {
     retry: () => retryItem(runtime, item.id),
+    signIn: () => navigation.navigate('SignIn', { accountId: item.accountId }),
     markSent: () => markItemSent(runtime, item.id),
     dismiss: () => runtime.database.write((connection) => dismissRefusedRecipients(connection, item.id)),
     async undo() {
@@ -68,11 +72,12 @@ export function useOutboxItemActions(item) {
   };
 
   const canRetryEarly = item.lastError && isOnline && item.isSignedIn;
+  const needsNewLogin = LOGIN_SETTINGS_CODES.includes(item.lastError?.code);
   const namesByState = {
     queued: isInUndoPeriod ? ['undo'] : [canRetryEarly && 'retry', 'edit', 'discard'].filter(Boolean),
     sending: [],
     sent: ['dismiss'],
-    failed: ['retry', 'edit', 'discard'],
+    failed: [needsNewLogin && 'signIn', 'retry', 'edit', 'discard'].filter(Boolean),
     deliveryUnknown: ['sendAgain', 'markSent', 'edit', 'discard'],
   };
   return namesByState[item.state].map((name) => ({

@@ -1,4 +1,6 @@
+import { LOGIN_SETTINGS_CODES } from '../../api/ApiError';
 import { activateAccount } from '../../database/accounts';
+import { requeueFailedItems } from '../../database/composing/outboxItems';
 import { getRequiredSecret, saveVendorSession } from '../tokenSources';
 
 /** Resolves when both the IMAP and the SMTP server accept `password`. */
@@ -13,6 +15,7 @@ async function replaceLogin({ database, transports, mailSync }, account, saveCre
   await saveCredential();
   await database.write((connection) => activateAccount(connection, account));
   transports.discardTransport(account.id);
+  await database.write((connection) => requeueFailedItems(connection, account.id, LOGIN_SETTINGS_CODES));
   mailSync.refreshAccount(account.id);
 }
 

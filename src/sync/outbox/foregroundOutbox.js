@@ -1,6 +1,9 @@
 import { endUndoPeriods, listScheduledOutboxItems } from '../../database/composing/outboxItems';
 import { createSerialTask } from '../serialTask';
 
+// A run whose write fails, as on a full disk, changes no row and therefore schedules no timer.
+const RECOVERY_INTERVAL_MS = 60_000;
+
 /** Sends Outbox items when they are due, and at once after a reconnection. Returns the stop function. */
 export function startForegroundOutbox({ database, mailSync, outbox, services }) {
   let timers = [];
@@ -36,6 +39,7 @@ export function startForegroundOutbox({ database, mailSync, outbox, services }) 
 
   retryEarly();
   scheduleItems();
+  const recoveryTimer = setInterval(() => outbox.sendDueItems(), RECOVERY_INTERVAL_MS);
   const stopFunctions = [
     database.subscribe((tables) => (tables.has('outbox_items') || tables.has('accounts')) && scheduleItems()),
     services.connectivity.subscribe((isOnline) => isOnline && retryEarly()),
@@ -44,6 +48,7 @@ export function startForegroundOutbox({ database, mailSync, outbox, services }) 
   return () => {
     isStopped = true;
     clearTimers();
+    clearInterval(recoveryTimer);
     stopFunctions.forEach((stop) => stop());
     // A phone runs no timer in the background, so a message would wait for the next background fetch.
     if (!services.lifecycle.isInForeground()) services.lifecycle.delaySuspension(sendBeforeSuspension);

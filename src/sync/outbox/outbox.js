@@ -7,6 +7,7 @@ import {
   requeueInterruptedItems,
 } from '../../database/composing/outboxItems';
 import { discardDrafts } from '../drafts/discardDrafts';
+import { logFailures } from '../logFailures';
 import { createSerialTasksByKey } from '../serialTask';
 
 /** Sends the queued messages of each account in order, and independently of the other accounts. */
@@ -30,7 +31,7 @@ export function createOutbox(runtime) {
     if (hasSentMessage) mailSync.refreshAccount(accountId);
   }
 
-  const requestAccountRun = createSerialTasksByKey(sendAccountItems);
+  const requestAccountRun = createSerialTasksByKey(logFailures('The Outbox run', sendAccountItems));
 
   events.subscribe('accountSynced', ({ accountId }) =>
     discardDrafts(runtime, async (connection) => {

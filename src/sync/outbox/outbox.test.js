@@ -7,6 +7,7 @@ import { ADA, SAM } from '../../../test/factories';
 import { setAccountState } from '../../database/accounts';
 import { countUnsentMessages, listVisibleOutboxItems } from '../../database/composing/outboxItems';
 import { listAllDrafts } from '../../database/composing/serverDrafts';
+import { signInToImapAccount } from '../accounts/signIn';
 
 const MINUTE_MS = 60_000;
 
@@ -258,4 +259,29 @@ test('sends a generated message at once, and then deletes its file', async () =>
 
   expect([...context.mailStore.sentMessages.values()]).toMatchObject([{ attachments: [attachment] }]);
   expect(context.services.files.contentsByPath.size).toBe(0);
+});
+
+test('sends a message that became due on a full disk once there is space', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await queueTestDraft();
+  const driver = await context.services.openDatabaseDriver();
+  await driver.execute('PRAGMA query_only = ON');
+  await advanceTime(UNDO_PERIOD_MS);
+  await driver.execute('PRAGMA query_only = OFF');
+  logError.mockRestore();
+
+  await advanceTime(MINUTE_MS);
+
+  expect(listSentSubjects()).toEqual(['Lunch']);
+});
+
+test('a new login sends the message that an untrusted SMTP certificate failed', async () => {
+  const stopFailing = context.server.failCalls('sendMessage', 'certificate_invalid');
+  await attemptSend();
+  stopFailing();
+
+  await signInToImapAccount(runtime, context.account, context.account);
+  await advanceTime();
+
+  expect(listSentSubjects()).toEqual(['Lunch']);
 });
