@@ -38,12 +38,13 @@ export async function storeBodies(connection, entries) {
 }
 
 /** Returns the newest feed messages since `minDate` whose body is not stored. */
-export function findMessageIdsWithoutBody(connection, accountId, minDate, limit) {
+export function findMessageIdsWithoutBody(connection, accountId, { minDate, excludedIds, limit }) {
   return connection.getColumn(
     `SELECT id FROM messages
      WHERE NOT has_body AND account_id = ? AND date >= ? AND visibility = 'feed' AND NOT is_local
+       AND id NOT IN (SELECT value FROM json_each(?))
      ORDER BY date DESC LIMIT ?`,
-    [accountId, minDate, limit],
+    [accountId, minDate, excludedIds, limit],
   );
 }
 

@@ -58,3 +58,10 @@ export async function countLocations(connection, mailboxId, maxUid) {
 export function listStoredUids(connection, mailboxId) {
   return connection.getColumn('SELECT uid FROM locations WHERE mailbox_id = ? ORDER BY uid', [mailboxId]);
 }
+
+export function findMessageIdsByUid(connection, mailboxId, uids) {
+  return connection.getColumn(
+    'SELECT message_id FROM locations WHERE mailbox_id = ? AND uid IN (SELECT value FROM json_each(?))',
+    [mailboxId, uids],
+  );
+}

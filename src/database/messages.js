@@ -51,13 +51,12 @@ export function findOutgoingMessagesByAddress(connection, accountId, address) {
 }
 
 /** Returns the ids of messages that no longer have a copy on the server. */
-export function findOrphanedMessageIds(connection, accountId, limit) {
+export function findOrphanedMessageIds(connection, accountId) {
   return connection.getColumn(
     `SELECT id FROM messages INDEXED BY messages_outside_feed
      WHERE visibility <> 'feed' AND visibility = 'none' AND account_id = ?
-       AND NOT EXISTS (SELECT 1 FROM locations WHERE message_id = messages.id)
-     LIMIT ?`,
-    [accountId, limit],
+       AND NOT EXISTS (SELECT 1 FROM locations WHERE message_id = messages.id)`,
+    [accountId],
   );
 }
 

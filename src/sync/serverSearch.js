@@ -1,6 +1,7 @@
-import { getMailboxReference } from './mail/mailboxReference';
+import { getMailboxReference, hasSameReference } from './mail/mailboxReference';
 import { isRefusal } from '../api/ApiError';
 import { listAccounts } from '../database/accounts';
+import { findMessageIdsByUid } from '../database/locations';
 import { getMailbox, listMailboxes } from '../database/mailboxes';
 import { storeSummaries } from '../database/messageStorage';
 import { normalizeQueryText } from '../domain/search/query';
@@ -10,10 +11,18 @@ const ROLES_BY_VISIBILITY = { feed: ['inbox', 'sent', 'archive', 'other'], spam:
 
 async function storeMatches(connection, searchedMailbox, summaries) {
   const mailbox = await getMailbox(connection, searchedMailbox.id);
-  if (mailbox?.uidValidity !== searchedMailbox.uidValidity) return [];
-  // A message above the cursor is left to the sync, which applies spam records and announces it.
-  const knownSummaries = summaries.filter(({ uid }) => uid <= mailbox.highestUid);
-  return (await storeSummaries(connection, mailbox, knownSummaries)).messageIds;
+  if (!hasSameReference(mailbox, searchedMailbox)) return [];
+  // The response can predate a change that sync has stored, so only what awaits the backfill is taken from it.
+  await storeSummaries(
+    connection,
+    mailbox,
+    summaries.filter(({ uid }) => uid <= mailbox.backfillUid),
+  );
+  return findMessageIdsByUid(
+    connection,
+    mailbox.id,
+    summaries.map(({ uid }) => uid),
+  );
 }
 
 async function searchMailbox({ database, transports }, mailbox, text) {

@@ -57,3 +57,18 @@ test('reports a failed account and keeps the matches of the others', async () =>
   expect(messageIds).toHaveLength(1);
   expect(failures).toMatchObject([{ email }]);
 });
+
+test('a late response does not restore a message that was deleted meanwhile', async () => {
+  const { mailStore } = context;
+  mailStore.searchMessages = async (query) => {
+    delete mailStore.searchMessages;
+    const summaries = mailStore.searchMessages(query);
+    mailStore.expungeMessages({ mailbox: 'INBOX', uids: [1] });
+    await context.syncMail();
+    return summaries;
+  };
+
+  const { messageIds } = await searchOnServer(context.runtime, QUERY);
+
+  expect(messageIds).toEqual([]);
+});

@@ -67,6 +67,11 @@ export class FakeMailStore {
     mailbox.messages = mailbox.messages.reverse().map((message, index) => ({ ...message, uid: index + 1 }));
   }
 
+  renameMailbox(name, newName) {
+    this.mailboxes.set(newName, Object.assign(this.getMailbox(name), { name: newName }));
+    this.mailboxes.delete(name);
+  }
+
   notifyChange(scope = 'mail') {
     this.#changeListeners.forEach((listener) => listener(scope));
   }
@@ -142,7 +147,9 @@ export class FakeMailStore {
     );
   }
 
+  /** A call without `uidValidity` arranges a test, and creates a missing destination. */
   moveMessages({ destination, ...selection }) {
+    if (selection.uidValidity) this.#openMailbox({ mailbox: destination });
     const movedMessages = this.#selectMessages(selection).map((message) => ({
       sourceUid: message.uid,
       destinationUid: this.#appendMessage(destination, message).uid,

@@ -1,6 +1,7 @@
 /** Relates the device's drafts to the messages of the Drafts mailbox, so that each draft exists once. */
 import { IS_EDITABLE, releaseServerCopy, saveDraft } from './drafts';
 import { listLocations } from '../locations';
+import { listIncompleteMailboxes } from '../mailboxes';
 import { enqueueOperations } from '../messageStates';
 
 const LIST_LIMIT = 1000;
@@ -123,7 +124,9 @@ export async function expungeServerDrafts(connection, messageIds) {
   await enqueueOperations(connection, operations);
 }
 
+/** Has no effect while the Drafts mailbox is syncing again, because its copies may not be stored yet. */
 export async function expungeObsoleteDrafts(connection, accountId, serverKeys) {
+  if ((await listIncompleteMailboxes(connection, accountId)).some(({ role }) => role === 'drafts')) return;
   const messageIds = await connection.getColumn(
     `SELECT messages.id FROM obsolete_server_drafts CROSS JOIN messages USING (account_id)
      WHERE account_id = ? AND server_key IN (SELECT value FROM json_each(?)) AND lookup_key = server_key

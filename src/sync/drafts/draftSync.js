@@ -14,6 +14,7 @@ import {
 } from '../../database/composing/serverDrafts';
 import { MAX_ATTACHMENT_BYTES, sumAttachmentSizes } from '../../domain/composing/drafts';
 import { buildOutgoingMessage, createMessageId } from '../../domain/composing/outgoingMessage';
+import { logFailures } from '../logFailures';
 import { createSerialTasksByKey } from '../serialTask';
 
 async function prepareUpload(connection, accountId, draftId, uuid) {
@@ -51,7 +52,7 @@ export function createDraftSync(runtime) {
   const { database, events, mailSync, services } = runtime;
   const editors = new Set();
 
-  const requestAccountRun = createSerialTasksByKey(async (accountId) => {
+  async function syncAccountDrafts(accountId) {
     const obsoleteKeys = await database.read((connection) => listObsoleteServerKeys(connection, accountId));
     const draftIds = await database.read((connection) => listDraftIdsToUpload(connection, accountId));
     if (obsoleteKeys.length + draftIds.length === 0 || !services.connectivity.isOnline()) return;
@@ -59,7 +60,9 @@ export function createDraftSync(runtime) {
     if (!(await mailSync.refreshAccount(accountId))) return;
     await database.write((connection) => expungeObsoleteDrafts(connection, accountId, obsoleteKeys));
     for (const draftId of draftIds) await uploadDraft(runtime, accountId, draftId);
-  });
+  }
+
+  const requestAccountRun = createSerialTasksByKey(logFailures('Draft sync', syncAccountDrafts));
 
   events.subscribe('accountSynced', ({ accountId }) =>
     discardDrafts(runtime, (connection) => {

@@ -168,3 +168,18 @@ describe('an uploaded draft', () => {
     expect(await listShownTexts()).toEqual(['First']);
   });
 });
+
+test('deletes the server copy of a discarded draft that a resync has not reached yet', async () => {
+  const draft = await storeText('Discarded');
+  await syncDraftsAndMail();
+  for (let index = 0; index < 200; index += 1) context.mailStore.addMessage({ mailbox: 'Drafts' });
+  getDraftsMailbox().uidValidity += 1;
+  // The background task runs no backfill.
+  context.services.lifecycle.setInForeground(false);
+  await discardDraft(runtime, draft.id);
+  await syncDraftsAndMail();
+
+  await syncDraftsAndMail();
+
+  expect(listServerTexts()).not.toContain('Discarded');
+});

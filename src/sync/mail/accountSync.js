@@ -4,6 +4,8 @@ import { refreshMailboxes } from './refreshMailboxes';
 import { replayOperations } from './replayOperations';
 import { ApiError, isLoginError } from '../../api/ApiError';
 import { markAccountSynced, setAccountState } from '../../database/accounts';
+import { listQueuedOperations } from '../../database/operations';
+import { logFailures } from '../logFailures';
 import { createSerialTask } from '../serialTask';
 
 const NEWEST_BODY_COUNT = 50;
@@ -16,7 +18,10 @@ const PREFETCH_BODY_COUNT = 150;
 export function createAccountSync({ database, events, transports, bodyLoader }, accountId, updateStatus) {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const regroupMessages = createSerialTask(() => regroupForIdentities(database, accountId));
+  const regroupMessages = createSerialTask(
+    logFailures('Regrouping', () => regroupForIdentities(database, accountId)),
+  );
+  let wasLastRefreshSuccessful = false;
 
   /** Returns true when `task` succeeded. */
   async function runWithSession(task) {
@@ -48,12 +53,17 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
 
   async function refreshAccount(session) {
     const refreshAllMailboxes = () => refreshMailboxes(session, announceMessages);
+    const queuedOperations = await database.read((connection) =>
+      listQueuedOperations(connection, accountId, 1),
+    );
+    // During an outage, other clients may have moved the messages, and a change to a stale UID has no effect.
+    if (queuedOperations.length > 0 && !wasLastRefreshSuccessful) await refreshAllMailboxes();
     await replayOperations(session, refreshAllMailboxes);
     await refreshAllMailboxes();
     // Listeners of `newMessages` queue operations, and a resync releases waiting ones.
     await replayOperations(session, refreshAllMailboxes);
     await regroupMessages();
-    await deleteOrphanedMessages(database, accountId);
+    await deleteOrphanedMessages(database, accountId, refreshAllMailboxes);
     await database.write((connection) => markAccountSynced(connection, accountId));
     updateStatus({ error: null });
     await events.emit('accountSynced', { accountId });
@@ -61,9 +71,9 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
 
   const requestRefresh = createSerialTask(async () => {
     updateStatus({ isRefreshing: true });
-    const isSuccess = await runWithSession(refreshAccount);
+    wasLastRefreshSuccessful = await runWithSession(refreshAccount);
     updateStatus({ isRefreshing: false });
-    return isSuccess;
+    return wasLastRefreshSuccessful;
   });
 
   async function fetchOlderMail(session) {

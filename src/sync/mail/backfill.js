@@ -1,5 +1,5 @@
-import { getMailboxReference } from './mailboxReference';
-import { skipUnavailableMailbox } from './refreshMailboxes';
+import { getMailboxReference, hasSameReference } from './mailboxReference';
+import { syncUnlessUnavailable } from './refreshMailboxes';
 import { fetchUidRanges } from './summaryPages';
 import { ApiError } from '../../api/ApiError';
 import { countLocations } from '../../database/locations';
@@ -9,7 +9,7 @@ import { intersectRanges, MAX_UID } from '../../domain/uidRanges';
 /** Throws when a concurrent refresh has reset the mailbox, which rolls the page's transaction back. */
 async function advanceCursor(connection, mailbox, backfillUid) {
   const currentMailbox = await getMailbox(connection, mailbox.id);
-  if (currentMailbox?.uidValidity !== mailbox.uidValidity) {
+  if (!hasSameReference(currentMailbox, mailbox)) {
     throw new ApiError('uid_validity_changed', `Mailbox ${mailbox.id} was reset during the backfill.`);
   }
   await updateSyncCursors(connection, mailbox.id, { backfillUid });
@@ -57,7 +57,7 @@ export async function backfillAccount(session, onProgress) {
   reportProgress(0);
   for (const mailbox of incompleteMailboxes) {
     if (!signal.aborted)
-      await skipUnavailableMailbox(() => backfillMailbox(session, mailbox, reportProgress));
+      await syncUnlessUnavailable(session, mailbox, () => backfillMailbox(session, mailbox, reportProgress));
   }
   return true;
 }

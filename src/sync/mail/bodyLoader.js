@@ -1,4 +1,6 @@
+import { fetchIsolatingFailures, UNUSED_UID } from './failureIsolation';
 import { getMailboxReference } from './mailboxReference';
+import { isRefusal } from '../../api/ApiError';
 import { filterMessageIdsWithoutBody, findMessageIdsWithoutBody, storeBodies } from '../../database/bodies';
 import { storeInvitations } from '../../database/calendar/invitations';
 import { listLocations } from '../../database/locations';
@@ -7,24 +9,41 @@ import { createSerialTask } from '../serialTask';
 
 const BATCH_SIZE = 50;
 const PREFETCH_PERIOD_MS = 90 * 24 * 60 * 60 * 1000;
+const PREFETCH_RETRY_DELAY_MS = 15 * 60_000;
 
 export function createBodyLoader({ database, transports }) {
   const requestedIds = new Set();
   const pendingLoadsByMessageId = new Map();
+  const prefetchRetryTimesByMessageId = new Map();
 
-  /** `locations` are in one mailbox. */
-  async function fetchBatch(locations) {
-    const transport = await transports.getTransport(locations[0].accountId);
+  async function storeFetchedBodies(locations, bodies) {
     const messageIdsByUid = new Map(locations.map(({ uid, messageId }) => [uid, messageId]));
-    const bodies = await transport.fetchBodies({
-      ...getMailboxReference(locations[0]),
-      uids: [...messageIdsByUid.keys()],
-    });
     const entries = bodies.map(({ uid, body }) => ({ messageId: messageIdsByUid.get(uid), body }));
     await database.write(async (connection) => {
       await storeBodies(connection, entries);
       await storeInvitations(connection, entries);
     });
+  }
+
+  /** `locations` are in one mailbox. Returns the error of each message on which the server fails, by its id. */
+  async function fetchBatch(locations) {
+    const transport = await transports.getTransport(locations[0].accountId);
+    const fetchBodies = (uids) => transport.fetchBodies({ ...getMailboxReference(locations[0]), uids });
+    async function fetchRange({ first, last }) {
+      const uids = locations.slice(first, last + 1).map(({ uid }) => uid);
+      await storeFetchedBodies(locations, await fetchBodies(uids));
+    }
+
+    try {
+      const indexes = { first: 0, last: locations.length - 1 };
+      const errorsByIndex = await fetchIsolatingFailures(indexes, fetchRange, () =>
+        fetchBodies([UNUSED_UID]),
+      );
+      return new Map([...errorsByIndex].map(([index, error]) => [locations[index].messageId, error]));
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      return new Map(locations.map(({ messageId }) => [messageId, error]));
+    }
   }
 
   function startBatch(locations) {
@@ -50,24 +69,42 @@ export function createBodyLoader({ database, transports }) {
     return new Map(pendingLoadsByMessageId);
   });
 
-  /** Fetches and stores those bodies of `messageIds` that are neither stored nor being fetched. */
-  async function loadBodies(messageIds) {
+  /** Returns the errors that concern single messages. Any other failure is thrown. */
+  async function loadAvailableBodies(messageIds) {
     messageIds.forEach((messageId) => requestedIds.add(messageId));
     const loadsByMessageId = await startRequestedLoads();
-    await Promise.all(messageIds.map((messageId) => loadsByMessageId.get(messageId)));
+    const errors = await Promise.all(messageIds.map(async (id) => (await loadsByMessageId.get(id))?.get(id)));
+    return errors.filter(Boolean);
   }
 
-  /** Loads the next bodies of the last 90 days, newest first. Returns true when any was stored. */
+  /** Fetches and stores those bodies of `messageIds` that are neither stored nor being fetched. */
+  async function loadBodies(messageIds) {
+    const [error] = await loadAvailableBodies(messageIds);
+    if (error) throw error;
+  }
+
+  /**
+   * Loads the next bodies of the last 90 days, newest first, and defers those that the server does not return.
+   * Returns false when there was none to load.
+   */
   async function prefetchNextBodies(accountId, limit) {
-    const minDate = Date.now() - PREFETCH_PERIOD_MS;
+    for (const [messageId, retryTime] of prefetchRetryTimesByMessageId) {
+      if (retryTime <= Date.now()) prefetchRetryTimesByMessageId.delete(messageId);
+    }
+    const query = {
+      minDate: Date.now() - PREFETCH_PERIOD_MS,
+      excludedIds: [...prefetchRetryTimesByMessageId.keys()],
+      limit,
+    };
     const messageIds = await database.read((connection) =>
-      findMessageIdsWithoutBody(connection, accountId, minDate, limit),
+      findMessageIdsWithoutBody(connection, accountId, query),
     );
-    await loadBodies(messageIds);
+    await loadAvailableBodies(messageIds);
     const remainingIds = await database.read((connection) =>
       filterMessageIdsWithoutBody(connection, messageIds),
     );
-    return remainingIds.length < messageIds.length;
+    remainingIds.forEach((id) => prefetchRetryTimesByMessageId.set(id, Date.now() + PREFETCH_RETRY_DELAY_MS));
+    return messageIds.length > 0;
   }
 
   return { loadBodies, prefetchNextBodies };

@@ -1,6 +1,6 @@
 /** Local work that runs in batches, so that the UI's queries get their turn in between. */
 import { listIdentitiesToRegroup, markIdentityRegrouped } from '../../database/identities';
-import { hasIncompleteMailbox } from '../../database/mailboxes';
+import { listIncompleteMailboxes } from '../../database/mailboxes';
 import { groupMessages } from '../../database/messageGrouping';
 import { findMessageIdsByAddress, findOrphanedMessageIds, getMessages } from '../../database/messages';
 import { deleteMessages } from '../../database/messageStorage';
@@ -24,15 +24,23 @@ export async function regroupForIdentities(database, accountId) {
   }
 }
 
-/** Deletes the messages that have no server copy left. Until a backfill ends, a copy may still turn up. */
-export async function deleteOrphanedMessages(database, accountId) {
-  let deletedCount;
-  do {
-    deletedCount = await database.write(async (connection) => {
-      if (await hasIncompleteMailbox(connection, accountId)) return 0;
-      const messageIds = await findOrphanedMessageIds(connection, accountId, BATCH_SIZE);
-      if (messageIds.length > 0) await deleteMessages(connection, accountId, messageIds);
-      return messageIds.length;
-    });
-  } while (deletedCount === BATCH_SIZE);
+/** Until a backfill ends, a copy may still turn up. */
+async function listDeletableMessageIds(connection, accountId) {
+  const incompleteMailboxes = await listIncompleteMailboxes(connection, accountId);
+  return incompleteMailboxes.length > 0 ? [] : findOrphanedMessageIds(connection, accountId);
+}
+
+/**
+ * Deletes the messages that have no server copy, also after another refresh. A message that another client
+ * moves during a refresh has its new UID above the listed one, so only the next refresh finds it.
+ */
+export async function deleteOrphanedMessages(database, accountId, refreshAllMailboxes) {
+  const listIds = () => database.read((connection) => listDeletableMessageIds(connection, accountId));
+  const candidateIds = new Set(await listIds());
+  if (candidateIds.size === 0) return;
+  await refreshAllMailboxes();
+  const messageIds = (await listIds()).filter((id) => candidateIds.has(id));
+  for (const batch of splitIntoBatches(messageIds, BATCH_SIZE)) {
+    await database.write((connection) => deleteMessages(connection, accountId, batch));
+  }
 }

@@ -1,4 +1,4 @@
-import { getMailboxReference } from './mailboxReference';
+import { fetchSummaryPage } from './summaryPages';
 import { updateSyncCursors } from '../../database/mailboxes';
 import { storeSummaries } from '../../database/messageStorage';
 import { divertRecordedSpam } from '../../database/triage/spam';
@@ -14,14 +14,16 @@ async function storePage(connection, mailbox, summaries) {
 /** Stores the newest page of a mailbox that has no cursors, and leaves the older UIDs to the backfill. */
 export async function fetchFirstPage({ database, transport }, mailbox, status) {
   const highestUid = status.uidNext - 1;
-  const query = { ...getMailboxReference(mailbox), minUid: 1, maxUid: highestUid, limit: PAGE_SIZE };
-  const page = status.messageCount > 0 ? await transport.fetchSummaries(query) : { summaries: [] };
+  const query = { minUid: 1, maxUid: highestUid, limit: PAGE_SIZE };
+  const page =
+    status.messageCount > 0 ? await fetchSummaryPage(transport, mailbox, query) : { summaries: [] };
   await database.write(async (connection) => {
     await storePage(connection, mailbox, page.summaries);
     await updateSyncCursors(connection, mailbox.id, {
       highestUid,
       backfillUid: page.nextMaxUid ?? 0,
-      syncedStatus: status,
+      // Without the counters, a comparison follows. A replayed move may have stored a copy that is gone.
+      syncedStatus: { highestModseq: status.highestModseq },
     });
   });
 }
@@ -32,13 +34,8 @@ export async function fetchNewMessages({ database, transport }, mailbox, status)
   const messageIds = [];
   let maxUid = highestUid > mailbox.highestUid ? highestUid : null;
   while (maxUid !== null) {
-    const query = {
-      ...getMailboxReference(mailbox),
-      minUid: mailbox.highestUid + 1,
-      maxUid,
-      limit: PAGE_SIZE,
-    };
-    const { summaries, nextMaxUid } = await transport.fetchSummaries(query);
+    const query = { minUid: mailbox.highestUid + 1, maxUid, limit: PAGE_SIZE };
+    const { summaries, nextMaxUid } = await fetchSummaryPage(transport, mailbox, query);
     const newMessageIds = await database.write(async (connection) => {
       if (nextMaxUid === null) await updateSyncCursors(connection, mailbox.id, { highestUid });
       return storePage(connection, mailbox, summaries);

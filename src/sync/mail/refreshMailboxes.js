@@ -1,45 +1,81 @@
 import { syncMailboxChanges } from './mailboxChanges';
+import { hasSameReference } from './mailboxReference';
 import { fetchFirstPage, fetchNewMessages } from './newMessages';
-import { isRefusal } from '../../api/ApiError';
-import { listMailboxes, storeMailboxList } from '../../database/mailboxes';
+import { ApiError, isRefusal } from '../../api/ApiError';
+import { listMailboxes, updateSyncCursors } from '../../database/mailboxes';
+import { storeMailboxList } from '../../database/mailboxList';
 
-/** Runs `syncMailbox`. A mailbox that the server refuses, or has just replaced, does not stop the others. */
-export async function skipUnavailableMailbox(syncMailbox) {
+const MAX_PASS_COUNT = 3;
+
+/**
+ * Runs `syncMailbox`, and returns true when it succeeded. A mailbox that the server refuses, or has just
+ * replaced, does not stop the others.
+ */
+export async function syncUnlessUnavailable({ database }, mailbox, syncMailbox) {
   try {
     await syncMailbox();
+    return true;
   } catch (error) {
     if (!isRefusal(error) && error.code !== 'uid_validity_changed') throw error;
+    // Queued operations wait for a backfill, and this one would never end. A comparison fetches what it omits.
+    if (error.code === 'operation_refused' && mailbox.backfillUid !== 0)
+      await database.write((connection) => updateSyncCursors(connection, mailbox.id, { backfillUid: 0 }));
+    return false;
   }
 }
 
 /** Stores the server's mailbox list, and returns each mailbox with its current status. */
-export async function syncMailboxList({ database, transport, accountId }) {
+export async function syncMailboxList({ database, events, transport, accountId }) {
   const statuses = await transport.listMailboxes();
-  const mailboxes = await database.write(async (connection) => {
-    await storeMailboxList(connection, accountId, statuses);
-    return listMailboxes(connection, accountId);
-  });
+  const { rolledBackCount, mailboxes } = await database.write(async (connection) => ({
+    rolledBackCount: await storeMailboxList(connection, accountId, statuses),
+    mailboxes: await listMailboxes(connection, accountId),
+  }));
+  if (rolledBackCount > 0) {
+    const error = new ApiError(
+      'not_found',
+      `The mailbox of ${rolledBackCount} queued operations was deleted.`,
+    );
+    await events.emit('operationRefused', { accountId, error });
+  }
   return mailboxes
     .filter(({ remoteName }) => remoteName !== null)
     .map((mailbox) => ({ mailbox, status: statuses.find(({ name }) => name === mailbox.remoteName) }));
 }
 
+/** Returns the mailboxes that were unavailable. */
+async function syncEntries(session, entries, onNewInboxMessages) {
+  const unavailableMailboxes = [];
+  async function runStep(entry, syncMailbox) {
+    const isSuccess = await syncUnlessUnavailable(session, entry.mailbox, () => syncMailbox(entry));
+    if (!isSuccess) unavailableMailboxes.push(entry.mailbox);
+  }
+
+  async function fetchAdditions({ mailbox, status }) {
+    if (mailbox.highestUid === null) return fetchFirstPage(session, mailbox, status);
+    const messageIds = await fetchNewMessages(session, mailbox, status);
+    if (mailbox.role === 'inbox' && messageIds.length > 0) await onNewInboxMessages(messageIds);
+  }
+
+  // Additions precede removals, so that a message that another client moved never disappears in between.
+  for (const entry of entries) await runStep(entry, fetchAdditions);
+  for (const entry of entries.filter(({ mailbox }) => mailbox.highestUid !== null)) {
+    await runStep(entry, ({ mailbox, status }) => syncMailboxChanges(session, mailbox, status));
+  }
+  return unavailableMailboxes;
+}
+
 /**
- * Brings every mailbox of the account up to date, except for older mail that awaits the backfill.
+ * Brings every mailbox of the account up to date, except for older mail that awaits the backfill. A mailbox
+ * that is renamed or renumbered meanwhile causes another pass, because queued operations need its copies.
  * @param {(messageIds: number[]) => Promise<void>} onNewInboxMessages Not called for a first sync or a resync.
  */
 export async function refreshMailboxes(session, onNewInboxMessages) {
-  const entries = await syncMailboxList(session);
-
-  // Additions precede removals, so that a message that another client moved never disappears in between.
-  for (const { mailbox, status } of entries) {
-    await skipUnavailableMailbox(async () => {
-      if (mailbox.highestUid === null) return fetchFirstPage(session, mailbox, status);
-      const messageIds = await fetchNewMessages(session, mailbox, status);
-      if (mailbox.role === 'inbox' && messageIds.length > 0) await onNewInboxMessages(messageIds);
-    });
-  }
-  for (const { mailbox, status } of entries.filter((entry) => entry.mailbox.highestUid !== null)) {
-    await skipUnavailableMailbox(() => syncMailboxChanges(session, mailbox, status));
+  let entries = await syncMailboxList(session);
+  const isUnchanged = (mailbox) => entries.some((entry) => hasSameReference(entry.mailbox, mailbox));
+  for (let passCount = 0; passCount < MAX_PASS_COUNT; passCount += 1) {
+    const unavailableMailboxes = await syncEntries(session, entries, onNewInboxMessages);
+    if (unavailableMailboxes.length > 0) entries = await syncMailboxList(session);
+    if (unavailableMailboxes.every(isUnchanged)) return;
   }
 }

@@ -7,13 +7,16 @@ import {
   setLocationFlag,
   upsertLocations,
 } from '../../database/locations';
-import { getMailbox, hasIncompleteMailbox } from '../../database/mailboxes';
+import { getMailbox, listIncompleteMailboxes } from '../../database/mailboxes';
 import { refreshMessageStates } from '../../database/messageStates';
 import { deleteOperations, listQueuedOperations } from '../../database/operations';
 import { groupBy } from '../../domain/arrays';
 import { convertUidsToRanges } from '../../domain/uidRanges';
 
 const BATCH_SIZE = 400;
+// Another client has renumbered, renamed or deleted the source or the destination. A refresh shows which.
+const STALE_REFERENCE_CODES = ['uid_validity_changed', 'not_found'];
+const MAX_RESYNC_COUNT = 3;
 
 const listUids = (locations) => locations.map(({ uid }) => uid);
 const selectMessages = (locations) => ({ ...getMailboxReference(locations[0]), uids: listUids(locations) });
@@ -29,14 +32,17 @@ async function readNextBatch(connection, accountId) {
   const operations = endIndex === -1 ? queued : queued.slice(0, endIndex);
 
   const { sourceMailboxId } = operations[0];
+  const isSource = (mailboxId) => sourceMailboxId === null || mailboxId === sourceMailboxId;
   const messageIds = operations.map(({ messageId }) => messageId);
-  const locations = (await listLocations(connection, messageIds)).filter(
-    ({ mailboxId }) => sourceMailboxId === null || mailboxId === sourceMailboxId,
+  const locations = (await listLocations(connection, messageIds)).filter(({ mailboxId }) =>
+    isSource(mailboxId),
   );
   // After a UIDVALIDITY change, a message has no location until the resync reaches it.
   const locatedIds = new Set(locations.map(({ messageId }) => messageId));
-  if (!messageIds.every((id) => locatedIds.has(id)) && (await hasIncompleteMailbox(connection, accountId)))
-    return null;
+  const isSourceIncomplete = (await listIncompleteMailboxes(connection, accountId)).some(({ id }) =>
+    isSource(id),
+  );
+  if (isSourceIncomplete && !messageIds.every((id) => locatedIds.has(id))) return null;
   return { operations, locations };
 }
 
@@ -132,7 +138,7 @@ const REPLAY_FUNCTIONS = {
  */
 export async function replayOperations(session, refreshAllMailboxes) {
   const { database, events, accountId } = session;
-  let hasResynced = false;
+  let resyncCount = 0;
   for (;;) {
     const batch = await database.read((connection) => readNextBatch(connection, accountId));
     if (!batch) return;
@@ -140,11 +146,13 @@ export async function replayOperations(session, refreshAllMailboxes) {
     try {
       if (locations.length === 0) await finishOperations(database, operations);
       else await REPLAY_FUNCTIONS[operations[0].kind](session, batch, refreshAllMailboxes);
+      resyncCount = 0;
     } catch (error) {
-      if (error.code === 'uid_validity_changed' && !hasResynced) {
-        hasResynced = true;
+      if (STALE_REFERENCE_CODES.includes(error.code) && resyncCount < MAX_RESYNC_COUNT) {
+        resyncCount += 1;
         await refreshAllMailboxes();
       } else if (isRefusal(error)) {
+        resyncCount = 0;
         await finishOperations(database, operations);
         await events.emit('operationRefused', { accountId, error });
       } else {

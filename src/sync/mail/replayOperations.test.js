@@ -132,3 +132,74 @@ test('an operation follows a move whose response was lost', async () => {
 
   expect(listServerSubjects('Trash')).toEqual(['Target']);
 });
+
+test('a flag that was set during an outage reaches a message that another client moved', async () => {
+  const stopFailing = context.server.failCalls('*', 'server_unreachable');
+  await queueFlag('flagged');
+  await context.syncMail();
+  context.mailStore.moveMessages({ mailbox: 'INBOX', uids: [1], destination: 'Archive' });
+  stopFailing();
+
+  await context.syncMail();
+
+  expect(listServerSubjects('Archive', ({ isFlagged }) => isFlagged)).toEqual(['Target']);
+});
+
+test('a mailbox that the server refuses to open does not block the queue', async () => {
+  context.mailStore.addMessage({ mailbox: 'Shared' });
+  context.server.failCalls('fetchSummaries', 'operation_refused');
+  context.mailStore.expungeMessages({ mailbox: 'INBOX', uids: [1] });
+  await context.syncMail();
+  await queueFlag('seen');
+
+  await context.syncMail();
+
+  expect(await context.queryRows('SELECT id FROM operations')).toEqual([]);
+});
+
+describe('after another client changed the mailbox list', () => {
+  beforeEach(async () => {
+    ['Archive', 'Projects'].forEach((name) => context.mailStore.getMailbox(name));
+    await context.syncMail();
+  });
+
+  test('a move follows its renamed destination', async () => {
+    await queueMove('inbox', 'other');
+    context.mailStore.renameMailbox('Projects', 'Clients');
+
+    await context.syncMail();
+
+    expect(listServerSubjects('Clients')).toEqual(['Target']);
+  });
+
+  test('a move follows its renamed source', async () => {
+    await queueMove('inbox', 'other');
+    await context.syncMail();
+    await queueMove('other', 'trash');
+    context.mailStore.renameMailbox('Projects', 'Clients');
+
+    await context.syncMail();
+
+    expect(listServerSubjects('Trash')).toEqual(['Target']);
+  });
+
+  test('a move creates its deleted role mailbox again', async () => {
+    await queueMove('inbox', 'archive');
+    context.mailStore.mailboxes.delete('Archive');
+
+    await context.syncMail();
+
+    expect(listServerSubjects('Archive')).toEqual(['Target']);
+  });
+
+  test('a move to a deleted mailbox without a role is reported', async () => {
+    const reportedCodes = [];
+    context.runtime.events.subscribe('operationRefused', ({ error }) => reportedCodes.push(error.code));
+    await queueMove('inbox', 'other');
+    context.mailStore.mailboxes.delete('Projects');
+
+    await context.syncMail();
+
+    expect(reportedCodes).toEqual(['not_found']);
+  });
+});
