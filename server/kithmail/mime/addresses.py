@@ -14,6 +14,7 @@ from kithmail.records.summaries import Address
 LENIENT_PARSING = {"strict": False} if getattr(email.utils, "supports_strict_parsing", False) else {}
 # The `email` package parses a group in quadratic time.
 MAX_FIELD_LENGTH = 64 * 1024
+MAX_COMMA_COUNT = 3000
 MAX_CACHED_FIELD_LENGTH = 300
 RECEIVED_ADDRESS = re.compile(r'(?:"[^"]+"|[^\s@<>"]+)@[^\s@<>"]+')
 # In "boss@example.org <other@example.net>", the first address is only a display name.
@@ -28,8 +29,9 @@ def parse_addresses(value: str) -> list[Address]:
     """Return the distinct addresses of an unfolded address field."""
     if not value:
         return []
-    parse_field = _parse_cached_field if len(value) <= MAX_CACHED_FIELD_LENGTH else _parse_field
-    return list(parse_field(value[:MAX_FIELD_LENGTH]))
+    if len(value) <= MAX_CACHED_FIELD_LENGTH:
+        return list(_parse_cached_field(value))
+    return list(_parse_field(",".join(value[:MAX_FIELD_LENGTH].split(",")[:MAX_COMMA_COUNT])))
 
 
 def _parse_field(value: str) -> tuple[Address, ...]:

@@ -13,7 +13,7 @@ from kithmail.mime.limits import MAX_MESSAGE_BYTES, LimitExceededError
 from kithmail.mime.lines import Line
 from kithmail.mime.parts import parse_message
 from kithmail.mime.sanitizer import sanitize_html
-from kithmail.mime.text_parts import separate_parts
+from kithmail.mime.text_parts import separate_parts, share_css_limit
 from kithmail.mime.unsubscribe import parse_unsubscribe_options
 from kithmail.records.bodies import BodyStatus, MessageBody
 
@@ -67,11 +67,12 @@ def _parse_body(raw: bytes, omitted_part_sizes: Mapping[str, int]) -> MessageBod
 
     images = ImageRegistry(content.part_ids_by_url)
     subject = decode_encoded_words(root.get_field("subject"))
+    text_parts = share_css_limit(content.text_parts)
     try:
-        visible_lines, quoted_lines = separate_parts(content.text_parts, subject, images)
+        visible_lines, quoted_lines = separate_parts(text_parts, subject, images)
     except LimitExceededError as error:
         return replace(build_placeholder_body(error.status), attachments=content.attachments)
-    html = _render_html(content.text_parts, images) if _is_designed(visible_lines) else None
+    html = _render_html(text_parts, images) if _is_designed(visible_lines) else None
     return MessageBody(
         status="ok",
         snippet=build_snippet(visible_lines),
@@ -103,9 +104,12 @@ def _is_designed(visible_lines: list[Line]) -> bool:
 
 
 def _render_html(text_parts: list[TextPart], images: ImageRegistry) -> str:
-    sources = (
-        part.text if part.format == "html" else f'<div style="white-space:pre-wrap">{escape(part.text)}</div>'
-        for part in text_parts
-    )
     # The line feed keeps the ends of two parts from forming a placeholder.
-    return "\n".join(sanitize_html(source, images.build_placeholder) for source in sources)
+    return "\n".join(_render_part(part, images) for part in text_parts)
+
+
+def _render_part(part: TextPart, images: ImageRegistry) -> str:
+    if part.format == "html":
+        return sanitize_html(part.text, images.build_placeholder, part.max_css_length)
+    source = f'<div style="white-space:pre-wrap">{escape(part.text)}</div>'
+    return sanitize_html(source, images.build_placeholder)

@@ -8,6 +8,7 @@ from typing import Literal
 from kithmail.mime.attachments import GENERIC_TYPE, build_attachment
 from kithmail.mime.decoding import decode_encoded_words, decode_text
 from kithmail.mime.headers import parse_headers
+from kithmail.mime.limits import MAX_CSS_LENGTH
 from kithmail.mime.parts import MESSAGE_TYPES, Part, parse_message
 from kithmail.mime.tnef import TNEF_TYPES, parse_tnef
 from kithmail.records.bodies import Attachment
@@ -39,6 +40,7 @@ class TextPart:
     format: TextFormat
     role: TextRole = "own"
     plain_alternative: "TextPart | None" = None
+    max_css_length: int = MAX_CSS_LENGTH
 
 
 def is_content_required(mime_type: str, is_attachment: bool) -> bool:

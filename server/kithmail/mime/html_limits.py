@@ -9,6 +9,7 @@ from lxml import etree
 from kithmail.mime.limits import (
     MAX_ATTRIBUTE_COUNT,
     MAX_HTML_DEPTH,
+    MAX_MISPLACED_NODE_COUNT,
     MAX_REPEATED_MARKUP_LENGTH,
     LimitExceededError,
 )
@@ -16,23 +17,39 @@ from kithmail.mime.limits import (
 FORMATTING_TAG = re.compile(
     r"<(/?)(a|b|big|code|em|font|i|nobr|s|small|strike|strong|tt|u)(?=[\s/>])[^>]*", re.IGNORECASE
 )
+ROW_CONTAINER_TAGS = frozenset({"table", "thead", "tbody", "tfoot", "tr"})
+TABLE_PART_TAGS = ROW_CONTAINER_TAGS | {"td", "th", "caption", "colgroup", "col"}
 
 
 class StructureChecker:
     """An lxml parser target, which sees each tag without building a tree."""
 
     def __init__(self) -> None:
-        self._depth = 0
+        self._open_tags: list[str] = []
+        self._misplaced_node_count = 0
 
     def start(self, tag: str, attributes: Mapping[str, str]) -> None:
-        self._depth += 1
-        if self._depth > MAX_HTML_DEPTH:
+        if tag not in TABLE_PART_TAGS:
+            self._count_misplaced_node()
+        self._open_tags.append(tag)
+        if len(self._open_tags) > MAX_HTML_DEPTH:
             raise LimitExceededError("too_complex", f"The HTML depth exceeds {MAX_HTML_DEPTH}.")
         if len(attributes) > MAX_ATTRIBUTE_COUNT:
             raise LimitExceededError("too_complex", f"An element exceeds {MAX_ATTRIBUTE_COUNT} attributes.")
 
     def end(self, tag: str) -> None:
-        self._depth -= 1
+        self._open_tags.pop()
+
+    def data(self, text: str) -> None:
+        if text.strip(" \t\r\n"):
+            self._count_misplaced_node()
+
+    def _count_misplaced_node(self) -> None:
+        """An HTML5 parser scans the siblings of a table for each node in it that is outside a cell."""
+        if self._open_tags and self._open_tags[-1] in ROW_CONTAINER_TAGS:
+            self._misplaced_node_count += 1
+            if self._misplaced_node_count > MAX_MISPLACED_NODE_COUNT:
+                raise LimitExceededError("too_complex", "Too much table content is outside the cells.")
 
     def close(self) -> None:
         """lxml requires this method."""

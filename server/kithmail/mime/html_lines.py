@@ -12,7 +12,7 @@ from kithmail.mime.decoding import collapse_whitespace, remove_unprintable
 from kithmail.mime.html_context import HEADING_TAGS, Context, derive_context, get_compact_style, is_hidden
 from kithmail.mime.html_document import collect_style_sheets, parse_html
 from kithmail.mime.images import ImageRegistry
-from kithmail.mime.limits import MAX_LINE_COUNT, LimitExceededError
+from kithmail.mime.limits import MAX_CSS_LENGTH, MAX_LINE_COUNT, LimitExceededError
 from kithmail.mime.lines import SIGNATURE_DELIMITER, Line
 from kithmail.mime.sanitizer import EMBEDDED_IMAGE
 from kithmail.records.bodies import BlockImage, TextSpan
@@ -27,9 +27,11 @@ ZERO_MARGIN = re.compile(r"margin(?:-bottom)?:0(?![.\d])")
 SMALL_INTEGER = re.compile(r"\s*([0-9]{1,5})(?:px)?\s*")
 
 
-def convert_html_to_lines(source: str, images: ImageRegistry) -> list[Line]:
+def convert_html_to_lines(
+    source: str, images: ImageRegistry, max_css_length: int = MAX_CSS_LENGTH
+) -> list[Line]:
     root = parse_html(source)
-    hidden_selectors = find_hidden_selectors(collect_style_sheets(root))
+    hidden_selectors = find_hidden_selectors(collect_style_sheets(root)[:max_css_length])
     writer = LineWriter(images)
     walker = etree.iterwalk(root, events=("start", "end"))
     hidden_element = None

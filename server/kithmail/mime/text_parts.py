@@ -1,12 +1,21 @@
 """Converts the text parts of a message into its visible and its collapsed lines."""
 
 import re
+from dataclasses import replace
+from itertools import pairwise
 
 from kithmail.mime.content import TextPart
 from kithmail.mime.html_limits import check_html_structure
 from kithmail.mime.html_lines import convert_html_to_lines
 from kithmail.mime.images import ImageRegistry
-from kithmail.mime.limits import MAX_HTML_TAG_COUNT, MAX_LINE_COUNT, MAX_TEXT_LENGTH, LimitExceededError
+from kithmail.mime.limits import (
+    MAX_CSS_LENGTH,
+    MAX_HTML_TAG_COUNT,
+    MAX_LINE_COUNT,
+    MAX_QUOTE_DEPTH_CHANGE_COUNT,
+    MAX_TEXT_LENGTH,
+    LimitExceededError,
+)
 from kithmail.mime.lines import Line
 from kithmail.mime.plain_layout import format_plain_lines
 from kithmail.mime.plain_lines import convert_text_to_lines
@@ -34,6 +43,12 @@ def separate_parts(
     return visible_lines, quoted_lines
 
 
+def share_css_limit(parts: list[TextPart]) -> list[TextPart]:
+    """Give each part the share of the CSS limit that it has of the message's HTML."""
+    html_length = sum(len(part.text) for part in parts if part.format == "html") or 1
+    return [replace(part, max_css_length=MAX_CSS_LENGTH * len(part.text) // html_length) for part in parts]
+
+
 def check_text_limits(parts: list[TextPart]) -> None:
     text_length = sum(len(part.text) for part in parts)
     if text_length > MAX_TEXT_LENGTH:
@@ -53,9 +68,12 @@ def _separate_part(
     part: TextPart, subject: str, images: ImageRegistry, *, follows_text: bool
 ) -> tuple[list[Line], list[Line]]:
     if part.format == "html":
-        lines = convert_html_to_lines(part.text, images)
+        lines = convert_html_to_lines(part.text, images, part.max_css_length)
     else:
         lines = convert_text_to_lines(part.text, part.format)
+    depth_change_count = sum(line.quote_depth != following.quote_depth for line, following in pairwise(lines))
+    if depth_change_count > MAX_QUOTE_DEPTH_CHANGE_COUNT:
+        raise LimitExceededError("too_complex", f"The quote depth changes {depth_change_count} times.")
     if part.role == "own":
         visible, quoted = separate_quotes(lines, subject, follows_text=follows_text)
     else:

@@ -1,7 +1,6 @@
 """Validates link and image URLs, and finds bare URLs in text."""
 
 import re
-from dataclasses import replace
 from urllib.parse import quote
 
 from kithmail.records.bodies import TextSpan
@@ -50,9 +49,12 @@ def link_bare_urls(span: TextSpan) -> list[TextSpan]:
     for match in BARE_URL.finditer(text):
         url = _trim_url(match[0].split()[0])
         href = normalize_link_url(url) if match["web"] else f"mailto:{url}"
-        spans += [replace(span, text=text[position : match.start()]), replace(span, text=url, href=href)]
+        spans += [
+            TextSpan(text[position : match.start()], span.styles, None),
+            TextSpan(url, span.styles, href),
+        ]
         position = match.start() + len(url)
-    spans.append(replace(span, text=text[position:]))
+    spans.append(TextSpan(text[position:], span.styles, None))
     return [span for span in spans if span.text]
 
 

@@ -46,7 +46,7 @@ HTML_FRAGMENTS = [
     "<script>", "<!--", "-->", "<table>", "<td ", "<img ", "<a ", "<p ", "<li>", "</ol>", "<pre>", "<br>",
     "<blockquote>", "<body ", "src=", "srcset=", "background=", "onload=", 'style="', "p{", "background:",
     "content:", "url(", "\\75rl(", "image-set(", "@import ", "@media ", "/*", "*/", "&#0;", "&#xd800;",
-    "http://remote.invalid/x", "kithmail-remote:7", "text",
+    "http://remote.invalid/x", "kithmail-remote:7", "text", "url", "&#1;", "\\1 ", "\\d800 ",
 ]  # fmt: skip
 QUOTE_LINES = [
     "",

@@ -103,3 +103,25 @@ def test_keeps_embedded_bitmap():
         'src="data:image/png;base64,AAAA"'
         in parse_html('<p>Look</p><img src="data:image/png;base64,AAAA">').html
     )
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        '<p style="background:url&#1;(https://remote.invalid/a)">x</p>',
+        r'<style>p{x:a\1 ";background:url(https://remote.invalid/a);"}</style>',
+        r'<style>p{x:a\ };background:image-set("https://remote.invalid/a" 1x);b{color:red}</style>',
+    ],
+    ids=["control_character_in_function_name", "escaped_control_character", "escaped_final_space"],
+)
+def test_serialization_does_not_turn_inert_css_into_remote_source(markup):
+    assert "remote.invalid" not in parse_designed_html(markup).html
+
+
+@pytest.mark.filterwarnings("error::pytest.PytestUnraisableExceptionWarning")
+@pytest.mark.parametrize("value", [r"\d800", "1" * 5000, "(" * 5000], ids=["surrogate", "number", "depth"])
+def test_drops_css_that_cannot_be_tokenized_without_printing_it(value):
+    assert (
+        "<p>Kept</p>"
+        in parse_designed_html(f'<style>p{{a:{value}}}</style><p style="a:{value}">Kept</p>').html
+    )

@@ -26,7 +26,9 @@ PROSE = re.compile(
     r"[a-zа-я]{5}[.!?] +[A-ZА-Я][a-zа-я]* [a-zа-я]{2}|\b(?:I|[Ww]e) +[a-z:]"
     r"|(?<!\S)(?:[a-zß-ÿа-я]{2,}[ :]+){4}"
 )
-BRACKETED_TEXT = re.compile(r'^In (?:message|article) |<[^<>]*>|\([^()]*\)|\[[^\[\]]*\]|"[^"]*"|\S+@\S+')
+BRACKETED_TEXT = re.compile(
+    r'^In (?:message|article) |<[^<>]*>|\([^()]*\)|\[[^\[\]]*\]|"[^"]*"|(?<![^\s>)\]"])\S+@\S+'
+)
 USENET_REFERENCE = re.compile(r" (?:in message|im Newsbeitrag) news:\S+$")
 
 
@@ -37,6 +39,8 @@ def count_attribution_lines(texts: Sequence[str]) -> int:
     line_count = 0
     for end in range(1, len(texts) + 1):
         text = " ".join(texts[:end])
+        if len(text) > MAX_ATTRIBUTION_LENGTH:
+            break
         remainder = " ".join(texts[1:end])
         if DATE.search(remainder) and DATE.search(texts[0]) and _has_author(remainder):
             break

@@ -12,14 +12,13 @@ from kithmail.mime.quotes.attributions import (
     count_attribution_lines,
     is_unambiguous_attribution,
 )
+from kithmail.mime.quotes.budget import MatchingBudget
 from kithmail.mime.quotes.header_blocks import MAX_HEADER_BLOCK_LINE_COUNT, count_header_block_lines
 from kithmail.mime.quotes.vocabulary import FORWARDED_MESSAGE, ORIGINAL_MESSAGE
 
 FORMAT_CHARACTERS = re.compile(rf"[{INVISIBLE_CHARACTERS}\u202a-\u202e\u2066-\u2069]")
 # Every marker has one of these in its first line, which lets most lines skip all other patterns.
 MARKER_HINT = re.compile(r"[:@]|\d|[-_=‐—]{2}|wrote|Original")
-# Matching is slow, and a pasted log makes every line a candidate. Later lines stay visible.
-MAX_CANDIDATE_COUNT = 2000
 TITLED_SEPARATOR = re.compile(r"[*# ]*(?:[-_=‐—]{2,}|#-) ?([^-_=‐—].{2,100}?) ?(?:[-_=‐—]{2,}|-#)")
 
 # attribution: introduces lines that have quote markers. history: introduces unmarked lines, up to the end.
@@ -67,13 +66,12 @@ class MarkerFinder:
     def __init__(self, lines: list[Line]) -> None:
         self.texts = [normalize_text(line.text) for line in lines]
         self._lines = lines
-        self._candidate_count = 0
+        self._budget = MatchingBudget()
 
     def match_marker(self, start: int) -> Marker | None:
-        self._candidate_count += 1
-        if self._candidate_count > MAX_CANDIDATE_COUNT:
-            return None
         text = self.texts[start]
+        if not self._budget.charge_text(text):
+            return None
         separator = TITLED_SEPARATOR.match(text)
         is_bare_title = ORIGINAL_MESSAGE.fullmatch(text.rstrip(" :")) is not None
         if separator or is_bare_title or text.endswith(":"):

@@ -12,6 +12,7 @@ from kithmail.mime.quotes.attributions import (
     is_attribution,
     is_unambiguous_attribution,
 )
+from kithmail.mime.quotes.budget import MatchingBudget
 from kithmail.mime.quotes.markers import normalize_text
 from kithmail.mime.quotes.vocabulary import DATE_PREPOSITION, WRITING_VERB
 
@@ -26,7 +27,8 @@ MAX_SPLIT_LINE_LENGTH = 5000
 
 
 def normalize_quotes(lines: list[Line]) -> list[Line]:
-    lines = [part for line in lines for part in _split_attribution(_read_literal_prefix(line))]
+    budget = MatchingBudget()
+    lines = [part for line in lines for part in _split_attribution(_read_literal_prefix(line), budget)]
     return list(_read_alternative_prefixes(lines))
 
 
@@ -44,10 +46,12 @@ def _convert_to_quote(line: Line, prefix_length: int, depth: int) -> Line:
     return quoted_line
 
 
-def _split_attribution(line: Line) -> list[Line]:
+def _split_attribution(line: Line, budget: MatchingBudget) -> list[Line]:
     """Give an attribution a line of its own when it shares one with the new text or with the quote."""
     text = line.text
     if line.quote_depth or ":" not in text or len(text) > MAX_SPLIT_LINE_LENGTH or not DATE.search(text):
+        return [line]
+    if not budget.charge_text(text):
         return [line]
     ending = ATTRIBUTION_END.search(text)
     end = ending.end() if ending else len(text)
@@ -56,7 +60,11 @@ def _split_attribution(line: Line) -> list[Line]:
     ]
     for start in reversed(starts):
         attribution = normalize_text(text[start:end])
-        if DATE.search(attribution) and is_unambiguous_attribution(attribution):
+        if (
+            DATE.search(attribution)
+            and budget.charge_text(attribution)
+            and is_unambiguous_attribution(attribution)
+        ):
             has_text_before = CONTENT_CHARACTER.search(text, 0, start)
             has_text_after = CONTENT_CHARACTER.search(text, end)
             # A sentence that continues may be the author's own account of a message.
@@ -76,9 +84,11 @@ def _read_alternative_prefixes(lines: list[Line]) -> Iterator[Line]:
     """Prompts, tables and code have these prefixes too, so the prefix alone does not make a quote."""
     quote_prefixes: set[str] = set()
     previous_text = ""
+    budget = MatchingBudget()
     for prefix, group in groupby(lines, _get_alternative_prefix):
         run = list(group)
-        if prefix and prefix not in quote_prefixes and _is_quote(run, prefix, normalize_text(previous_text)):
+        is_candidate = prefix and prefix not in quote_prefixes and budget.charge_text(previous_text)
+        if is_candidate and _is_quote(run, prefix, normalize_text(previous_text)):
             quote_prefixes.add(prefix)
         elif not prefix and any(line.has_text for line in run):
             quote_prefixes -= AMBIGUOUS_PREFIXES
