@@ -7,11 +7,11 @@ from html import escape
 
 from kithmail.mime.blocks import build_blocks, build_snippet, render_text
 from kithmail.mime.content import MessageContent, TextPart
-from kithmail.mime.decoding import decode_encoded_words
 from kithmail.mime.images import ImageRegistry
 from kithmail.mime.limits import MAX_MESSAGE_BYTES, LimitExceededError
 from kithmail.mime.lines import Line
 from kithmail.mime.parts import parse_message
+from kithmail.mime.quotes.intent import detect_intent
 from kithmail.mime.sanitizer import sanitize_html
 from kithmail.mime.text_parts import separate_parts, share_css_limit
 from kithmail.mime.unsubscribe import parse_unsubscribe_options
@@ -66,10 +66,9 @@ def _parse_body(raw: bytes, omitted_part_sizes: Mapping[str, int]) -> MessageBod
         return replace(build_placeholder_body("encrypted"), attachments=content.attachments)
 
     images = ImageRegistry(content.part_ids_by_url)
-    subject = decode_encoded_words(root.get_field("subject"))
     text_parts = share_css_limit(content.text_parts)
     try:
-        visible_lines, quoted_lines = separate_parts(text_parts, subject, images)
+        visible_lines, quoted_lines = separate_parts(text_parts, detect_intent(root), images)
     except LimitExceededError as error:
         return replace(build_placeholder_body(error.status), attachments=content.attachments)
     html = _render_html(text_parts, images) if _is_designed(visible_lines) else None

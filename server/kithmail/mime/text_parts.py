@@ -19,6 +19,7 @@ from kithmail.mime.limits import (
 from kithmail.mime.lines import Line
 from kithmail.mime.plain_layout import format_plain_lines
 from kithmail.mime.plain_lines import convert_text_to_lines
+from kithmail.mime.quotes.intent import Intent
 from kithmail.mime.quotes.markers import annotate_markers
 from kithmail.mime.quotes.separation import separate_quotes
 
@@ -26,7 +27,7 @@ WORD = re.compile(r"[^\W_]+")
 
 
 def separate_parts(
-    parts: list[TextPart], subject: str, images: ImageRegistry
+    parts: list[TextPart], intent: Intent, images: ImageRegistry
 ) -> tuple[list[Line], list[Line]]:
     """Separate each part on its own, because a list appends its footer as a part below the history."""
     check_text_limits(parts + [part.plain_alternative for part in parts if part.plain_alternative])
@@ -34,9 +35,9 @@ def separate_parts(
     quoted_lines: list[Line] = []
     follows_text = False
     for part in parts:
-        visible, quoted = _separate_part(part, subject, images, follows_text=follows_text)
+        visible, quoted = _separate_part(part, intent, images, follows_text=follows_text)
         if part.plain_alternative:
-            visible = _recover_plain_text(part.plain_alternative, subject, visible, quoted) + visible
+            visible = _recover_plain_text(part.plain_alternative, intent, visible, quoted) + visible
         visible_lines += [*visible, Line()]
         quoted_lines += [*quoted, Line()]
         follows_text = follows_text or _has_text(visible)
@@ -65,7 +66,7 @@ def check_text_limits(parts: list[TextPart]) -> None:
 
 
 def _separate_part(
-    part: TextPart, subject: str, images: ImageRegistry, *, follows_text: bool
+    part: TextPart, intent: Intent, images: ImageRegistry, *, follows_text: bool
 ) -> tuple[list[Line], list[Line]]:
     if part.format == "html":
         lines = convert_html_to_lines(part.text, images, part.max_css_length)
@@ -75,7 +76,7 @@ def _separate_part(
     if depth_change_count > MAX_QUOTE_DEPTH_CHANGE_COUNT:
         raise LimitExceededError("too_complex", f"The quote depth changes {depth_change_count} times.")
     if part.role == "own":
-        visible, quoted = separate_quotes(lines, subject, follows_text=follows_text)
+        visible, quoted = separate_quotes(lines, intent, follows_text=follows_text)
     else:
         annotate_markers(lines)
         visible, quoted = ([], lines) if part.role == "report" and follows_text else (lines, [])
@@ -85,7 +86,7 @@ def _separate_part(
 
 
 def _recover_plain_text(
-    part: TextPart, subject: str, html_visible: list[Line], html_quoted: list[Line]
+    part: TextPart, intent: Intent, html_visible: list[Line], html_quoted: list[Line]
 ) -> list[Line]:
     """Return the new text of the plain alternative if the HTML is blank, or is a reply that lacks this text.
 
@@ -98,7 +99,7 @@ def _recover_plain_text(
     first_word = WORD.search(part.text)
     if first_word and first_word[0] in html_words:
         return []
-    visible, quoted = _separate_part(part, subject, ImageRegistry({}), follows_text=False)
+    visible, quoted = _separate_part(part, intent, ImageRegistry({}), follows_text=False)
     is_missing = is_blank or (
         _has_text(quoted) and html_words and html_words.isdisjoint(_collect_words(visible))
     )

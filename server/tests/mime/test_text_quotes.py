@@ -54,11 +54,15 @@ UNAMBIGUOUS_ATTRIBUTIONS = [
     f"Pada tanggal Sen, 4 Jan 2027 pukul 09.05 {AUTHOR} menulis:",
     f"\u202bفي الاثنين، 4 يناير 2027 في 9:05 تمت كتابة ما يلي بواسطة \u202a{AUTHOR}\u202c:\u202c",
     f"\u202bבתאריך יום ב׳, 4 בינו׳ 2027 ב-9:05 מאת \u202a{AUTHOR}\u202c:\u202c",
+    f"Wiadomość napisana przez {AUTHOR} w dniu 04.01.2027, o godz. 09:05:",
+    f"সোম, ৪ জানু, ২০২৭ ৯:০৫ AM তারিখে {AUTHOR} লিখেছেন:",
+    "---- Ivo Marsh wrote ----",
     f"Ar Dydd Llun, 4 Ion 2027 am 09:05 {AUTHOR} ysgrifennodd:",
 ]
 SHORT_ATTRIBUTIONS = [
     "Ivo Marsh wrote:",
     "ivo writes:",
+    "27. 1. 4. 09:05에 Ivo Marsh 이(가) 쓴 글:",
     "Ivo van der Marsh wrote:",
     f"Quoting {AUTHOR}:",
     f"Zitat von {AUTHOR}:",
@@ -84,6 +88,7 @@ HEADER_BLOCKS = [
     f"보낸 사람: {AUTHOR}\n보낸 날짜: 2027년 1월 4일\n받는 사람: Ada\n제목: 날짜",
     f"Oddi wrth: {AUTHOR}\nAnfonwyd: 4 Ionawr 2027 09:05\nAt: ada@example.org\nPwnc: Diwrnod",
     "-----Original Message-----",
+    "---- Replied Message ----",
     "‐‐‐‐‐‐‐ Original Message ‐‐‐‐‐‐‐",
     f"  Original Message  \nFrom: {AUTHOR}\nTo: Ada",
     "-------- Исходное сообщение --------",
@@ -218,11 +223,10 @@ def test_collapses_untrimmed_history_above_disclaimer():
     assert body.visible_text == f"{ANSWER}\n\nThis mail is confidential."
 
 
-def test_recognizes_outlook_forward_by_subject():
-    assert (
-        QUESTION
-        in parse_text(f"For you.\n\n{HEADER_BLOCKS[0]}\n\n{QUESTION}", "Subject: FW: Day").visible_text
-    )
+@pytest.mark.parametrize("prefix", ["FW:", "EXTERNAL: FW:", "[ext] [list] Fw:", "Továbbítás:", "轉發："])
+def test_recognizes_outlook_forward_by_subject(prefix):
+    body = parse_text(f"For you.\n\n{HEADER_BLOCKS[0]}\n\n{QUESTION}", f"Subject: {prefix} Day")
+    assert QUESTION in body.visible_text
 
 
 def test_collapses_signature_after_delimiter():
@@ -242,3 +246,33 @@ def test_keeps_text_far_below_signature():
 
 def test_snippet_has_only_new_text():
     assert parse_text(f"{ATTRIBUTION}\n> {QUESTION}\n{ANSWER}\n> Where?\nHere.").snippet == f"{ANSWER} Here."
+
+
+@pytest.mark.parametrize(
+    "notice",
+    [
+        "Please see below.",
+        "See my notes in green.",
+        "Inline.",
+        "Hi Ivo!",
+        "Le mie risposte sono sotto.",
+        "Odpowiedzi poniżej.",
+        "Отвечаю ниже.",
+        "インラインで回答します。",
+    ],
+)
+def test_keeps_answers_inside_unmarked_history(notice):
+    assert ANSWER in parse_text(f"{notice}\n\n{HEADER_BLOCKS[0]}\n\n{QUESTION}\n{ANSWER}").visible_text
+
+
+@pytest.mark.parametrize(
+    ("fields", "is_visible"),
+    [
+        (["Subject: New inquiry"], True),
+        (["Subject: AW: New inquiry"], False),
+        (["Subject: New inquiry", "In-Reply-To: <1@example.net>"], False),
+    ],
+)
+def test_header_block_starts_history_only_in_reply(fields, is_visible):
+    body = parse_text(f"Contact form\n\nFrom: {AUTHOR}\nSubject: Day\n\n{QUESTION}", *fields)
+    assert (QUESTION in body.visible_text) is is_visible

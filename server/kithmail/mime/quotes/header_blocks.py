@@ -26,6 +26,11 @@ def count_header_block_lines(texts: Sequence[str]) -> int:
     return line_count if _has_header_structure(fields) else 0
 
 
+def has_all_header_fields(texts: Sequence[str]) -> bool:
+    roles = {_get_role(field[1]) for field in map(FIELD.match, texts) if field}
+    return roles >= FIELD_LABELS.keys() and any(map(TIME.search, texts))
+
+
 def _get_role(label: str) -> str | None:
     return next((role for role, pattern in FIELD_LABELS.items() if pattern.fullmatch(label)), None)
 

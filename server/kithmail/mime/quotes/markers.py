@@ -10,6 +10,7 @@ from kithmail.mime.quotes.attributions import (
     MAX_ATTRIBUTION_LENGTH,
     MAX_ATTRIBUTION_LINE_COUNT,
     count_attribution_lines,
+    is_attribution,
     is_unambiguous_attribution,
 )
 from kithmail.mime.quotes.budget import MatchingBudget
@@ -17,6 +18,7 @@ from kithmail.mime.quotes.header_blocks import MAX_HEADER_BLOCK_LINE_COUNT, coun
 from kithmail.mime.quotes.vocabulary import FORWARDED_MESSAGE, ORIGINAL_MESSAGE
 
 FORMAT_CHARACTERS = re.compile(rf"[{INVISIBLE_CHARACTERS}\u202a-\u202e\u2066-\u2069]")
+NON_ASCII_DIGIT = re.compile(r"[^\D0-9]")
 # Every marker has one of these in its first line, which lets most lines skip all other patterns.
 MARKER_HINT = re.compile(r"[:@]|\d|[-_=‐—]{2}|wrote|Original")
 TITLED_SEPARATOR = re.compile(r"[*# ]*(?:[-_=‐—]{2,}|#-) ?([^-_=‐—].{2,100}?) ?(?:[-_=‐—]{2,}|-#)")
@@ -34,7 +36,10 @@ class Marker:
 
 def normalize_text(text: str) -> str:
     text = text[: 2 * MAX_ATTRIBUTION_LENGTH]
-    return collapse_whitespace(text if text.isascii() else FORMAT_CHARACTERS.sub("", text).replace("：", ":"))
+    if not text.isascii():
+        text = FORMAT_CHARACTERS.sub("", text).replace("：", ":")
+        text = NON_ASCII_DIGIT.sub(lambda match: str(int(match[0])), text)
+    return collapse_whitespace(text)
 
 
 def annotate_markers(lines: list[Line]) -> list[Marker]:
@@ -62,6 +67,11 @@ def annotate_markers(lines: list[Line]) -> list[Marker]:
     return markers
 
 
+def _is_author_title(title: str) -> bool:
+    """Android clients write "---- Jane wrote ----"."""
+    return not title.endswith(":") and is_attribution(title)
+
+
 class MarkerFinder:
     def __init__(self, lines: list[Line]) -> None:
         self.texts = [normalize_text(line.text) for line in lines]
@@ -83,8 +93,8 @@ class MarkerFinder:
                 return self._build_marker(start, block_end or start + 1, is_unambiguous=True)
             if is_gmail_forward or ((separator or block_end) and FORWARDED_MESSAGE.search(title)):
                 return Marker("forward", start, block_end or start + 1)
-            if separator and block_end:
-                return self._build_marker(start, block_end, is_unambiguous=True)
+            if separator and (block_end or _is_author_title(title)):
+                return self._build_marker(start, block_end or start + 1, is_unambiguous=True)
         if end := self._match_header_block(start):
             return self._build_marker(start, end, is_unambiguous=True)
         texts = self._get_window(start, MAX_ATTRIBUTION_LINE_COUNT)

@@ -5,10 +5,12 @@ from dataclasses import dataclass
 from itertools import groupby
 
 from kithmail.mime.lines import Line
-from kithmail.mime.quotes.markers import annotate_markers
+from kithmail.mime.quotes.header_blocks import has_all_header_fields
+from kithmail.mime.quotes.intent import Intent
+from kithmail.mime.quotes.markers import annotate_markers, normalize_text
 from kithmail.mime.quotes.normalization import normalize_quotes
 from kithmail.mime.quotes.signatures import annotate_signatures
-from kithmail.mime.quotes.vocabulary import FORWARD_SUBJECT, INLINE_ANSWER_NOTICE, SIGN_OFF
+from kithmail.mime.quotes.vocabulary import INLINE_ANSWER_NOTICE, SALUTATION, SIGN_OFF
 
 SEPARATOR = re.compile(r"\s*[-_=*~—]{2,}\s*")
 FULL_NAME = re.compile(r"[A-ZА-Я]\w+(?: [A-ZА-Я][\w.-]*){1,2}(?<!\.)|[-–—~] ?[A-ZА-Я]\w+")
@@ -25,10 +27,12 @@ class Segment:
     lines: list[Line]
 
 
-def separate_quotes(lines: list[Line], subject: str, *, follows_text: bool) -> tuple[list[Line], list[Line]]:
+def separate_quotes(
+    lines: list[Line], intent: Intent, *, follows_text: bool
+) -> tuple[list[Line], list[Line]]:
     """Return the visible and the collapsed lines. `follows_text` means that an earlier part has new text."""
     lines = normalize_quotes(lines)
-    end, history_start = _find_boundaries(lines, has_forward_subject=bool(FORWARD_SUBJECT.match(subject)))
+    end, history_start = _find_boundaries(lines, intent)
     head = lines[:end]
     annotate_signatures(head)
     if _is_greeting([line for line in head if _is_new(line)]):
@@ -46,7 +50,7 @@ def separate_quotes(lines: list[Line], subject: str, *, follows_text: bool) -> t
     return visible + lines[end:history_start], collapsed + lines[history_start:]
 
 
-def _find_boundaries(lines: list[Line], *, has_forward_subject: bool) -> tuple[int, int]:
+def _find_boundaries(lines: list[Line], intent: Intent) -> tuple[int, int]:
     """Return where the author's own section ends and where unmarked history starts.
 
     The lines between the two indexes, such as a forwarded message, stay visible as they are.
@@ -55,7 +59,11 @@ def _find_boundaries(lines: list[Line], *, has_forward_subject: bool) -> tuple[i
     for marker in annotate_markers(lines):
         if marker.start >= end:
             break
-        if marker.kind == "forward" or has_forward_subject:
+        if marker.kind == "forward" or intent == "forward":
+            return marker.start, len(lines)
+        texts = [normalize_text(line.text) for line in lines[marker.start : marker.end]]
+        if marker.kind == "history" and intent == "new" and not has_all_header_fields(texts):
+            # A contact form, a memo or a notification has some of the fields of a header block.
             return marker.start, len(lines)
         if marker.kind == "history":
             end = _skip_separators(lines, marker.start)
@@ -64,7 +72,7 @@ def _find_boundaries(lines: list[Line], *, has_forward_subject: bool) -> tuple[i
             last = _build_segments(lines)[-1]
             is_older_history = last.indexes[0] > marker.end and last.is_quote and _is_attributed(last)
             return end, last.indexes[0] if is_older_history else len(lines)
-    if has_forward_subject:
+    if intent == "forward":
         end = next((index for index, line in enumerate(lines[:end]) if line.quote_depth), end)
     return end, len(lines)
 
@@ -146,7 +154,9 @@ def _is_greeting(lines: list[Line]) -> bool:
     if len(lines) != 1:
         return not lines
     text = lines[0].text.strip()
-    return len(text) <= MAX_SHORT_LINE_LENGTH and text.endswith(",") and not SIGN_OFF.match(text)
+    if len(text) > MAX_SHORT_LINE_LENGTH or SIGN_OFF.match(text):
+        return False
+    return text.endswith(",") or SALUTATION.fullmatch(text) is not None
 
 
 def _skip_separators(lines: list[Line], start: int) -> int:

@@ -9,12 +9,13 @@ def _compile_alternatives(template: str, alternatives: str) -> re.Pattern[str]:
 
 
 WRITING_VERB = _compile_alternatives(
-    r"\b(?:%s)(?!\w)|写道|寫道|書きました|のメッセージ|のメール|작성|เขียนว่า|लिखा",
+    r"\b(?:%s)(?!\w)|写道|寫道|書きました|のメッセージ|のメール|작성|쓴 글|เขียนว่า|लिखा",
     r"""
     wrote|writes|(?:sent|said)(?=:$)|^quoting|^excerpts from|a écrit|schrieb|schreibt|geschrieben|zitat von
     schreef|(?:het volgende )?geschreven|citeren
     escribió|escreveu|va escriure|ha escrit|ha scritto|scrisse|a scris|skrev|skriver|skrifaði|kirjoitti
     kirjutas|rašė|rakstīja|napisał(?:a|\(-?a\))?|pisze|nap[ií]?sal(?:a|\(a\))?|napisao(?:/la)?|írta|yazdı
+    ^wiadomość napisana przez|^hau idatzi du
     έγραψε|(?:на)?писал(?:а|\(а\))?|пишет|пише|написав|написа|đã viết|menulis|كتب|نوشت|כתבה?|מאת
     """,
 )
@@ -64,7 +65,7 @@ ORIGINAL_MESSAGE = _compile_alternatives(
     "%s",
     r"""
     (?:original|reply|quoted)[ -]?(?:message|e?-?mail|appointment|nachricht|meddelande)|reply above this line
-    (?:ursprüngliche|antwort) (?:nachricht|mitteilung)|(?:message|e?-?mail) d.origine
+    replied message|(?:ursprüngliche|antwort) (?:nachricht|mitteilung)|(?:message|e?-?mail) d.origine
     (?:message|mensaje|mensagem|messaggio|missatge|mesaj|mail) original|(?:oorspronkelijk|origineel) bericht
     op{1,2}rin[dn]elig \w+|ursprungligt meddelande|alkuperäinen viesti|eredeti üzenet|p[ůô]vodn[íá] \w+
     wiadomość oryginalna|oryginalna wiadomość|(?:orijinal|özgün) (?:mesaj|ileti)|αρχικό μήνυμα|pesan asli
@@ -82,20 +83,37 @@ FORWARDED_MESSAGE = _compile_alternatives(
     """,
 )
 FORWARD_SUBJECT = _compile_alternatives(
-    r"(?:\[[^\]]*\] *)?\[?(?:%s) ?[:：]",
-    "fwd?|wg|tr|rv|enc|i|vb|vl|pd|doorst|[iİ]lt|πρθ|пересл|转发|轉寄|転送|전달",
+    r"(?:\[[^\]]*\]:? *|ext(?:ernal)?: *)*\[?(?:%s) ?[:：]",
+    "fwd?|wg|trs?|rv|enc|i|vb|vl|fs|pd|doorst|továbbítás|[iİ]lt|πρθ|пересл|הועבר|转发|轉寄|轉發|転送|전달",
+)
+ANSWER_WORD = _compile_alternatives(
+    r"\b(?:%s)\b",
+    r"""
+    answer(?:s|ed)?|comments|responses?|responded|repl(?:y|ies|ied)|my (?:notes|feedback|thoughts|remarks)
+    antworten|kommentare|anmerkungen|réponses|commentaires|remarques|respuestas|respostas|respondo
+    coment[aá]rios|risposte|rispondo|commenti|antwoorden|opmerkingen|odpowiedzi|odpovědi|svar|kommentarer
+    vastaukset|ответы|отвечаю|комментарии|відповіді
+    """,
+)
+POSITION_WORD = _compile_alternatives(
+    r"\b(?:%s)\b",
+    r"""
+    in-?line|below|embedded|next to (?:each|your)|in (?:red|blue|green|purple|bold|italics|caps)|unten|im text
+    in (?:rot|blau|grün)|ci-dessous|dans le texte|en (?:rouge|bleu|vert|rojo|azul|verde)|abajo|abaixo
+    entre líneas|em (?:vermelho|azul)|sotto|in (?:rosso|blu)|hieronder|in het rood|poniżej|níže|nedan
+    neden(?:for|under)|alla olevassa|ниже|в тексте|по тексту|нижче
+    """,
 )
 # The author announces answers inside history that has no quote markers.
 INLINE_ANSWER_NOTICE = _compile_alternatives(
-    r"\b(?:%s)\b",
-    r"""
-    (?:answer(?:s|ed)|comments|responses|replie[sd]) (?:\w+ ){0,3}(?:in-?line|below|in (?:red|blue|bold))
-    see in-?line|see below in \w+|(?:antworten|kommentare|anmerkungen) (?:\w+ ){0,3}(?:unten|im text|in rot)
-    (?:réponses|commentaires) (?:\w+ ){0,3}(?:ci-dessous|dans le texte|en rouge)
-    (?:respuestas|respostas|comentarios) (?:\w+ ){0,3}(?:abajo|abaixo|entre líneas|en rojo)
-    (?:ответы|комментарии) (?:\w+ ){0,3}(?:ниже|в тексте|по тексту)
+    "%s",
+    rf"""
+    {ANSWER_WORD.pattern} (?:\w+ ){{0,3}}{POSITION_WORD.pattern}|(?:^|[,.] )in-?line(?:[.!]|$)
+    \b(?:see|siehe|voir|ver|vedi|zie|см\.?) {POSITION_WORD.pattern}
+    インラインで|インラインにて|[见見]下文|[红紅蓝藍]色字[体體]
     """,
 )
+SALUTATION = re.compile(r"(?:Hi|Hello|Hey|Dear|Hallo|Bonjour|Hola|Ciao|Olá|Hoi|Hej) [A-Z]\w+!?")
 SIGN_OFF = _compile_alternatives(
     r"(?:%s)(?:[,.!]|$)|sent (?:from|with|via) ",
     r"""
