@@ -7,6 +7,7 @@ from pathlib import PurePosixPath
 from kithmail.errors import NotFoundError
 from kithmail.mime.limits import LimitExceededError
 from kithmail.mime.parts import MESSAGE_TYPES, Part, parse_message
+from kithmail.mime.smime import unwrap_signed_data
 from kithmail.mime.tnef import parse_tnef
 from kithmail.records.bodies import Attachment
 
@@ -16,6 +17,9 @@ MEDIA_TYPE = re.compile(r"[a-z0-9][\w.+-]{0,126}/[a-z0-9][\w.+-]{0,126}", re.ASC
 UNSAFE_FILENAME_CHARACTERS = re.compile(r'[\x00-\x1f<>:"|?*\u202a-\u202e\u2066-\u2069]')
 MAX_STEM_BYTES = 200
 MAX_SUFFIX_LENGTH = 12
+# "1#0.2" is section 2 of the entity that is signed in section 1. That entity can contain a winmail.dat.
+SIGNED_ENTITY_SUFFIX = "#0"
+MAX_CONTAINER_DEPTH = 2
 
 
 def build_attachment(part_id: str, filename: str, mime_type: str, size: int) -> Attachment:
@@ -40,11 +44,14 @@ def extract_attachment(raw: bytes, part_id: str) -> bytes:
         part = _find_part(*parse_message(raw), target_section=section)
     except LimitExceededError as cause:
         raise error from cause
-    if part is None:
+    if part is None or part_id.count("#") > MAX_CONTAINER_DEPTH:
         raise error
+    content = part.decode_content()
     if not separator:
-        return part.decode_content()
-    container = parse_tnef(part.decode_content())
+        return content
+    if entity := unwrap_signed_data(content):
+        return extract_attachment(entity, part_id.removeprefix(f"{section}{SIGNED_ENTITY_SUFFIX}."))
+    container = parse_tnef(content)
     for index, file in enumerate(container.files if container else []):
         if str(index) == file_index:
             return file.content

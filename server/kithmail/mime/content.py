@@ -5,11 +5,12 @@ from collections.abc import Mapping
 from dataclasses import dataclass, replace
 from typing import Literal
 
-from kithmail.mime.attachments import GENERIC_TYPE, build_attachment
+from kithmail.mime.attachments import GENERIC_TYPE, SIGNED_ENTITY_SUFFIX, build_attachment
 from kithmail.mime.decoding import decode_encoded_words, decode_text
 from kithmail.mime.headers import parse_headers
 from kithmail.mime.limits import MAX_CSS_LENGTH
-from kithmail.mime.parts import MESSAGE_TYPES, Part, parse_message
+from kithmail.mime.parts import MESSAGE_TYPES, Part, is_attached_file, parse_message
+from kithmail.mime.smime import SMIME_TYPES, unwrap_signed_data
 from kithmail.mime.tnef import TNEF_TYPES, parse_tnef
 from kithmail.records.bodies import Attachment
 
@@ -22,7 +23,6 @@ TEXT_TYPES = REPORT_TYPES | {"text/plain", "text/html"}
 SIGNATURE_TYPES = frozenset(
     {"application/pgp-signature", "application/pkcs7-signature", "application/x-pkcs7-signature"}
 )
-SMIME_TYPES = frozenset({"application/pkcs7-mime", "application/x-pkcs7-mime"})
 HTML_DOCUMENT_START = re.compile(rb"\s*<(?:!doctype )?html[\s>]", re.IGNORECASE)
 META_CHARSET = re.compile(rb"<meta[^<>]{1,200}charset=[\"']?([\w-]+)", re.IGNORECASE)
 # Each level of enclosure is parsed again, so messages beyond this total are listed as files.
@@ -46,7 +46,7 @@ class TextPart:
 def is_content_required(mime_type: str, is_attachment: bool) -> bool:
     """Return whether `parse_body` reads the content of such a part, and not only its header."""
     mime_type = mime_type.lower()
-    if mime_type in CALENDAR_TYPES or mime_type in TNEF_TYPES:
+    if mime_type in CALENDAR_TYPES | SMIME_TYPES | TNEF_TYPES:
         return True
     return not is_attachment and mime_type.startswith(("text/", "message/", "multipart/"))
 
@@ -100,6 +100,8 @@ class MessageContent:
 
     def _add_leaf(self, part: Part, section: str) -> None:
         mime_type = part.mime_type
+        if mime_type in SMIME_TYPES and self._display_signed_entity(part, section):
+            return
         is_smime_envelope = mime_type in SMIME_TYPES and part.get_parameter("smime-type") != "signed-data"
         self.is_encrypted |= is_smime_envelope or mime_type == "application/pgp-encrypted"
         if mime_type == "application/pgp-encrypted" and not part.filename:
@@ -125,8 +127,7 @@ class MessageContent:
     def _display_content(self, part: Part, section: str, content: bytes) -> bool:
         """Add what the body displays of `part`. Return False when the part is to be listed as a file."""
         mime_type = part.mime_type
-        disposition = part.get_content_disposition()
-        is_attachment = disposition == "attachment" or (bool(part.filename) and disposition != "inline")
+        is_attachment = is_attached_file(part.get_content_disposition(), has_filename=bool(part.filename))
         if mime_type in CALENDAR_TYPES:
             if self.calendar_text is None and len(content) <= MAX_CALENDAR_BYTES:
                 self.calendar_text = decode_text(content, part.get_parameter("charset"))
@@ -134,7 +135,7 @@ class MessageContent:
             return False
         if mime_type in TNEF_TYPES or part.filename.lower() == "winmail.dat":
             return self._display_tnef(section, content)
-        if not is_content_required(mime_type, is_attachment):
+        if mime_type in SMIME_TYPES or not is_content_required(mime_type, is_attachment):
             return False
         if mime_type in MESSAGE_TYPES:
             return self._display_enclosed_message(part, section, content)
@@ -165,6 +166,13 @@ class MessageContent:
         self.add_part(root, root_section)
         self._set_role(start, "enclosed")
         return True
+
+    def _display_signed_entity(self, part: Part, section: str) -> bool:
+        is_nested = SIGNED_ENTITY_SUFFIX in section
+        entity = None if is_nested else unwrap_signed_data(part.decode_content())
+        if entity:
+            self.add_part(*parse_message(entity, section + SIGNED_ENTITY_SUFFIX, part))
+        return bool(entity)
 
     def _display_tnef(self, section: str, content: bytes) -> bool:
         container = parse_tnef(content)

@@ -25,6 +25,7 @@ MAIL_ENCODINGS = {
         "cp949": "cp949",
     }.items()
 }
+REPLACEMENT_CHARACTER = "\ufffd"
 UNPRINTABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udfff\ufffe\uffff]")
 # RFC 2047 section 6.2: white space between adjacent encoded words is not displayed.
 ENCODED_WORD = r"=\?[\w.:*-]{1,60}\?[bq]\?[ ->@-~]*\?="
@@ -50,11 +51,16 @@ def decode_text(content: bytes, charset: str | None) -> str:
     return remove_unprintable(text)
 
 
-def decode_raw_field(value: str) -> str:
-    """Unfold a field from the `email` parser, whose 8-bit bytes are UTF-8 (RFC 6532 section 3.2)."""
+def decode_raw_field(value: str, charset: str | None = None) -> str:
+    """Unfold a field from the `email` parser.
+
+    Its 8-bit bytes are UTF-8 (RFC 6532 section 3.2) or, from older senders, in the `charset` of the body.
+    """
     if value.isprintable():
         return value.strip()
-    return collapse_whitespace(decode_text(value.encode("utf-8", "surrogateescape"), "utf-8"))
+    content = value.encode("utf-8", "surrogateescape")
+    text = decode_text(content, "utf-8")
+    return collapse_whitespace(decode_text(content, charset) if REPLACEMENT_CHARACTER in text else text)
 
 
 def decode_encoded_words(value: str) -> str:

@@ -8,7 +8,7 @@ from email.utils import parsedate_to_datetime
 from urllib.parse import unquote
 
 from kithmail.mime.addresses import parse_addresses
-from kithmail.mime.decoding import decode_encoded_words, decode_raw_field
+from kithmail.mime.decoding import REPLACEMENT_CHARACTER, decode_encoded_words, decode_raw_field
 from kithmail.mime.limits import MAX_HEADER_BYTES
 from kithmail.records.summaries import Address, MessageHeaders
 
@@ -30,12 +30,17 @@ COMMENT = re.compile(r"(?<![^\s>])\([^()]*\)")
 PARENT_AUTHOR = re.compile(r"\bfrom [^<>]{0,200}<[^<>]*>")
 BARE_IDENTIFIER = re.compile(r"[^\s<>]{1,900}")
 MAILTO_ADDRESS = re.compile(r"mailto:([^>?,\s]+)", re.IGNORECASE)
+CHARSET_PARAMETER = re.compile(
+    rb"^content-type:(?:.|\n[ \t]){0,300}?charset ?= ?\"?([\w.:-]{1,40})", re.IGNORECASE | re.MULTILINE
+)
+CHARSET_SEARCH_BYTES = 32 * 1024
 
 
 class HeaderFields:
     """The unfolded fields of a message, by lower-case name."""
 
-    def __init__(self, message: Message) -> None:
+    def __init__(self, message: Message, charset: str | None) -> None:
+        self._charset = charset
         self._values: dict[str, list[str]] = {}
         for name, value in message.raw_items():
             self._values.setdefault(name.lower(), []).append(value)
@@ -45,11 +50,11 @@ class HeaderFields:
 
     def get_value(self, name: str) -> str:
         values = self._values.get(name)
-        return decode_raw_field(values[0]) if values else ""
+        return decode_raw_field(values[0], self._charset) if values else ""
 
     def get_addresses(self, name: str) -> list[Address]:
         values = self._values.get(name)
-        return parse_addresses(decode_raw_field(", ".join(values))) if values else []
+        return parse_addresses(decode_raw_field(", ".join(values), self._charset)) if values else []
 
 
 def parse_headers(raw: bytes) -> MessageHeaders:
@@ -58,7 +63,20 @@ def parse_headers(raw: bytes) -> MessageHeaders:
     message = BytesHeaderParser().parsebytes(header_block)
     if message.defects:
         message = BytesHeaderParser().parsebytes(repair_header_block(header_block))
-    return _read_headers(HeaderFields(message))
+    return _read_headers(HeaderFields(message, None if header_block.isascii() else find_charset(raw)))
+
+
+def find_charset(raw: bytes) -> str | None:
+    """Return the first charset that the message or one of its first parts declares."""
+    match = CHARSET_PARAMETER.search(raw, 0, CHARSET_SEARCH_BYTES)
+    return match[1].decode() if match else None
+
+
+def requires_part_charset(header_block: bytes) -> bool:
+    """Return whether `parse_headers` needs the start of the body to decode `header_block`."""
+    if header_block.isascii() or find_charset(header_block):
+        return False
+    return REPLACEMENT_CHARACTER in header_block.decode(errors="replace")
 
 
 def repair_header_block(raw: bytes) -> bytes:

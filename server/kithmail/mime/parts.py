@@ -5,16 +5,17 @@ from email.feedparser import BytesFeedParser
 from email.message import Message
 from email.policy import Compat32
 from functools import cached_property
+from io import BytesIO
 from itertools import count
 from typing import Any, cast
 
-from kithmail.mime.base64_runs import Base64Runs, decode_base64_segments
+from kithmail.mime.base64_runs import Base64Runs
 from kithmail.mime.decoding import (
     decode_encoded_words,
     decode_raw_field,
     decode_text,
 )
-from kithmail.mime.headers import HEADER_END, repair_header_block
+from kithmail.mime.headers import HEADER_END, find_charset, repair_header_block
 from kithmail.mime.limits import (
     MAX_HEADER_BYTES,
     MAX_MESSAGE_LINE_COUNT,
@@ -22,6 +23,7 @@ from kithmail.mime.limits import (
     MAX_PART_COUNT,
     LimitExceededError,
 )
+from kithmail.mime.transfer_encodings import decode_base64
 
 MESSAGE_TYPES = frozenset({"message/rfc822", "message/global"})
 FEED_CHUNK_BYTES = 64 * 1024
@@ -44,11 +46,12 @@ RAW_FIELD_POLICY = RawFieldPolicy()
 class Part(Message):
     """A MIME entity that enforces the depth and part count limits while the parser builds the tree."""
 
-    def __init__(self, policy: Any, runs: Base64Runs) -> None:
+    def __init__(self, policy: Any, runs: Base64Runs, field_charset: str | None) -> None:
         super().__init__(policy)
         self.depth = 0
         self.part_counter = count(1)
         self._runs = runs
+        self._field_charset = field_charset
 
     def attach(self, payload: Any) -> None:
         payload.set_parent(self)
@@ -85,7 +88,7 @@ class Part(Message):
         return self.get_parameter("filename", "content-disposition") or self.get_parameter("name")
 
     def get_field(self, name: str) -> str:
-        return decode_raw_field(self.get(name, ""))
+        return decode_raw_field(self.get(name, ""), self._field_charset)
 
     def get_parameter(self, name: str, field_name: str = "content-type") -> str:
         value = self.get_param(name, "", field_name)
@@ -93,19 +96,26 @@ class Part(Message):
             # RFC 2231 section 4. The `email` package maps each percent-encoded byte to one character.
             charset, _, text = value
             value = decode_text(text.encode("latin-1", "surrogateescape"), charset)
-        return decode_encoded_words(decode_raw_field(value))
+        return decode_encoded_words(decode_raw_field(value, self._field_charset))
 
     def decode_content(self) -> bytes:
         if self._runs.is_empty or self.get_field("content-transfer-encoding").lower() != "base64":
             payload = cast(bytes | None, self.get_payload(decode=True)) or b""
             return b"".join(self._runs.restore_runs(payload))
         payload = str(self.get_payload()).encode("ascii", "ignore")
-        return decode_base64_segments(self._runs.restore_runs(payload))
+        output = BytesIO()
+        # Joining the segments first would copy the whole encoded file.
+        output.writelines(decode_base64(map(bytes, self._runs.restore_runs(payload))))
+        return output.getvalue()
 
     def iterate_children(self, section: str) -> Iterator[tuple["Part", str]]:
         """Yield each child of a multipart entity with its section number."""
         for number, child in enumerate(cast(list[Part], self.get_payload()), start=1):
             yield child, join_section(section, number)
+
+
+def is_attached_file(disposition: str | None, *, has_filename: bool) -> bool:
+    return disposition == "attachment" or (has_filename and disposition != "inline")
 
 
 def join_section(section: str, number: int) -> str:
@@ -115,9 +125,10 @@ def join_section(section: str, number: int) -> str:
 def parse_message(raw: bytes, section: str = "", parent: Part | None = None) -> tuple[Part, str]:
     """Return the root entity of `raw` and its section. `parent` is the part that encloses the message."""
     runs = Base64Runs()
+    field_charset = None if raw.isascii() else find_charset(raw)
 
     def create_part(policy: Any = RAW_FIELD_POLICY) -> Part:
-        part = Part(policy, runs)
+        part = Part(policy, runs, field_charset)
         if parent is not None:
             part.depth, part.part_counter = parent.depth + 1, parent.part_counter
         return part

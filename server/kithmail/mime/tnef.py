@@ -3,6 +3,7 @@
 import logging
 from dataclasses import dataclass
 
+from striprtf.striprtf import rtf_to_text
 from tnefparse import TNEF, TNEFAttachment, properties
 
 from kithmail.mime.decoding import decode_text, remove_unprintable
@@ -13,6 +14,8 @@ logger = logging.getLogger(__name__)
 logging.getLogger("tnefparse").setLevel(logging.CRITICAL)
 
 TNEF_TYPES = frozenset({"application/ms-tnef", "application/vnd.ms-tnef"})
+# Decompression and conversion run in pure Python, and the RTF can expand eightfold.
+MAX_COMPRESSED_RTF_BYTES = 192 * 1024
 
 
 @dataclass(frozen=True)
@@ -36,11 +39,22 @@ def parse_tnef(content: bytes) -> TnefContent | None:
         text = _decode_property(container.body, container.codepage)
         html = _decode_property(container.htmlbody, container.codepage)
         files = [_read_file(attachment) for attachment in container.attachments]
+        body_size = len(content) - sum(len(file.content) for file in files)
+        if not text and not html and body_size <= MAX_COMPRESSED_RTF_BYTES:
+            text = _read_rtf_text(container)
     except Exception as error:  # noqa: BLE001 - tnefparse has no exception type for corrupt input.
         logger.info("TNEF parsing failed with %s.", type(error).__name__)
         return None
     is_displayable = (text or html or files) and len(files) <= MAX_PART_COUNT
     return TnefContent(text, html, files) if is_displayable else None
+
+
+def _read_rtf_text(container: TNEF) -> str:
+    try:
+        return remove_unprintable(rtf_to_text((container.rtfbody or b"").decode("latin-1"), errors="replace"))
+    except Exception as error:  # noqa: BLE001 - A corrupt body must not hide the files of the container.
+        logger.info("RTF conversion failed with %s.", type(error).__name__)
+        return ""
 
 
 def _read_file(attachment: TNEFAttachment) -> TnefFile:

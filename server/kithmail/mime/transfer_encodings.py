@@ -12,11 +12,15 @@ NON_BASE64_BYTES = bytes(set(range(256)) - set(BASE64_ALPHABET))
 def decode_base64(chunks: Iterator[bytes]) -> Iterator[bytes]:
     pending = b""
     for chunk in chunks:
-        # RFC 2045 section 6.8: characters outside the alphabet are ignored.
-        pending += chunk.translate(None, NON_BASE64_BYTES)
+        # RFC 2045 section 6.8: "=" ends the data, and other characters outside the alphabet are ignored.
+        encoded, padding, _ = chunk.partition(b"=")
+        pending += encoded.translate(None, NON_BASE64_BYTES)
         end = len(pending) - len(pending) % 4
         yield binascii.a2b_base64(pending[:end])
         pending = pending[end:]
+        if padding:
+            break
+    # Truncated content can end in a single character, which is less than a byte.
     if len(pending) > 1:
         yield binascii.a2b_base64(pending + b"==")
 

@@ -11,8 +11,8 @@ from imapclient.response_parser import parse_fetch_response
 from kithmail.gateway.imap import bodies, downloads
 from kithmail.gateway.imap.skeleton import Skeleton
 from kithmail.gateway.imap.structure import parse_structure
-from kithmail.gateway.imap.transfer_encodings import decode_base64, decode_quoted_printable
 from kithmail.mime import parse_body
+from kithmail.mime.transfer_encodings import decode_base64, decode_quoted_printable
 from tests.contract.mail.factories import build_raw_message
 
 LARGE_CONTENT = bytes(range(256)) * 1200

@@ -4,6 +4,9 @@ import base64
 import struct
 import tracemalloc
 
+import compressed_rtf
+from asn1crypto.cms import ContentInfo
+
 from kithmail.mime import parse_body
 from kithmail.records.outgoing import OutgoingAddress, OutgoingMessage
 
@@ -23,13 +26,33 @@ def build_multipart(subtype, *parts):
     return build_part(content, f'multipart/{subtype}; boundary="{boundary.decode()}"')
 
 
-def build_tnef(filename, content):
-    """Return a container with one file (MS-OXTNEF section 2.1.3)."""
-    attributes = {0x00069002: bytes(14), 0x00018010: filename + b"\0", 0x0006800F: content}
+def pack_tnef(level, attributes):
+    """MS-OXTNEF section 2.1.3. `level` is 1 for attributes of the message and 2 for those of a file."""
     return struct.pack("<IH", 0x223E9F78, 1) + b"".join(
-        struct.pack("<BII", 2, name, len(value)) + value + struct.pack("<H", sum(value) & 0xFFFF)
+        struct.pack("<BII", level, name, len(value)) + value + struct.pack("<H", sum(value) & 0xFFFF)
         for name, value in attributes.items()
     )
+
+
+def build_tnef(filename, content):
+    return pack_tnef(2, {0x00069002: bytes(14), 0x00018010: filename + b"\0", 0x0006800F: content})
+
+
+def build_rtf_tnef(rtf):
+    body = compressed_rtf.compress(rtf)
+    properties = struct.pack("<IHHII", 1, 0x0102, 0x1009, 1, len(body)) + body + bytes(-len(body) % 4)
+    return pack_tnef(1, {0x00069003: properties})
+
+
+def build_opaque_signed_part(entity):
+    signed_data = {
+        "version": "v1",
+        "digest_algorithms": [],
+        "encap_content_info": {"content_type": "data", "content": entity},
+        "signer_infos": [],
+    }
+    content = ContentInfo({"content_type": "signed_data", "content": signed_data}).dump()
+    return build_file_part(content, "application/pkcs7-mime; name=smime.p7m")
 
 
 def build_outgoing_message(**overrides):

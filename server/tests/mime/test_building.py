@@ -6,7 +6,7 @@ from io import BytesIO
 import pytest
 
 from kithmail.errors import InvalidRequestError
-from kithmail.mime import build_message, parse_body, parse_headers
+from kithmail.mime import build_message, extract_attachment, parse_body, parse_headers
 from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES, OutgoingAddress, OutgoingAttachment
 from tests.mime.factories import build_outgoing_message, measure_peak_memory
 
@@ -130,3 +130,17 @@ def test_holds_one_copy_of_large_attachment():
     attachments = [OutgoingAttachment("video.mp4", "video/mp4")]
     raw, peak_bytes = measure_peak_memory(lambda: build_raw([content], attachments=attachments))
     assert peak_bytes < 1.3 * len(raw)
+
+
+@pytest.mark.parametrize("mime", ["message/rfc822", "application/octet-stream"])
+def test_attached_message_is_readable_as_message(mime):
+    message = build_parsed([b"Subject: Plan\n\nRow.\n"], attachments=[OutgoingAttachment("Plan.eml", mime)])
+    [part] = message.iter_attachments()
+    assert (part.get_content_type(), part.get_content()["Subject"]) == ("message/rfc822", "Plan")
+
+
+@pytest.mark.parametrize("text", ["Grüße", "x" * 999, "a\rb"], ids=["8_bit", "long_line", "bare_cr"])
+def test_attached_message_that_smtp_cannot_carry_keeps_its_bytes(text):
+    content = f"Subject: Plan\r\n\r\n{text}".encode()
+    raw = build_raw([content], attachments=[OutgoingAttachment("Plan.eml", "message/rfc822")])
+    assert (parse_body(raw).attachments[0].mime, extract_attachment(raw, "2")) == ("message/global", content)

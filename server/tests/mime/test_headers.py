@@ -4,6 +4,7 @@ import pytest
 
 from kithmail.mime import parse_headers
 from kithmail.records.summaries import Address
+from tests.mime.factories import build_multipart, build_part
 
 
 def parse_fields(*fields):
@@ -150,3 +151,16 @@ def test_malformed_line_does_not_end_header(field):
 
 def test_ignores_fields_in_body():
     assert parse_headers(b"From: a@example.org\n\nSubject: Body text").subject == ""
+
+
+@pytest.mark.parametrize(("charset", "text"), [("iso-8859-1", "Jörg"), ("windows-1251", "Иво")])
+@pytest.mark.parametrize("is_multipart", [False, True])
+def test_decodes_8_bit_fields_in_declared_charset(charset, text, is_multipart):
+    part = build_part("", f'text/plain;\r\n charset="{charset}"')
+    fields = f"From: {text} <ivo@example.net>\r\nSubject: {text}\r\n".encode(charset)
+    headers = parse_headers(fields + (build_multipart("mixed", part) if is_multipart else part))
+    assert (headers.sender.name, headers.subject) == (text, text)
+
+
+def test_utf_8_field_does_not_depend_on_declared_charset():
+    assert parse_fields("Subject: Grüße", "Content-Type: text/plain; charset=iso-8859-1").subject == "Grüße"

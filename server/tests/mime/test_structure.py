@@ -5,7 +5,15 @@ import pytest
 from kithmail.errors import NotFoundError
 from kithmail.mime import extract_attachment, is_content_required, parse_body
 from kithmail.records.bodies import Attachment, UnsubscribeOptions
-from tests.mime.factories import build_file_part, build_multipart, build_part, build_tnef, parse_text
+from tests.mime.factories import (
+    build_file_part,
+    build_multipart,
+    build_opaque_signed_part,
+    build_part,
+    build_rtf_tnef,
+    build_tnef,
+    parse_text,
+)
 
 PDF_PART = build_file_part(b"%PDF", "application/pdf", "Content-Disposition: attachment; filename=plan.pdf")
 ENCLOSED_MESSAGE = b"From: ivo@example.net\r\nSubject: Plan\r\n" + build_multipart(
@@ -143,6 +151,22 @@ def test_unpacks_winmail():
         Attachment("2#0", "plan.pdf", "application/pdf", 4, is_inline=False)
     ]
     assert extract_attachment(raw, "2#0") == b"%PDF"
+
+
+def test_displays_rtf_body_of_winmail():
+    container = build_rtf_tnef(rb"{\rtf1\ansi\ansicpg1251 \'c8\'e2\'ee,\par {\b row} \u-10179?\u-8704?}")
+    assert parse_body(build_file_part(container, "application/ms-tnef")).visible_text == "Иво,\nrow 😀"
+
+
+def test_displays_opaque_signed_mail():
+    body = parse_body(build_opaque_signed_part(ENCLOSED_MESSAGE))
+    assert (body.visible_text, [item.part_id for item in body.attachments]) == ("Inner", ["1#0.2"])
+
+
+def test_decodes_8_bit_filename_in_declared_charset():
+    file_part = PDF_PART.replace(b"plan", "план".encode("cp1251"))
+    raw = build_multipart("mixed", build_part("Hello", "text/plain; charset=windows-1251"), file_part)
+    assert parse_body(raw).attachments[0].filename == "план.pdf"
 
 
 def test_lists_corrupt_winmail_as_file():

@@ -8,7 +8,7 @@ import {
   WRAPPER_STYLES,
 } from './htmlStyles';
 
-const IMAGE_PLACEHOLDER = /kithmail-remote:(\d+)|kithmail-part:([\d.]+(?:#\d+)?)/g;
+const IMAGE_PLACEHOLDER = /kithmail-remote:(\d+)|kithmail-part:([\d.]+(?:#[\d.]+)*)/g;
 const IMAGE_SOURCE = /kithmail-(?:remote|part):|data:image\//;
 const COLOR_SCHEME_QUERY = /\(\s*prefers-color-scheme\s*:\s*(dark|light)\s*\)/gi;
 const STYLE_SHEET = /^<style>[^<]*<\/style>/;

@@ -9,8 +9,8 @@ from kithmail.gateway.imap.bodies import MAX_CONTENT_BYTES, SMALL_MESSAGE_BYTES
 from kithmail.gateway.imap.connection import FetchItems, ImapConnection, get_section_content
 from kithmail.gateway.imap.pool import ConnectionPool, Result
 from kithmail.gateway.imap.structure import BodyPart, fetch_structure
-from kithmail.gateway.imap.transfer_encodings import DECODERS
 from kithmail.mime import extract_attachment
+from kithmail.mime.transfer_encodings import DECODERS
 from kithmail.records.bodies import MessageReference
 
 CHUNK_BYTES = 2 * 1024 * 1024

@@ -2,10 +2,10 @@
 
 from kithmail.gateway.imap.connection import FetchItems
 from kithmail.gateway.imap.structure import BodyPart
-from kithmail.gateway.imap.transfer_encodings import IDENTITY_ENCODINGS
 from kithmail.mime import is_content_required
 from kithmail.mime.content import TEXT_TYPES
 from kithmail.mime.parts import parse_message
+from kithmail.mime.transfer_encodings import IDENTITY_ENCODINGS
 
 # A larger part that is not the text of the message, such as winmail.dat, is listed as a file.
 MAX_CONTAINER_BYTES = 12 * 1024 * 1024

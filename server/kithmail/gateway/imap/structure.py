@@ -10,7 +10,7 @@ from imapclient.response_types import BodyData
 from kithmail.errors import OperationRefusedError
 from kithmail.gateway.imap.connection import ImapConnection
 from kithmail.gateway.imap.transport import RESPONSE_SHAPE_ERRORS
-from kithmail.mime.parts import join_section
+from kithmail.mime.parts import is_attached_file, join_section
 
 # The index of the disposition follows the fields that only some media types have.
 BASIC_DISPOSITION_INDEX = 8
@@ -82,7 +82,6 @@ def _parse_leaf(data: Any, section: str) -> BodyPart:
     parameters = _parse_parameters(disposition_parameters) | _parse_parameters(type_parameters)
     # RFC 2231 appends "*" and a segment number to the name of an encoded parameter.
     filenames = [value for name, value in parameters.items() if name.split(b"*")[0] in (b"filename", b"name")]
-    disposition = disposition.lower()
     return BodyPart(
         section,
         mime_type,
@@ -90,7 +89,7 @@ def _parse_leaf(data: Any, section: str) -> BodyPart:
         encoding=(encoding or b"7bit").lower(),
         encoded_size=int(size),
         filename=(filenames[0] or b"") if filenames else b"",
-        is_attachment=disposition == b"attachment" or (bool(filenames) and disposition != b"inline"),
+        is_attachment=is_attached_file(disposition.decode("latin-1").lower(), has_filename=bool(filenames)),
     )
 
 
