@@ -5,6 +5,7 @@ function getFirstWeekday(languageTag, { firstWeekday }) {
   // expo-localization counts from Sunday = 1.
   if (Platform.OS !== 'web') return firstWeekday === null ? null : firstWeekday - 1;
   // On the web it passes on Intl's number, which counts from Monday = 1, and only from the obsolete accessor.
+  // eslint-disable-next-line no-restricted-properties -- Hermes never reaches this line.
   const locale = new Intl.Locale(languageTag);
   const weekInfo = locale.getWeekInfo?.() ?? locale.weekInfo;
   return weekInfo ? weekInfo.firstDay % 7 : null;

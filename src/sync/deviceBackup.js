@@ -1,4 +1,5 @@
 /** The phone's backup omits the database, which holds mail, and includes this snapshot file instead. */
+import { logFailures } from './logFailures';
 import { createSerialTask } from './serialTask';
 import { buildSnapshot, getBackupState, restoreSnapshot, setSavedRevision } from '../database/backupSnapshot';
 
@@ -37,11 +38,11 @@ export function startDeviceBackup({ database, services, updateBackup }) {
   if (!services.hasDeviceBackup) return () => {};
   let timer = null;
 
-  function requestUpdate() {
+  const requestUpdate = logFailures('Updating the backup', () => {
     clearTimeout(timer);
     timer = null;
-    updateBackup().catch((error) => console.error('Updating the backup failed.', error));
-  }
+    return updateBackup();
+  });
 
   requestUpdate();
   const unsubscribe = database.subscribe(() => {

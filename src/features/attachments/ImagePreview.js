@@ -41,11 +41,23 @@ export function ImagePreview({ path, label }) {
         accessibilityLabel={label}
         contentFit="contain"
         cachePolicy="none"
-        allowDownscaling={false}
         draggable={false}
         onError={() => setHasFailed(true)}
-        style={StyleSheet.absoluteFill}
+        style={styles.image}
       />
     </ZoomView>
   );
 }
+
+const styles = StyleSheet.create({
+  // The image is decoded at its layout size. Twice the viewport stays sharp in a zoom, while the full
+  // resolution of a 50-megapixel photo exceeds Android's bitmap limit and crashes the app.
+  image: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+});
