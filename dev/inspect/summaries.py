@@ -24,7 +24,11 @@ def print_summaries(directory: Path) -> None:
         summary = MessageSummary(
             uid, parse_headers(raw), received_at, len(raw), is_seen=False, is_flagged=False, is_draft=False
         )
-        print(json.dumps({"mailbox": path.parent.name, "summary": SUMMARY_SCHEMA.dump(summary)}))
+        print(
+            json.dumps(
+                {"mailbox": path.parent.name, "summary": json.loads(SUMMARY_SCHEMA.dump(summary).text)}
+            )
+        )
 
 
 if __name__ == "__main__":

@@ -15,9 +15,10 @@ from kithmail.api import (
     sessions,
     unsubscribe,
 )
+from kithmail.api.compression import compress_response
 from kithmail.api.error_responses import ErrorResponse, register_error_handlers
 from kithmail.api.outages import register_outage_handlers
-from kithmail.api.schemas import derive_schema
+from kithmail.api.schemas import RecordJsonProvider, derive_schema
 
 RESOURCE_MODULES = (
     sessions,
@@ -39,6 +40,8 @@ class KithmailApi(Api):  # type: ignore[misc]
 
 def init_api(app: Flask) -> Api:
     app.config.update(API_TITLE="Kithmail", API_VERSION="1", OPENAPI_VERSION="3.1.0")
+    app.json = RecordJsonProvider(app)
+    app.after_request(compress_response)
     api = KithmailApi(app, spec_kwargs={"security": [{"bearerToken": []}]})
     api.spec.components.security_scheme("bearerToken", {"type": "http", "scheme": "bearer"})
     for module in RESOURCE_MODULES:
