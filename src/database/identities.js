@@ -25,11 +25,11 @@ export async function getIdentityAddresses(connection, accountId) {
 export async function addIdentities(connection, accountId, addresses) {
   for (const address of addresses) {
     const usedColors = await connection.getColumn('SELECT color FROM identities WHERE NOT is_removed');
-    await connection.run('INSERT OR IGNORE INTO identities (account_id, address, color) VALUES (?, ?, ?)', [
-      accountId,
-      address,
-      pickNextColor(usedColors),
-    ]);
+    await connection.run(
+      `INSERT OR IGNORE INTO identities (account_id, address, color, is_regroup_pending)
+       VALUES (?, ?, ?, EXISTS (SELECT 1 FROM messages WHERE account_id = ?))`,
+      [accountId, address, pickNextColor(usedColors), accountId],
+    );
   }
 }
 

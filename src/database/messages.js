@@ -88,20 +88,22 @@ export async function upsertMessages(connection, accountId, messages) {
     message.headers,
   ]);
   await connection.run(
-    `INSERT INTO messages (account_id, id, lookup_key, date, size, has_sent_copy, has_received_copy, is_local,
+    // json_each would render and parse the row again for each column.
+    `WITH message_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO messages (account_id, id, lookup_key, date, size, has_sent_copy, has_received_copy, is_local,
        is_outgoing, receiving_address, participant_key, parent_id, conversation_id, visibility, is_in_inbox,
        is_seen, is_flagged, has_attachments, headers_json)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
        value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12, value ->> 13,
        value ->> 14, value ->> 15, value ->> 16, value ->> 17
-     FROM json_each(?) WHERE true
+     FROM message_rows WHERE true
      ON CONFLICT (id) DO UPDATE SET date = excluded.date, size = excluded.size,
        has_sent_copy = excluded.has_sent_copy, has_received_copy = excluded.has_received_copy,
        is_local = excluded.is_local, is_outgoing = excluded.is_outgoing,
        receiving_address = excluded.receiving_address, participant_key = excluded.participant_key,
        parent_id = excluded.parent_id, conversation_id = excluded.conversation_id,
        headers_json = excluded.headers_json`,
-    [accountId, rows],
+    [rows, accountId],
   );
   await connection.run(
     `INSERT OR IGNORE INTO message_ancestors (message_id, ancestor_key)

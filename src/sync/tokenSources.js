@@ -22,10 +22,11 @@ function shareConcurrentCalls(load) {
 /**
  * Keeps a gateway token in memory, and renews it with the password from the keychain.
  * @param {{mail: object} | {dav: object}} login
+ * @param {import('../api/generated/schemas').Session} [initialSession]
  * @returns {import('../api/httpTransport').TokenSource}
  */
-export function createGatewayTokenSource(services, { serverUrl, credentialRef }, login) {
-  let session = null;
+export function createGatewayTokenSource(services, { serverUrl, credentialRef }, login, initialSession) {
+  let session = initialSession;
 
   async function getToken() {
     if (!session || Date.parse(session.expiresAt) - EXPIRY_MARGIN_MS < Date.now()) {

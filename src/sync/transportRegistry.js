@@ -2,15 +2,17 @@ import { createGatewayTokenSource, createVendorTokenSource } from './tokenSource
 import { ApiError } from '../api/ApiError';
 import { getAccount } from '../database/accounts';
 
-function createTokenSource(services, account) {
+function createTokenSource(services, account, gatewaySession) {
   if (account.kind === 'vendor') return createVendorTokenSource(services, account);
   const { email, imap, smtp } = account;
-  return createGatewayTokenSource(services, account, { mail: { email, imap, smtp, shouldTestSmtp: false } });
+  const mail = { email, imap, smtp, shouldTestSmtp: false };
+  return createGatewayTokenSource(services, account, { mail }, gatewaySession);
 }
 
 /** Holds one MailTransport per account. This is the only place in sync that knows the account kind. */
 export function createTransportRegistry({ services, database }) {
   const transportsByAccountId = new Map();
+  const sessionsByCredentialRef = new Map();
 
   return {
     /** @returns {Promise<import('../api/httpTransport').MailTransport>} */
@@ -21,13 +23,23 @@ export function createTransportRegistry({ services, database }) {
         throw new ApiError('signed_out', `Account ${accountId} is removed or needs a login.`);
       }
       if (!transportsByAccountId.has(accountId)) {
-        const tokenSource = createTokenSource(services, account);
+        const tokenSource = createTokenSource(
+          services,
+          account,
+          sessionsByCredentialRef.get(account.credentialRef),
+        );
+        sessionsByCredentialRef.delete(account.credentialRef);
         transportsByAccountId.set(
           accountId,
           services.createTransport({ serverUrl: account.serverUrl, tokenSource }),
         );
       }
       return transportsByAccountId.get(accountId);
+    },
+
+    /** Lets the account's next transport use the session of a login test, which saves a second IMAP login. */
+    reuseGatewaySession({ credentialRef }, session) {
+      sessionsByCredentialRef.set(credentialRef, session);
     },
 
     /** Call after the account's settings or credentials change. */

@@ -34,11 +34,15 @@ async function addAccount(runtime, account, createAccount) {
 export async function addImapAccount(runtime, { password, ...fields }) {
   const { services, database } = runtime;
   await refuseDuplicateAccount(runtime, fields.email);
-  return addAccount(runtime, { ...fields, kind: 'imap', serverUrl: getGatewayUrl(runtime) }, async (account) => {
-    await testMailLogin(services, account, password);
-    await services.secretStore.setSecret(account.credentialRef, password);
-    return database.write((connection) => insertAccount(connection, account));
-  });
+  return addAccount(
+    runtime,
+    { ...fields, kind: 'imap', serverUrl: getGatewayUrl(runtime) },
+    async (account) => {
+      runtime.transports.reuseGatewaySession(account, await testMailLogin(services, account, password));
+      await services.secretStore.setSecret(account.credentialRef, password);
+      return database.write((connection) => insertAccount(connection, account));
+    },
+  );
 }
 
 /** Exchanges `password` for a session, then stores the account of its profile and starts its sync. */
