@@ -1,5 +1,5 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
@@ -49,11 +49,14 @@ function ContactListPlaceholder({ query: { data, error, refetch }, isSearching }
 export function ContactList({ filter: { collectionId, query }, openId, onOpen, topInset }) {
   const { t } = useTranslation('contacts');
   const listRef = useRef(null);
+  const isFocused = useIsFocused();
   const bottomInset = useBottomInset() + FLOATING_ACTION_CLEARANCE;
   const contactsQuery = useDatabaseQuery(
     ['contacts', collectionId, query],
     (connection) => listContacts(connection, { collectionId, query }),
     {
+      // Reading thousands of rows must not delay the work of another screen.
+      enabled: isFocused,
       placeholderData: keepPreviousData,
       gcTime: query === '' ? undefined : 0,
     },

@@ -11,7 +11,7 @@ import {
 import { sanitizeFilename } from '../../domain/content/attachments';
 
 // Screens can read between two batches.
-const IMPORT_BATCH_SIZE = 200;
+const IMPORT_BATCH_SIZE = 500;
 const EXPORT_DIRECTORY = 'exports/collections';
 
 /** Reads a file in the format of `kind`. An .ics file can contain both events and tasks. */
