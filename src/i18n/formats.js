@@ -35,7 +35,7 @@ export function formatHour(hour) {
  * @param {'long' | 'short'} width
  */
 export function formatWeekdayDate(date, width = 'short') {
-  const year = moment(date).isSame(moment(), 'year') ? undefined : 'numeric';
+  const year = new Date(date).getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
   return formatDate(date, { weekday: width, day: 'numeric', month: width, year });
 }
 
