@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
@@ -30,9 +30,19 @@ function getInitial(name) {
 
 /** Shows `photoUri`, else `icon`, else the initial of `name`. The same `seed` always has the same gradient. */
 export const Avatar = memo(function Avatar({ name, seed = name, icon, photoUri, size = 48 }) {
+  const [failedUri, setFailedUri] = useState(null);
   const shape = { width: size, height: size, borderRadius: size / 2 };
-  if (photoUri)
-    return <Image aria-hidden alt="" source={{ uri: photoUri }} recyclingKey={seed} style={shape} />;
+  if (photoUri && photoUri !== failedUri)
+    return (
+      <Image
+        aria-hidden
+        alt=""
+        source={{ uri: photoUri }}
+        recyclingKey={seed}
+        onError={() => setFailedUri(photoUri)}
+        style={shape}
+      />
+    );
   return (
     <LinearGradient
       aria-hidden

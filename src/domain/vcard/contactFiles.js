@@ -28,7 +28,8 @@ export function splitContactFile(fileText) {
   let malformedCount = 0;
   for (const card of splitCards(fileText)) {
     try {
-      const properties = parseCard(card);
+      // PROFILE only repeats BEGIN (RFC 2426, section 2.1.3), and Radicale refuses a card that has it.
+      const properties = parseCard(card).filter(({ name }) => name !== 'profile');
       const contact = readContact(properties);
       const source = card.lines.join('\n');
       // Some exporters give every card the same UID.

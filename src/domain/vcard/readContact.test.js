@@ -67,7 +67,7 @@ test('reports a truncated card and reads the cards around it', () => {
 
 test('converts an imported vCard 2.1 to what a CardDAV server accepts', () => {
   const [text] = splitContactFile(
-    buildVCard(['EMAIL;PREF:ada@example.org', 'NOTE;QUOTED-PRINTABLE:a,b=0D=0Ac'], '2.1'),
+    buildVCard(['PROFILE:VCard', 'EMAIL;PREF:ada@example.org', 'NOTE;QUOTED-PRINTABLE:a,b=0D=0Ac'], '2.1'),
   ).texts;
 
   expect(text.replace(/UID:.+/, 'UID:1')).toBe(
