@@ -16,22 +16,20 @@ import { convertParameter, convertRow } from './rows';
  * @property {(sql: string, parameters?: unknown[]) => Promise<unknown[]>} getColumn
  */
 
-/** Stands for every table in a set of changed tables. */
-export const ALL_TABLES = '*';
-
 const WRITE_PATTERN = /\b(INSERT|UPDATE|DELETE)\s+(?:OR\s+\w+\s+)?(?:INTO\s+|FROM\s+)?(\w+)/;
 const READ_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
 
 /** Returns a Connection that records which tables its statements read and change. */
-function createConnection(driver) {
+function createConnection(driver, dependentTables) {
   const readTables = new Set();
   const changedTables = new Set();
 
   function recordStatement(sql, rowCount) {
     for (const [, table] of sql.matchAll(READ_PATTERN)) readTables.add(table);
     const [, verb, table] = WRITE_PATTERN.exec(sql) ?? [];
-    // A deletion can cascade to other tables.
-    if (verb && rowCount > 0) changedTables.add(verb === 'DELETE' ? ALL_TABLES : table);
+    if (!verb || rowCount === 0) return;
+    changedTables.add(table);
+    if (verb === 'DELETE') dependentTables[table]?.forEach((dependent) => changedTables.add(dependent));
   }
 
   async function run(sql, parameters = []) {
@@ -61,8 +59,9 @@ function createConnection(driver) {
  * Serializes all access to `driver`, so that no reader sees part of a transaction. A callback of `read` or
  * `write` must use only the connection that it receives: a nested call would wait for itself.
  * @param {DatabaseDriver} driver
+ * @param {Record<string, string[]>} dependentTables By table, the tables to which a deletion can cascade.
  */
-export function createDatabase(driver) {
+export function createDatabase(driver, dependentTables = {}) {
   const listeners = new Set();
   let queueTail = Promise.resolve();
 
@@ -73,7 +72,7 @@ export function createDatabase(driver) {
   }
 
   async function runTransaction(callback) {
-    const connection = createConnection(driver);
+    const connection = createConnection(driver, dependentTables);
     let result;
     await driver.execute('BEGIN IMMEDIATE');
     try {
@@ -90,7 +89,7 @@ export function createDatabase(driver) {
   }
 
   return {
-    read: (callback) => enqueueTask(() => callback(createConnection(driver))),
+    read: (callback) => enqueueTask(() => callback(createConnection(driver, dependentTables))),
     write: (callback) => enqueueTask(() => runTransaction(callback)),
     close: () => enqueueTask(driver.close),
 

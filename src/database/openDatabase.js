@@ -5,6 +5,19 @@ export class NewerDatabaseError extends Error {
   code = 'newer_database';
 }
 
+/** Returns, by table, the tables whose foreign keys reference it directly or transitively. */
+async function getDependentTables(connection) {
+  const rows = await connection.getAll(
+    `WITH RECURSIVE
+       links (parent, child) AS (
+         SELECT "table", name FROM sqlite_schema CROSS JOIN pragma_foreign_key_list(name) WHERE type = 'table'),
+       paths AS (
+         SELECT * FROM links UNION SELECT paths.parent, links.child FROM paths JOIN links ON links.parent = paths.child)
+     SELECT parent, json_group_array(child) AS children_json FROM paths GROUP BY parent`,
+  );
+  return Object.fromEntries(rows.map(({ parent, children }) => [parent, children]));
+}
+
 /**
  * Opens the database and applies the missing migrations, each in its own transaction.
  * @param {import('./createDatabase').DatabaseDriver} driver
@@ -21,5 +34,5 @@ export async function openDatabase(driver, migrations = MIGRATIONS) {
       connection.execute(`${migrations[index]}; PRAGMA user_version = ${index + 1}`),
     );
   }
-  return database;
+  return createDatabase(driver, await database.read(getDependentTables));
 }

@@ -55,3 +55,19 @@ test('a commit reports the tables that it changed', async () => {
 
   expect(reports).toEqual([['notes']]);
 });
+
+test('a deletion reports the tables to which it can cascade, and no others', async () => {
+  const nestedDatabase = await openDatabase(openNodeDatabaseDriver(), [
+    `CREATE TABLE shelves (id INTEGER PRIMARY KEY);
+     CREATE TABLE books (id INTEGER PRIMARY KEY, shelf_id REFERENCES shelves ON DELETE CASCADE);
+     CREATE TABLE pages (id INTEGER PRIMARY KEY, book_id REFERENCES books ON DELETE CASCADE);
+     CREATE TABLE bookmarks (page_id REFERENCES pages ON DELETE SET NULL);
+     INSERT INTO books (id) VALUES (1)`,
+  ]);
+  const reports = [];
+  nestedDatabase.subscribe((tables) => reports.push(tables));
+
+  await nestedDatabase.write((connection) => connection.run('DELETE FROM books'));
+
+  expect(reports).toEqual([new Set(['books', 'pages', 'bookmarks'])]);
+});

@@ -2,7 +2,6 @@
 import { MutationCache, QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from './RuntimeContext';
-import { ALL_TABLES } from '../../database/createDatabase';
 import { createSerialTask } from '../../sync/serialTask';
 import { showErrorToast } from '../../ui/overlays/overlayStore';
 
@@ -34,8 +33,7 @@ export function subscribeQueriesToDatabase(queryClient, database) {
   const invalidateQueries = createSerialTask(async () => {
     const tables = pendingTables;
     pendingTables = new Set();
-    const isAffected = ({ state: { data } }) =>
-      !data || tables.has(ALL_TABLES) || data.tables.some((table) => tables.has(table));
+    const isAffected = ({ state: { data } }) => !data || data.tables.some((table) => tables.has(table));
     await queryClient.invalidateQueries({ queryKey: ['database'], predicate: isAffected });
     await new Promise((resolve) => setTimeout(resolve, REFETCH_PAUSE_MS));
   });

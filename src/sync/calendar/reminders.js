@@ -1,5 +1,4 @@
 import { listReminders } from '../../database/calendar/occurrences';
-import { ALL_TABLES } from '../../database/createDatabase';
 import { i18n } from '../../i18n';
 import { formatOccurrenceTime, getEventTitle } from '../../i18n/eventTexts';
 import { createSerialTask } from '../serialTask';
@@ -7,8 +6,6 @@ import { createSerialTask } from '../serialTask';
 // iOS keeps at most 64 pending notifications.
 const MAX_REMINDER_COUNT = 50;
 const OBSERVED_TABLES = ['event_series', 'collections'];
-// Any deletion counts as a change of every table, and a mail sync deletes often.
-const DELETION_DELAY_MS = 1000;
 const REFILL_INTERVAL_MS = 15 * 60 * 1000;
 
 function buildNotification({ objectId, time, occurrence }) {
@@ -47,17 +44,12 @@ export function createReminderScheduler({ database, services: { notifications } 
 
 /** A foreground task that reschedules the reminders after every change. Returns the function that stops it. */
 export function startReminderScheduling({ database, events, scheduleReminders }) {
-  let deletionTimer = null;
-
   function requestScheduling() {
-    clearTimeout(deletionTimer);
-    deletionTimer = null;
     return scheduleReminders().catch((error) => console.error('Scheduling reminders failed.', error));
   }
 
   function handleCommit(tables) {
     if (OBSERVED_TABLES.some((table) => tables.has(table))) requestScheduling();
-    else if (tables.has(ALL_TABLES)) deletionTimer ??= setTimeout(requestScheduling, DELETION_DELAY_MS);
   }
 
   requestScheduling();
@@ -70,6 +62,5 @@ export function startReminderScheduling({ database, events, scheduleReminders })
     clearInterval(refillTimer);
     unsubscribeFromDatabase();
     unsubscribeFromEvents();
-    if (deletionTimer) requestScheduling();
   };
 }

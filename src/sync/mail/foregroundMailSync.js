@@ -1,5 +1,4 @@
 import { listAccounts } from '../../database/accounts';
-import { ALL_TABLES } from '../../database/createDatabase';
 import { listAccountIdsWithOperations } from '../../database/operations';
 import { createSerialTask } from '../serialTask';
 
@@ -38,7 +37,7 @@ function startLiveUpdates({ database, events, transports, mailSync }) {
 
   updateSubscriptions();
   const unsubscribeFromDatabase = database.subscribe((tables) => {
-    if (tables.has('accounts') || tables.has(ALL_TABLES)) updateSubscriptions();
+    if (tables.has('accounts')) updateSubscriptions();
   });
   return () => {
     isStopped = true;

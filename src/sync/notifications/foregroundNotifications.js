@@ -1,7 +1,4 @@
-import { ALL_TABLES } from '../../database/createDatabase';
 import { i18n } from '../../i18n';
-
-const OBSERVED_TABLES = ['conversations', ALL_TABLES];
 
 /** Keeps the channel names, the mail notifications and the badge current. Returns the function that stops it. */
 export function startForegroundNotifications({ database, events, mailNotifier, services }) {
@@ -17,9 +14,7 @@ export function startForegroundNotifications({ database, events, mailNotifier, s
   const stopFunctions = [
     () => i18n.off('languageChanged', createChannels),
     events.subscribe('notificationPermissionChanged', mailNotifier.requestUpdate),
-    database.subscribe(
-      (tables) => OBSERVED_TABLES.some((table) => tables.has(table)) && mailNotifier.requestUpdate(),
-    ),
+    database.subscribe((tables) => tables.has('conversations') && mailNotifier.requestUpdate()),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }
