@@ -1,12 +1,37 @@
 // Metro cannot bundle SQLite's WebAssembly loader, so this worker and the copy in sqlite/ are static files.
-import initSqlite from './sqlite/index.mjs';
+import initSqlite from './sqlite/sqlite-wasm/jswasm/sqlite3.mjs';
+
+const POOL_DIRECTORY = '.kithmail';
+const RELEASE_TIMEOUT_MS = 30_000;
+const RELEASE_POLL_INTERVAL_MS = 20;
 
 let database;
+
+async function waitUntilFileIsReleased(handle, deadline) {
+  try {
+    (await handle.createSyncAccessHandle()).close();
+  } catch (error) {
+    if (Date.now() > deadline) throw error;
+    await new Promise((resolve) => setTimeout(resolve, RELEASE_POLL_INTERVAL_MS));
+    await waitUntilFileIsReleased(handle, deadline);
+  }
+}
+
+/** The worker of an unloaded page can outlive it, and SQLite deletes its whole pool when one file is in use. */
+async function waitUntilFilesAreReleased(directory, deadline) {
+  for await (const handle of directory.values()) {
+    if (handle.kind === 'file') await waitUntilFileIsReleased(handle, deadline);
+    else await waitUntilFilesAreReleased(handle, deadline);
+  }
+}
 
 const methods = {
   async open() {
     const sqlite = await initSqlite();
-    const pool = await sqlite.installOpfsSAHPoolVfs({ name: 'kithmail' });
+    const root = await navigator.storage.getDirectory();
+    const directory = await root.getDirectoryHandle(POOL_DIRECTORY, { create: true });
+    await waitUntilFilesAreReleased(directory, Date.now() + RELEASE_TIMEOUT_MS);
+    const pool = await sqlite.installOpfsSAHPoolVfs({ name: 'kithmail', directory: POOL_DIRECTORY });
     database = new pool.OpfsSAHPoolDb('/kithmail.db');
     // This file system has no shared memory, so WAL needs the exclusive locking mode.
     database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');

@@ -1,41 +1,25 @@
 import { QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DesktopHost } from './features/desktop/DesktopHost';
+import { WindowGate } from './features/desktop/WindowGate';
+import { PassphraseGate } from './features/passphrase/PassphraseGate';
 import { createQueryClient, subscribeQueriesToDatabase } from './features/runtime/queries';
 import { RuntimeContext, useIsInForeground, useRuntime, useSetting } from './features/runtime/RuntimeContext';
+import { ThemedWindow } from './features/runtime/ThemedWindow';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { getSharedRuntime, startForegroundTasks } from './sync/runtime';
 import { ErrorState } from './ui/EmptyState';
 import { ErrorBoundary } from './ui/ErrorBoundary';
-import { OverlayHost } from './ui/overlays/OverlayHost';
-import { ColorSchemeContext } from './ui/theme';
-import { PALETTES } from './ui/tokens';
-
-function ThemedWindow({ services, appearance = 'system', children }) {
-  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
-  const backgroundColor = PALETTES[colorScheme].background;
-  useEffect(() => void services.setWindowColor?.(backgroundColor), [backgroundColor, services]);
-  return (
-    <ColorSchemeContext value={colorScheme}>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <SafeAreaView edges={['left', 'right']} style={[styles.window, { backgroundColor }]}>
-        {children}
-        <OverlayHost />
-      </SafeAreaView>
-    </ColorSchemeContext>
-  );
-}
 
 function RunningApp() {
   const runtime = useRuntime();
+  const { desktop } = runtime.services;
   const queryClient = useQueryClient();
   const isInForeground = useIsInForeground();
   const [appearance] = useSetting('appearance');
@@ -47,7 +31,10 @@ function RunningApp() {
   return (
     <ThemedWindow services={runtime.services} appearance={appearance}>
       <ErrorBoundary onError={runtime.services.hideSplashScreen}>
-        <RootNavigator />
+        <PassphraseGate>
+          <RootNavigator />
+          {desktop && <DesktopHost desktop={desktop} />}
+        </PassphraseGate>
       </ErrorBoundary>
     </ThemedWindow>
   );
@@ -66,11 +53,14 @@ function RuntimeLoader({ services }) {
   useEffect(() => {
     if (error) services.hideSplashScreen?.();
   }, [error, services]);
+  // Until the appearance setting has loaded, the splash screen or the page supplies the background.
   if (!runtime) {
     return (
-      <ThemedWindow services={services}>
-        {error && <ErrorState error={error} onRetry={refetch} />}
-      </ThemedWindow>
+      error && (
+        <ThemedWindow services={services}>
+          <ErrorState error={error} onRetry={refetch} />
+        </ThemedWindow>
+      )
     );
   }
   return (
@@ -89,7 +79,9 @@ export function App({ services }) {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
-              <RuntimeLoader services={services} />
+              <WindowGate services={services}>
+                <RuntimeLoader services={services} />
+              </WindowGate>
             </QueryClientProvider>
           </I18nextProvider>
         </KeyboardProvider>
@@ -97,7 +89,3 @@ export function App({ services }) {
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({
-  window: { flex: 1 },
-});

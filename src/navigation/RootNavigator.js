@@ -10,6 +10,7 @@ import { useAccounts } from '../features/accounts/useAccounts';
 import { useMailtoLinks } from '../features/composer/useMailtoLinks';
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
 import { useRuntime } from '../features/runtime/RuntimeContext';
+import { ScreenShortcuts } from '../features/shortcuts/ScreenShortcuts';
 import { ErrorState } from '../ui/EmptyState';
 import { TabBarOverlapContext } from '../ui/layout';
 import { useColors } from '../ui/theme';
@@ -24,7 +25,10 @@ const REDUCED_MOTION_OPTIONS = {
   ...STACK_OPTIONS,
   cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter,
 };
-const DOCUMENT_TITLE = { formatter: () => 'Kithmail' };
+// The page's title has the unread count, which the notifications service maintains.
+const DOCUMENT_TITLE = { enabled: false };
+
+const renderScreenLayout = (props) => <ScreenShortcuts {...props} />;
 
 function SectionTabs() {
   useMailtoLinks();
@@ -57,7 +61,10 @@ export function RootNavigator() {
   const screens = accounts.length === 0 ? ONBOARDING_SCREENS : { Sections: SectionTabs, ...STACK_SCREENS };
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : STACK_OPTIONS}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : STACK_OPTIONS}
+      >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

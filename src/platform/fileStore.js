@@ -42,11 +42,10 @@ export function createFileStore(driver) {
   }
 
   /**
-   * Resolves with no files when the user cancels. A path is readable until the next call.
+   * Returns the files of picked, dropped or pasted `assets`. A path is readable until the next call.
    * @returns {Promise<{path: string, filename: string, mime: string, size: number}[]>}
    */
-  async function pickFiles({ type = '*/*', multiple = true } = {}) {
-    const assets = await driver.pickAssets({ type, multiple });
+  async function importAssets(assets) {
     await driver.delete(PICKED_DIRECTORY);
     const files = [];
     for (const asset of assets) {
@@ -61,7 +60,10 @@ export function createFileStore(driver) {
     driver.readBytes(validatePath(path), maxByteCount);
 
   return {
-    pickFiles,
+    importAssets,
+    /** Resolves with no files when the user cancels. */
+    pickFiles: async ({ type = '*/*', multiple = true } = {}) =>
+      importAssets(await driver.pickAssets({ type, multiple })),
     readBytes,
     readBase64: async (path) => driver.readBase64(validatePath(path)),
     readText: async (path) => new TextDecoder().decode(await readBytes(path)),

@@ -36,15 +36,20 @@ const FOREGROUND_TASKS = [
 
 const runtimesByServices = new WeakMap();
 
-/** Opens the stored data and builds everything that works on it. It needs no UI and starts no work. */
-export async function createRuntime(services) {
+/** Returns the settings store, and keeps the app's language in step with it. */
+export async function loadSettings(services) {
   const settings = await loadSettingsStore(services.settingsStorage);
   const updateLanguage = ({ language }) => applyLanguage(language, services.getDeviceLocale());
   updateLanguage(settings.getState());
   settings.subscribe(updateLanguage);
   // Android changes its language and clock format without restarting the app.
   services.lifecycle.subscribe(() => updateLanguage(settings.getState()));
+  return settings;
+}
 
+/** Opens the stored data and builds everything that works on it. It needs no UI and starts no work. */
+export async function createRuntime(services) {
+  const settings = await loadSettings(services);
   const database = await openDatabase(await services.openDatabaseDriver());
   const runtime = { services, settings, database, events: createEventEmitter() };
   runtime.transports = createTransportRegistry(runtime);

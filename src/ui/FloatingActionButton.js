@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { useBottomInset } from './layout';
 import { FLOATING_SHADOW, SPACING } from './tokens';
+import { useShortcuts } from './useShortcuts';
 
 const BUTTON_SIZE = 56;
 
@@ -11,6 +12,7 @@ export const FLOATING_ACTION_CLEARANCE = BUTTON_SIZE + 2 * SPACING.md;
 
 export function FloatingActionButton(iconButtonProps) {
   const bottom = useBottomInset() + SPACING.md;
+  useShortcuts({ create: iconButtonProps.onPress });
   return (
     <IconButton
       size={BUTTON_SIZE}

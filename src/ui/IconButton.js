@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
 import { useColors } from './theme';
@@ -17,8 +17,11 @@ export function IconButton({
   ...touchableProps
 }) {
   const colors = useColors();
+  // react-native-web has no property for the browser's tooltip.
+  const setTooltip = Platform.select({ web: (element) => element?.setAttribute('title', label) });
   return (
     <Touchable
+      ref={setTooltip}
       aria-label={label}
       style={[styles.button, { width: size, height: size, backgroundColor: colors[fill] }, style]}
       {...touchableProps}

@@ -3,9 +3,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from './overlays/overlayStore';
+import { useCloseConfirmation } from './useCloseConfirmation';
 
 /**
- * Asks before any back action closes a screen that `hasUnsavedChanges`.
+ * Asks before any back action closes a screen that `hasUnsavedChanges`, and before its window closes.
  * Returns a function that closes the screen without asking, for use after a save.
  */
 export function useDiscardConfirmation(hasUnsavedChanges) {
@@ -13,6 +14,7 @@ export function useDiscardConfirmation(hasUnsavedChanges) {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
+  useCloseConfirmation(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const isConfirmed =
       isSavedRef.current ||

@@ -2,8 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isActive`, Android's back button calls `onBack` instead of leaving the screen. */
+import { SHORTCUT_PRIORITIES, useShortcuts } from './useShortcuts';
+
+/** While `isActive`, Android's back button and the Escape key call `onBack` instead of leaving the screen. */
 export function useHardwareBack(isActive, onBack) {
+  useShortcuts({ back: isActive && onBack }, SHORTCUT_PRIORITIES.mode);
   useFocusEffect(
     useCallback(() => {
       if (!isActive || Platform.OS !== 'android') return undefined;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeNotifications } from './createFakeNotifications';
 import { createMemoryFiles } from './createMemoryFiles';
+import { createMemorySecretStore } from './createMemorySecretStore';
 import { openNodeDatabaseDriver } from './nodeDatabaseDriver';
-import { createMemorySecretStore } from '../../src/platform/web/memorySecretStore';
 
 function createMemoryStorage() {
   const items = new Map();
@@ -87,6 +87,7 @@ export function createNodeServices(overrides) {
     incomingLinks: createIncomingLinks(),
     lifecycle: {
       isInForeground: foreground.getValue,
+      hasFocus: foreground.getValue,
       setInForeground: foreground.setValue,
       subscribe: foreground.subscribe,
       delaySuspension: (task) => task(),

@@ -17,6 +17,7 @@ import { Button } from '../../ui/Button';
 import { FloatingActionButton } from '../../ui/FloatingActionButton';
 import { useHeaderHeight } from '../../ui/Header';
 import { useBottomInset, useIsWideLayout } from '../../ui/layout';
+import { useShortcuts } from '../../ui/useShortcuts';
 import { useSetting } from '../runtime/RuntimeContext';
 
 const VIEW_COMPONENTS = { week: WeekView, month: MonthView, year: YearView };
@@ -39,6 +40,15 @@ export function CalendarScreen() {
   );
   const showToday = () => setSelectedDay(null);
   const ViewComponent = VIEW_COMPONENTS[view];
+
+  useShortcuts({
+    nextPeriod: () => stepPeriod(1),
+    previousPeriod: () => stepPeriod(-1),
+    showToday,
+    showWeek: () => setView('week'),
+    showMonth: () => setView('month'),
+    showYear: () => setView('year'),
+  });
 
   function openMonth(dayOfMonth) {
     setSelectedDay(dayOfMonth);

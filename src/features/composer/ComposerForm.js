@@ -23,6 +23,7 @@ import { showMenu } from '../../ui/overlays/overlayStore';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
 import { SIZES, SPACING } from '../../ui/tokens';
+import { useShortcuts } from '../../ui/useShortcuts';
 
 const EDITOR_HEIGHT = 320;
 const EDITOR_HEIGHT_ABOVE_CONTENT = 128;
@@ -53,6 +54,7 @@ export function ComposerForm({ initialDraft, onBack }) {
   const identity = useSenderIdentity(sender);
   const signature = initialDraft.hasSignature && identity?.signature;
   const focusedField = getFirstEmptyField(initialDraft);
+  useShortcuts({ submit: sendAndClose });
 
   function removeQuote() {
     form.setValue('answeredMessage', null);

@@ -15,6 +15,7 @@ import { findSendProblem, hasSendableBody, NEW_SUBJECT_FIELDS } from '../../doma
 import { HeaderButton } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { SIZES, SPACING } from '../../ui/tokens';
+import { SHORTCUT_PRIORITIES, useShortcuts } from '../../ui/useShortcuts';
 
 function ReplyControls({ editor, conversation, latestMessage, selectedReply }) {
   const { t } = useTranslation('composer');
@@ -27,6 +28,7 @@ function ReplyControls({ editor, conversation, latestMessage, selectedReply }) {
   const { answeredMessage } = draft;
   const hasPreview = answeredMessage && (selectedReply || answeredMessage.id !== latestMessage?.id);
 
+  useShortcuts({ focusReply: () => inputRef.current?.focus() }, SHORTCUT_PRIORITIES.detailPane);
   useEffect(() => {
     if (selectedReply) inputRef.current?.focus();
   }, [selectedReply]);

@@ -6,9 +6,10 @@ import { MAX_ATTACHMENT_BYTES, partitionBySizeLimit } from '../../domain/composi
 import { formatByteCount } from '../../i18n/formats';
 import { copyAttachmentFiles, deleteAttachmentFiles } from '../../sync/drafts/attachmentFiles';
 import { requestChoice } from '../../ui/overlays/overlayStore';
+import { useIncomingFiles } from '../desktop/useIncomingFiles';
 import { useRuntime } from '../runtime/RuntimeContext';
 
-/** Adds and removes a draft's files, and passes the new list to `onChange`. */
+/** Adds picked, dropped and pasted files to a draft, removes them, and passes the new list to `onChange`. */
 export function useAttachmentEditor({ accountId, attachments }, onChange) {
   const { t } = useTranslation('composer');
   const runtime = useRuntime();
@@ -30,8 +31,7 @@ export function useAttachmentEditor({ accountId, attachments }, onChange) {
     });
   }
 
-  async function attachPickedFiles() {
-    const files = await runtime.services.files.pickFiles();
+  async function attachFiles(files) {
     const { accepted, refused } = partitionBySizeLimit(files, latestRef.current.attachments);
     const added = await copyAttachmentFiles(runtime, accepted, accountId);
     if (added.length > 0) latestRef.current.onChange([...latestRef.current.attachments, ...added]);
@@ -43,8 +43,16 @@ export function useAttachmentEditor({ accountId, attachments }, onChange) {
     await deleteAttachmentFiles(runtime, [attachment]);
   }
 
+  const { importAssets, pickFiles } = runtime.services.files;
+  const { mutate: attachAssets } = useMutation({
+    mutationFn: async (assets) => attachFiles(await importAssets(assets)),
+    // An import invalidates the paths of the previous one, so they run one at a time.
+    scope: { id: 'importAssets' },
+  });
+  useIncomingFiles(attachAssets);
+
   return {
-    addAttachments: useMutation({ mutationFn: attachPickedFiles }).mutate,
+    addAttachments: useMutation({ mutationFn: async () => attachFiles(await pickFiles()) }).mutate,
     removeAttachment: useMutation({ mutationFn: detachFile }).mutate,
   };
 }

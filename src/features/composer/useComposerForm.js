@@ -12,6 +12,7 @@ import { RECIPIENT_FIELDS } from '../../domain/composing/recipients';
 import { discardDraft } from '../../sync/drafts/discardDrafts';
 import { queueDraft } from '../../sync/outbox/queueMessage';
 import { requestConfirmation, showErrorToast, showToast } from '../../ui/overlays/overlayStore';
+import { useCloseConfirmation } from '../../ui/useCloseConfirmation';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
 import { useWithdrawItem } from '../outbox/useOutboxItemActions';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -31,6 +32,8 @@ export function useComposerForm(initialDraft) {
   const isClosingRef = useRef(false);
   const [hasFailedSave, setHasFailedSave] = useState(false);
   const closeScreen = useDiscardConfirmation(hasFailedSave);
+  const [isSaving, setIsSaving] = useState(false);
+  useCloseConfirmation(isSaving);
 
   const storeChange = useEffectEvent(async ({ name, values }) => {
     if (isClosingRef.current) return;
@@ -41,6 +44,7 @@ export function useComposerForm(initialDraft) {
       hasEditedHeaders: draftRef.current.hasEditedHeaders || HEADER_FIELDS.includes(name),
     });
     draftRef.current = draft;
+    setIsSaving(true);
     try {
       await runtime.database.write((connection) => saveOrDeleteDraft(connection, draft));
       setHasFailedSave(false);
@@ -48,6 +52,7 @@ export function useComposerForm(initialDraft) {
       setHasFailedSave(true);
       showErrorToast(error);
     }
+    if (draftRef.current === draft) setIsSaving(false);
   });
 
   const announceSavedDraft = useEffectEvent(() => {

@@ -4,6 +4,7 @@ import { getConversationDraft, saveOrDeleteDraft } from '../../database/composin
 import { hasUserContent } from '../../domain/composing/drafts';
 import { queueDraft } from '../../sync/outbox/queueMessage';
 import { showErrorToast } from '../../ui/overlays/overlayStore';
+import { useCloseConfirmation } from '../../ui/useCloseConfirmation';
 import { useDatabaseQuery } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
 
@@ -20,6 +21,7 @@ export function useConversationDraft(conversationId) {
     { gcTime: 0 },
   );
   const [pendingChange, setPendingChange] = useState(null);
+  useCloseConfirmation(pendingChange !== null);
 
   async function commitChange(draft, write, draftAfterFailure) {
     const change = { draft };

@@ -10,11 +10,11 @@ import { useRowHandlers } from './useRowHandlers';
 import { useSnippetLoading } from './useSnippetLoading';
 import { useUnsentState } from './useUnsentState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
-import { useBottomInset, useIsWideLayout } from '../../ui/layout';
+import { useBottomInset } from '../../ui/layout';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { useColors } from '../../ui/theme';
-import { useOpenConversationStore } from '../conversation/useOpenConversation';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
+import { useListShortcuts } from '../shortcuts/useListShortcuts';
 
 // FlashList would otherwise follow the first row, and hide a conversation that arrives above it.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
@@ -28,10 +28,10 @@ export function ConversationList({ list, headerHeight }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
   const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
-  const isWideLayout = useIsWideLayout();
-  const openId = useOpenConversationStore(({ conversationId }) => (isWideLayout ? conversationId : null));
   const [swipedId, setSwipedId] = useState(null);
   const handlers = useRowHandlers({ view, toggleRow, setSwipedId });
+  const insets = { top: headerHeight, bottom: paddingBottom };
+  const cursorId = useListShortcuts({ list, listRef, insets, onOpenRow: handlers.openRow });
   const addUnsentState = useUnsentState(view);
   const viewabilityProps = useSnippetLoading(rows);
   const { isRefreshing, refreshMail } = useRefresh();
@@ -45,7 +45,7 @@ export function ConversationList({ list, headerHeight }) {
     return (
       <ConversationRow
         row={addUnsentState(row)}
-        isOpen={row.id === openId}
+        isOpen={row.id === cursorId}
         isChecked={isSelecting ? checkedIds.has(row.id) : undefined}
         isSwiped={row.id === swipedId}
         handlers={handlers}

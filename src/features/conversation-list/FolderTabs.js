@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { FloatingSurface } from '../../ui/FloatingSurface';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SPACING } from '../../ui/tokens';
+import { useShortcuts } from '../../ui/useShortcuts';
 
 /** The "All" tab has the folder id null. */
 export function FolderTabs({ folders, view: { accountId, folderId }, onSelectFolder }) {
@@ -19,6 +20,9 @@ export function FolderTabs({ folders, view: { accountId, folderId }, onSelectFol
     label: name,
     count: countUnread({ accountId, folderId: id }),
   }));
+  const selectedIndex = options.findIndex(({ value }) => value === folderId);
+  const stepFolder = (step) => onSelectFolder(options.at((selectedIndex + step) % options.length).value);
+  useShortcuts({ nextFolder: () => stepFolder(1), previousFolder: () => stepFolder(-1) });
   const tabs = (
     <SegmentedControl label={t('title')} options={options} value={folderId} onChange={onSelectFolder} />
   );

@@ -7,6 +7,7 @@ import { Header, useHeaderHeight } from '../../ui/Header';
 import { useBottomInset, useIsWideLayout } from '../../ui/layout';
 import { SyncBanner } from '../accounts/SyncBanner';
 import { ConversationPane } from '../conversation/ConversationPane';
+import { UpdateBanner } from '../desktop/UpdateBanner';
 import { OutboxBanner } from '../outbox/OutboxBanner';
 import { SplitView } from '../runtime/SplitView';
 
@@ -24,6 +25,7 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
         below={
           <>
             {belowHeader}
+            <UpdateBanner />
             <OutboxBanner fallback={<SyncBanner accountId={list.view.accountId} />} />
           </>
         }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRefresh } from './useRefresh';
 import { HeaderButton } from '../../ui/Header';
 import { showMenu, showToast } from '../../ui/overlays/overlayStore';
+import { useShortcuts } from '../../ui/useShortcuts';
 import { useConversationActions } from '../triage/useConversationActions';
 
 /** Opens a menu of `items` followed by the commands that apply to all of `view`. */
@@ -15,6 +16,7 @@ export function ListMenuButton({ view, items = [] }) {
   const { refreshMail } = useRefresh((isSuccess) =>
     showToast({ message: t(isSuccess ? 'results.refreshed' : 'results.refreshFailed') }),
   );
+  useShortcuts({ refresh: refreshMail });
   const commandItems = [
     view.kind !== 'archive' && {
       label: t('markAllRead'),

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderButton } from '../../ui/Header';
+import { useShortcuts } from '../../ui/useShortcuts';
 import { MailSearch } from '../search/MailSearch';
 
 /** The main search covers the messages of the other views. */
@@ -13,8 +14,10 @@ export function useListSearch({ kind, accountId = null }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSearch = useCallback(() => setIsOpen(false), []);
+  const isSearchable = SEARCH_SCOPES.includes(kind);
+  useShortcuts({ search: isSearchable && (() => setIsOpen(true)) });
   return {
-    searchButton: SEARCH_SCOPES.includes(kind) && (
+    searchButton: isSearchable && (
       <HeaderButton
         icon={Search01Icon}
         label={t('search')}

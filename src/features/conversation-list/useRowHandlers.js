@@ -30,8 +30,10 @@ export function useRowHandlers({ view, toggleRow, setSwipedId }) {
       },
       ...actions.getMenuItems([row], view),
     ];
+    const openRow = (row) => openConversation(getOpenTarget(row, view));
     return {
       view,
+      openRow,
       getMenuItems,
       toggleRow,
       showRowMenu: (row, event) =>
@@ -45,7 +47,7 @@ export function useRowHandlers({ view, toggleRow, setSwipedId }) {
       pressRow(row, { nativeEvent }) {
         setSwipedId(null);
         if (nativeEvent?.metaKey || nativeEvent?.ctrlKey) toggleRow(row);
-        else openConversation(getOpenTarget(row, view));
+        else openRow(row);
       },
     };
   }, [actions, openConversation, setSwipedId, t, toggleRow, view]);

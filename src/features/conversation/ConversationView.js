@@ -20,6 +20,7 @@ import { useNotificationSuppression } from '../notifications/useNotificationSupp
 import { ConversationSearch } from '../search/ConversationSearch';
 import { SearchPhrasesContext } from '../search/Highlights';
 import { useConversationSearch } from '../search/useConversationSearch';
+import { useConversationShortcuts } from '../shortcuts/useConversationShortcuts';
 import { useConversationActions } from '../triage/useConversationActions';
 
 /** Closes a conversation that has no messages left, and keeps the list's selection on a regrouped one. */
@@ -51,6 +52,7 @@ export function ConversationView({ target, onClose }) {
   useReadMarking(feed);
   useNotificationSuppression(hasReplyBar ? feed?.conversation.id : null);
   useConversationTracking(feed, onClose);
+  useConversationShortcuts({ latestMessage: feed?.latestMessage, menuItems, messageActions, onClose });
 
   return (
     <View style={styles.view}>

@@ -7,6 +7,7 @@ import { FeedScrollView } from './FeedScrollView';
 import { JumpButton } from './JumpButton';
 import { useFeedScroll } from './useFeedScroll';
 import { isWideContent } from '../message-content/MessageContent';
+import { useScrollShortcuts } from '../shortcuts/useConversationShortcuts';
 
 const renderScrollView = (scrollViewProps) => <FeedScrollView {...scrollViewProps} />;
 
@@ -46,6 +47,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
 
   useChangeEffect(latestMessage.id, followLatestMessage);
   useChangeEffect(bottomInset, restorePin);
+  useScrollShortcuts(listRef, topInset + bottomInset);
 
   function renderRow({ item: messageId, index }) {
     const message = messagesById[messageId];

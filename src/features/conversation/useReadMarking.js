@@ -4,12 +4,12 @@ import { useEffect, useRef } from 'react';
 import { markFeedRead } from '../../database/feed';
 import { getNextMessageId } from '../../database/messages';
 import { useDatabaseMutation } from '../runtime/queries';
-import { useIsInForeground } from '../runtime/RuntimeContext';
+import { useHasAppFocus } from '../runtime/RuntimeContext';
 
 /** Marks each message of `feed` as read once, when the user can see it, so that "Mark as unread" lasts. */
 export function useReadMarking(feed) {
   const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
+  const hasAppFocus = useHasAppFocus();
   const minMessageIdRef = useRef(0);
   const { mutate: markRead } = useDatabaseMutation(async (connection, filter) => {
     await markFeedRead(connection, filter, minMessageIdRef.current);
@@ -20,6 +20,6 @@ export function useReadMarking(feed) {
   const latestMessageId = feed?.latestMessage.id;
   const unreadCount = feed?.conversation.unreadCount;
   useEffect(() => {
-    if (filter && isFocused && isInForeground) markRead(filter);
-  }, [filter, isFocused, isInForeground, markRead, latestMessageId, unreadCount]);
+    if (filter && isFocused && hasAppFocus) markRead(filter);
+  }, [filter, isFocused, hasAppFocus, markRead, latestMessageId, unreadCount]);
 }

@@ -23,6 +23,7 @@ import { SelectRow } from '../../ui/SelectRow';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { FormTextField } from '../../ui/TextField';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
+import { useShortcuts } from '../../ui/useShortcuts';
 
 function FolderForm({ storedFolders, folderId, initialRule = { type: 'domain', value: '' }, onBack }) {
   const { t } = useTranslation('folders');
@@ -46,6 +47,7 @@ function FolderForm({ storedFolders, folderId, initialRule = { type: 'domain', v
   const saveFolder = handleSubmit(({ name, rules }) =>
     updateFolders((stored) => insertFolder(stored, { id: folderId, name, rules }, index)),
   );
+  useShortcuts({ submit: !isPending && !isSuccess && saveFolder });
 
   async function deleteFolder() {
     const isConfirmed = await requestConfirmation({

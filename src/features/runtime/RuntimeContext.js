@@ -19,6 +19,12 @@ export function useIsOnline() {
   return useSyncExternalStore(subscribe, isOnline);
 }
 
+/** A desktop window without the focus keeps working, but the user is not reading it. */
+export function useHasAppFocus() {
+  const { subscribe, hasFocus } = useRuntime().services.lifecycle;
+  return useSyncExternalStore(subscribe, hasFocus);
+}
+
 export function useIsInForeground() {
   const { subscribe, isInForeground } = useRuntime().services.lifecycle;
   return useSyncExternalStore(subscribe, isInForeground);

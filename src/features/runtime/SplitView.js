@@ -1,30 +1,43 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useSetting } from './RuntimeContext';
 import { TabBarOverlapContext, useIsWideLayout } from '../../ui/layout';
+import { createThemedStyles } from '../../ui/theme';
+import { RADII } from '../../ui/tokens';
 
 const MIN_LIST_WIDTH = 320;
 const MIN_DETAIL_WIDTH = 360;
-const HANDLE_WIDTH = 24;
-const ACCESSIBILITY_STEPS = { increment: 40, decrement: -40 };
+// In a browser, the handle must not cover the list's scroll bar.
+const HANDLE_BOUNDS = Platform.select({ web: { width: 12 }, default: { width: 24, marginLeft: -12 } });
+const STEP_WIDTH = 40;
+const ACCESSIBILITY_STEPS = { increment: STEP_WIDTH, decrement: -STEP_WIDTH };
+const KEY_STEPS = { ArrowRight: STEP_WIDTH, ArrowLeft: -STEP_WIDTH };
+
+function useMaxListWidth() {
+  return useWindowDimensions().width - MIN_DETAIL_WIDTH;
+}
 
 /** Returns the remembered width of the list pane plus `offset`, limited to what the window allows. */
 export function useListPaneWidth(offset = 0) {
   const [storedWidth] = useSetting('listPaneWidth');
-  const maxWidth = useWindowDimensions().width - MIN_DETAIL_WIDTH;
-  return Math.round(Math.max(MIN_LIST_WIDTH, Math.min(Math.min(storedWidth, maxWidth) + offset, maxWidth)));
+  const maxWidth = useMaxListWidth();
+  const clampWidth = (width) => Math.max(MIN_LIST_WIDTH, Math.min(width, maxWidth));
+  return Math.round(clampWidth(clampWidth(storedWidth) + offset));
 }
 
 /** Shows `list`, and in a wide layout also `detail` beside it. The list stays mounted across that change. */
 export function SplitView({ list, detail }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const [, setStoredWidth] = useSetting('listPaneWidth');
   const [dragOffset, setDragOffset] = useState(0);
   const width = useListPaneWidth(dragOffset);
+  const maxWidth = useMaxListWidth();
+  const [isHovered, setIsHovered] = useState(false);
   const resizeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-4, 4])
@@ -48,13 +61,21 @@ export function SplitView({ list, detail }) {
               // role="slider" lacks the trait that lets VoiceOver change the value.
               accessibilityRole="adjustable"
               aria-label={t('listWidth')}
+              aria-valuemin={MIN_LIST_WIDTH}
+              aria-valuemax={maxWidth}
               aria-valuenow={width}
               accessibilityActions={Object.keys(ACCESSIBILITY_STEPS).map((name) => ({ name }))}
               onAccessibilityAction={({ nativeEvent }) =>
                 setStoredWidth(width + ACCESSIBILITY_STEPS[nativeEvent.actionName])
               }
-              style={[styles.handle, { left: width - HANDLE_WIDTH / 2 }]}
-            />
+              tabIndex={0}
+              onKeyDown={({ key }) => key in KEY_STEPS && setStoredWidth(width + KEY_STEPS[key])}
+              onPointerEnter={() => setIsHovered(true)}
+              onPointerLeave={() => setIsHovered(false)}
+              style={[styles.handle, { left: width }]}
+            >
+              {(isHovered || dragOffset !== 0) && <View style={styles.indicator} />}
+            </View>
           </GestureDetector>
         </>
       )}
@@ -62,14 +83,17 @@ export function SplitView({ list, detail }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   handle: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: HANDLE_WIDTH,
+    ...HANDLE_BOUNDS,
+    alignItems: 'center',
+    justifyContent: 'center',
     cursor: Platform.select({ web: 'col-resize' }),
   },
-});
+  indicator: { width: 4, height: 56, borderRadius: RADII.full, backgroundColor: colors.accentText },
+}));

@@ -7,6 +7,7 @@ import { Page } from '../../ui/Page';
 import { useColors } from '../../ui/theme';
 import { AccountRow, AddAccountRow } from '../accounts/AccountRow';
 import { useAccounts } from '../accounts/useAccounts';
+import { useRuntime } from '../runtime/RuntimeContext';
 
 function RowHighlight({ isSelected, ...viewProps }) {
   const colors = useColors();
@@ -17,6 +18,8 @@ function RowHighlight({ isSelected, ...viewProps }) {
 export function SettingsList({ selectedPage, onOpenPage }) {
   const { t } = useTranslation('settings');
   const { data: accounts } = useAccounts();
+  const { services } = useRuntime();
+  const isListed = ({ isAvailable }) => isAvailable?.(services) ?? true;
   const accountRows = accounts.map(({ id }) => (
     <RowHighlight key={id} isSelected={selectedPage?.accountId === id} testID="settings-account">
       <AccountRow accountId={id} onPress={() => onOpenPage({ accountId: id })} />
@@ -29,7 +32,7 @@ export function SettingsList({ selectedPage, onOpenPage }) {
         <Card key={group} title={t(`groups.${group}`)}>
           {group === 'accounts' && accountRows}
           {group === 'accounts' && <AddAccountRow />}
-          {entries.map(({ name, Row }) => (
+          {entries.filter(isListed).map(({ name, Row }) => (
             <RowHighlight key={name} isSelected={selectedPage?.name === name} testID={`settings-${name}`}>
               <Row onPress={() => onOpenPage({ name })} />
             </RowHighlight>

@@ -6,6 +6,8 @@ import { ImagesPage, ImagesRow } from '../message-content/ImagesPage';
 import { StoragePage, StorageRow } from './StoragePage';
 import { DialogueFoldersRow, SpamRow } from '../conversation-list/settingsRows';
 import { NotificationsPage, NotificationsRow } from '../notifications/NotificationsPage';
+import { PassphrasePage, PassphraseRow } from '../passphrase/PassphrasePage';
+import { ShortcutsPage, ShortcutsRow } from '../shortcuts/ShortcutHelp';
 import { SourcesPage, SourcesRow } from '../sources/SourcesPage';
 
 /**
@@ -13,6 +15,7 @@ import { SourcesPage, SourcesRow } from '../sources/SourcesPage';
  * - `Row` renders a CardRow, and passes it the `onPress` that it receives.
  * - `Page` renders a Page, and passes it the `onBack` that it receives, which is absent in the split view.
  *   A row without a `Page` handles its own press.
+ * - `isAvailable(services)` hides the row on a platform that lacks its feature.
  */
 export const SETTINGS_GROUPS = {
   accounts: [{ name: 'sources', Row: SourcesRow, Page: SourcesPage }],
@@ -27,6 +30,18 @@ export const SETTINGS_GROUPS = {
     { name: 'notifications', Row: NotificationsRow, Page: NotificationsPage },
     { name: 'appearance', Row: AppearanceRow },
     { name: 'language', Row: LanguageRow },
+    {
+      name: 'shortcuts',
+      Row: ShortcutsRow,
+      Page: ShortcutsPage,
+      isAvailable: ({ desktop }) => Boolean(desktop),
+    },
+    {
+      name: 'passphrase',
+      Row: PassphraseRow,
+      Page: PassphrasePage,
+      isAvailable: ({ secretStore }) => Boolean(secretStore.passphraseLock),
+    },
     { name: 'storage', Row: StorageRow, Page: StoragePage },
     { name: 'gateway', Row: GatewayRow },
     { name: 'about', Row: AboutRow, Page: AboutPage },

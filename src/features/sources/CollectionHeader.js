@@ -17,6 +17,7 @@ import { showMenu } from '../../ui/overlays/overlayStore';
 import { Text } from '../../ui/Text';
 import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useShortcuts } from '../../ui/useShortcuts';
 import { SearchHeader } from '../search/SearchHeader';
 
 /** Returns the state of a CollectionHeader. `collectionId` is null while all collections show. */
@@ -81,6 +82,7 @@ export function CollectionHeader({ filter, below, onHeightChange }) {
   const { kind, isSearching, query, setSearchText } = filter;
   const menuItems = useCollectionMenuItems(kind);
   const searchLabel = t(`filter.search.${kind}`);
+  useShortcuts({ search: () => setSearchText(query) });
 
   if (isSearching) {
     return (

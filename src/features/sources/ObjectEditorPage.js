@@ -11,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { Page } from '../../ui/Page';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
+import { useShortcuts } from '../../ui/useShortcuts';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
 
@@ -46,14 +47,12 @@ export function ObjectEditorPage({ kind, object, form, createText, patchText, la
     },
   });
 
+  const isSaving = isPending || isSuccess;
+  const submitForm = form.handleSubmit((values) => saveValues(values));
+  useShortcuts({ submit: !isSaving && submitForm });
+
   const saveButton = (
-    <Button
-      isCompact
-      label={t('save')}
-      isBusy={isPending || isSuccess}
-      onPress={form.handleSubmit((values) => saveValues(values))}
-      testID={`save-${kind}`}
-    />
+    <Button isCompact label={t('save')} isBusy={isSaving} onPress={submitForm} testID={`save-${kind}`} />
   );
   return (
     <Page title={labels.title} onBack={navigation.goBack} actions={saveButton}>

@@ -15,6 +15,7 @@ import { DateSheet } from '../../ui/pickers/DateSheet';
 import { TextInput } from '../../ui/TextInput';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
+import { useCloseConfirmation } from '../../ui/useCloseConfirmation';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useDefaultCollectionWriter } from '../sources/useCollections';
@@ -67,6 +68,7 @@ export function QuickAdd({ collectionId, isHidden }) {
   const [dueDate, setDueDate] = useState(null);
   const [isFocused, setIsFocused] = useState(false);
   const hasTitle = title.trim() !== '';
+  useCloseConfirmation(hasTitle);
 
   const { mutate: createTask } = useDatabaseMutation(
     (connection, values) => createObject(connection, createTaskText(createUuid(), values)),

@@ -4,6 +4,7 @@ export { default as composer } from './composer.json';
 export { default as contacts } from './contacts.json';
 export { default as content } from './content.json';
 export { default as conversation } from './conversation.json';
+export { default as desktop } from './desktop.json';
 export { default as errors } from './errors.json';
 export { default as folders } from './folders.json';
 export { default as general } from './general.json';

@@ -2,8 +2,11 @@ import { AppState } from 'react-native';
 
 import { systemIntegration } from './systemIntegration';
 
+const isInForeground = () => AppState.currentState !== 'background';
+
 export const lifecycle = {
-  isInForeground: () => AppState.currentState !== 'background',
+  isInForeground,
+  hasFocus: isInForeground,
 
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', listener);

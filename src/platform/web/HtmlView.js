@@ -39,6 +39,10 @@ function SandboxedFrame({ html, label, isPreview, onOpenLink }) {
     const stopWaiting = waitForDocument(frame, (frameDocument) => {
       frameDocument.addEventListener('click', handleClick);
       frameDocument.addEventListener('auxclick', handleClick);
+      // Events do not leave a frame, and Escape must close its screen.
+      frameDocument.addEventListener('keydown', (event) => {
+        if (event.key === 'Escape') frame.dispatchEvent(new KeyboardEvent('keydown', event));
+      });
       frame.addEventListener('load', fitContent);
       resizeObserver.observe(frame);
     });

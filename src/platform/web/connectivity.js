@@ -1,10 +1,7 @@
-const EVENT_NAMES = ['online', 'offline'];
+import { addEventListeners } from './eventListeners';
 
 export const connectivity = {
   isOnline: () => navigator.onLine,
-  subscribe(listener) {
-    const handleChange = () => listener(navigator.onLine);
-    EVENT_NAMES.forEach((eventName) => window.addEventListener(eventName, handleChange));
-    return () => EVENT_NAMES.forEach((eventName) => window.removeEventListener(eventName, handleChange));
-  },
+  subscribe: (listener) =>
+    addEventListeners(window, { online: () => listener(true), offline: () => listener(false) }),
 };

@@ -1,24 +1,42 @@
-import { applyAppearance } from './appearance';
+import { applyAppearance, setWindowColor } from './appearance';
+import { createCloseGuard } from './closeGuard';
 import { connectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
 import { incomingLinks } from './incomingLinks';
 import { HtmlView } from './HtmlView';
-import { disableReferrer, openUrl } from './links';
-import { createMemorySecretStore } from './memorySecretStore';
+import { createIncomingFiles } from './incomingFiles';
+import { createKeyboard } from './keyboard';
+import { lifecycle } from './lifecycle';
+import { openUrl } from './links';
 import { createNotifications } from './notifications';
+import { createEncryptedSecretStore } from './secretStore';
+import { requestWindowLock } from './windowLock';
 import { createServices } from '../createServices';
 import { createFileStore } from '../fileStore';
 
-// A desktop window keeps syncing while it is hidden.
-const lifecycle = { isInForeground: () => true, subscribe: () => () => {} };
+/** What only a window with a keyboard and a pointer has. */
+function createDesktopServices({ passphraseLock }) {
+  const closeGuard = createCloseGuard();
+  return {
+    closeGuard,
+    incomingFiles: createIncomingFiles(),
+    keyboard: createKeyboard(),
+    setDocumentLanguage: (language) => document.documentElement.setAttribute('lang', language),
+    windowLock: requestWindowLock({
+      hasUnsavedChanges: closeGuard.hasUnsavedChanges,
+      onAcquired: passphraseLock.refreshState,
+    }),
+  };
+}
 
 export function createWebServices() {
-  disableReferrer();
+  const secretStore = createEncryptedSecretStore(localStorage);
   return createServices({
     applyAppearance,
     backgroundTask: null,
     connectivity,
+    desktop: createDesktopServices(secretStore),
     files: createFileStore(fileDriver),
     incomingLinks,
     HtmlView,
@@ -26,6 +44,7 @@ export function createWebServices() {
     notifications: createNotifications(),
     openUrl,
     openDatabaseDriver,
-    secretStore: createMemorySecretStore(),
+    secretStore,
+    setWindowColor,
   });
 }

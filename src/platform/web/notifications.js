@@ -20,7 +20,7 @@ export function createNotifications() {
   async function showNotification(notification) {
     if (readPermission() !== 'granted') return;
     const { id, title, body, target } = notification;
-    const handle = new Notification(title, { body, tag: id, renotify: true });
+    const handle = new Notification(title, { body, tag: id, renotify: true, icon: '/icons/icon-192.png' });
     handle.onclick = () => {
       window.focus();
       dismissNotification(id);
@@ -63,7 +63,10 @@ export function createNotifications() {
     scheduleNotification,
     listScheduled: async () => [...scheduledById.values()].map(({ notification }) => notification),
     cancelScheduled,
-    setBadgeCount: async (count) => navigator.setAppBadge?.(count),
+    async setBadgeCount(count) {
+      document.title = count > 0 ? `(${count}) Kithmail` : 'Kithmail';
+      await navigator.setAppBadge?.(count);
+    },
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

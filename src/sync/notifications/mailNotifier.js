@@ -16,9 +16,7 @@ export function createMailNotifier({ database, events, settings, services: { not
   const suppressions = new Set();
 
   function isSuppressed({ conversationId }) {
-    return (
-      lifecycle.isInForeground() && [...suppressions].some((entry) => entry.conversationId === conversationId)
-    );
+    return lifecycle.hasFocus() && [...suppressions].some((entry) => entry.conversationId === conversationId);
   }
 
   /** A conversation's notification also covers its earlier `notifiableMessages`. */
@@ -75,7 +73,7 @@ export function createMailNotifier({ database, events, settings, services: { not
   return {
     requestUpdate,
 
-    /** Skips the conversation's new mail while the app is in the foreground. Returns the function that ends it. */
+    /** Skips the conversation's new mail while the app has the focus. Returns the function that ends it. */
     suppressConversation(conversationId) {
       const suppression = { conversationId };
       suppressions.add(suppression);

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useColors } from '../theme';
+import { createMenuTriggerProps } from '../Touchable';
 
 /**
  * Shows `children` above the app and the keyboard. The backdrop, Escape and Android's back button call
@@ -38,6 +39,7 @@ export function ModalLayer({ isOpen, onClose, onDismissed, label, isDimmed = tru
           role="button"
           aria-label={t('close')}
           onPress={onClose}
+          {...createMenuTriggerProps(onClose)}
           style={[styles.backdrop, isDimmed && { backgroundColor: colors.backdrop }]}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
@@ -49,6 +51,14 @@ export function ModalLayer({ isOpen, onClose, onDismissed, label, isDimmed = tru
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0, cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 },
+  // It receives the initial focus, and must not draw a focus ring around the window.
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    cursor: 'auto',
+    borderRadius: 0,
+    outlineWidth: 0,
+    boxShadow: 'none',
+  },
   content: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
 });

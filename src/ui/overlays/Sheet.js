@@ -9,7 +9,7 @@ import { createThemedStyles } from '../theme';
 import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '../tokens';
 
 /** A bottom sheet, or a centered dialog in a wide layout. See ModalLayer for the props. */
-export function Sheet({ title, children, ...layerProps }) {
+export function Sheet({ title, dialogWidth = 420, children, ...layerProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
@@ -23,7 +23,7 @@ export function Sheet({ title, children, ...layerProps }) {
     <ModalLayer label={title} {...layerProps}>
       {isWideLayout ? (
         <ScrollView
-          style={styles.dialog}
+          style={[styles.dialog, { width: dialogWidth }]}
           contentContainerStyle={styles.dialogContent}
           keyboardShouldPersistTaps="handled"
         >
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   dialog: {
     flexGrow: 0,
     alignSelf: 'center',
-    width: 420,
+    maxWidth: '94%',
     marginVertical: SPACING.xl,
     borderRadius: RADII.xl,
     borderWidth: 1,

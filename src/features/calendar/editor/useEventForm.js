@@ -8,6 +8,7 @@ import { eventValuesSchema, pickChangedValues } from '../../../domain/calendar/e
 import { formatWeekdayDate } from '../../../i18n/formats';
 import { showToast } from '../../../ui/overlays/overlayStore';
 import { useDiscardConfirmation } from '../../../ui/useDiscardConfirmation';
+import { useShortcuts } from '../../../ui/useShortcuts';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 import { useDatabaseMutation } from '../../runtime/queries';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -53,12 +54,16 @@ export function useEventForm({ initialValues, details, url }) {
     trigger(['end', 'repeat']);
   }
 
+  const submitForm = handleSubmit(saveValues);
+  const isSaving = mutation.isPending || mutation.isSuccess;
+  useShortcuts({ submit: !isSaving && submitForm });
+
   return {
     control,
     values,
     errors: formState.errors,
     updateValues,
-    submitForm: handleSubmit(saveValues),
-    isSaving: mutation.isPending || mutation.isSuccess,
+    submitForm,
+    isSaving,
   };
 }

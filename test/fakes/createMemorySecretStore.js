@@ -1,4 +1,3 @@
-/** Keeps secrets until the window closes, because a browser has no keychain. */
 export function createMemorySecretStore() {
   const secrets = new Map();
   return {
