@@ -54,11 +54,14 @@ test('signing out revokes the token', async ({ page, request, vendorAccount }) =
   await expect.poll(async () => (await request.get(profileUrl, { headers })).status()).toBe(401);
 });
 
-test('two users exchange mail with an attachment, and it appears live', async ({ page, browser, stack }) => {
+test('two users exchange mail with an attachment, and it appears live', async ({
+  page,
+  secondDevicePage: recipientPage,
+  stack,
+}) => {
   test.slow();
   const sender = await stack.createVendorAccount({ displayName: SENDER_NAME });
   const recipient = await stack.createVendorAccount({ displayName: 'Ben Okafor' });
-  const recipientPage = await browser.newPage();
   await Promise.all([addVendorAccount(page, sender), addVendorAccount(recipientPage, recipient)]);
 
   await openComposer(page);

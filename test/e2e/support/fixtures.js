@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import { test as baseTest } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../../dev/spawnStack';
 import { connectStack } from '../../stack';
+import { createHostGuard } from './hostGuard';
 import { captureStableScreenshot } from './screenshots';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
@@ -15,10 +16,34 @@ export const test = baseTest.extend({
 
   baseURL: ({ stack }, use) => use(stack.appUrl),
 
+  /** Fails a test whose pages request anything but the app, the API, the image server or an allowed server. */
+  hostGuard: async ({ stack }, use) => {
+    const hostGuard = createHostGuard([stack.appUrl, stack.apiUrl, stack.imageUrl]);
+    await use(hostGuard);
+    expect(hostGuard.listForeignRequests(), 'requests to hosts that are not configured').toEqual([]);
+  },
+
+  context: ({ context, hostGuard }, use) => {
+    hostGuard.watchContext(context);
+    return use(context);
+  },
+
+  /** A page with storage of its own. */
+  secondDevicePage: async ({ browser, hostGuard }, use) => {
+    const context = await browser.newContext();
+    hostGuard.watchContext(context);
+    await use(await context.newPage());
+    await context.close();
+  },
+
   imapAccount: async ({ stack }, use) => use(await stack.createImapAccount()),
   demoAccount: async ({ stack }, use) => use(await stack.createImapAccount({ demo: 'work' })),
   vendorAccount: async ({ stack }, use) => use(await stack.createVendorAccount()),
-  standInAccount: async ({ stack }, use) => use(await stack.createStandInAccount()),
+  standInAccount: async ({ stack, hostGuard }, use) => {
+    const account = await stack.createStandInAccount();
+    hostGuard.allowServer(account.serverUrl);
+    await use(account);
+  },
   davAccount: async ({ stack }, use) => use(await stack.createDavAccount()),
   demoDavAccount: async ({ stack }, use) => use(await stack.createDavAccount({ demo: true })),
 

@@ -1,4 +1,4 @@
-import { connectStack, exportWebBuild, startStack, WEB_DIRECTORY } from '../../stack';
+import { connectStack, exportProductionBuild, exportWebBuild, startStack, WEB_DIRECTORY } from '../../stack';
 
 const CONTROL_PORT_OFFSET = 2;
 
@@ -12,6 +12,7 @@ async function connectDevStack(port) {
 
 async function startTestStack() {
   await exportWebBuild();
+  await exportProductionBuild();
   return startStack({ webDirectory: WEB_DIRECTORY });
 }
 

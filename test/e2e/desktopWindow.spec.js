@@ -1,0 +1,165 @@
+import { Buffer } from 'node:buffer';
+import path from 'node:path';
+
+import { addImapAccount, openSettingsPage } from './pages/accounts';
+import { getMessageInput, getSubjectInput, openComposer } from './pages/composer';
+import { getBubble } from './pages/conversation';
+import {
+  chooseListMenuItem,
+  chooseMenuItem,
+  getConversationRow,
+  openConversation,
+} from './pages/conversationList';
+import { dragFiles, pasteFile } from './pages/desktop';
+import { getShownNotifications, recordNotifications } from './pages/notifications';
+import { expect, test } from './support/fixtures';
+import { ROOT_DIRECTORY } from '../../dev/spawnStack';
+
+const ICON_DIRECTORY = path.join(ROOT_DIRECTORY, 'public/icons');
+const ICON_PATH = path.join(ICON_DIRECTORY, 'icon-192.png');
+
+const getDraftAttachment = (page, filename) => page.getByRole('button', { name: `Remove ${filename}` });
+
+/** Playwright keeps every page focused. */
+function setWindowFocus(page, hasFocus) {
+  return page.evaluate((value) => {
+    document.hasFocus = () => value;
+    window.dispatchEvent(new Event(value ? 'focus' : 'blur'));
+  }, hasFocus);
+}
+
+/** Closes the window at the first moment at which the browser would not ask, and opens a new one. */
+async function reopenWindow(page) {
+  await page.waitForFunction(() => window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
+  await page.close();
+  const newPage = await page.context().newPage();
+  await newPage.goto('/');
+  return newPage;
+}
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+test.beforeEach(async ({ page, stack, imapAccount }) => {
+  await recordNotifications(page);
+  await stack.deliver(imapAccount, {
+    attachments: [{ filename: 'agenda.txt', content: Buffer.from('Lunch') }],
+  });
+  await addImapAccount(page, imapAccount);
+  await openConversation(page, 'Alex');
+  await getMessageInput(page).waitFor();
+});
+
+test('an unfocused window announces mail in the open conversation and counts it in the title', async ({
+  page,
+  stack,
+  imapAccount,
+}) => {
+  await expect(getConversationRow(page, 'Alex')).not.toHaveAccessibleName(/unread/);
+  await setWindowFocus(page, false);
+  await stack.deliver(imapAccount, { text: 'At noon?' });
+  await getBubble(page, 'At noon?').waitFor();
+  await expect.poll(() => getShownNotifications(page)).toHaveLength(1);
+  await expect(page).toHaveTitle('(1) Kithmail');
+
+  await setWindowFocus(page, true);
+
+  await expect(page).toHaveTitle('Kithmail');
+});
+
+test('the list pane is resized by mouse and keyboard, and keeps its width', async ({ page }) => {
+  const handle = page.getByRole('slider', { name: 'List width' });
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(1270, 400, { steps: 10 });
+  await page.mouse.up();
+  await expect(handle).toHaveAttribute('aria-valuenow', '920');
+  await handle.press('ArrowLeft');
+  await expect(handle).toHaveAttribute('aria-valuenow', '880');
+
+  await page.reload();
+
+  await expect(handle).toHaveAttribute('aria-valuenow', '880');
+});
+
+test('a right click on an attachment opens the menu of its message', async ({ page }) => {
+  await page.getByText('agenda.txt').click({ button: 'right' });
+
+  await expect(page.getByRole('menuitem', { name: 'Forward' })).toBeVisible();
+});
+
+test('a dropped file is sent with the reply', async ({ page, stack, imapAccount }) => {
+  const dropFiles = await dragFiles(page, [ICON_PATH]);
+  await expect(page.getByText('Drop to attach')).toBeVisible();
+  await dropFiles();
+  await getDraftAttachment(page, 'icon-192.png').waitFor();
+  await getMessageInput(page).press('ControlOrMeta+Enter');
+
+  await expect
+    .poll(() => stack.listSubmissions(imapAccount))
+    .toMatchObject([{ attachments: [{ filename: 'icon-192.png' }] }]);
+});
+
+test('the Composer attaches a dropped file and names a dropped directory', async ({ page }) => {
+  await openComposer(page);
+  const dropFiles = await dragFiles(page, [ICON_DIRECTORY, ICON_PATH]);
+  await dropFiles();
+
+  await expect(page.getByText('Folders can’t be attached: icons')).toBeVisible();
+  await expect(getDraftAttachment(page, 'icon-192.png')).toBeVisible();
+});
+
+test('files pasted in quick succession are all attached', async ({ page }) => {
+  await Promise.all(
+    ['first.png', 'second.png'].map((filename) => pasteFile(getMessageInput(page), filename)),
+  );
+
+  await expect(getDraftAttachment(page, 'first.png')).toBeVisible();
+  await expect(getDraftAttachment(page, 'second.png')).toBeVisible();
+});
+
+test('text from an office application is pasted without its picture', async ({ page }) => {
+  await openComposer(page);
+  await getMessageInput(page).click();
+  await pasteFile(getMessageInput(page), 'image.png', { 'text/plain': 'Total', 'text/html': '<b>Total</b>' });
+
+  await expect(getMessageInput(page)).toHaveText('Total');
+  await expect(getDraftAttachment(page, 'image.png')).toBeHidden();
+});
+
+test('a typed reply survives closing the window', async ({ page }) => {
+  await getMessageInput(page).pressSequentially('See you Friday');
+  const newPage = await reopenWindow(page);
+
+  await expect(getConversationRow(newPage, 'Alex')).toContainText('See you Friday');
+});
+
+test('text in the Composer survives closing the window', async ({ page }) => {
+  await openComposer(page);
+  await getSubjectInput(page).pressSequentially('Packing list');
+  const newPage = await reopenWindow(page);
+  await chooseListMenuItem(newPage, 'Drafts');
+
+  await expect(newPage.getByText('Packing list')).toBeVisible();
+});
+
+test('the browser asks before it closes a window with an unsaved form', async ({ page }) => {
+  await page.getByTestId('section-Tasks').click();
+  await page.getByTestId('new-task').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Buy stamps');
+  const dialog = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+
+  expect((await dialog).type()).toBe('beforeunload');
+  await (await dialog).dismiss();
+});
+
+test('the chosen background shows before the bundle has loaded', async ({ page }) => {
+  await openSettingsPage(page, 'appearance');
+  await chooseMenuItem(page, 'Dark');
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+  await page.route(/\/_expo\/.*\.js|\.bundle/, (route) => route.abort());
+  await page.reload();
+
+  await expect(page.locator('#root')).toBeEmpty();
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(7, 20, 39)');
+});
