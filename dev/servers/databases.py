@@ -22,18 +22,26 @@ def connect_maintenance_database() -> Iterator[Connection]:
         yield connection
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database of `database_url` when it is missing, and apply all migrations."""
+def ensure_database(database_url: str) -> None:
     name = make_url(database_url).database
     with connect_maintenance_database() as connection:
         if not connection.scalar(text("SELECT 1 FROM pg_database WHERE datname = :name"), {"name": name}):
             connection.execute(text(f'CREATE DATABASE "{name}"'))
+
+
+def run_alembic(database_url: str, *arguments: str) -> None:
     subprocess.run(
-        [sys.executable, "-m", "alembic", "upgrade", "head"],
+        [sys.executable, "-m", "alembic", *arguments],
         cwd=SERVER_DIRECTORY,
         env={**os.environ, "DATABASE_URL": database_url},
         check=True,
     )
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database of `database_url` when it is missing, and apply all migrations."""
+    ensure_database(database_url)
+    run_alembic(database_url, "upgrade", "head")
 
 
 def drop_database(name: str) -> None:
@@ -42,12 +50,20 @@ def drop_database(name: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new migrated database, and drop the database afterwards."""
+def create_empty_database() -> Iterator[str]:
+    """Yield the URL of a new database, and drop the database afterwards."""
     name = f"kithmail_test_{uuid.uuid4().hex}"
     database_url = make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
     try:
-        prepare_database(database_url)
+        ensure_database(database_url)
         yield database_url
     finally:
         drop_database(name)
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Like `create_empty_database`, with all migrations applied."""
+    with create_empty_database() as database_url:
+        prepare_database(database_url)
+        yield database_url

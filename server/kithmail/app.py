@@ -10,6 +10,7 @@ from kithmail.rate_limits import init_rate_limits
 from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES
 from kithmail.redis_client import init_redis
 from kithmail.request_logs import init_request_logs
+from kithmail.schema_revision import init_schema_check
 from kithmail.settings import Settings, load_settings
 from kithmail.vendor_server.extension import init_vendor_server
 
@@ -41,6 +42,7 @@ def create_app(settings: Settings | None = None, resolver: Resolver | None = Non
     init_request_logs(app)
     app.after_request(forbid_caching)
     db.init_app(app)
+    init_schema_check(app)
     init_redis(app, settings)
     init_rate_limits(app, settings)
     CORS(app, origins=settings.cors_origins, max_age=PREFLIGHT_CACHE_SECONDS)

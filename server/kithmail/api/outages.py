@@ -10,12 +10,14 @@ from flask import Flask, Response
 
 from kithmail.api.error_responses import render_api_error
 from kithmail.errors import ServerUnreachableError
+from kithmail.schema_revision import SchemaRevisionError
 
 OUTAGE_ERRORS = (
     botocore.exceptions.ConnectionError,
     botocore.exceptions.HTTPClientError,
     redis.ConnectionError,
     redis.TimeoutError,
+    SchemaRevisionError,
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.TimeoutError,
 )
