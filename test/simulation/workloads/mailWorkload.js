@@ -1,0 +1,92 @@
+import { createMailModel } from './mailModel';
+import { createTriageActions } from './triageActions';
+
+const ROLE_WEIGHTS = { inbox: 5, archive: 2, other: 2, trash: 1 };
+// More than 200 messages in a mailbox need a backfill, and more than 700 need concurrent pages.
+const EXTRA_INBOX_COUNT_WEIGHTS = { 0: 40, 260: 9, 750: 1 };
+
+const selectCopy = ({ mailbox, uid }) => ({ mailbox, uids: [uid] });
+
+/** The user's triage, against arriving mail and another IMAP client. */
+export function createMailWorkload(simulation) {
+  const { random, recordEvent, server } = simulation;
+  const { mailStore } = server;
+  const model = createMailModel(simulation);
+  const extraInboxCount = Number(random.pickKey(EXTRA_INBOX_COUNT_WEIGHTS));
+  const senderCount = 4 + Math.floor(extraInboxCount / 20);
+  const lastKeysBySender = new Map();
+  // A mailbox without a role that is both renamed and renumbered cannot be told from a deleted one.
+  const [renamedRoles, renumberedRoles] = random.drawBoolean() ? [['other'], []] : [[], ['other']];
+  let messageCount = 0;
+
+  function ensureMailbox(role) {
+    if (role !== 'other') mailStore.ensureMailbox(role);
+    return mailStore.findMailbox(role) ?? mailStore.getMailbox('Projects');
+  }
+
+  function addMessage(role) {
+    messageCount += 1;
+    const email = `sender-${random.drawInteger(1, senderCount)}@mail.example`;
+    const messageId = `message-${messageCount}@mail.example`;
+    mailStore.addMessage({
+      mailbox: ensureMailbox(role).name,
+      messageId,
+      inReplyTo: random.pickItem([null, lastKeysBySender.get(email) ?? null]),
+      sender: { name: '', email },
+      date: new Date().toISOString(),
+      text: `Text ${messageCount}`,
+      isSeen: random.drawBoolean(0.3),
+    });
+    lastKeysBySender.set(email, messageId);
+  }
+
+  const createCopyAction = (action) => () => {
+    const copy = random.pickItem(mailStore.listCopies().filter(({ role }) => role !== 'drafts'));
+    if (!copy) return;
+    recordEvent('copy', { key: copy.headers.messageId, ...selectCopy(copy) });
+    action(copy, copy.headers.messageId);
+  };
+
+  const createMailboxAction = (roles, action) => () => {
+    const mailbox = mailStore.findMailbox(random.pickItem(roles));
+    recordEvent('mailbox', mailbox?.name);
+    if (mailbox) action(mailbox);
+  };
+
+  for (let index = 0; index < extraInboxCount; index += 1) addMessage('inbox');
+  for (let index = 0; index < 20; index += 1) addMessage(random.pickKey(ROLE_WEIGHTS));
+
+  return {
+    scope: 'mail',
+    userActions: createTriageActions(simulation, model),
+    remoteActions: {
+      deliverMessages() {
+        for (let count = random.drawInteger(1, 4); count > 0; count -= 1) addMessage('inbox');
+      },
+      setFlag: createCopyAction((copy, key) => {
+        const [flag, value] = [random.pickItem(['seen', 'flagged']), random.drawBoolean()];
+        mailStore.setFlags({ ...selectCopy(copy), flag, value });
+        model.recordRemoteFlag(key, flag, value);
+      }),
+      moveCopy: createCopyAction((copy, key) => {
+        const destination = ensureMailbox(random.pickKey({ ...ROLE_WEIGHTS, [copy.role]: 0 }));
+        mailStore.moveMessages({ ...selectCopy(copy), destination: destination.name });
+        model.recordRemoteMove(key, destination);
+      }),
+      expungeCopy: createCopyAction((copy, key) => {
+        mailStore.expungeMessages(selectCopy(copy));
+        model.recordRemoteDeletion(key);
+      }),
+      changeUidValidity: createMailboxAction(
+        ['inbox', 'inbox', 'sent', 'drafts', 'archive', 'trash', ...renumberedRoles],
+        ({ name }) => mailStore.renumberMailbox(name),
+      ),
+      renameOrDeleteMailbox: createMailboxAction(['archive', 'spam', 'trash', ...renamedRoles], (mailbox) => {
+        if (mailbox.role !== 'other' && mailbox.messages.length === 0)
+          mailStore.mailboxes.delete(mailbox.name);
+        else mailStore.renameMailbox(mailbox.name, `${mailbox.name}+`);
+      }),
+    },
+    checkOutcome: model.checkMessages,
+  };
+}

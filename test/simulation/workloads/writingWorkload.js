@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+
+import { getDraft, saveDraft } from '../../../src/database/composing/drafts';
+import { listVisibleOutboxItems } from '../../../src/database/composing/outboxItems';
+import { createAttachmentPath, reviseDraft } from '../../../src/domain/composing/drafts';
+import { convertLinesToText, convertTextToLines } from '../../../src/domain/composing/lines';
+import { discardDraft } from '../../../src/sync/drafts/discardDrafts';
+import { resendItem, retryItem, withdrawItem } from '../../../src/sync/outbox/itemActions';
+import { queueDraft, UNDO_PERIOD_MS } from '../../../src/sync/outbox/queueMessage';
+import { buildDraft } from '../../drafts';
+
+/**
+ * @typedef {object} Intent What the user last did with a draft, whose id is also its subject.
+ * @property {'editing' | 'sent' | 'discarded'} state
+ * @property {string} text
+ * @property {number} acceptedRiskCount How often the user confirmed that the message may already be sent.
+ * @property {string} [remotelyDeletedText] The version that another client deleted.
+ */
+
+/** Drafts and the Outbox. */
+export function createWritingWorkload({ random, recordEvent, server, account }) {
+  const { mailStore, submissions } = server;
+  const intentsByDraftId = new Map();
+  const drawText = () => `Text ${random.drawBytes(4).toString('hex')}`;
+
+  async function createDraft({ database, services }) {
+    const [id, text] = [`draft-${random.drawBytes(4).toString('hex')}`, drawText()];
+    const path = createAttachmentPath(account.id, id, 'notes.txt');
+    await services.files.writeText(path, id);
+    const attachments = [{ filename: 'notes.txt', mime: 'text/plain', size: id.length, path }];
+    const draft = buildDraft(account, { id, subject: id, text, attachments });
+    await database.write((connection) => saveDraft(connection, draft));
+    intentsByDraftId.set(id, { state: 'editing', text, acceptedRiskCount: 0 });
+  }
+
+  /** Opens a draft as the Composer does, and calls `action(runtime, draft, intent)`. */
+  const createEditorAction = (action) => async (runtime) => {
+    const [id, intent] =
+      random.pickItem([...intentsByDraftId].filter(([, { state }]) => state === 'editing')) ?? [];
+    if (!id) return createDraft(runtime);
+    recordEvent('draft', id);
+    const releaseDraft = runtime.draftSync.retainDraft(id);
+    const draft = await runtime.database.read((connection) => getDraft(connection, id));
+    await random.waitUpTo(3000);
+    if (draft) await action(runtime, draft, intent).finally(releaseDraft);
+  };
+
+  async function withdrawMessage(runtime, item) {
+    const intent = intentsByDraftId.get(item.draftId);
+    let outcome = await withdrawItem(runtime, item.id);
+    if (outcome === 'possiblySent' && random.drawBoolean(0.3)) {
+      intent.acceptedRiskCount += 1;
+      outcome = await withdrawItem(runtime, item.id, { isDuplicateRiskAccepted: true });
+    }
+    recordEvent('withdrawal', { draftId: item.draftId, outcome });
+    if (outcome === 'withdrawn') intent.state = 'editing';
+  }
+
+  async function retryUnsentItems(runtime) {
+    for (const { id, draftId, state } of await runtime.database.read(listVisibleOutboxItems)) {
+      if (state === 'failed') await retryItem(runtime, id);
+      if (state !== 'deliveryUnknown') continue;
+      intentsByDraftId.get(draftId).acceptedRiskCount += 1;
+      await resendItem(runtime, id);
+    }
+  }
+
+  function checkDeliveries(id, { state, text, acceptedRiskCount }) {
+    const deliveries = submissions.deliveries.filter(({ subject }) => subject === id);
+    const maxDeliveryCount = acceptedRiskCount + (state === 'sent' ? 1 : 0);
+    assert.ok(deliveries.length <= maxDeliveryCount, `${id} was delivered ${deliveries.length} times.`);
+    if (state === 'sent') assert.ok(deliveries.at(-1)?.html.includes(text), `${id} was not delivered.`);
+  }
+
+  async function checkDraft({ database, services }, id, { state, text, remotelyDeletedText }) {
+    const serverTexts = mailStore
+      .listCopies()
+      .filter(({ role, headers }) => role === 'drafts' && headers.subject === id)
+      .map(({ body }) => body.visibleText);
+    if (state !== 'editing') return assert.deepEqual({ id, serverTexts }, { id, serverTexts: [] });
+    if (remotelyDeletedText === text) return;
+
+    const draft = await database.read((connection) => getDraft(connection, id));
+    const deviceText = draft && convertLinesToText(draft.lines);
+    assert.deepEqual({ id, deviceText, serverTexts }, { id, deviceText: text, serverTexts: [text] });
+    assert.equal(await services.files.readText(draft.attachments[0].path), id);
+  }
+
+  return {
+    scope: 'mail',
+    userActions: {
+      createDraft,
+      retryUnsentItems,
+      editDraft: createEditorAction(async ({ database, draftSync }, draft, intent) => {
+        const text = drawText();
+        await database.write((connection) =>
+          saveDraft(connection, reviseDraft(draft, { lines: convertTextToLines(text) })),
+        );
+        intent.text = text;
+        // "Save draft" syncs at once.
+        if (random.drawBoolean()) draftSync.syncDrafts();
+      }),
+      discardDraft: createEditorAction(async (runtime, draft, intent) => {
+        await discardDraft(runtime, draft.id);
+        intent.state = 'discarded';
+      }),
+      sendDraft: createEditorAction(async (runtime, draft, intent) => {
+        const item = await queueDraft(runtime, draft);
+        intent.state = 'sent';
+        if (random.drawBoolean(0.7)) return;
+        await random.waitUpTo(2 * UNDO_PERIOD_MS);
+        await withdrawMessage(runtime, item);
+      }),
+      async editUnsentItem(runtime) {
+        const item = random.pickItem(await runtime.database.read(listVisibleOutboxItems));
+        if (item) await withdrawMessage(runtime, item);
+      },
+    },
+    remoteActions: {
+      deleteServerDraft() {
+        const copy = random.pickItem(mailStore.listCopies().filter(({ role }) => role === 'drafts'));
+        if (!copy || random.drawBoolean(0.8)) return;
+        mailStore.expungeMessages({ mailbox: copy.mailbox, uids: [copy.uid] });
+        intentsByDraftId.get(copy.headers.subject).remotelyDeletedText = copy.body.visibleText;
+      },
+    },
+
+    async checkOutcome(runtime) {
+      assert.deepEqual(await runtime.database.read(listVisibleOutboxItems), []);
+      for (const [id, intent] of intentsByDraftId) {
+        checkDeliveries(id, intent);
+        await checkDraft(runtime, id, intent);
+      }
+    },
+  };
+}
