@@ -109,12 +109,12 @@ class MessageContent:
         size = self._omitted_part_sizes.get(section)
         filename = part.filename
         if size is None:
-            content = part.decode_content()
-            if self._display_content(part, section, content):
+            if self._display_content(part, section):
                 return
-            size = len(content)
+            size = part.count_content_bytes()
             if mime_type in MESSAGE_TYPES and not filename:
-                filename = f"{parse_headers(content).subject.replace('/', '_') or 'message'}.eml"
+                subject = parse_headers(part.decode_content()).subject
+                filename = f"{subject.replace('/', '_') or 'message'}.eml"
         attachment = build_attachment(section, filename, mime_type, size)
         self._add_attachment(attachment, part.get_field("content-id"), part.get_field("content-location"))
 
@@ -124,24 +124,25 @@ class MessageContent:
             for url in filter(None, [f"cid:{content_id.strip('<> ') or attachment.filename}", location]):
                 self.part_ids_by_url.setdefault(url, attachment.part_id)
 
-    def _display_content(self, part: Part, section: str, content: bytes) -> bool:
+    def _display_content(self, part: Part, section: str) -> bool:
         """Add what the body displays of `part`. Return False when the part is to be listed as a file."""
         mime_type = part.mime_type
         is_attachment = is_attached_file(part.get_content_disposition(), has_filename=bool(part.filename))
         if mime_type in CALENDAR_TYPES:
-            if self.calendar_text is None and len(content) <= MAX_CALENDAR_BYTES:
-                self.calendar_text = decode_text(content, part.get_parameter("charset"))
+            if self.calendar_text is None and part.count_content_bytes() <= MAX_CALENDAR_BYTES:
+                self.calendar_text = decode_text(part.decode_content(), part.get_parameter("charset"))
                 return not is_attachment
             return False
         if mime_type in TNEF_TYPES or part.filename.lower() == "winmail.dat":
-            return self._display_tnef(section, content)
+            return self._display_tnef(section, part.decode_content())
         if mime_type in SMIME_TYPES or not is_content_required(mime_type, is_attachment):
             return False
         if mime_type in MESSAGE_TYPES:
-            return self._display_enclosed_message(part, section, content)
+            return self._display_enclosed_message(part, section, part.decode_content())
         if (part.filename or mime_type.startswith("message/")) and mime_type not in TEXT_TYPES:
             return False
         role: TextRole = "report" if mime_type in REPORT_TYPES else "own"
+        content = part.decode_content()
         self._add_text(
             TextPart(decode_text(content, _get_charset(part, content)), _get_format(part, content), role)
         )

@@ -99,14 +99,20 @@ class Part(Message):
         return decode_encoded_words(decode_raw_field(value, self._field_charset))
 
     def decode_content(self) -> bytes:
+        output = BytesIO()
+        # Joining the chunks would hold the content twice.
+        output.writelines(self._decode_chunks())
+        return output.getvalue()
+
+    def count_content_bytes(self) -> int:
+        return sum(map(len, self._decode_chunks()))
+
+    def _decode_chunks(self) -> Iterator[bytes]:
         if self._runs.is_empty or self.get_field("content-transfer-encoding").lower() != "base64":
             payload = cast(bytes | None, self.get_payload(decode=True)) or b""
-            return b"".join(self._runs.restore_runs(payload))
+            return map(bytes, self._runs.restore_runs(payload))
         payload = str(self.get_payload()).encode("ascii", "ignore")
-        output = BytesIO()
-        # Joining the segments first would copy the whole encoded file.
-        output.writelines(decode_base64(map(bytes, self._runs.restore_runs(payload))))
-        return output.getvalue()
+        return decode_base64(map(bytes, self._runs.restore_runs(payload)))
 
     def iterate_children(self, section: str) -> Iterator[tuple["Part", str]]:
         """Yield each child of a multipart entity with its section number."""
