@@ -43,6 +43,13 @@ function setVendorProfile(loginEmail) {
 }
 
 describe('IMAP account', () => {
+  test('the first sync uses the session of the login test', async () => {
+    const account = await addImapAccount(runtime, IMAP_LOGIN);
+
+    expect(await runtime.mailSync.syncAccountFully(account.id)).toBe(true);
+    expect(listCalls('createGatewaySession')).toHaveLength(1);
+  });
+
   test('tests SMTP too, and keeps the password only in the keychain', async () => {
     await addImapAccount(runtime, IMAP_LOGIN);
 

@@ -3,10 +3,10 @@ import { activateAccount } from '../../database/accounts';
 import { requeueFailedItems } from '../../database/composing/outboxItems';
 import { getRequiredSecret, saveVendorSession } from '../tokenSources';
 
-/** Resolves when both the IMAP and the SMTP server accept `password`. */
-export async function testMailLogin(services, { serverUrl, email, imap, smtp }, password) {
+/** Returns a gateway session when both the IMAP and the SMTP server accept `password`. */
+export function testMailLogin(services, { serverUrl, email, imap, smtp }, password) {
   const mail = { email, imap, smtp, shouldTestSmtp: true };
-  await services.createTransport({ serverUrl }).createGatewaySession({ mail, password });
+  return services.createTransport({ serverUrl }).createGatewaySession({ mail, password });
 }
 
 /** Replaces the login of `account`. Its sync stops first, so that a late refusal cannot sign it out again. */

@@ -28,6 +28,18 @@ test('the newest page is stored while older mail is still loading', async () => 
   expect(await context.queryRows('SELECT min(uid) AS uid FROM locations')).toEqual([{ uid: 51 }]);
 });
 
+test('the mailboxes after the Inbox load their first pages concurrently', async () => {
+  for (const mailbox of ['Sent', 'Archive']) context.mailStore.addMessage({ mailbox });
+  const unblockCalls = context.server.blockCalls('fetchSummaries');
+
+  const refresh = context.syncMail();
+  await new Promise(setImmediate);
+
+  expect(context.server.calls.filter(({ method }) => method === 'fetchSummaries')).toHaveLength(2);
+  unblockCalls();
+  await refresh;
+});
+
 test('the backfill reports its progress', async () => {
   addOldMessages(800);
   const storedCounts = new Set();

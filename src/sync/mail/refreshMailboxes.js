@@ -4,8 +4,10 @@ import { fetchFirstPage, fetchNewMessages } from './newMessages';
 import { ApiError, isRefusal } from '../../api/ApiError';
 import { listMailboxes, updateSyncCursors } from '../../database/mailboxes';
 import { storeMailboxList } from '../../database/mailboxList';
+import { splitIntoBatches } from '../../domain/arrays';
 
 const MAX_PASS_COUNT = 3;
+const CONCURRENT_MAILBOX_COUNT = 3;
 
 /**
  * Runs `syncMailbox`, and returns true when it succeeded. A mailbox that the server refuses, or has just
@@ -58,7 +60,15 @@ async function syncEntries(session, entries, onNewInboxMessages) {
   }
 
   // Additions precede removals, so that a message that another client moved never disappears in between.
-  for (const entry of entries) await runStep(entry, fetchAdditions);
+  // The Inbox is first and alone, because a message counts as new only in the mailbox that stores it first.
+  for (const batch of [
+    entries.slice(0, 1),
+    ...splitIntoBatches(entries.slice(1), CONCURRENT_MAILBOX_COUNT),
+  ]) {
+    const steps = batch.map((entry) => runStep(entry, fetchAdditions));
+    // No step may still be writing when a failure ends this refresh.
+    await Promise.all(steps).finally(() => Promise.allSettled(steps));
+  }
   for (const entry of entries.filter(({ mailbox }) => mailbox.highestUid !== null)) {
     await runStep(entry, ({ mailbox, status }) => syncMailboxChanges(session, mailbox, status));
   }

@@ -1,9 +1,12 @@
 import { fetchIsolatingFailures, UNUSED_UID } from './failureIsolation';
 import { getMailboxReference } from './mailboxReference';
 import { storeSummaries } from '../../database/messageStorage';
+import { splitIntoBatches } from '../../domain/arrays';
 import { splitIntoPages } from '../../domain/uidRanges';
 
 const PAGE_SIZE = 500;
+// Keeps a transaction under 50 ms of JavaScript without a JIT compiler, as on Hermes.
+const STORAGE_BATCH_SIZE = 250;
 const CONCURRENT_PAGE_COUNT = 3;
 
 /** Like `transport.fetchSummaries`, but omits a message on which the server fails. A later comparison retries it. */
@@ -25,13 +28,25 @@ export async function fetchSummaryPage(transport, mailbox, { minUid, maxUid, lim
   return page;
 }
 
+/** `summaries` are those of the UIDs down to `minUid`, in descending order. */
+async function storePage(database, mailbox, { summaries, minUid }, onBatchStored) {
+  const batches = summaries.length > 0 ? splitIntoBatches(summaries, STORAGE_BATCH_SIZE) : [[]];
+  for (const batch of batches) {
+    const batchMinUid = batch === batches.at(-1) ? minUid : batch.at(-1).uid;
+    await database.write(async (connection) => {
+      await storeSummaries(connection, mailbox, batch);
+      await onBatchStored?.(connection, { minUid: batchMinUid, summaryCount: batch.length });
+    });
+  }
+}
+
 /**
  * Fetches and stores the summaries of `uidRanges`, newest first. Later pages load while one is stored.
  * @param {{first: number, last: number}[]} uidRanges No other UID exists between these ranges.
- * @param {(connection: object, page: {minUid: number, summaryCount: number}) => Promise<void>} [onPageStored]
- *   Runs in the transaction that stores the page.
+ * @param {(connection: object, batch: {minUid: number, summaryCount: number}) => Promise<void>} [onBatchStored]
+ *   Runs in the transaction that stores the batch.
  */
-export async function fetchUidRanges({ database, transport, signal }, mailbox, uidRanges, onPageStored) {
+export async function fetchUidRanges({ database, transport, signal }, mailbox, uidRanges, onBatchStored) {
   const pages = splitIntoPages(uidRanges, PAGE_SIZE);
   const fetchPage = (page) => fetchSummaryPage(transport, mailbox, { ...page, limit: PAGE_SIZE });
   // allSettled keeps a page that fails before its turn from becoming an unhandled rejection.
@@ -45,10 +60,6 @@ export async function fetchUidRanges({ database, transport, signal }, mailbox, u
     const nextPage = pages[index + CONCURRENT_PAGE_COUNT];
     if (nextPage) pendingFetches.push(startFetch(nextPage));
 
-    const { summaries } = result.value;
-    await database.write(async (connection) => {
-      await storeSummaries(connection, mailbox, summaries);
-      await onPageStored?.(connection, { minUid, summaryCount: summaries.length });
-    });
+    await storePage(database, mailbox, { summaries: result.value.summaries, minUid }, onBatchStored);
   }
 }
