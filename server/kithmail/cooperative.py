@@ -1,24 +1,39 @@
-"""Keeps C extensions, which gevent cannot patch, from blocking the other requests of a worker."""
+"""Keeps long computations, and C extensions that gevent cannot patch, from blocking a whole worker."""
 
 from collections.abc import Callable
+from contextvars import copy_context
+from functools import cache
 from typing import TypeVar
 
-import gevent
 import psycopg2.extensions
 from gevent import monkey
 from gevent.socket import wait_read, wait_write
+from gevent.threadpool import ThreadPool
+from gevent.util import wrap_errors
 
 # libpq applies no connect_timeout to a connection that a wait callback drives.
 POSTGRESQL_TIMEOUT_SECONDS = 20
+MAX_THREAD_COUNT = 16
 
 Result = TypeVar("Result")
 
 
+@cache
+def get_thread_pool() -> ThreadPool:
+    """gevent's own pool stays free for `getaddrinfo`, which each new connection needs."""
+    return ThreadPool(MAX_THREAD_COUNT)
+
+
 def run_in_native_thread(function: Callable[[], Result]) -> Result:
-    """Call `function`, which must release the GIL, while the other greenlets continue."""
+    """Call `function`, which must use no socket, while the other greenlets continue."""
     if not monkey.is_module_patched("socket"):
         return function()
-    result: Result = gevent.get_hub().threadpool.apply(function)
+    # gevent would print the message of an exception, which can quote mail, to standard error.
+    result: Result | Exception = get_thread_pool().apply(
+        copy_context().run, [wrap_errors(Exception, function)]
+    )
+    if isinstance(result, Exception):
+        raise result
     return result
 
 

@@ -20,7 +20,7 @@ from kithmail.gateway.sending.smtp_login import open_smtp_connection
 from kithmail.gateway.tokens import TOKEN_PREFIX, TokenCipher
 from kithmail.rate_limits import limit_failed_logins
 from kithmail.records.changes import ChangeNotice
-from kithmail.records.gateway import DavLogin, GatewayLogin, MailLogin, ServerSettings
+from kithmail.records.gateway import DavLogin, GatewayLogin, MailLogin, ServerSettings, VerifiedDavLogin
 from kithmail.records.sessions import Session
 from kithmail.settings import Settings
 
@@ -46,7 +46,7 @@ class GatewayProvider:
 
     def open_collection_store(self, token: str) -> DavCollectionStore:
         login, _expires_at = self._cipher.read_token(token)
-        if login.dav is None:
+        if not isinstance(login.dav, VerifiedDavLogin):
             raise OperationRefusedError("The token has no CalDAV or CardDAV login.")
         return DavCollectionStore(self._network, login.dav, login.password)
 
@@ -76,7 +76,7 @@ class GatewayProvider:
                 with open_smtp_connection(store.smtp):
                     pass
         except (WrongPasswordError, OperationRefusedError) as error:
-            if (provider := find_provider_by_host(login.imap.host)) and provider.hint:
+            if provider := find_provider_by_host(login.imap.host):
                 error.details = error.details | {"provider": asdict(provider.hint)}
             raise
         return login

@@ -11,7 +11,7 @@ from cryptography.hazmat.primitives.kdf.hkdf import HKDF
 from pydantic import SecretStr
 
 from kithmail.errors import InvalidTokenError
-from kithmail.records.gateway import DavLogin, GatewayLogin, MailLogin, ServerSettings
+from kithmail.records.gateway import GatewayLogin, MailLogin, ServerSettings, VerifiedDavLogin
 from kithmail.records.sessions import Session
 
 TOKEN_PREFIX = "gateway"
@@ -48,4 +48,4 @@ class TokenCipher:
         mail, dav = payload["mail"], payload["dav"]
         if mail:
             mail = MailLogin(**mail | {name: ServerSettings(**mail[name]) for name in ("imap", "smtp")})
-        return GatewayLogin(payload["password"], mail, DavLogin(**dav) if dav else None), expires_at
+        return GatewayLogin(payload["password"], mail, VerifiedDavLogin(**dav) if dav else None), expires_at

@@ -5,6 +5,8 @@ from marshmallow import validate
 
 from kithmail.records.fields import Line
 
+MAX_OBJECT_PAGE_BYTES = 32 * 1024 * 1024
+
 ObjectKind = Literal["event", "task", "contact"]
 
 

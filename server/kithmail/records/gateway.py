@@ -36,6 +36,17 @@ class DavLogin:
 
 
 @dataclass(frozen=True)
+class VerifiedDavLogin(DavLogin):
+    """`url` lists the account's collections, as do the further home sets that a server may name."""
+
+    additional_home_urls: list[str] = field(default_factory=list)
+
+    @property
+    def home_urls(self) -> list[str]:
+        return [self.url, *self.additional_home_urls]
+
+
+@dataclass(frozen=True)
 class GatewayLogin:
     """Exactly one of `mail` and `dav` is set."""
 

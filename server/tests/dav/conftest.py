@@ -2,7 +2,7 @@ import pytest
 
 from dev.servers.dav_server import run_dav_server
 from kithmail.gateway.dav import DavCollectionStore
-from kithmail.records.gateway import DavLogin
+from kithmail.records.gateway import VerifiedDavLogin
 from tests.dav.accounts import HOME_PATH, PASSWORD, USERNAME, forward_request
 
 
@@ -29,5 +29,5 @@ def serve_dav(serve_https, dav_server):
 @pytest.fixture
 def store(network):
     return DavCollectionStore(
-        network, DavLogin("caldav", f"https://test.example{HOME_PATH}", USERNAME, None), PASSWORD
+        network, VerifiedDavLogin("caldav", f"https://test.example{HOME_PATH}", USERNAME, None), PASSWORD
     )

@@ -1,7 +1,9 @@
 import pytest
 from werkzeug import Response
 
-from kithmail.errors import OperationRefusedError
+from kithmail.errors import OperationRefusedError, TooLargeError
+from kithmail.gateway.dav.multistatus import MAX_RESOURCE_COUNT
+from kithmail.gateway.dav.session import MAX_TAG_COUNT
 from kithmail.records.collections import Collection
 from tests.dav.accounts import CALENDAR_ID
 from tests.dav.responses import build_multistatus, build_resource, override_method
@@ -54,4 +56,12 @@ def test_refuses_a_response_that_declares_entities(store, serve_dav):
     )
 
     with pytest.raises(OperationRefusedError, match="DTD"):
+        store.list_collections()
+
+
+@pytest.mark.parametrize(("element", "limit"), [("<a/>", MAX_TAG_COUNT), ("<response/>", MAX_RESOURCE_COUNT)])
+def test_refuses_a_response_with_too_many_elements(store, serve_https, element, limit):
+    serve_https(lambda request: build_multistatus(element * (limit + 1)))
+
+    with pytest.raises(TooLargeError):
         store.list_collections()

@@ -3,8 +3,8 @@ from werkzeug import Response
 from werkzeug.utils import redirect
 
 from kithmail import errors
-from kithmail.gateway.dav import verify_dav_login
-from kithmail.gateway.dav.urls import is_related_host
+from kithmail.gateway.dav import DavCollectionStore, verify_dav_login
+from kithmail.gateway.dav.urls import build_collection_url, is_related_host
 from kithmail.gateway.network.resolver import ServiceRecord
 from kithmail.records.gateway import DavLogin
 from tests.dav.accounts import CALENDAR_ID, HOME_PATH, PASSWORD, USERNAME
@@ -17,10 +17,9 @@ def discover_url(network, url="test.example", service="caldav", password=PASSWOR
     return verify_dav_login(network, DavLogin(service, url, USERNAME, fingerprint), password).url
 
 
-def build_home_set_response(href):
-    return build_multistatus(
-        build_resource("/", f"<C:calendar-home-set><href>{href}</href></C:calendar-home-set>")
-    )
+def build_home_set_response(*hrefs):
+    elements = "".join(f"<href>{href}</href>" for href in hrefs)
+    return build_multistatus(build_resource("/", f"<C:calendar-home-set>{elements}</C:calendar-home-set>"))
 
 
 @pytest.mark.parametrize(
@@ -145,3 +144,22 @@ def test_sends_credentials_to_an_untrusted_server_only_after_pinning(
 
     assert requests == []
     assert discover_url(network, fingerprint=raised.value.details["fingerprint"]) == HOME_URL
+
+
+def test_lists_the_collections_of_each_readable_home_set(network, serve_https):
+    def respond(request):
+        if request.path == "/withdrawn/":
+            return Response(status=403)
+        if request.path in ("/own/", "/shared/"):
+            return build_multistatus(build_resource("work/", "<resourcetype><C:calendar/></resourcetype>"))
+        return build_home_set_response("/own/", "/withdrawn/", "/shared/")
+
+    serve_https(respond)
+    login = verify_dav_login(network, DavLogin("caldav", "test.example", USERNAME, None), PASSWORD)
+
+    collections = DavCollectionStore(network, login, PASSWORD).list_collections()
+
+    assert [build_collection_url(login.home_urls, collection.id) for collection in collections] == [
+        "https://test.example/own/work/",
+        "https://test.example/shared/work/",
+    ]

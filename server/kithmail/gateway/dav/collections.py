@@ -1,6 +1,7 @@
-"""Lists the calendars, task lists and address books of a home set."""
+"""Lists the calendars, task lists and address books of an account."""
 
 import re
+from contextlib import suppress
 from urllib.parse import urlsplit
 
 from kithmail.errors import NotFoundError, OperationRefusedError
@@ -9,7 +10,7 @@ from kithmail.gateway.dav.multistatus import RESOURCE_TYPE, Resource, fetch_prop
 from kithmail.gateway.dav.session import DavSession
 from kithmail.gateway.dav.urls import get_object_name
 from kithmail.records.collections import Collection, ObjectKind
-from kithmail.records.gateway import DavLogin
+from kithmail.records.gateway import VerifiedDavLogin
 
 DISPLAY_NAME = "{DAV:}displayname"
 PRIVILEGES = "{DAV:}current-user-privilege-set"
@@ -47,11 +48,21 @@ def detect_server_scheduling(session: DavSession, home_url: str) -> bool:
         return False
 
 
-def list_collections(session: DavSession, login: DavLogin) -> list[Collection]:
+def list_collections(session: DavSession, login: VerifiedDavLogin) -> list[Collection]:
+    collections = {collection.id: collection for collection in list_home_set(session, login.url, login.type)}
+    for home_url in login.additional_home_urls:
+        # Access to a shared home set can be withdrawn.
+        with suppress(NotFoundError, OperationRefusedError):
+            for collection in list_home_set(session, home_url, login.type):
+                collections.setdefault(collection.id, collection)
+    return list(collections.values())
+
+
+def list_home_set(session: DavSession, home_url: str, service: str) -> list[Collection]:
     property_tags = [RESOURCE_TYPE, DISPLAY_NAME, PRIVILEGES, COMPONENTS, COLOR]
-    resources = fetch_properties(session, login.url, property_tags, depth=1).resources
-    is_caldav = login.type == "caldav"
-    has_server_scheduling = is_caldav and detect_server_scheduling(session, login.url)
+    resources = fetch_properties(session, home_url, property_tags, depth=1).resources
+    is_caldav = service == "caldav"
+    has_server_scheduling = is_caldav and detect_server_scheduling(session, home_url)
     collections = [
         Collection(
             id=urlsplit(resource.url).path,
@@ -62,6 +73,6 @@ def list_collections(session: DavSession, login: DavLogin) -> list[Collection]:
             has_server_scheduling=has_server_scheduling,
         )
         for resource in resources
-        if resource.has_type(DIALECTS[login.type].collection_tag)
+        if resource.has_type(DIALECTS[service].collection_tag)
     ]
     return [collection for collection in collections if collection.kinds]

@@ -6,11 +6,16 @@ from xml.etree.ElementTree import Element, SubElement, tostring
 
 from caldav.davclient import DAVClient
 
+from kithmail.cooperative import run_in_native_thread
+from kithmail.errors import TooLargeError
 from kithmail.gateway.dav.session import DavSession
 from kithmail.gateway.dav.urls import get_decoded_path, resolve_reference
 
 ETAG = "{DAV:}getetag"
 RESOURCE_TYPE = "{DAV:}resourcetype"
+# The home sets are part of the token, which has to fit into a header field.
+MAX_HREF_COUNT = 16
+MAX_RESOURCE_COUNT = 60_000
 
 
 @dataclass(frozen=True)
@@ -27,9 +32,9 @@ class Resource:
     def find_elements(self, tag: str, descendant_tag: str) -> list[Element]:
         return list(self.properties[tag].iter(descendant_tag)) if tag in self.properties else []
 
-    def find_url(self, tag: str) -> str | None:
-        hrefs = self.find_elements(tag, "{DAV:}href")
-        return resolve_reference(self.url, hrefs[0].text) if hrefs and hrefs[0].text else None
+    def find_urls(self, tag: str) -> list[str]:
+        hrefs = self.find_elements(tag, "{DAV:}href")[:MAX_HREF_COUNT]
+        return [resolve_reference(self.url, href.text) for href in hrefs if href.text]
 
     def has_type(self, type_tag: str) -> bool:
         return bool(self.find_elements(RESOURCE_TYPE, type_tag))
@@ -78,9 +83,12 @@ def send_query(session: DavSession, url: str, query: Element, depth: int) -> Mul
     send_request = client.propfind if query.tag == "{DAV:}propfind" else client.report
     # `find_objects_and_props` raises for a forbidden property and for a truncated result, so read the tree.
     tree = cast(Element, send_request(url, tostring(query, encoding="unicode"), depth).tree)
-    resources = [
-        read_resource(response, session.response_url) for response in tree.iterfind("{DAV:}response")
-    ]
+    responses = tree.findall("{DAV:}response")
+    if len(responses) > MAX_RESOURCE_COUNT:
+        raise TooLargeError(f"The DAV server lists more than {MAX_RESOURCE_COUNT} resources.")
+    resources = run_in_native_thread(
+        lambda: [read_resource(response, session.response_url) for response in responses]
+    )
     return Multistatus(session.response_url, resources, tree.findtext("{DAV:}sync-token", "").strip() or None)
 
 

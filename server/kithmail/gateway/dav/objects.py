@@ -7,9 +7,9 @@ from xml.etree.ElementTree import SubElement
 from kithmail.errors import ConflictError, NotFoundError, OperationRefusedError, TooLargeError
 from kithmail.gateway.dav.dialects import Dialect
 from kithmail.gateway.dav.multistatus import ETAG, build_query, fetch_resource, send_query
-from kithmail.gateway.dav.session import MAX_RESPONSE_BYTES, DavSession
+from kithmail.gateway.dav.session import DavSession
 from kithmail.gateway.dav.urls import build_object_url, get_object_name
-from kithmail.records.collections import CollectionObject, ObjectDeletion, ObjectWrite
+from kithmail.records.collections import MAX_OBJECT_PAGE_BYTES, CollectionObject, ObjectDeletion, ObjectWrite
 
 
 def fetch_etag(session: DavSession, object_url: str) -> str:
@@ -46,8 +46,8 @@ def fetch_individually(session: DavSession, collection_url: str, names: list[str
         except NotFoundError:
             continue
         byte_count += len(content)
-        if byte_count > MAX_RESPONSE_BYTES:
-            raise TooLargeError(f"The requested objects exceed {MAX_RESPONSE_BYTES} bytes.")
+        if byte_count > MAX_OBJECT_PAGE_BYTES:
+            raise TooLargeError(f"The requested objects exceed {MAX_OBJECT_PAGE_BYTES} bytes.")
         objects.append(CollectionObject(name, etag, content.decode(errors="replace")))
     return objects
 

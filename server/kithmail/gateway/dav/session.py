@@ -11,10 +11,12 @@ from kithmail import errors
 from kithmail.gateway.dav.urls import get_host, is_related_host, resolve_reference
 from kithmail.gateway.network import OutboundNetwork
 from kithmail.gateway.network.https import PolicySession
+from kithmail.records.collections import MAX_OBJECT_PAGE_BYTES
 from kithmail.records.gateway import DavLogin
 
 TIMEOUT_SECONDS = 60
-MAX_RESPONSE_BYTES = 32 * 1024 * 1024
+# An element needs about thirty times the memory of its shortest markup.
+MAX_TAG_COUNT = 750_000
 
 ERRORS_BY_STATUS: dict[int, type[errors.ApiError]] = {
     HTTPStatus.UNAUTHORIZED: errors.WrongPasswordError,
@@ -45,6 +47,8 @@ def check_status(method: str, status: int) -> None:
 
 def check_multistatus(body: bytes) -> None:
     """Refuse what `caldav` must not parse: it expands internal entities and logs a malformed body."""
+    if body.count(b"<") > MAX_TAG_COUNT:
+        raise errors.TooLargeError(f"The DAV server's response has more than {MAX_TAG_COUNT} tags.")
     try:
         root = etree.fromstring(body, etree.XMLParser(resolve_entities=False))
     except etree.XMLSyntaxError:
@@ -61,7 +65,7 @@ class DavSession(PolicySession):
             network,
             "dav",
             timeout=TIMEOUT_SECONDS,
-            max_response_bytes=MAX_RESPONSE_BYTES,
+            max_response_bytes=MAX_OBJECT_PAGE_BYTES,
             fingerprint=login.certificate_fingerprint,
         )
         # The URL of the latest response, after redirects.

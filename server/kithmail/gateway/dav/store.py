@@ -15,13 +15,13 @@ from kithmail.records.collections import (
     ObjectVersion,
     ObjectWrite,
 )
-from kithmail.records.gateway import DavLogin
+from kithmail.records.gateway import VerifiedDavLogin
 
 
 class DavCollectionStore:
-    """The `CollectionStore` of a CalDAV or CardDAV account. `login` is a result of `verify_dav_login`."""
+    """The `CollectionStore` of a CalDAV or CardDAV account."""
 
-    def __init__(self, network: OutboundNetwork, login: DavLogin, password: str) -> None:
+    def __init__(self, network: OutboundNetwork, login: VerifiedDavLogin, password: str) -> None:
         self._login = login
         self._dialect = DIALECTS[login.type]
         self._open_session = partial(DavSession, network, login, password)
@@ -31,21 +31,21 @@ class DavCollectionStore:
             return collections.list_collections(session, self._login)
 
     def fetch_changes(self, query: CollectionChangeQuery) -> CollectionChanges:
-        url = build_collection_url(self._login.url, query.collection_id)
+        url = build_collection_url(self._login.home_urls, query.collection_id)
         with self._open_session() as session:
             return changes.fetch_changes(session, url, query.sync_token)
 
     def fetch_objects(self, query: ObjectQuery) -> list[CollectionObject]:
-        url = build_collection_url(self._login.url, query.collection_id)
+        url = build_collection_url(self._login.home_urls, query.collection_id)
         with self._open_session() as session:
             return objects.fetch_objects(session, url, query.names, self._dialect)
 
     def put_object(self, write: ObjectWrite) -> ObjectVersion:
-        url = build_collection_url(self._login.url, write.collection_id)
+        url = build_collection_url(self._login.home_urls, write.collection_id)
         with self._open_session() as session:
             return ObjectVersion(write.name, objects.put_object(session, url, write, self._dialect))
 
     def delete_object(self, deletion: ObjectDeletion) -> None:
-        url = build_collection_url(self._login.url, deletion.collection_id)
+        url = build_collection_url(self._login.home_urls, deletion.collection_id)
         with self._open_session() as session:
             objects.delete_object(session, url, deletion)

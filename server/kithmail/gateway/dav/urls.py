@@ -59,13 +59,14 @@ def has_dot_segment(path: str) -> bool:
     return not {".", ".."}.isdisjoint(re.split(r"[/\\]", path))
 
 
-def build_collection_url(home_url: str, collection_id: str) -> str:
-    """Return the URL of `collection_id`, which is an absolute path within `home_url`."""
-    url = f"https://{urlsplit(home_url).netloc}{collection_id.rstrip('/')}/"
+def build_collection_url(home_urls: list[str], collection_id: str) -> str:
+    """Return the URL of `collection_id`, which is an absolute path within one of `home_urls`."""
     is_plain_path = re.fullmatch(r"/[^?#]*", collection_id) and not has_dot_segment(unquote(collection_id))
-    if not is_plain_path or not is_within_url(url, home_url):
-        raise NotFoundError(f"The account has no collection {collection_id!r}.")
-    return url
+    for home_url in home_urls:
+        url = f"https://{urlsplit(home_url).netloc}{collection_id.rstrip('/')}/"
+        if is_plain_path and is_within_url(url, home_url):
+            return url
+    raise NotFoundError(f"The account has no collection {collection_id!r}.")
 
 
 def build_object_url(collection_url: str, name: str) -> str:
