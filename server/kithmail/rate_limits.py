@@ -2,13 +2,14 @@
 
 import hashlib
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from ipaddress import IPv6Network
 
 from flask import Flask, current_app
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from limits import parse
+from redis import RedisError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from kithmail.errors import RateLimitedError, WrongPasswordError
@@ -19,6 +20,9 @@ FAILURES_PER_CLIENT_AND_ACCOUNT = parse("10 per 15 minutes")
 FAILURES_PER_CLIENT = parse("100 per 15 minutes")
 # Above what one client can reach, so that a single client cannot lock another user's account.
 FAILURES_PER_ACCOUNT = parse("100 per hour")
+# Counts failures of any kind, because each makes the gateway connect to a host that the client names.
+FAILED_GATEWAY_SESSIONS_PER_CLIENT = parse("120 per minute")
+RELAYED_RECIPIENTS_PER_USER = parse("2000 per hour")
 LOGIN_LIMIT_MESSAGE = "Too many failed sign-in attempts. Try again later."
 
 
@@ -76,3 +80,16 @@ def limit_failed_logins(account: str) -> Iterator[None]:
             raise RateLimitedError(LOGIN_LIMIT_MESSAGE) from None
         raise
     check_counters()
+
+
+def count_relayed_recipients(user_id: int, recipient_count: int) -> None:
+    """Bound the spam that a stolen password can send. A Redis outage does not prevent sending."""
+    key = f"{current_app.config['RATELIMIT_KEY_PREFIX']}/relay/{user_id}"
+    with suppress(RedisError):
+        # A refused message is not counted, because the app retries it.
+        is_allowed = not recipient_count or (
+            limiter.limiter.test(RELAYED_RECIPIENTS_PER_USER, key, cost=recipient_count)
+            and limiter.limiter.hit(RELAYED_RECIPIENTS_PER_USER, key, cost=recipient_count)
+        )
+        if not is_allowed:
+            raise RateLimitedError(f"The limit for external recipients is {RELAYED_RECIPIENTS_PER_USER}.")

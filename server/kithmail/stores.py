@@ -37,7 +37,10 @@ class MailStore(Protocol):
     def fetch_changes(self, query: ChangeQuery) -> MailboxChanges: ...
 
     def fetch_bodies(self, query: BodyQuery) -> list[FetchedBody]:
-        """Return one entry for each UID of `query` that still exists."""
+        """Return the bodies of `query` that still exist, up to `MAX_BODY_PAGE_BYTES`.
+
+        The caller asks again for the omitted UIDs, until the result is empty.
+        """
 
     def stream_attachment(self, reference: AttachmentReference) -> Iterator[bytes]:
         """Return the decoded content. A missing part raises before the first chunk is requested."""

@@ -9,6 +9,7 @@ from flask_smorest.fields import Upload
 from marshmallow import Schema, ValidationError, fields
 
 from kithmail.api.blueprint import ApiBlueprint
+from kithmail.api.request_parser import check_json_value_count
 from kithmail.api.schemas import derive_schema
 from kithmail.authentication import open_mail_store
 from kithmail.errors import InvalidRequestError, TooLargeError
@@ -32,8 +33,10 @@ FORM_BODY = {"required": True, "content": {"multipart/form-data": {"schema": Out
 
 
 def parse_outgoing_form() -> tuple[OutgoingMessage, list[IO[bytes]]]:
+    document = request.form.get("message", "")
+    check_json_value_count(document.encode())
     try:
-        message: OutgoingMessage = derive_schema(OutgoingMessage)().loads(request.form.get("message", ""))
+        message: OutgoingMessage = derive_schema(OutgoingMessage)().loads(document)
     except (RecursionError, ValidationError, ValueError) as error:
         raise InvalidRequestError(f"The form field `message` is invalid: {error}") from error
 

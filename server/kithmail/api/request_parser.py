@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from flask import Request
@@ -7,17 +8,22 @@ from webargs.flaskparser import FlaskParser
 from kithmail.errors import InvalidRequestError, TooLargeError
 
 MAX_JSON_BYTES = 10 * 1024 * 1024
-# Bounds the number of JSON values, each of which is parsed and validated before the token is checked.
-MAX_JSON_DELIMITER_COUNT = 50_000
+# Bounds the number of JSON values, each of which is parsed and validated before a list's length is checked.
+MAX_JSON_VALUE_COUNT = 10_000
+JSON_STRING = re.compile(rb'"(?:[^"\\]++|\\.)*+"?')
+
+
+def check_json_value_count(document: bytes) -> None:
+    # A value has at most two strings, itself and its name. A delimiter inside a string is only text.
+    structure = JSON_STRING.sub(b"", document, count=2 * MAX_JSON_VALUE_COUNT)
+    if sum(map(structure.count, (b",", b"[", b"{"))) > MAX_JSON_VALUE_COUNT:
+        raise TooLargeError(f"The JSON document has more than {MAX_JSON_VALUE_COUNT} values.")
 
 
 class RequestParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
         req.max_content_length = MAX_JSON_BYTES
-        if sum(map(req.get_data().count, (b",", b"[", b"{"))) > MAX_JSON_DELIMITER_COUNT:
-            raise TooLargeError(
-                f"The JSON body has more than {MAX_JSON_DELIMITER_COUNT} commas and brackets."
-            )
+        check_json_value_count(req.get_data())
         try:
             return super().load_json(req, schema)
         except (RecursionError, ValueError) as error:

@@ -8,10 +8,15 @@ from dataclasses import dataclass, field
 from typing import Literal, TypeVar
 
 from kithmail.gateway.network import OutboundNetwork
+from kithmail.gateway.network.deadline import limit_duration
 from kithmail.gateway.network.hosts import normalize_host
 from kithmail.records.gateway import ServerSettings
 
+# The longest silence of a server.
 COMMAND_TIMEOUT_SECONDS = 60
+# The total durations of the greeting with the TLS handshake, and of a request's commands with any upload.
+HANDSHAKE_TIMEOUT_SECONDS = 30
+OPERATION_TIMEOUT_SECONDS = 600
 
 Client = TypeVar("Client")
 TlsUpgrade = Callable[[], socket.socket]
@@ -39,10 +44,11 @@ class Endpoint:
                 def upgrade_to_tls() -> socket.socket:
                     return cleanup.enter_context(context.wrap_socket(tcp_socket, server_hostname=host))
 
-                if self.settings.security == "starttls":
-                    client = create_client(tcp_socket, upgrade_to_tls)
-                else:
-                    client = create_client(upgrade_to_tls(), None)
+                with limit_duration(tcp_socket, HANDSHAKE_TIMEOUT_SECONDS):
+                    if self.settings.security == "starttls":
+                        client = create_client(tcp_socket, upgrade_to_tls)
+                    else:
+                        client = create_client(upgrade_to_tls(), None)
                 cleanup.pop_all()
             return client
 

@@ -2,9 +2,13 @@
 
 import io
 from collections.abc import Iterator
-from contextlib import contextmanager
+from datetime import datetime
 from tempfile import TemporaryFile
 from typing import IO
+
+from kithmail.cooperative import run_in_native_thread
+from kithmail.mime import build_message
+from kithmail.records.outgoing import OutgoingMessage
 
 MAX_IN_MEMORY_BYTES = 512 * 1024
 # The timeout of a socket applies to a whole `sendall` call, so a slow upload needs small chunks.
@@ -29,3 +33,11 @@ class SpooledMessage:
 
     def close(self) -> None:
         self._file.close()
+
+
+def spool_message(
+    message: OutgoingMessage, contents: list[IO[bytes]], *, include_bcc: bool, date: datetime | None = None
+) -> SpooledMessage:
+    return run_in_native_thread(
+        lambda: SpooledMessage(build_message(message, contents, include_bcc=include_bcc, date=date))
+    )

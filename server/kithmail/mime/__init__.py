@@ -1,6 +1,6 @@
 """Parses, sanitizes and builds Internet messages."""
 
-from kithmail.mime.addresses import encode_email_address
+from kithmail.mime.addresses import encode_email_address, list_recipients
 from kithmail.mime.attachments import extract_attachment
 from kithmail.mime.body import build_placeholder_body, parse_body
 from kithmail.mime.building import build_message
@@ -16,6 +16,7 @@ __all__ = [
     "encode_email_address",
     "extract_attachment",
     "is_content_required",
+    "list_recipients",
     "parse_body",
     "parse_headers",
 ]

@@ -8,6 +8,7 @@ import idna
 
 from kithmail.errors import InvalidRequestError
 from kithmail.mime.decoding import decode_encoded_words, escape_encoded_words
+from kithmail.records.outgoing import OutgoingMessage
 from kithmail.records.summaries import Address
 
 # Where Python has strict parsing, it discards a whole field because of one malformed address.
@@ -95,3 +96,13 @@ def encode_email_address(address: str) -> str:
     if is_too_long or encoded_address.endswith(".") or not LOCAL_PART.fullmatch(local_part):
         raise error
     return encoded_address
+
+
+def list_recipients(message: OutgoingMessage) -> list[str]:
+    """Return each distinct address once, as the user wrote it."""
+    recipients: dict[str, str] = {}
+    for address in (*message.to, *message.cc, *message.bcc):
+        recipients.setdefault(encode_email_address(address.email).lower(), address.email)
+    if not recipients:
+        raise InvalidRequestError("The message has no recipient.")
+    return list(recipients.values())

@@ -6,6 +6,9 @@ from marshmallow import validate
 from kithmail.records.fields import Line, Uid
 from kithmail.records.mailboxes import MailboxReference
 
+# A response ends with the body that reaches this size.
+MAX_BODY_PAGE_BYTES = 8 * 1024 * 1024
+
 # Any value but "ok" names the reason why the body has no content.
 BodyStatus = Literal["ok", "encrypted", "unparseable", "too_large", "too_complex"]
 

@@ -1,15 +1,19 @@
 import uuid
 
 import pytest
+from limits import parse
 
+from kithmail import rate_limits
 from kithmail.errors import RateLimitedError
 from kithmail.rate_limits import (
+    FAILED_GATEWAY_SESSIONS_PER_CLIENT,
     FAILURES_PER_ACCOUNT,
     FAILURES_PER_CLIENT,
     FAILURES_PER_CLIENT_AND_ACCOUNT,
     limit_failed_logins,
 )
-from tests.vendor_server.fixtures import PASSWORD, generate_email, post_login
+from tests.contract.mail.factories import build_outgoing_message
+from tests.vendor_server.fixtures import PASSWORD, create_signed_in_user, generate_email, post_login
 
 FAILURE_LIMIT = FAILURES_PER_CLIENT_AND_ACCOUNT.amount
 
@@ -92,3 +96,23 @@ def test_success_is_withheld_when_concurrent_attempts_reach_the_limit(app, clien
         limit_failed_logins(f"vendor:{account.email}"),
     ):
         fail_logins(client, account.email)
+
+
+def test_gateway_sessions_are_limited_after_failures_of_any_kind(client):
+    request_count = FAILED_GATEWAY_SESSIONS_PER_CLIENT.amount + 1
+
+    codes = [client.post("/gateway/session", json={}).json["code"] for _ in range(request_count)]
+
+    assert codes[-2:] == ["invalid_request", "rate_limited"]
+
+
+def test_only_accepted_external_recipients_count_toward_the_sending_limit(
+    create_limited_app, relay, monkeypatch
+):
+    monkeypatch.setattr(rate_limits, "RELAYED_RECIPIENTS_PER_USER", parse("3 per hour"))
+    account = create_signed_in_user(create_limited_app(**relay.get_settings()))
+    emails = [account.email, "anna@elsewhere.example", "ben@elsewhere.example"]
+
+    responses = [account.send(build_outgoing_message(account.email, *emails[:count])) for count in (3, 3, 2)]
+
+    assert [response.status_code for response in responses] == [200, 429, 200]

@@ -171,6 +171,12 @@ def test_lists_a_mailbox_whose_name_is_a_literal(account, imap_proxy):
     assert get_roles(account)["Trash"] == "trash"
 
 
+def test_undecodable_mailbox_name_does_not_hide_the_other_mailboxes(account, imap_proxy):
+    imap_proxy.replacements[r' "?Trash"?(?=\r| \()'] = ' "R&D"'
+
+    assert get_roles(account)["INBOX"] == "inbox"
+
+
 def test_creates_a_mailbox_only_when_no_name_matches(create_gateway_account):
     account = create_gateway_account(mailboxes=["Gelöschte Elemente"])
 

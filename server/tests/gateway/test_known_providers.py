@@ -34,10 +34,16 @@ def test_wrong_password_says_that_an_app_password_is_required(loopback_client, g
     assert (error["code"], error["details"]["provider"]["requirement"]) == ("wrong_password", "app_password")
 
 
-def test_leaves_the_sent_copy_to_gmail(loopback_client, gmail_login):
+@pytest.mark.parametrize(
+    ("imap_host", "expected_subjects"), [("imap.gmail.com", []), ("localhost", ["Plans"])]
+)
+def test_leaves_the_sent_copy_to_gmail_only_for_a_gmail_mailbox(
+    loopback_client, gmail_login, imap_host, expected_subjects
+):
+    gmail_login["mail"]["imap"]["host"] = imap_host
     token = read_json(loopback_client.post("/gateway/session", json=gmail_login))["token"]
     account = MailAccount(loopback_client, gmail_login["mail"]["email"], token, deliver=None)
 
     result = read_json(account.send(build_outgoing_message(account.email, "mara@home.example")))
 
-    assert (result["isSentCopySaved"], account.list_subjects("sent")) == (True, [])
+    assert (result["isSentCopySaved"], account.list_subjects("sent")) == (True, expected_subjects)

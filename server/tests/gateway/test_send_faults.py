@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import event, exc, text
 
 from dev.servers.smtp_server import SmtpBehavior
 from kithmail.database import db
@@ -191,4 +191,16 @@ def test_request_that_takes_an_expired_lease_causes_no_second_submission(
     send()
 
     assert concurrent_results[0]["status"] == expected_status
+    assert count_copies() == (1, 1)
+
+
+def test_database_failure_before_the_final_dot_can_be_retried(send, app, smtp_proxy, count_copies):
+    def raise_timeout(_connection):
+        raise exc.TimeoutError
+
+    with app.app_context():
+        engine = db.engine
+    smtp_proxy.call_once("^DATA", lambda: event.listen(engine, "begin", raise_timeout, once=True))
+
+    assert (send()["code"], send()["status"]) == ("server_unreachable", "sent")
     assert count_copies() == (1, 1)

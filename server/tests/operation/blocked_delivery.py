@@ -3,10 +3,10 @@ from contextlib import contextmanager
 
 from sqlalchemy import text
 
+from dev.servers.ports import wait_until
 from kithmail.database import db
 from kithmail.vendor_server.accounts.users import get_user_id
 from kithmail.vendor_server.mail.mailboxes import lock_mailboxes
-from tests.operation.server_processes import wait_until
 
 
 def count_blocked_transactions():
@@ -23,5 +23,5 @@ def block_deliveries(app, recipient, *functions):
     with ThreadPoolExecutor() as executor, app.app_context():
         lock_mailboxes([(get_user_id(recipient.email), "INBOX")])
         futures = [executor.submit(function) for function in functions]
-        wait_until(lambda: count_blocked_transactions() == len(functions))
+        wait_until(lambda: count_blocked_transactions() == len(functions), "the deliveries to block")
         yield futures

@@ -3,7 +3,6 @@
 import json
 import os
 import sys
-import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
@@ -13,20 +12,11 @@ import requests
 import socketio
 
 from dev.servers.databases import SERVER_DIRECTORY
-from dev.servers.ports import LOOPBACK_HOST, POLL_INTERVAL_SECONDS, find_free_port, wait_for_port
+from dev.servers.ports import LOOPBACK_HOST, find_free_port, wait_for_port
 from dev.servers.processes import run_process
 
 TIMEOUT_SECONDS = 60
 SHARED_SETTING_NAMES = {"database_url", "redis_url", "redis_prefix", "blob_storage_url", "bcrypt_cost"}
-
-
-def wait_until(get_value):
-    """Return the first truthy result of `get_value`."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not (value := get_value()):
-        assert time.monotonic() < deadline, f"{get_value} stayed falsy for {TIMEOUT_SECONDS} s"
-        time.sleep(POLL_INTERVAL_SECONDS)
-    return value
 
 
 def build_environment(settings, **changes):
@@ -59,7 +49,7 @@ class ApiServer:
 
     @contextmanager
     def connect_socket(self, account):
-        with socketio.SimpleClient(reconnection=False) as client:
+        with socketio.SimpleClient(reconnection=False, request_timeout=TIMEOUT_SECONDS) as client:
             url = f"http://{LOOPBACK_HOST}:{self.port}"
             client.connect(
                 url, auth={"token": account.token}, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS
@@ -78,7 +68,8 @@ class ApiServer:
 def run_api_server(environment, log_directory):
     port = find_free_port()
     log_path = log_directory / "gunicorn.log"
-    arguments = ["gunicorn", "--bind", f"{LOOPBACK_HOST}:{port}", "--workers", "1"]
+    # On a busy machine, gunicorn would take a worker that is still importing for a blocked one.
+    arguments = ["gunicorn", "--bind", f"{LOOPBACK_HOST}:{port}", "--workers", "1", "--timeout", "0"]
     with log_path.open("w") as log, run_module(arguments, environment, stdout=log, stderr=log) as process:
         wait_for_port(port, process)
         server = ApiServer(process, port, log_path)

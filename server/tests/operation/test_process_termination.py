@@ -5,6 +5,7 @@ from functools import partial
 import pytest
 from sqlalchemy import select
 
+from dev.servers.ports import wait_until
 from kithmail.database import db
 from kithmail.vendor_server.outbound.models import OutboundRow
 from kithmail.vendor_server.outbound.queue import enqueue_due_messages
@@ -16,7 +17,6 @@ from tests.operation.server_processes import (
     run_api_server,
     run_celery_worker,
     run_lmtp_listener,
-    wait_until,
 )
 from tests.vendor_server.fixtures import create_signed_in_user, run_in_app
 from tests.vendor_server.lmtp_client import SENDER, connect_lmtp
@@ -49,7 +49,7 @@ def test_stopping_gunicorn_closes_sockets_and_finishes_requests(app, settings, t
     ):
         with block_deliveries(app, recipient, partial(server.send_message, account, message)) as [send]:
             server.process.terminate()
-            wait_until(lambda: not socket.connected)
+            wait_until(lambda: not socket.connected, "the socket to close")
 
         assert send.result().json()["status"] == "sent"
         assert server.process.wait(TIMEOUT_SECONDS) == 0
@@ -90,7 +90,7 @@ def test_message_of_a_killed_celery_worker_is_relayed_once(
     expire_retry_delays(app, account)
     run_in_app(app, enqueue_due_messages)
     with run_celery_worker(build_environment(settings, **changes)):
-        wait_until(lambda: is_queue_empty(app, account))
+        wait_until(lambda: is_queue_empty(app, account), "an empty relay queue")
 
     assert [envelope.mail_from for envelope in relay.envelopes].count(account.email) == 1
     assert account.list_subjects() == expected_subjects

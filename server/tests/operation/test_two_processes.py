@@ -2,9 +2,10 @@ from functools import partial
 
 import pytest
 
+from dev.servers.ports import wait_until
 from tests.contract.mail.factories import build_outgoing_message, build_raw_message
 from tests.operation.blocked_delivery import block_deliveries
-from tests.operation.server_processes import TIMEOUT_SECONDS, build_environment, run_api_server, wait_until
+from tests.operation.server_processes import TIMEOUT_SECONDS, build_environment, run_api_server
 from tests.vendor_server.fixtures import put_contact
 
 
@@ -34,9 +35,11 @@ def test_socket_receives_no_event_of_another_user(server, account, recipient):
 
 def test_sign_out_through_one_process_closes_a_socket_of_the_other(server, other_server, account):
     with other_server.connect_socket(account) as socket:
+        assert socket.connected
+
         server.request("DELETE", "/session", account.token)
 
-        assert wait_until(lambda: not socket.connected)
+        wait_until(lambda: not socket.connected, "the socket to close")
 
 
 def test_concurrent_retries_through_both_processes_deliver_once(

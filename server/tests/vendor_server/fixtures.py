@@ -5,7 +5,7 @@ import uuid
 import pytest
 
 from kithmail.vendor_server.accounts.users import create_user
-from kithmail.vendor_server.mail.delivery import deliver_message
+from kithmail.vendor_server.mail.delivery import deliver_to_recipients
 from tests.contract.mail.mail_account import MailAccount, read_json
 from tests.vendor_server.scripted_relay import run_scripted_relay
 
@@ -28,7 +28,7 @@ def run_in_app(app, function, *arguments, **options):
 def sign_in(app, email):
     client = app.test_client()
     token = read_json(post_login(client, email))["token"]
-    return MailAccount(client, email, token, lambda raw: run_in_app(app, deliver_message, email, raw))
+    return MailAccount(client, email, token, lambda raw: run_in_app(app, deliver_to_recipients, [email], raw))
 
 
 def create_signed_in_user(app):

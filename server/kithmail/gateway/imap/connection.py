@@ -4,13 +4,20 @@ import re
 from collections.abc import Collection, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import partial
 from typing import Any
 
 from imapclient.response_parser import parse_fetch_response, parse_message_list, parse_response
 
 from kithmail.errors import NotFoundError, ServerUnreachableError, UidValidityChangedError
 from kithmail.gateway.imap.syntax import encode_mailbox_name, format_uid_range, format_uid_set, parse_uid_set
-from kithmail.gateway.imap.transport import ERROR_DETAILS, ConnectionLostError, ImapTransport, Responses
+from kithmail.gateway.imap.transport import (
+    ERROR_DETAILS,
+    ConnectionLostError,
+    ImapTransport,
+    Responses,
+    parse_lines,
+)
 from kithmail.records.changes import UidRange, compress_uids
 from kithmail.records.mailboxes import MailboxReference
 
@@ -150,7 +157,7 @@ class ImapConnection:
         """Search a whole mailbox of any size."""
         if "ESEARCH" in self.capabilities:
             responses = self.execute("UID", "SEARCH", "RETURN (ALL)", criteria)
-            fields = parse_response(responses.get("ESEARCH", []))
+            fields = parse_lines(parse_response, responses.get("ESEARCH", []))
             ranges = parse_uid_set(fields[fields.index(b"ALL") + 1]) if b"ALL" in fields else []
             return sorted(ranges, key=lambda item: item.first)
         uids: list[int] = []
@@ -193,7 +200,9 @@ def _parse_fetch(responses: Responses) -> dict[int, FetchItems]:
         (HEADER_FIELD_NAMES.sub(b"", line[0]), line[1]) if isinstance(line, tuple) else line
         for line in responses.get("FETCH", [])
     ]
-    return dict(parse_fetch_response(lines, normalise_times=False, skip_missing_uid=True))
+    return dict(
+        parse_lines(partial(parse_fetch_response, normalise_times=False, skip_missing_uid=True), lines)
+    )
 
 
 def _parse_search(responses: Responses) -> list[int]:

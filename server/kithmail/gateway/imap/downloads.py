@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterator
 from itertools import chain
 
+from kithmail.cooperative import run_in_native_thread
 from kithmail.errors import TooLargeError
 from kithmail.gateway.endpoint import Endpoint
 from kithmail.gateway.imap.bodies import MAX_CONTENT_BYTES, SMALL_MESSAGE_BYTES
@@ -35,16 +36,16 @@ class MessageDownload:
         # The part identifiers of a small message come from Kithmail's parser, and not from the server's.
         part = self._find_leaf(section) if message_size > SMALL_MESSAGE_BYTES else None
         if part and (separator or part.encoding not in DECODERS):
-            # winmail.dat and uuencoded content can be decoded only as a whole.
+            # winmail.dat, signed and uuencoded content can be decoded only as a whole.
             header = b"Content-Transfer-Encoding: %b\r\n\r\n" % part.encoding
             entity = header + self._read_section(part.section, part.encoded_size)
-            return iter([extract_attachment(entity, f"1{separator}{file_index}")])
+            return _extract_whole_part(entity, f"1{separator}{file_index}")
         if part:
             chunks = self._iterate_chunks(part.section)
             # Some servers describe the parts of an enclosed message, but return nothing for them.
             if (first_chunk := next(chunks)) or not part.encoded_size:
                 return DECODERS[part.encoding](chain([first_chunk], chunks))
-        return iter([extract_attachment(self._read_section("", message_size), part_id)])
+        return _extract_whole_part(self._read_section("", message_size), part_id)
 
     def _find_leaf(self, section: str) -> BodyPart | None:
         root = self._run_operation(lambda connection: fetch_structure(connection, self._reference.uid))
@@ -77,3 +78,7 @@ class MessageDownload:
             return operation(connection)
 
         return self._pool.run_operation(self._endpoint, self._reference.mailbox, select_and_run)
+
+
+def _extract_whole_part(raw: bytes, part_id: str) -> Iterator[bytes]:
+    return iter([run_in_native_thread(lambda: extract_attachment(raw, part_id))])

@@ -14,6 +14,7 @@ from kithmail.gateway.endpoint import COMMAND_TIMEOUT_SECONDS, Endpoint, TlsUpgr
 from kithmail.gateway.imap.connection import ImapConnection
 from kithmail.gateway.imap.syntax import quote_string
 from kithmail.gateway.imap.transport import ERROR_DETAILS, ImapTransport, Responses, translate_errors
+from kithmail.gateway.network.deadline import limit_duration
 
 
 def open_imap_connection(endpoint: Endpoint) -> ImapConnection:
@@ -21,11 +22,12 @@ def open_imap_connection(endpoint: Endpoint) -> ImapConnection:
         transport, capabilities = endpoint.connect_client(_create_transport)
         cleanup.callback(transport.shutdown)
         transport.sock.settimeout(COMMAND_TIMEOUT_SECONDS)
-        capabilities = _read_capabilities(transport, _authenticate(transport, endpoint, capabilities))
-        if "ID" in capabilities:
-            # NetEase refuses SELECT until the client has sent ID (RFC 2971).
-            with suppress(OperationRefusedError):
-                transport.execute("ID", '("name" "Kithmail")')
+        with limit_duration(transport.sock, COMMAND_TIMEOUT_SECONDS):
+            capabilities = _read_capabilities(transport, _authenticate(transport, endpoint, capabilities))
+            if "ID" in capabilities:
+                # NetEase refuses SELECT until the client has sent ID (RFC 2971).
+                with suppress(OperationRefusedError):
+                    transport.execute("ID", '("name" "Kithmail")')
         cleanup.pop_all()
     return ImapConnection(transport, capabilities)
 

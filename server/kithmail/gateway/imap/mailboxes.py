@@ -1,6 +1,7 @@
 """Lists and creates mailboxes."""
 
 from contextlib import suppress
+from typing import Any
 
 from imapclient.response_parser import parse_response
 
@@ -8,7 +9,7 @@ from kithmail.errors import InvalidRequestError, NotFoundError, OperationRefused
 from kithmail.gateway.imap.connection import LARGE_MAILBOX_SIZE, ImapConnection
 from kithmail.gateway.imap.roles import ROLE_NAMES, ListEntry, assign_roles
 from kithmail.gateway.imap.syntax import decode_mailbox_name, encode_mailbox_name
-from kithmail.gateway.imap.transport import Responses
+from kithmail.gateway.imap.transport import Responses, parse_lines
 from kithmail.records.mailboxes import Mailbox, MailboxRole
 
 # A virtual mailbox only repeats the messages of the others.
@@ -110,24 +111,26 @@ def _get_status_items(connection: ImapConnection) -> str:
 
 def _parse_entries(connection: ImapConnection, responses: Responses) -> list[ListEntry]:
     hidden_attributes = GMAIL_HIDDEN_ATTRIBUTES if connection.is_gmail else HIDDEN_ATTRIBUTES
+    # imaplib returns the rest of a line that follows a literal as a separate item.
+    lines = [line for line in responses.get("LIST", []) if isinstance(line, tuple) or line.startswith(b"(")]
     entries = {}
-    for line in responses.get("LIST", []):
-        # imaplib returns the rest of a line that follows a literal as a separate item.
-        if isinstance(line, bytes) and not line.startswith(b"("):
-            continue
-        attributes, delimiter, name, *_extensions = parse_response([line])
+    for attributes, delimiter, name, *_extensions in parse_lines(_parse_each_line, lines):
         entry = ListEntry(
             decode_mailbox_name(name),
             (delimiter or b"").decode(),
             frozenset(attribute.decode().lower() for attribute in attributes),
         )
-        if not entry.attributes & hidden_attributes:
+        if entry.name and not entry.attributes & hidden_attributes:
             entries[entry.name] = entry
     return list(entries.values())
 
 
+def _parse_each_line(lines: list[Any]) -> list[Any]:
+    return [parse_response([line]) for line in lines]
+
+
 def _parse_statuses(responses: Responses) -> dict[str, Status]:
-    fields = parse_response(responses.get("STATUS", []))
+    fields = parse_lines(parse_response, responses.get("STATUS", []))
     return {
         decode_mailbox_name(name): dict(zip(map(bytes.upper, items[::2]), items[1::2], strict=True))
         for name, items in zip(fields[::2], fields[1::2], strict=True)

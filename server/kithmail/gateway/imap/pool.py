@@ -7,7 +7,7 @@ from dataclasses import dataclass, field
 from typing import TypeVar
 
 from kithmail.errors import ApiError, ServerUnreachableError
-from kithmail.gateway.endpoint import Endpoint
+from kithmail.gateway.endpoint import OPERATION_TIMEOUT_SECONDS, Endpoint
 from kithmail.gateway.imap.connection import LARGE_MAILBOX_SIZE, ImapConnection
 from kithmail.gateway.imap.login import open_imap_connection
 from kithmail.gateway.imap.transport import (
@@ -16,6 +16,7 @@ from kithmail.gateway.imap.transport import (
     TransientRefusalError,
     translate_errors,
 )
+from kithmail.gateway.network.deadline import limit_duration
 
 # Yahoo allows 5 connections per account, and the IDLE watcher takes one more.
 MAX_ACCOUNT_CONNECTION_COUNT = 4
@@ -144,7 +145,7 @@ class ConnectionPool:
     ) -> Result:
         is_reusable = True
         try:
-            with translate_errors():
+            with translate_errors(), limit_duration(connection.transport.sock, OPERATION_TIMEOUT_SECONDS):
                 return operation(connection)
         except BaseException as error:
             is_reusable = isinstance(error, ApiError) and not isinstance(error, ConnectionLostError)

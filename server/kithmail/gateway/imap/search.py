@@ -5,7 +5,7 @@ from contextlib import suppress
 
 from kithmail.errors import OperationRefusedError
 from kithmail.gateway.imap.connection import ImapConnection, get_section_content
-from kithmail.gateway.imap.summaries import fetch_summaries
+from kithmail.gateway.imap.summaries import SUMMARY_ITEMS, fetch_summaries
 from kithmail.gateway.imap.syntax import format_uid_range, quote_string
 from kithmail.mime import parse_headers
 from kithmail.records.operations import SearchQuery
@@ -16,7 +16,9 @@ FIRST_WINDOW_SIZE = 2000
 MESSAGE_ID_CANDIDATE_COUNT = 20
 
 
-def search_messages(connection: ImapConnection, query: SearchQuery) -> list[MessageSummary]:
+def search_messages(
+    connection: ImapConnection, query: SearchQuery, items: str = SUMMARY_ITEMS
+) -> list[MessageSummary]:
     selected = connection.select_reference(query)
     words = sorted({word.encode() for word in unicodedata.normalize("NFC", query.text).split()})
     if not words:
@@ -26,7 +28,7 @@ def search_messages(connection: ImapConnection, query: SearchQuery) -> list[Mess
         uids |= _search_window(connection, format_uid_range(window), words)
         if len(uids) >= query.limit:
             break
-    return fetch_summaries(connection, sorted(uids)[-query.limit :])
+    return fetch_summaries(connection, sorted(uids)[-query.limit :], items)
 
 
 def _search_window(connection: ImapConnection, uid_set: str, words: list[bytes]) -> set[int]:

@@ -1,21 +1,29 @@
 """Fetches pages of message summaries, at a cost that depends on the page and not on the mailbox."""
 
+from contextlib import suppress
 from datetime import UTC, datetime
 
+from kithmail.cooperative import run_in_native_thread
+from kithmail.errors import OperationRefusedError
 from kithmail.gateway.imap.connection import FetchItems, ImapConnection, get_section_content
 from kithmail.mime import SUMMARY_HEADER_FIELDS, parse_headers
+from kithmail.mime.headers import CHARSET_SEARCH_BYTES, requires_part_charset
 from kithmail.records.summaries import MessageSummary, SummaryPage, SummaryQuery
 
 SUMMARY_ITEMS = f"FLAGS INTERNALDATE BODY.PEEK[HEADER.FIELDS ({' '.join(SUMMARY_HEADER_FIELDS)})]"
+# With this much of each header, the largest page fits into one response.
+TRUNCATED_SUMMARY_ITEMS = f"{SUMMARY_ITEMS}<0.16000>"
 UID_WINDOW_GROWTH_FACTOR = 32
 
 
-def fetch_summary_page(connection: ImapConnection, query: SummaryQuery) -> SummaryPage:
+def fetch_summary_page(
+    connection: ImapConnection, query: SummaryQuery, items: str = SUMMARY_ITEMS
+) -> SummaryPage:
     selected = connection.select_reference(query)
     if query.min_uid > query.max_uid or not selected.message_count:
         return SummaryPage([], None)
     if query.max_uid - query.min_uid < query.limit:
-        return SummaryPage(_fetch_range(connection, query.min_uid, query.max_uid), None)
+        return SummaryPage(_fetch_range(connection, query.min_uid, query.max_uid, items), None)
 
     is_newest_page = query.max_uid >= selected.uid_next - 1
     last_number = selected.message_count if is_newest_page else _find_last_sequence_number(connection, query)
@@ -23,13 +31,13 @@ def fetch_summary_page(connection: ImapConnection, query: SummaryQuery) -> Summa
     for index, window in enumerate(connection.iterate_uid_windows(selected, last_number, query.limit)):
         first_uid, last_uid = max(window.first, query.min_uid), min(window.last, query.max_uid)
         if first_uid <= last_uid and index == 0:
-            summaries = _fetch_range(connection, first_uid, last_uid)
+            summaries = _fetch_range(connection, first_uid, last_uid, items)
         elif first_uid <= last_uid:
             # Messages of the first window were flagged as deleted or were above `max_uid`.
             uids = sorted(connection.search_uids(f"UID {first_uid}:{last_uid} UNDELETED"))
             missing_count = query.limit - len(summaries)
             first_uid = uids[-missing_count] if len(uids) > missing_count else first_uid
-            summaries += fetch_summaries(connection, uids[-missing_count:])
+            summaries += fetch_summaries(connection, uids[-missing_count:], items)
         if first_uid == query.min_uid:
             break
         if len(summaries) >= query.limit:
@@ -37,8 +45,8 @@ def fetch_summary_page(connection: ImapConnection, query: SummaryQuery) -> Summa
     return SummaryPage(summaries, None)
 
 
-def fetch_summaries(connection: ImapConnection, uids: list[int]) -> list[MessageSummary]:
-    return _build_summaries(connection.fetch_messages(uids, SUMMARY_ITEMS))
+def fetch_summaries(connection: ImapConnection, uids: list[int], items: str) -> list[MessageSummary]:
+    return _parse_summaries(connection, connection.fetch_messages(uids, items))
 
 
 def _find_last_sequence_number(connection: ImapConnection, query: SummaryQuery) -> int:
@@ -52,18 +60,32 @@ def _find_last_sequence_number(connection: ImapConnection, query: SummaryQuery) 
         window_size *= UID_WINDOW_GROWTH_FACTOR
 
 
-def _fetch_range(connection: ImapConnection, first_uid: int, last_uid: int) -> list[MessageSummary]:
-    fetched = connection.fetch_set(f"{first_uid}:{last_uid}", f"RFC822.SIZE {SUMMARY_ITEMS}")
-    return _build_summaries(
+def _fetch_range(
+    connection: ImapConnection, first_uid: int, last_uid: int, items: str
+) -> list[MessageSummary]:
+    fetched = connection.fetch_set(f"{first_uid}:{last_uid}", f"RFC822.SIZE {items}")
+    return _parse_summaries(
+        connection,
         {
-            uid: items
-            for uid, items in fetched.items()
-            if first_uid <= uid <= last_uid and b"RFC822.SIZE" in items
-        }
+            uid: data
+            for uid, data in fetched.items()
+            if first_uid <= uid <= last_uid and b"RFC822.SIZE" in data
+        },
     )
 
 
-def _build_summaries(fetched: dict[int, FetchItems]) -> list[MessageSummary]:
+def _parse_summaries(connection: ImapConnection, fetched: dict[int, FetchItems]) -> list[MessageSummary]:
+    header_blocks = {uid: get_section_content(items) for uid, items in fetched.items()}
+    uids = [uid for uid, header_block in header_blocks.items() if requires_part_charset(header_block)]
+    with suppress(OperationRefusedError):
+        for uid, items in connection.fetch_messages(
+            uids, f"BODY.PEEK[TEXT]<0.{CHARSET_SEARCH_BYTES}>"
+        ).items():
+            header_blocks[uid] += b"\r\n" + get_section_content(items)
+    return run_in_native_thread(lambda: _build_summaries(fetched, header_blocks))
+
+
+def _build_summaries(fetched: dict[int, FetchItems], header_blocks: dict[int, bytes]) -> list[MessageSummary]:
     summaries = []
     for uid in sorted(fetched, reverse=True):
         items = fetched[uid]
@@ -71,7 +93,7 @@ def _build_summaries(fetched: dict[int, FetchItems]) -> list[MessageSummary]:
         flags = {flag.lower() for flag in items.get(b"FLAGS", ()) if isinstance(flag, bytes)}
         if rb"\deleted" in flags:
             continue
-        headers = parse_headers(get_section_content(items))
+        headers = parse_headers(header_blocks[uid])
         summary = MessageSummary(
             uid=uid,
             headers=headers,

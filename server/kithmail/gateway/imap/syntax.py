@@ -16,10 +16,14 @@ def encode_mailbox_name(name: str) -> bytes:
 
 
 def decode_mailbox_name(name: bytes | int | None) -> str:
+    """Return an empty string for a name that is not modified UTF-7, because it could not be sent back."""
     # imapclient parses the unquoted names NIL and 2024 as None and as a number.
     if name is None:
         return "NIL"
-    return str(name if isinstance(name, int) else imap_utf7.decode(name))
+    try:
+        return str(name if isinstance(name, int) else imap_utf7.decode(name))
+    except UnicodeError:
+        return ""
 
 
 def format_uid_range(uid_range: UidRange) -> str:

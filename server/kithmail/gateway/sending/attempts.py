@@ -49,18 +49,19 @@ class AttemptClaim:
 
     def save_state(self, state: AttemptState) -> bool:
         """Commit `state` and extend the lease. Return False when another request has taken the lease."""
+        has_lease = self._update_row(state, lease_expires_at=func.now() + LEASE_DURATION)
         self.state = state
-        return self._update_row(lease_expires_at=func.now() + LEASE_DURATION)
+        return has_lease
 
     def release_lease(self) -> None:
-        self._update_row(lease_expires_at=func.now())
+        self._update_row(self.state, lease_expires_at=func.now())
 
-    def _update_row(self, lease_expires_at: Any) -> bool:
+    def _update_row(self, state: AttemptState, lease_expires_at: Any) -> bool:
         statement = (
             update(SendAttempt)
             .filter_by(key_hash=self.key_hash, claim_id=self.claim_id)
             .values(
-                state=self.state,
+                state=state,
                 refusal_codes=self.refusal_codes,
                 is_sent_copy_saved=self.is_sent_copy_saved,
                 submitted_at=self.submitted_at,

@@ -15,7 +15,7 @@ from kithmail.gateway.imap.search import find_uids_by_message_id
 from kithmail.gateway.imap.updates import append_message, delete_uids
 from kithmail.gateway.spooling import SpooledMessage
 
-SELF_SAVING_SMTP_HOSTS = frozenset({"smtp.gmail.com", "smtp.googlemail.com"})
+GMAIL_HOSTS = frozenset({"imap.gmail.com", "imap.googlemail.com", "smtp.gmail.com", "smtp.googlemail.com"})
 LATE_COPY_CHECK_DELAYS_SECONDS = (10, 120)
 
 logger = logging.getLogger(__name__)
@@ -40,7 +40,8 @@ class SentCopy:
 
     def save_once(self, smtp_host: str, spool_message: Callable[[], SpooledMessage]) -> bool:
         """Append the copy unless there is one. Return False when that failed."""
-        if smtp_host.lower() in SELF_SAVING_SMTP_HOSTS:
+        # Gmail saves its own copy, but not on another provider's IMAP server.
+        if GMAIL_HOSTS.issuperset([smtp_host, self.imap.settings.host]):
             return True
 
         def append_missing_copy(connection: ImapConnection) -> bool:

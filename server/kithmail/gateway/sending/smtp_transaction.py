@@ -1,16 +1,15 @@
 """An SMTP mail transaction in two steps, of which only the second can deliver the message."""
 
-import smtplib
 from dataclasses import asdict
 
 from kithmail.errors import MessageRefusedError
-from kithmail.gateway.sending.smtp_login import (
+from kithmail.gateway.sending.smtp_client import (
     ERROR_DETAILS,
     Reply,
+    SmtpClient,
     check_reply,
     format_reply,
     is_permanent_failure,
-    set_timeout,
 )
 from kithmail.gateway.spooling import SpooledMessage
 from kithmail.mime import encode_email_address
@@ -21,7 +20,7 @@ ACCEPTANCE_TIMEOUT_SECONDS = 180
 
 
 def upload_message(
-    client: smtplib.SMTP, sender: str, recipients: list[str], message: SpooledMessage
+    client: SmtpClient, sender: str, recipients: list[str], message: SpooledMessage
 ) -> dict[str, Reply]:
     """Send all but the final dot, and return the reply to each recipient that was refused permanently."""
     options = [f"SIZE={len(message)}"] if client.has_extn("SIZE") else []
@@ -49,10 +48,10 @@ def upload_message(
     return refusals
 
 
-def commit_message(client: smtplib.SMTP) -> bool:
+def commit_message(client: SmtpClient) -> bool:
     """Send the final dot. Return False when the outcome is unknown, and raise when the server refuses."""
     try:
-        set_timeout(client, ACCEPTANCE_TIMEOUT_SECONDS)
+        client.connected_socket.settimeout(ACCEPTANCE_TIMEOUT_SECONDS)
         reply = client.docmd(".")
     except OSError:
         return False

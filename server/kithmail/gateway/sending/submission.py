@@ -3,25 +3,16 @@
 from contextlib import closing
 from typing import IO
 
-from kithmail.errors import ApiError, InvalidRequestError
+from kithmail.errors import ApiError
 from kithmail.gateway.endpoint import Endpoint
 from kithmail.gateway.sending.attempts import AttemptClaim
 from kithmail.gateway.sending.sent_copies import SentCopy
-from kithmail.gateway.sending.smtp_login import Reply, open_smtp_connection
+from kithmail.gateway.sending.smtp_client import Reply
+from kithmail.gateway.sending.smtp_login import open_smtp_connection
 from kithmail.gateway.sending.smtp_transaction import commit_message, describe_refusals, upload_message
-from kithmail.gateway.spooling import SpooledMessage
-from kithmail.mime import build_message, encode_email_address
+from kithmail.gateway.spooling import SpooledMessage, spool_message
+from kithmail.mime import list_recipients
 from kithmail.records.outgoing import OutgoingMessage, SendResult
-
-
-def list_recipients(message: OutgoingMessage) -> list[str]:
-    """Return each distinct address once, as the user wrote it."""
-    recipients: dict[str, str] = {}
-    for address in (*message.to, *message.cc, *message.bcc):
-        recipients.setdefault(encode_email_address(address.email).lower(), address.email)
-    if not recipients:
-        raise InvalidRequestError("The message has no recipient.")
-    return list(recipients.values())
 
 
 class Submission:
@@ -81,9 +72,9 @@ class Submission:
                 claim.state = "pending"
                 raise
         if is_accepted:
-            claim.save_state("sent")
+            # If this commit fails, releasing the lease stores the state.
+            claim.state = "sent"
+            claim.save_state(claim.state)
 
     def _spool_message(self, claim: AttemptClaim, *, include_bcc: bool) -> SpooledMessage:
-        return SpooledMessage(
-            build_message(self._message, self._contents, include_bcc=include_bcc, date=claim.submitted_at)
-        )
+        return spool_message(self._message, self._contents, include_bcc=include_bcc, date=claim.submitted_at)

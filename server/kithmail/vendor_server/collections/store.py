@@ -3,11 +3,12 @@ import re
 import secrets
 from dataclasses import dataclass
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from kithmail.database import db
-from kithmail.errors import ConflictError, NotFoundError
+from kithmail.errors import ConflictError, NotFoundError, TooLargeError
 from kithmail.records.collections import (
+    MAX_OBJECT_PAGE_BYTES,
     Collection,
     CollectionChangeQuery,
     CollectionChanges,
@@ -83,6 +84,11 @@ class VendorCollectionStore:
         statement = (
             select(ObjectRow).filter_by(collection_id=collection.id).where(ObjectRow.name.in_(query.names))
         )
+        byte_count = db.session.scalar(
+            statement.with_only_columns(func.sum(func.octet_length(ObjectRow.text)))
+        )
+        if byte_count and byte_count > MAX_OBJECT_PAGE_BYTES:
+            raise TooLargeError(f"The requested objects exceed {MAX_OBJECT_PAGE_BYTES} bytes.")
         rows = db.session.scalars(statement)
         return [CollectionObject(row.name, row.etag, row.text) for row in rows if row.etag and row.text]
 

@@ -11,6 +11,7 @@ from uuid import UUID, uuid4
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import delete, exists, func, insert, select, text, update
 
+from kithmail.cooperative import run_in_native_thread
 from kithmail.database import db
 from kithmail.errors import TooLargeError
 from kithmail.mime import MAX_MESSAGE_BYTES, parse_body, parse_headers
@@ -61,7 +62,7 @@ def store_content(raw: bytes) -> UUID:
     if len(raw) > MAX_MESSAGE_BYTES:
         raise TooLargeError(f"The message has {len(raw)} bytes; the limit is {MAX_MESSAGE_BYTES}.")
     content_id = uuid4()
-    columns = {"id": content_id, "size": len(raw), **parse_content_columns(raw)}
+    columns = {"id": content_id, "size": len(raw), **run_in_native_thread(lambda: parse_content_columns(raw))}
     # The commit that references the content flushes this one too, which saves a disk write.
     db.session.execute(text("SET LOCAL synchronous_commit = off"))
     db.session.execute(insert(ContentRow), columns)

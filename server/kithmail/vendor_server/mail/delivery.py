@@ -57,10 +57,6 @@ def deliver_to_recipients(emails: list[str], raw: bytes) -> None:
     commit_messages(build_recipient_messages(store_content(raw), addresses_by_user_id, role))
 
 
-def deliver_message(email: str, raw: bytes) -> None:
-    deliver_to_recipients([email], raw)
-
-
 def import_message(
     email: str,
     raw: bytes,

@@ -3,6 +3,7 @@ from typing import IO
 
 from sqlalchemy import select
 
+from kithmail.cooperative import run_in_native_thread
 from kithmail.database import db
 from kithmail.mime import build_message
 from kithmail.records.outgoing import OutgoingMessage, SavedDraft
@@ -14,7 +15,9 @@ from kithmail.vendor_server.notices import commit_and_notify
 
 
 def save_draft(user_id: int, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:
-    content_id = store_content(build_message(message, contents, include_bcc=True))
+    content_id = store_content(
+        run_in_native_thread(lambda: build_message(message, contents, include_bcc=True))
+    )
     [mailbox] = lock_mailboxes([(user_id, MAILBOX_NAMES["drafts"])])
     rows = db.session.execute(
         select(MessageRow.uid, ContentRow.id, ContentRow.headers_json)

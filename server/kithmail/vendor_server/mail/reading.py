@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from kithmail.database import db
 from kithmail.errors import NotFoundError
-from kithmail.records.bodies import FetchedBody
+from kithmail.records.bodies import MAX_BODY_PAGE_BYTES, FetchedBody
 from kithmail.records.changes import MailboxChanges, UidRange, compress_uids
 from kithmail.records.operations import SearchQuery
 from kithmail.records.summaries import MessageHeaders, MessageSummary, SummaryPage, SummaryQuery
@@ -79,12 +79,16 @@ def fetch_changes(mailbox: MailboxRow, since_modseq: int) -> MailboxChanges:
 
 
 def fetch_bodies(mailbox: MailboxRow, uids: list[int]) -> list[FetchedBody]:
-    rows = db.session.execute(
-        select(MessageRow.uid, ContentRow.id, ContentRow.body_json)
+    size = func.octet_length(ContentRow.body_json)
+    offset = (func.sum(size).over(order_by=MessageRow.uid) - size).label("byte_offset")
+    bodies = (
+        select(MessageRow.uid, ContentRow.id, ContentRow.body_json, offset)
         .join(ContentRow)
         .where(MessageRow.mailbox_id == mailbox.id, MessageRow.uid.in_(uids))
-        .order_by(MessageRow.uid)
+        .subquery()
     )
+    statement = select(bodies.c.uid, bodies.c.id, bodies.c.body_json).order_by(bodies.c.uid)
+    rows = db.session.execute(statement.where(bodies.c.byte_offset < MAX_BODY_PAGE_BYTES))
     return [FetchedBody(uid, load_body(content_id, body_json)) for uid, content_id, body_json in rows]
 
 

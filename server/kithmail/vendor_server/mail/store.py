@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from typing import IO
 from uuid import UUID
 
+from kithmail.cooperative import run_in_native_thread
 from kithmail.database import db
 from kithmail.errors import InvalidRequestError
 from kithmail.mime import extract_attachment
@@ -67,7 +68,8 @@ class VendorMailStore:
         return reading.fetch_bodies(get_mailbox(self.user_id, query), query.uids)
 
     def stream_attachment(self, reference: AttachmentReference) -> Iterator[bytes]:
-        return iter([extract_attachment(read_content(self._get_content_id(reference)), reference.part_id)])
+        raw = read_content(self._get_content_id(reference))
+        return iter([run_in_native_thread(lambda: extract_attachment(raw, reference.part_id))])
 
     def stream_source(self, reference: MessageReference) -> Iterator[bytes]:
         return read_chunks(open_content(self._get_content_id(reference)))

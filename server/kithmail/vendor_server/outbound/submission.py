@@ -8,9 +8,11 @@ from typing import IO
 
 from sqlalchemy.dialects.postgresql import insert
 
+from kithmail.cooperative import run_in_native_thread
 from kithmail.database import db
-from kithmail.errors import InvalidRequestError, MessageRefusedError
-from kithmail.mime import build_message, encode_email_address
+from kithmail.errors import MessageRefusedError
+from kithmail.mime import build_message, encode_email_address, list_recipients
+from kithmail.rate_limits import count_relayed_recipients
 from kithmail.records.outgoing import OutgoingMessage, RefusedRecipient, SendResult
 from kithmail.vendor_server.accounts.addresses import find_recipient_id, get_domain, is_hosted_domain
 from kithmail.vendor_server.configuration import get_settings
@@ -42,11 +44,8 @@ def describe_refusals(addresses: list[str]) -> list[RefusedRecipient]:
 
 
 def route_recipients(message: OutgoingMessage) -> Routes:
-    addresses = [encode_email_address(address.email) for address in (*message.to, *message.cc, *message.bcc)]
-    if not addresses:
-        raise InvalidRequestError("The message has no recipients.")
     routes = Routes()
-    for address in {address.lower(): address for address in addresses}.values():
+    for address in map(encode_email_address, list_recipients(message)):
         if user_id := find_recipient_id(address):
             routes.local_addresses_by_user_id.setdefault(user_id, address)
         elif get_settings().smtp_relay_host and not is_hosted_domain(get_domain(address)):
@@ -75,9 +74,14 @@ def store_submission(
     if find_recipient_id(sender) != user_id:
         raise MessageRefusedError(f"{sender} is not an address of this account.")
     routes = route_recipients(message)
+    # Returns the connection to the pool while the message is built.
+    db.session.rollback()
+    count_relayed_recipients(user_id, len(routes.relayed_addresses))
     build_raw = partial(build_message, message, contents, date=datetime.now(UTC))
-    content_id = store_content(build_raw(include_bcc=False))
-    sent_content_id = store_content(build_raw(include_bcc=True)) if message.bcc else content_id
+    content_id = store_content(run_in_native_thread(partial(build_raw, include_bcc=False)))
+    sent_content_id = content_id
+    if message.bcc:
+        sent_content_id = store_content(run_in_native_thread(partial(build_raw, include_bcc=True)))
     if not claim_idempotency_key(user_id, key_hash, routes.refused_addresses):
         return
 

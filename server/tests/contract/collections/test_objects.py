@@ -104,3 +104,11 @@ def test_does_not_return_the_objects_of_another_account(calendar, create_collect
     response = create_collection("event").post("objects", collectionId=calendar.id, names=["first.ics"])
 
     assert response.status_code == 404 or response.json == []
+
+
+def test_objects_above_the_page_limit_are_too_large(calendar, monkeypatch):
+    calendar.create_object("first.ics")
+    for module_name in ("gateway.dav.session", "vendor_server.collections.store"):
+        monkeypatch.setattr(f"kithmail.{module_name}.MAX_OBJECT_PAGE_BYTES", 100)
+
+    assert calendar.fetch_objects("first.ics")["code"] == "too_large"

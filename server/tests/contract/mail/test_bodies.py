@@ -4,6 +4,7 @@ import pytest
 
 from tests.contract.mail.factories import build_raw_message
 from tests.contract.mail.mail_account import read_json
+from tests.mime.factories import build_opaque_signed_part
 
 
 def test_returns_a_body_for_each_existing_uid(account):
@@ -56,3 +57,33 @@ def test_fetching_never_sets_the_seen_flag(account):
     account.download("source", uid=uid)
 
     assert account.fetch_changes()["seenUids"] == []
+
+
+def test_full_page_omits_the_remaining_bodies(account, monkeypatch):
+    for module_name in ("gateway.imap.bodies", "vendor_server.mail.reading"):
+        monkeypatch.setattr(f"kithmail.{module_name}.MAX_BODY_PAGE_BYTES", 1)
+    uids = account.add_messages(build_raw_message(), build_raw_message())
+
+    assert [entry["uid"] for entry in read_json(account.post_to_mailbox("bodies", uids=uids))] == uids[:1]
+
+
+@pytest.mark.parametrize("size", [10, 300_000])
+def test_downloads_the_attachment_of_opaque_signed_mail(account, size):
+    [uid] = account.add_messages(
+        build_opaque_signed_part(build_raw_message(attachments=[("a.bin", bytes(size))]))
+    )
+
+    [attachment] = account.fetch_body(uid)["attachments"]
+
+    assert account.download("attachment", uid=uid, partId=attachment["partId"]).data == bytes(size)
+
+
+def test_browser_does_not_render_an_attachment(account):
+    [uid] = account.add_messages(build_raw_message(attachments=[("page.html", b"<p>Page</p>")]))
+
+    response = account.download("attachment", uid=uid, partId="2")
+
+    assert (response.mimetype, response.headers["Content-Disposition"]) == (
+        "application/octet-stream",
+        "attachment",
+    )

@@ -1,6 +1,7 @@
 from datetime import UTC, datetime
 
 from tests.contract.mail.factories import build_raw_message, build_raw_messages
+from tests.mime.factories import build_multipart, build_part
 
 
 def get_uids(page):
@@ -58,3 +59,10 @@ def test_page_is_full_despite_deleted_messages(account):
     account.post_to_mailbox("expunge", uids=uids[1:5])
 
     assert get_uids(account.fetch_page(limit=2)) == [uids[5], uids[0]]
+
+
+def test_8_bit_subject_has_the_charset_of_the_first_part(account):
+    body = build_multipart("mixed", build_part("Text", "text/plain; charset=windows-1251"))
+    account.deliver("Subject: Привет\r\n".encode("cp1251") + body)
+
+    assert account.list_subjects() == ["Привет"]
