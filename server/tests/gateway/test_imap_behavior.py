@@ -114,6 +114,20 @@ def test_move_keeps_a_message_that_another_client_flagged_as_deleted(
     assert (account.list_subjects(), imap_server.list_messages(account.email)[0].raw) == ([], flagged_raw)
 
 
+def test_repeated_move_without_the_move_extension_makes_one_copy(
+    create_gateway_account, imap_proxy, proxy_settings
+):
+    imap_proxy.replacements[" MOVE"] = ""
+    account = create_gateway_account(**proxy_settings)
+    uids = account.add_messages(build_raw_message("Moved"))
+    imap_proxy.disconnect_once("UID STORE")
+    account.post_to_mailbox("move", uids=uids, destination="Archive")
+
+    account.move(uids, "archive")
+
+    assert (account.list_subjects(), account.list_subjects("archive")) == ([], ["Moved"])
+
+
 def test_expunge_keeps_a_message_that_another_client_flagged_as_deleted(account, imap_server):
     flagged_raw = build_raw_message("Flagged")
     account.deliver(flagged_raw, flags=[r"\Deleted"])

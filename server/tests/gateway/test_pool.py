@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from kithmail.gateway.imap import mailboxes, pool
 from tests.contract.mail.factories import build_raw_message
 
@@ -54,14 +56,13 @@ def test_does_not_repeat_an_operation_that_may_have_been_executed(account, imap_
     assert (response.json["code"], imap_proxy.count_commands("UID (MOVE|COPY)")) == ("server_unreachable", 1)
 
 
-def test_closes_only_expired_connections(app, account, imap_proxy):
-    app.extensions["gateway"].pool.close_idle_connections(pool.IDLE_TIMEOUT_SECONDS)
-    account.list_mailboxes()
-    assert imap_proxy.connection_count == 1
+@pytest.mark.parametrize(("min_idle_seconds", "expected_count"), [(pool.IDLE_TIMEOUT_SECONDS, 1), (0, 2)])
+def test_closes_only_expired_connections(app, account, imap_proxy, min_idle_seconds, expected_count):
+    app.extensions["gateway"].pool.close_idle_connections(min_idle_seconds)
 
-    app.extensions["gateway"].pool.close_idle_connections(0)
     account.list_mailboxes()
-    assert imap_proxy.connection_count == 2
+
+    assert imap_proxy.connection_count == expected_count
 
 
 def test_closes_the_least_recently_used_connection_above_the_limit(

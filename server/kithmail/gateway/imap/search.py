@@ -13,7 +13,7 @@ from kithmail.records.summaries import MessageSummary
 
 # A server without a full-text index reads every message of a window, so the search starts with a small one.
 FIRST_WINDOW_SIZE = 2000
-MESSAGE_ID_CANDIDATE_COUNT = 20
+NEWEST_CANDIDATE_COUNT = 20
 
 
 def search_messages(
@@ -43,22 +43,21 @@ def _search_window(connection: ImapConnection, uid_set: str, words: list[bytes])
     return set.intersection(*results) if results else set(connection.search_uids(*criteria))
 
 
+def search_newest_uids(connection: ImapConnection, mailbox: str, count: int) -> list[int]:
+    """Select `mailbox`, and return those of its last `count` messages that are not flagged as deleted."""
+    selected = connection.select_mailbox(mailbox)
+    window = next(connection.iterate_uid_windows(selected, selected.message_count, count), None)
+    return connection.search_uids("UID", format_uid_range(window), "UNDELETED") if window else []
+
+
 def find_uids_by_message_id(connection: ImapConnection, mailbox: str, message_id: str) -> list[int]:
     """Select `mailbox`, and return in ascending order the UIDs whose Message-ID is exactly `message_id`."""
-    selected = connection.select_mailbox(mailbox)
-    if not selected.message_count:
-        return []
     # A search index can lag behind or match loosely, so the newest messages are candidates too, and
     # the header of each candidate is compared.
-    window = next(
-        connection.iterate_uid_windows(selected, selected.message_count, MESSAGE_ID_CANDIDATE_COUNT)
-    )
-    uids = connection.search_uids("UID", format_uid_range(window), "UNDELETED")
+    uids = search_newest_uids(connection, mailbox, NEWEST_CANDIDATE_COUNT)
     with suppress(OperationRefusedError):
         identifier = quote_string(f"<{message_id}>".encode())
-        uids += connection.search_uids("UNDELETED HEADER Message-ID", identifier)[
-            -MESSAGE_ID_CANDIDATE_COUNT:
-        ]
+        uids += connection.search_uids("UNDELETED HEADER Message-ID", identifier)[-NEWEST_CANDIDATE_COUNT:]
     candidates = connection.fetch_messages(uids, "BODY.PEEK[HEADER.FIELDS (Message-ID)]")
     return [
         uid
