@@ -1,0 +1,1 @@
+"""Measures what happens at each limit of docs/limits.md."""
