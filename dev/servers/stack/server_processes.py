@@ -54,6 +54,7 @@ def build_settings(config: StackConfig, certificates: Certificates) -> dict[str,
 
 def build_environment(config: StackConfig, settings: dict[str, Any]) -> dict[str, str]:
     return {
+        "WEB_CONCURRENCY": "1",
         **os.environ,
         **{
             name.upper(): value if isinstance(value, str) else json.dumps(value)
@@ -65,7 +66,7 @@ def build_environment(config: StackConfig, settings: dict[str, Any]) -> dict[str
 
 
 def list_commands(config: StackConfig) -> list[list[str]]:
-    api = ["gunicorn", f"--bind={config.bind_host}:{config.ports.api}", "--workers=1", "--graceful-timeout=1"]
+    api = ["gunicorn", f"--bind={config.bind_host}:{config.ports.api}", "--graceful-timeout=1"]
     if config.reloads_api:
         api.append("--reload")
     api.append("dev.servers.stack.wsgi:create_dev_app()")
