@@ -102,6 +102,20 @@ test.describe('with an account', () => {
     await expect(page.getByText('ada@example.org')).toBeVisible();
   });
 
+  test('a mailto: link reaches the open window of the installed app', async ({ page, deployment }) => {
+    // Only an installed app receives launches.
+    await page.addInitScript(
+      () => (window.launchQueue.setConsumer = (consumer) => (window.launchApp = consumer)),
+    );
+    await page.reload();
+    await unlockApp(page);
+    await page.getByTestId('new-message').waitFor();
+    const targetURL = `${deployment.url}/#link=${encodeURIComponent('mailto:ada@example.org')}`;
+    await page.evaluate((launch) => window.launchApp(launch), { targetURL });
+
+    await expect(page.getByText('ada@example.org')).toBeVisible();
+  });
+
   test('a new version takes effect only when the user restarts', async ({ page, deployment }) => {
     publishUpdate(deployment);
     await downloadUpdate(page);

@@ -34,6 +34,18 @@ test('J and K open the next and the previous conversation', async ({ page }) => 
   await expectOpenConversation(page, 'Ben');
 });
 
+test('the list follows the cursor', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 360 });
+  await expect(page.getByRole('slider')).toHaveCSS('height', '360px');
+  await pressKeys(page, 'j', 'j', 'j');
+  const tabBounds = await page.getByTestId('section-Mail').boundingBox();
+
+  await expect(async () => {
+    const { y, height } = await getConversationRow(page, 'Cleo').boundingBox();
+    expect(y + height).toBeLessThan(tabBounds.y);
+  }).toPass({ timeout: 15_000 });
+});
+
 test('E archives and opens the next conversation, and Z undoes it', async ({ page }) => {
   await pressKeys(page, 'j', 'e');
   await expectOpenConversation(page, 'Ben');
@@ -97,11 +109,42 @@ test('G sequences switch sections, and each section has its own keys', async ({ 
   await pressKeys(page, 'e', 'w');
   await expect(page.getByTestId('calendar-week')).toBeVisible();
 
-  await pressKeys(page, 'g', 'a');
+  await pressKeys(page, 'g', 'i');
+
+  await expect(getConversationRows(page)).toHaveCount(SENDER_NAMES.length);
+});
+
+test('Escape closes the conversation first, and then its list', async ({ page }) => {
+  await pressKeys(page, 'j', 'g', 'a');
   await expect(page.getByRole('heading', { name: 'Archive', exact: true })).toBeVisible();
+  await expectOpenConversation(page, 'Ada');
+  await pressKeys(page, 'Escape');
+  await expect(page.getByRole('heading', { name: 'No conversation selected' })).toBeVisible();
+
   await pressKeys(page, 'Escape');
 
   await expect(getConversationRows(page)).toHaveCount(SENDER_NAMES.length);
+});
+
+test('Space scrolls a conversation that was opened with the mouse', async ({ page, stack, imapAccount }) => {
+  const deliveries = Array.from({ length: 14 }, (_, index) => ({
+    text: `Part ${index}.`,
+    date: new Date(Date.now() - (20 - index) * 1000),
+  }));
+  await stack.deliverAll(imapAccount, deliveries);
+  await expect(getConversationRow(page, 'Alex')).toHaveAccessibleName(/14 unread/);
+  await openConversation(page, 'Alex');
+  await expect(getBubble(page, 'Part 0.')).toBeInViewport();
+
+  await pressKeys(page, 'Space');
+
+  await expect(getBubble(page, 'Part 0.')).not.toBeInViewport();
+});
+
+test('the slash key opens the search without typing into it', async ({ page }) => {
+  await page.keyboard.type('/ben');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('ben');
 });
 
 test('the help sheet lists the shortcuts and suspends them', async ({ page }) => {

@@ -18,6 +18,27 @@ async function expectStoredMail(page) {
   await expect(getConversationRow(page, 'Alex')).toBeVisible();
 }
 
+/** Runs in a worker. */
+async function holdDatabaseFile() {
+  let handle = await (await navigator.storage.getDirectory()).getDirectoryHandle('.kithmail');
+  while (handle.kind === 'directory') handle = (await handle.values().next()).value;
+  while (!self.accessHandle) self.accessHandle = await handle.createSyncAccessHandle().catch(() => null);
+  self.postMessage('held');
+}
+
+/** Runs in the database worker. */
+function waitForRefusedAccess() {
+  const { prototype } = FileSystemFileHandle;
+  const { createSyncAccessHandle } = prototype;
+  return new Promise((resolve) => {
+    prototype.createSyncAccessHandle = function () {
+      const result = createSyncAccessHandle.call(this);
+      result.catch(() => resolve());
+      return result;
+    };
+  });
+}
+
 test.beforeEach(async ({ page, stack, deployment, imapAccount }) => {
   await stack.deliver(imapAccount);
   await addProtectedAccount(page, deployment.url, imapAccount);
@@ -62,6 +83,21 @@ test('a reload never shows the notice', async ({ page }) => {
 
   await expectStoredMail(page);
   expect(await page.evaluate(() => sessionStorage.getItem('notice'))).toBeNull();
+});
+
+test('the app waits for database files that an old worker still holds', async ({ page, context }) => {
+  await page.goto('/manifest.json');
+  await page.evaluate(async (source) => {
+    window.oldWorker = new Worker(URL.createObjectURL(new Blob([`(${source})()`])));
+    await new Promise((resolve) => (window.oldWorker.onmessage = resolve));
+  }, String(holdDatabaseFile));
+  const newPage = await context.newPage();
+  const [worker] = await Promise.all([newPage.waitForEvent('worker'), newPage.goto('/')]);
+  await worker.evaluate(waitForRefusedAccess);
+
+  await page.close();
+
+  await expectStoredMail(newPage);
 });
 
 test('a reload keeps the app in its window while another one waits', async ({ page, context }) => {

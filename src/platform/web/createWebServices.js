@@ -3,7 +3,7 @@ import { createCloseGuard } from './closeGuard';
 import { connectivity } from './connectivity';
 import { openDatabaseDriver } from './databaseDriver';
 import { fileDriver } from './fileDriver';
-import { incomingLinks } from './incomingLinks';
+import { copyLaunchesToFragment, incomingLinks } from './incomingLinks';
 import { HtmlView } from './HtmlView';
 import { createIncomingFiles } from './incomingFiles';
 import { createKeyboard } from './keyboard';
@@ -31,6 +31,7 @@ function createDesktopServices({ passphraseLock }) {
 }
 
 export function createWebServices() {
+  copyLaunchesToFragment();
   const secretStore = createEncryptedSecretStore(localStorage);
   return createServices({
     applyAppearance,

@@ -1,6 +1,14 @@
 // The manifest's protocol handler puts the link in the fragment, which no server receives.
 const FRAGMENT_PARAMETER = 'link';
 
+/** The browser passes a later launch of the installed app to its open window, without navigating it. */
+export function copyLaunchesToFragment() {
+  window.launchQueue?.setConsumer(({ targetURL }) => {
+    const { hash } = new URL(targetURL);
+    if (hash) window.location.replace(hash);
+  });
+}
+
 /** Reports the URL that the browser opened the app for. */
 export const incomingLinks = {
   subscribe(listener) {

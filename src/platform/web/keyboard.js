@@ -4,6 +4,7 @@ import { getKeyName } from './keyNames';
 const TEXT_FIELD_SELECTOR = 'textarea, input:not([type="checkbox"]), [contenteditable="true"]';
 const TEXT_FIELD_SHORTCUT = 'Mod+Enter';
 const ACTIVATION_KEYS = ['Enter', 'Space'];
+const SLIDER_KEYS = ['ArrowLeft', 'ArrowRight'];
 
 /** Returns true when `keyName` is one that moves the focus in a menu. */
 function moveMenuFocus(menu, keyName) {
@@ -31,8 +32,7 @@ export function createKeyboard() {
         return keyName === TEXT_FIELD_SHORTCUT && runShortcut(keyName, repeat);
       }
       if (target === keyboardFocusedElement && ACTIVATION_KEYS.includes(keyName)) return false;
-      if (target === keyboardFocusedElement && target.role === 'slider' && keyName.startsWith('Arrow'))
-        return false;
+      if (target.role === 'slider' && SLIDER_KEYS.includes(keyName)) return false;
       const isHandled = runShortcut(keyName, repeat);
       if (isHandled) target.blur();
       return isHandled;
