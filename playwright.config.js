@@ -3,13 +3,15 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/e2e/support/chromium';
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
+const NARROW_PHONE = { viewport: { width: 320, height: 693 } };
 const TABLET = { viewport: { width: 1194, height: 834 } };
 
 const SCREENSHOT_VARIANTS = {
-  'phone-light': { ...PHONE, colorScheme: 'light' },
-  'phone-dark': { ...PHONE, colorScheme: 'dark' },
+  'phone-light': { ...PHONE, colorScheme: 'light', checksAccessibility: true },
+  'phone-dark': { ...PHONE, colorScheme: 'dark', checksAccessibility: true },
   'phone-german': { ...PHONE, colorScheme: 'light', locale: 'de-DE' },
-  'tablet-light': { ...TABLET, colorScheme: 'light' },
+  'phone-narrow': { ...NARROW_PHONE, colorScheme: 'dark', locale: 'de-DE', checksAccessibility: true },
+  'tablet-light': { ...TABLET, colorScheme: 'light', checksAccessibility: true },
   'tablet-dark': { ...TABLET, colorScheme: 'dark' },
 };
 
@@ -27,6 +29,7 @@ export default defineConfig({
     ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, use]) => ({
       name: `screenshots-${variant}`,
       testDir: 'test/screenshots',
+      timeout: 300_000,
       use,
     })),
   ],

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { SECTIONS } from './routes';
 import { useUnreadCounter } from '../features/conversation-list/useUnreadCounter';
@@ -10,14 +9,15 @@ import { EdgeFade } from '../ui/EdgeFade';
 import { FloatingSurface } from '../ui/FloatingSurface';
 import { Icon } from '../ui/Icon';
 import { useIsWideLayout } from '../ui/layout';
+import { TabIndicator, useTabLayout } from '../ui/TabIndicator';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
-import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../ui/tokens';
+import { RADII, SIZES, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 
-const TAB_WIDTH = 64;
+const TAB_WIDTH = 66;
 
-function SectionTab({ name, isSelected, unreadCount, onPress }) {
+function SectionTab({ name, isSelected, unreadCount, onPress, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'accentText' : 'secondaryText';
@@ -31,11 +31,12 @@ function SectionTab({ name, isSelected, unreadCount, onPress }) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.tab}
       testID={`section-${name}`}
     >
       <Icon icon={SECTIONS[name].icon} size={24} color={color} />
-      <Text variant="metadata" color={color} numberOfLines={1} allowFontScaling={false}>
+      <Text variant="metadata" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
         {label}
       </Text>
       <CountBadge count={unreadCount} style={styles.badge} />
@@ -50,10 +51,7 @@ export function SectionTabBar({ state, navigation, insets }) {
   const isWideLayout = useIsWideLayout();
   const countUnread = useUnreadCounter();
   const selectedIndex = state.index;
-  const tabPercentage = 100 / state.routes.length;
-  const indicatorStyle = useAnimatedStyle(() => ({
-    left: withTiming(`${selectedIndex * tabPercentage}%`, { duration: ANIMATION_DURATION_MS }),
-  }));
+  const { selectedX, selectedWidth, recordTabLayout } = useTabLayout(state.routeNames, selectedIndex);
 
   function selectRoute(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -70,7 +68,7 @@ export function SectionTabBar({ state, navigation, insets }) {
       {!isWideLayout && <EdgeFade edge="bottom" />}
       <FloatingSurface style={styles.bar}>
         <View role="tablist" style={[styles.tabs, { width: TAB_WIDTH * state.routes.length }]}>
-          <Animated.View style={[styles.indicator, { width: `${tabPercentage}%` }, indicatorStyle]} />
+          {selectedWidth > 0 && <TabIndicator x={selectedX} width={selectedWidth} fill="selected" />}
           {state.routes.map((route, index) => (
             <SectionTab
               key={route.key}
@@ -78,6 +76,7 @@ export function SectionTabBar({ state, navigation, insets }) {
               isSelected={index === selectedIndex}
               unreadCount={route.name === 'Mail' ? countUnread() : 0}
               onPress={() => selectRoute(route)}
+              onLayout={(event) => recordTabLayout(route.name, event)}
             />
           ))}
         </View>
@@ -97,7 +96,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   bar: { maxWidth: '100%', height: SIZES.tabBar, padding: 6, borderWidth: 1, borderColor: colors.border },
   tabs: { flexShrink: 1, flexDirection: 'row', height: '100%' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+  // Tabs have equal widths, except that a label beyond minWidth widens its tab instead of being truncated.
+  label: { minWidth: SIZES.touchTarget, textAlign: 'center', letterSpacing: -0.2 },
   badge: {
     position: 'absolute',
     top: 2,
@@ -105,12 +106,5 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 17,
     minHeight: 17,
     paddingHorizontal: SPACING.xs,
-  },
-  indicator: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    borderRadius: RADII.full,
-    backgroundColor: colors.selected,
   },
 }));

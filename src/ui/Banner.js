@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useHasLargeText } from './layout';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADII, SIZES, SPACING } from './tokens';
@@ -15,6 +16,7 @@ const TONES = {
 /** A status line. `action` is `{label, onPress}`; `progress` from 0 to 1 fills the background. */
 export function Banner({ icon, title, message, tone = 'info', action, progress }) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { fill, content } = TONES[tone];
   return (
     <View
@@ -34,8 +36,11 @@ export function Banner({ icon, title, message, tone = 'info', action, progress }
             {message}
           </Text>
         )}
+        {action && hasLargeText && (
+          <Button variant="plain" isCompact style={styles.stackedAction} {...action} />
+        )}
       </View>
-      {action && <Button variant="plain" isCompact style={styles.action} {...action} />}
+      {action && !hasLargeText && <Button variant="plain" isCompact style={styles.action} {...action} />}
     </View>
   );
 }
@@ -52,4 +57,5 @@ const styles = StyleSheet.create({
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   action: { maxWidth: '45%' },
+  stackedAction: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

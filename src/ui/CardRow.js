@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { useHasLargeText } from './layout';
 import { Text } from './Text';
 import { SPACING } from './tokens';
 import { Touchable } from './Touchable';
@@ -27,9 +28,15 @@ export function CardRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="preview" color="secondaryText" numberOfLines={2} style={!hasLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
-      {icon ? <IconTile icon={icon} {...(isDestructive && DESTRUCTIVE_TILE)} /> : leading}
+      {icon ? !hasLargeText && <IconTile icon={icon} {...(isDestructive && DESTRUCTIVE_TILE)} /> : leading}
       <View style={styles.texts}>
         <Text color={isDestructive ? 'dangerText' : 'text'} numberOfLines={titleLineCount}>
           {title}
@@ -39,12 +46,9 @@ export function CardRow({
             {subtitle}
           </Text>
         )}
+        {hasLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <Text variant="preview" color="secondaryText" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {trailing}
     </Container>
   );

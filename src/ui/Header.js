@@ -16,7 +16,7 @@ export function useHeaderHeight() {
 }
 
 /** Floats above the screen's content. `children` is the row of controls; `below` holds tabs and banners. */
-export function Header({ children, below, onHeightChange }) {
+export function Header({ children, below, maxWidth, onHeightChange }) {
   const paddingTop = useTopInset();
   return (
     <View
@@ -26,8 +26,10 @@ export function Header({ children, below, onHeightChange }) {
       }
     >
       <EdgeFade edge="top" />
-      <View style={styles.row}>{children}</View>
-      {below}
+      <View style={[styles.controls, { maxWidth }]}>
+        <View style={styles.row}>{children}</View>
+        {below}
+      </View>
     </View>
   );
 }
@@ -62,11 +64,16 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     zIndex: 1,
-    gap: SPACING.sm,
-    paddingHorizontal: SIZES.gutter,
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  controls: {
+    alignSelf: 'center',
+    width: '100%',
+    gap: SPACING.sm,
+    paddingHorizontal: SIZES.gutter,
+    pointerEvents: 'box-none',
+  },
   row: { flexDirection: 'row', gap: SPACING.sm, height: SIZES.control },
-  title: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  title: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

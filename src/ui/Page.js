@@ -14,7 +14,7 @@ export function Page({ title, onBack, actions, belowHeader, scrollViewRef, child
   const paddingBottom = useBottomInset() + SPACING.xl;
   return (
     <View style={styles.page}>
-      <Header below={belowHeader} onHeightChange={setHeaderHeight}>
+      <Header below={belowHeader} maxWidth={SIZES.pageWidth} onHeightChange={setHeaderHeight}>
         {onBack && <BackButton onPress={onBack} />}
         <HeaderTitle title={title} />
         {actions}

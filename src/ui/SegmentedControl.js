@@ -1,41 +1,24 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { FloatingSurface } from './FloatingSurface';
+import { TabIndicator, useTabLayout } from './TabIndicator';
 import { Text } from './Text';
-import { createThemedStyles } from './theme';
-import { ANIMATION_DURATION_MS, MAX_CONTROL_FONT_SCALE, RADII, SIZES, SPACING } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, RADII, SIZES, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 
-const INDICATOR_INSET = SPACING.xs;
 const SCROLL_MARGIN = 72;
-
-function SelectionIndicator({ x, width }) {
-  const styles = useStyles();
-  const animatedStyle = useAnimatedStyle(() => ({
-    left: withTiming(x + INDICATOR_INSET, { duration: ANIMATION_DURATION_MS }),
-    width: withTiming(width - 2 * INDICATOR_INSET, { duration: ANIMATION_DURATION_MS }),
-  }));
-  return <Animated.View style={[styles.indicator, animatedStyle]} />;
-}
 
 /** Selects one of `options` (`{value, label, count?}`). The segments fill the width and scroll beyond it. */
 export function SegmentedControl({ label, options, value, onChange }) {
-  const styles = useStyles();
   const scrollViewRef = useRef(null);
-  const [widthsByValue, setWidthsByValue] = useState({});
-  const selectedIndex = options.findIndex((option) => option.value === value);
-  const widths = options.map((option) => widthsByValue[option.value] ?? 0);
-  const selectedX = widths.slice(0, selectedIndex).reduce((sum, width) => sum + width, 0);
+  const values = options.map((option) => option.value);
+  const selectedIndex = values.indexOf(value);
+  const { selectedX, selectedWidth, recordTabLayout } = useTabLayout(values, selectedIndex);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedX - SCROLL_MARGIN) });
   }, [selectedX]);
-
-  function recordWidth(option, { width }) {
-    if (width > 0) setWidthsByValue((previous) => ({ ...previous, [option.value]: width }));
-  }
 
   return (
     <FloatingSurface>
@@ -49,7 +32,9 @@ export function SegmentedControl({ label, options, value, onChange }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.segments}
       >
-        {widths[selectedIndex] > 0 && <SelectionIndicator x={selectedX} width={widths[selectedIndex]} />}
+        {selectedWidth > 0 && (
+          <TabIndicator x={selectedX} width={selectedWidth} fill="accentFill" inset={SPACING.xs} />
+        )}
         {options.map((option, index) => {
           const textProps = {
             color: index === selectedIndex ? 'onAccent' : 'secondaryText',
@@ -61,7 +46,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               role="tab"
               aria-selected={index === selectedIndex}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent }) => recordWidth(option, nativeEvent.layout)}
+              onLayout={(event) => recordTabLayout(option.value, event)}
               style={styles.segment}
             >
               <Text variant="subtitle" {...textProps}>
@@ -80,7 +65,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   segments: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
@@ -89,14 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     height: SIZES.touchTarget,
-    paddingHorizontal: 20,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.full,
   },
-  indicator: {
-    position: 'absolute',
-    top: INDICATOR_INSET,
-    bottom: INDICATOR_INSET,
-    borderRadius: RADII.full,
-    backgroundColor: colors.accentFill,
-  },
-}));
+});

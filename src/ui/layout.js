@@ -4,11 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from './tokens';
 
+const LARGE_TEXT_FONT_SCALE = 1.35;
+
 /** True for content that the floating tab bar covers. */
 export const TabBarOverlapContext = createContext(false);
 
 export function useIsWideLayout() {
   return useWindowDimensions().width >= SIZES.wideLayoutWidth;
+}
+
+/** True when the system's font scale requires a row to stack its texts vertically. */
+export function useHasLargeText() {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
 }
 
 /** Returns the distance from the top of the screen to the header's controls. */

@@ -15,7 +15,6 @@ import {
 import { expect, test } from '../e2e/support/fixtures';
 
 test('conversation', async ({ page, demoAccount, capture }) => {
-  test.slow();
   await addImapAccount(page, demoAccount);
   await getConversationRow(page, 'Inês Carvalho').getByText('lights off').waitFor({ timeout: 60_000 });
 

@@ -58,7 +58,6 @@ async function addDemoAccount(page, account) {
 }
 
 test('list and dialogue folders', async ({ page, stack, demoAccount, capture, controls }) => {
-  test.slow();
   await addDemoAccount(page, demoAccount);
   await capture('list-without-folders');
   await addImapAccount(page, await stack.createImapAccount({ demo: 'home' }));
@@ -93,7 +92,6 @@ test('list and dialogue folders', async ({ page, stack, demoAccount, capture, co
 });
 
 test('triage', async ({ page, demoAccount, capture, controls }) => {
-  test.slow();
   await addDemoAccount(page, demoAccount);
   await startSwipe(page, PERSON, 140);
   await capture('list-swipe-right');

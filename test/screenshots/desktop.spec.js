@@ -15,7 +15,6 @@ import {
 import { test } from '../e2e/support/productionFixtures';
 
 test('desktop', async ({ page, context, deployment, demoAccount, capture }) => {
-  test.slow();
   await submitFirstLogin(page, deployment.url, demoAccount);
   await page.getByTestId('newPassphrase-field').waitFor();
   await capture('desktop-passphrase-creation');

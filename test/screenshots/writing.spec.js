@@ -36,7 +36,6 @@ async function openListPage(page, name) {
 }
 
 test.beforeEach(async ({ page, stack, imapAccount }) => {
-  test.slow();
   const text = 'Do you want the island 90 or 110 deep? It changes where the sink goes.';
   await stack.deliver(imapAccount, { from: MAYA, cc: MATEO, subject: 'Kitchen drawings', text });
   await addImapAccount(page, imapAccount);

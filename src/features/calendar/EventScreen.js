@@ -4,7 +4,7 @@ import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import Link01Icon from '@hugeicons/core-free-icons/Link01Icon';
 import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import Notification01Icon from '@hugeicons/core-free-icons/Notification01Icon';
-import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
 import RepeatIcon from '@hugeicons/core-free-icons/RepeatIcon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -143,7 +143,7 @@ export function EventScreen({ navigation, route }) {
 
   // An edit can change the recurrence id or the object, so the editor replaces this screen.
   const openEditor = () => navigation.replace('EventEditor', { target });
-  const editButton = <HeaderButton icon={PencilEdit02Icon} label={t('general:edit')} onPress={openEditor} />;
+  const editButton = <HeaderButton icon={PencilEdit01Icon} label={t('general:edit')} onPress={openEditor} />;
   return (
     <Page {...pageProps} actions={!details.collection.isReadOnly && editButton}>
       <ObjectSyncNotice object={details.object} />

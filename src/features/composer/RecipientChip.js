@@ -1,6 +1,6 @@
 import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
-import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,7 +21,7 @@ export function RecipientChip({ recipient, onEdit, onRemove }) {
   const isValid = isValidAddress(email);
   const displayName = getDisplayName(recipient);
   const items = [
-    { label: t('general:edit'), description: name && email, icon: PencilEdit02Icon, onPress: onEdit },
+    { label: t('general:edit'), description: name && email, icon: PencilEdit01Icon, onPress: onEdit },
     { label: t('recipients.remove'), icon: Cancel01Icon, isDestructive: true, onPress: onRemove },
   ];
   return (

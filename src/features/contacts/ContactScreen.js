@@ -1,5 +1,5 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
-import Edit02Icon from '@hugeicons/core-free-icons/Edit02Icon';
+import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
 import Share08Icon from '@hugeicons/core-free-icons/Share08Icon';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -37,7 +37,7 @@ function ContactDetails({ object, collection, fields: contact, onBack }) {
 
   const editButton = !isReadOnly && (
     <HeaderButton
-      icon={Edit02Icon}
+      icon={PencilEdit01Icon}
       label={t('general:edit')}
       onPress={() => navigation.navigate('ContactEditor', { contactId: object.id })}
       testID="edit-contact"

@@ -42,7 +42,12 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
       {!list.isSelecting && floatingAction}
     </>
   );
-  return <SplitView list={search || listPane} detail={<ConversationPane />} />;
+  return (
+    <SplitView
+      list={search || listPane}
+      detail={<ConversationPane isListEmpty={list.rows?.length === 0} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

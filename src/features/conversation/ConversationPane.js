@@ -36,13 +36,14 @@ function usePaneRegistration(paneKey) {
 }
 
 /** The detail pane of a SplitView whose list opens conversations. */
-export function ConversationPane() {
+export function ConversationPane({ isListEmpty }) {
   const { t } = useTranslation('conversation');
   const route = useRoute();
   const { conversationId, messageId, visibility, requestId, paneKey } = useOpenConversationStore();
   usePaneRegistration(route.key);
 
   if (conversationId === null || paneKey !== route.key) {
+    if (isListEmpty) return null;
     return (
       <EmptyState icon={BubbleChatIcon} title={t('noSelection.title')} message={t('noSelection.message')} />
     );

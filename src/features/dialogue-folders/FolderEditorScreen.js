@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
-import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import { useState } from 'react';
 import { useController, useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +15,9 @@ import { Card, SectionTitle } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { ErrorState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { requestConfirmation } from '../../ui/overlays/overlayStore';
 import { Page } from '../../ui/Page';
+import { SaveButton } from '../../ui/SaveButton';
 import { SelectRow } from '../../ui/SelectRow';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { FormTextField } from '../../ui/TextField';
@@ -66,16 +65,7 @@ function FolderForm({ storedFolders, folderId, initialRule = { type: 'domain', v
       label: t('order.after', { name }),
     })),
   ];
-  const saveButton = (
-    <IconButton
-      icon={Tick02Icon}
-      label={t('general:save')}
-      color="onAccent"
-      fill="accentFill"
-      disabled={isPending || isSuccess}
-      onPress={saveFolder}
-    />
-  );
+  const saveButton = <SaveButton isSaving={isPending || isSuccess} onPress={saveFolder} />;
 
   return (
     <Page title={t(folder ? 'editFolder' : 'newFolder')} onBack={onBack} actions={saveButton}>

@@ -1,11 +1,13 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
 import CloudServerIcon from '@hugeicons/core-free-icons/CloudServerIcon';
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '../../i18n/describeError';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useIsOnline } from '../runtime/RuntimeContext';
@@ -19,6 +21,7 @@ export function ServerSearchFooter({ serverSearch: { data, isFetching, refetch }
   return (
     <View style={styles.footer}>
       <View role="status" aria-live="polite" style={styles.texts}>
+        {!hasResults && <IconTile icon={Search01Icon} size={56} />}
         {!hasResults && (
           <Text variant="dialogTitle" role="heading" aria-level={2} style={styles.centered}>
             {t('noResults')}
@@ -56,7 +59,7 @@ export function ServerSearchFooter({ serverSearch: { data, isFetching, refetch }
 
 const styles = StyleSheet.create({
   footer: { gap: SPACING.md, paddingHorizontal: SIZES.gutter, paddingVertical: SPACING.xl },
-  texts: { alignSelf: 'center', gap: SPACING.sm, maxWidth: 300 },
+  texts: { alignSelf: 'center', alignItems: 'center', gap: SPACING.sm, maxWidth: 300 },
   centered: { textAlign: 'center' },
   button: { alignSelf: 'center' },
 });

@@ -1,15 +1,14 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ObjectSyncNotice } from './ObjectSyncNotice';
 import { useDefaultCollectionId } from './useCollections';
 import { useObjectDeletion } from './useObjectDeletion';
 import { patchObject, saveObject } from '../../database/collections/objects';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { Page } from '../../ui/Page';
+import { SaveButton } from '../../ui/SaveButton';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
 import { useShortcuts } from '../../ui/useShortcuts';
 import { useDatabaseMutation } from '../runtime/queries';
@@ -21,7 +20,6 @@ import { useRuntime } from '../runtime/RuntimeContext';
  *   labels: {title: string, delete: string, deleted: string}}} props
  */
 export function ObjectEditorPage({ kind, object, form, createText, patchText, labels, onCreated, children }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { createUuid } = useRuntime().services;
   const [, rememberCollectionId] = useDefaultCollectionId(kind);
@@ -51,9 +49,7 @@ export function ObjectEditorPage({ kind, object, form, createText, patchText, la
   const submitForm = form.handleSubmit((values) => saveValues(values));
   useShortcuts({ submit: !isSaving && submitForm });
 
-  const saveButton = (
-    <Button isCompact label={t('save')} isBusy={isSaving} onPress={submitForm} testID={`save-${kind}`} />
-  );
+  const saveButton = <SaveButton isSaving={isSaving} onPress={submitForm} testID={`save-${kind}`} />;
   return (
     <Page title={labels.title} onBack={navigation.goBack} actions={saveButton}>
       <ObjectSyncNotice object={object} onDiscarded={closeEditor} />

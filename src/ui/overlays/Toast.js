@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../Button';
+import { FLOATING_ACTION_CLEARANCE } from '../FloatingActionButton';
 import { Text } from '../Text';
 import { ColorSchemeContext } from '../theme';
 import { FLOATING_SHADOW, PALETTES, RADII, SIZES, SPACING } from '../tokens';
@@ -22,9 +23,9 @@ function useVisibleDuration(hasAction) {
   return hasAction && hasScreenReader ? SCREEN_READER_DURATION_MS : VISIBLE_DURATION_MS;
 }
 
-/** A short notice above the tab bar. It is dark in both color schemes. */
+/** A short notice above the tab bar and the action button. It is dark in both color schemes. */
 export function Toast({ toast, onHide }) {
-  const bottom = useSafeAreaInsets().bottom + SIZES.tabBar + SPACING.xl + SPACING.md;
+  const bottom = useSafeAreaInsets().bottom + SIZES.tabBar + SPACING.md + FLOATING_ACTION_CLEARANCE;
   const { message, action } = toast;
   const durationMs = useVisibleDuration(Boolean(action));
 
@@ -58,19 +59,20 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SIZES.gutter,
     right: SIZES.gutter,
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    width: '100%',
     maxWidth: 420,
     minHeight: SIZES.control,
-    paddingRight: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.xl,
     backgroundColor: PALETTES.dark.selected,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingHorizontal: 20, paddingVertical: SPACING.md },
+  message: { flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -5,6 +5,7 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../../dev/spawnStack';
 import { connectStack } from '../../stack';
+import { listAccessibilityViolations } from './accessibility';
 import { createHostGuard } from './hostGuard';
 import { captureStableScreenshot } from './screenshots';
 
@@ -61,12 +62,14 @@ export const test = baseTest.extend({
     });
   },
 
-  /** `capture(name)` writes screenshots/PROJECT/NAME.png. */
-  capture: ({ page }, use, testInfo) =>
-    use((name) =>
-      captureStableScreenshot(
-        page,
-        path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name, `${name}.png`),
-      ),
-    ),
+  checksAccessibility: [false, { option: true }],
+
+  /** `capture(name)` writes screenshots/PROJECT/NAME.png and, with `checksAccessibility`, runs axe. */
+  capture: ({ page, checksAccessibility }, use, testInfo) =>
+    use(async (name) => {
+      const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name);
+      await captureStableScreenshot(page, path.join(outputDirectory, `${name}.png`));
+      if (!checksAccessibility) return;
+      expect.soft(await listAccessibilityViolations(page), `axe violations in ${name}`).toEqual([]);
+    }),
 });

@@ -6,10 +6,10 @@ import { RepeatCard } from './RepeatCard';
 import { useEventForm } from './useEventForm';
 import { prepareEditor } from '../../../database/calendar/events';
 import { moveStart, switchAllDay } from '../../../domain/calendar/eventValues';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Page } from '../../../ui/Page';
 import { DateTimeRow } from '../../../ui/pickers/DateTimeRow';
+import { SaveButton } from '../../../ui/SaveButton';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { FormTextField } from '../../../ui/TextField';
 import { useDatabaseQuery } from '../../runtime/queries';
@@ -23,10 +23,7 @@ function EventForm({ source, ...pageProps }) {
   const { control, values, errors, updateValues, submitForm, isSaving } = useEventForm(source);
   const { start, end, isAllDay } = values;
   return (
-    <Page
-      {...pageProps}
-      actions={<Button isCompact label={t('general:save')} isBusy={isSaving} onPress={submitForm} />}
-    >
+    <Page {...pageProps} actions={<SaveButton isSaving={isSaving} onPress={submitForm} />}>
       <FormTextField
         control={control}
         name="title"
