@@ -1,5 +1,6 @@
 """A private certificate authority and the TLS certificate that the local servers present."""
 
+import hashlib
 import ssl
 from dataclasses import dataclass
 from pathlib import Path
@@ -28,6 +29,9 @@ class Certificates:
     @property
     def key_path(self) -> Path:
         return self.directory / "key.pem"
+
+    def compute_fingerprint(self) -> str:
+        return hashlib.sha256(ssl.PEM_cert_to_DER_cert(self.certificate_path.read_text())).hexdigest()
 
     def create_server_context(self) -> ssl.SSLContext:
         context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)

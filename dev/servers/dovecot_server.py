@@ -54,14 +54,14 @@ class DovecotServer(ImapServer):
 
     def _accepts_login(self, email: str) -> bool:
         try:
-            with self.connect(email):
+            with self.connect_client(email):
                 return True
         except LoginError:
             return False
 
     def _recreate_mailbox(self, email: str, mailbox: str) -> None:
         shutil.rmtree(self.get_maildir(email, mailbox))
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             create_missing_mailboxes(client, [mailbox])
 
 

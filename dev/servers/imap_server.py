@@ -47,11 +47,11 @@ class ImapServer(ABC):
 
     def add_user(self, email: str, password: str, mailboxes: Iterable[str] = DEFAULT_MAILBOXES) -> None:
         self.set_password(email, password)
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             create_missing_mailboxes(client, mailboxes)
 
     @contextmanager
-    def connect(self, email: str) -> Iterator[IMAPClient]:
+    def connect_client(self, email: str) -> Iterator[IMAPClient]:
         """Yield a client that is logged in as `email`."""
         with IMAPClient(LOOPBACK_HOST, self.tls_port, ssl_context=self._client_context) as client:
             client.normalise_times = False
@@ -60,7 +60,7 @@ class ImapServer(ABC):
             client.plain_login(email, self.passwords[email])
             yield client
 
-    def deliver(
+    def deliver_message(
         self,
         email: str,
         raw: bytes,
@@ -72,7 +72,7 @@ class ImapServer(ABC):
 
     def deliver_all(self, email: str, deliveries: Sequence[Delivery]) -> None:
         """Append `deliveries` in order, and create the mailboxes that they name."""
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             create_missing_mailboxes(client, {delivery.mailbox for delivery in deliveries})
             for delivery in deliveries:
                 received_at = delivery.received_at or datetime.now(UTC)
@@ -80,7 +80,7 @@ class ImapServer(ABC):
 
     def list_messages(self, email: str, mailbox: str = "INBOX") -> list[StoredMessage]:
         r"""Return the messages of `mailbox` in UID order, without the session flag \Recent."""
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             client.select_folder(mailbox, readonly=True)
             responses = client.fetch(client.search(), ["FLAGS", "INTERNALDATE", "BODY.PEEK[]"])
         return [
@@ -96,13 +96,13 @@ class ImapServer(ABC):
     def change_flags(
         self, email: str, mailbox: str, uids: list[int], add: Sequence[str] = (), remove: Sequence[str] = ()
     ) -> None:
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             client.select_folder(mailbox)
             client.add_flags(uids, add)
             client.remove_flags(uids, remove)
 
     def move_messages(self, email: str, mailbox: str, uids: list[int], destination: str) -> None:
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             create_missing_mailboxes(client, [destination])
             client.select_folder(mailbox)
             client.copy(uids, destination)
@@ -110,7 +110,7 @@ class ImapServer(ABC):
 
     def expunge_messages(self, email: str, mailbox: str, uids: list[int]) -> None:
         r"""Delete `uids`, and like a client without UIDPLUS, every other message that has \Deleted."""
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             client.select_folder(mailbox)
             client.delete_messages(uids)
             client.expunge()

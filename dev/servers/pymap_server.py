@@ -26,11 +26,11 @@ class PymapServer(ImapServer):
         self._login = Login(create_config(certificates, offers_starttls=False))
         super().__init__(
             certificates,
-            tls_port=self._listen(certificates, tls_port, offers_starttls=False),
-            starttls_port=self._listen(certificates, starttls_port, offers_starttls=True),
+            tls_port=self._start_listener(certificates, tls_port, offers_starttls=False),
+            starttls_port=self._start_listener(certificates, starttls_port, offers_starttls=True),
         )
 
-    def _listen(self, certificates: Certificates, port: int, *, offers_starttls: bool) -> int:
+    def _start_listener(self, certificates: Certificates, port: int, *, offers_starttls: bool) -> int:
         config = create_config(certificates, offers_starttls=offers_starttls)
         callback = ProxyProtocolReader(config.proxy_protocol).get_callback(IMAPServer(self._login, config))
         ssl_context = None if offers_starttls else config.ssl_context
@@ -46,7 +46,7 @@ class PymapServer(ImapServer):
     def _recreate_mailbox(self, email: str, mailbox: str) -> None:
         # RFC 3501 section 6.3.5: INBOX cannot be deleted, but renaming it leaves an empty INBOX.
         temporary_name = uuid.uuid4().hex
-        with self.connect(email) as client:
+        with self.connect_client(email) as client:
             client.rename_folder(mailbox, temporary_name)
             client.delete_folder(temporary_name)
             create_missing_mailboxes(client, [mailbox])

@@ -91,9 +91,9 @@ class SmtpServer:
             if self.deliver_to_recipient:
                 self.deliver_to_recipient(recipient, message.raw)
             elif recipient in self.imap.passwords:
-                self.imap.deliver(recipient, message.raw)
+                self.imap.deliver_message(recipient, message.raw)
         if behavior.saves_sent_copy:
-            self.imap.deliver(message.user, message.raw, "Sent", [r"\Seen"])
+            self.imap.deliver_message(message.user, message.raw, "Sent", [r"\Seen"])
         self.accepted.append(message)
 
 

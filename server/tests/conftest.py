@@ -1,11 +1,11 @@
 import secrets
 
 import pytest
-from redis import Redis
 
 from dev.servers.certificates import create_certificates
 from dev.servers.databases import REDIS_URL, create_temporary_database
 from dev.servers.resolver import LocalResolver
+from dev.servers.stack.storage import create_redis_prefix
 from kithmail.app import create_app
 from kithmail.settings import Settings
 
@@ -20,11 +20,8 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def redis_prefix():
-    prefix = f"kithmail-test-{secrets.token_hex(8)}"
-    yield prefix
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"*{prefix}*", count=1000):
-            redis.delete(key)
+    with create_redis_prefix() as prefix:
+        yield prefix
 
 
 @pytest.fixture(scope="session")

@@ -64,5 +64,5 @@ def create_redis_prefix() -> Iterator[str]:
         yield prefix
     finally:
         with redis.Redis.from_url(REDIS_URL) as client:
-            for key in client.scan_iter(f"*{prefix}*"):
+            for key in client.scan_iter(f"*{prefix}*", count=1000):
                 client.delete(key)

@@ -35,7 +35,7 @@ class Endpoint:
         """Pass `create_client` a TLS socket, or a plain one and the function to call after STARTTLS."""
         host = normalize_host(self.settings.host)
 
-        def connect(context: ssl.SSLContext) -> Client:
+        def open_connection(context: ssl.SSLContext) -> Client:
             with ExitStack() as cleanup:
                 tcp_socket = cleanup.enter_context(
                     self.network.open_socket(host, self.settings.port, self.protocol)
@@ -53,7 +53,7 @@ class Endpoint:
             return client
 
         return self.network.connect_with_tls(
-            host, self.protocol, self.settings.certificate_fingerprint, connect
+            host, self.protocol, self.settings.certificate_fingerprint, open_connection
         )
 
     def build_plain_response(self) -> bytes:

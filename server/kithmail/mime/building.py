@@ -12,7 +12,7 @@ from email.policy import compat32
 from io import BytesIO
 from typing import IO
 
-from kithmail.errors import InvalidRequestError, TooLargeError
+from kithmail.errors import TooLargeError
 from kithmail.mime.attachments import GENERIC_TYPE, MEDIA_TYPE
 from kithmail.mime.content import TextPart
 from kithmail.mime.decoding import remove_unprintable
@@ -36,8 +36,6 @@ def build_message(
     message: OutgoingMessage, contents: list[IO[bytes]], *, include_bcc: bool, date: datetime | None = None
 ) -> bytes:
     """Return 7-bit bytes with CRLF line ends. `contents` has one seekable file per attachment."""
-    if len(contents) != len(message.attachments):
-        raise InvalidRequestError(f"Expected {len(message.attachments)} files, received {len(contents)}.")
     fields = build_header_fields(message, date or datetime.now(UTC), include_bcc=include_bcc)
     alternatives = _build_alternatives(message.html)
     # The generator copies a payload several times, so it gets a marker that is replaced afterwards.

@@ -50,23 +50,23 @@ def read_notices(subscription: PubSub, deadline: float) -> Iterator[ChangeNotice
 
 
 def relay_notices(
-    subscription: PubSub, claims: TokenClaims, authenticate: Callable[[], TokenClaims]
+    subscription: PubSub, claims: TokenClaims, authenticate_session: Callable[[], TokenClaims]
 ) -> Iterator[ChangeNotice]:
     with subscription:
         while True:
             deadline = min(claims.expires_at.timestamp(), time.time() + REAUTHENTICATION_INTERVAL_SECONDS)
             yield from read_notices(subscription, deadline)
-            authenticate()
+            authenticate_session()
 
 
 def watch_changes(token: str) -> Iterator[ChangeNotice]:
     """The iterator needs no application context. It raises `InvalidTokenError` when the session ends."""
     create_app_context = current_app.app_context
 
-    def authenticate() -> TokenClaims:
+    def authenticate_session() -> TokenClaims:
         with translate_outage(), create_app_context():
             return authenticate_token(token)
 
     # Subscribing first leaves no interval in which a revocation would be missed.
     subscription = subscribe_to_notices(decode_claims(token).user_id)
-    return relay_notices(subscription, authenticate(), authenticate)
+    return relay_notices(subscription, authenticate_session(), authenticate_session)

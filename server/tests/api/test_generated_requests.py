@@ -20,7 +20,7 @@ schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json", confi
 @pytest.fixture
 def account(offline_app):
     account = create_signed_in_user(offline_app)
-    account.deliver(build_raw_message())
+    account.deliver_message(build_raw_message())
     return account
 
 

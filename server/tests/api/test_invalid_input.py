@@ -1,5 +1,6 @@
 import pytest
 
+from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES
 from tests.contract.mail.factories import build_outgoing_message
 from tests.vendor_server.fixtures import put_contact
 
@@ -11,10 +12,10 @@ REQUESTS = {
         "/collections/objects", collectionId="tasks", names=[text]
     ),
     "object text": put_contact,
-    "html": lambda account, text: account.send(
+    "html": lambda account, text: account.send_message(
         build_outgoing_message(account.email, account.email, html=text)
     ),
-    "nested field": lambda account, text: account.send(
+    "nested field": lambda account, text: account.send_message(
         build_outgoing_message(account.email, to=[{"name": text, "email": account.email}])
     ),
     "field name": lambda account, text: account.request("POST", "/mailboxes", json={text: 1}),
@@ -60,3 +61,12 @@ def test_form_field_with_too_many_values_is_refused(account):
 
 def test_commas_in_text_do_not_count_as_values(account):
     assert put_contact(account, 'Mara ",' * 60_000).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("file_sizes", "expected_code"), [([], "invalid_request"), ([MAX_ATTACHMENT_BYTES + 1], "too_large")]
+)
+def test_missing_or_oversized_attachment_is_refused(account, file_sizes, expected_code):
+    message = build_outgoing_message(account.email, attachments=[{"filename": "a.png", "mime": "image/png"}])
+
+    assert account.post_draft(message, map(bytes, file_sizes)).json["code"] == expected_code

@@ -113,6 +113,8 @@ def test_only_accepted_external_recipients_count_toward_the_sending_limit(
     account = create_signed_in_user(create_limited_app(**relay.get_settings()))
     emails = [account.email, "anna@elsewhere.example", "ben@elsewhere.example"]
 
-    responses = [account.send(build_outgoing_message(account.email, *emails[:count])) for count in (3, 3, 2)]
+    responses = [
+        account.send_message(build_outgoing_message(account.email, *emails[:count])) for count in (3, 3, 2)
+    ]
 
     assert [response.status_code for response in responses] == [200, 429, 200]

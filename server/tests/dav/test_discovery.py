@@ -147,14 +147,14 @@ def test_sends_credentials_to_an_untrusted_server_only_after_pinning(
 
 
 def test_lists_the_collections_of_each_readable_home_set(network, serve_https):
-    def respond(request):
+    def build_response(request):
         if request.path == "/withdrawn/":
             return Response(status=403)
         if request.path in ("/own/", "/shared/"):
             return build_multistatus(build_resource("work/", "<resourcetype><C:calendar/></resourcetype>"))
         return build_home_set_response("/own/", "/withdrawn/", "/shared/")
 
-    serve_https(respond)
+    serve_https(build_response)
     login = verify_dav_login(network, DavLogin("caldav", "test.example", USERNAME, None), PASSWORD)
 
     collections = DavCollectionStore(network, login, PASSWORD).list_collections()

@@ -29,7 +29,7 @@ def smtp_server(certificates, imap_server):
 def create_mail_login(imap_server, smtp_server):
     """Return a function that adds a user and returns the request body of POST /gateway/session."""
 
-    def create(password=PASSWORD, mailboxes=DEFAULT_MAILBOXES, imap=None, smtp=None):
+    def create_login(password=PASSWORD, mailboxes=DEFAULT_MAILBOXES, imap=None, smtp=None):
         email = f"{uuid.uuid4().hex}@test.example"
         imap_server.add_user(email, password, mailboxes)
         defaults = {"host": "localhost", "security": "ssl", "username": email, "certificateFingerprint": None}
@@ -41,17 +41,17 @@ def create_mail_login(imap_server, smtp_server):
         }
         return {"password": password, "mail": mail, "dav": None}
 
-    return create
+    return create_login
 
 
 @pytest.fixture
 def create_gateway_account(app, client, imap_server, create_mail_login):
-    def create(**options):
+    def create_account(**options):
         login = create_mail_login(**options)
         login["mail"]["shouldTestSmtp"] = False
         email = login["mail"]["email"]
         token = read_json(client.post("/gateway/session", json=login))["token"]
-        return MailAccount(client, email, token, partial(imap_server.deliver, email))
+        return MailAccount(client, email, token, partial(imap_server.deliver_message, email))
 
-    yield create
+    yield create_account
     app.extensions["gateway"].pool.close_idle_connections(0)

@@ -25,12 +25,12 @@ def gmail_account(create_gateway_account, imap_proxy, proxy_settings):
 def test_reports_the_changes_of_another_client(account, imap_server):
     uids = account.add_messages(*build_raw_messages(*"ABC"))
     modseq = account.get_mailbox()["highestModseq"]
-    with imap_server.connect(account.email) as other_client:
+    with imap_server.connect_client(account.email) as other_client:
         other_client.select_folder("INBOX")
         other_client.add_flags(uids[0], [r"\Seen"])
         other_client.delete_messages(uids[1])
         other_client.expunge()
-    account.deliver(build_raw_message("D"))
+    account.deliver_message(build_raw_message("D"))
 
     changes = account.fetch_changes(modseq)
 
@@ -71,7 +71,7 @@ def test_untagged_error_replaces_the_connection_unless_it_is_an_alert(
 
 def test_pages_skip_messages_that_are_flagged_as_deleted(account):
     for subject in "ABcdEfghI":
-        account.deliver(build_raw_message(subject), flags=[r"\Deleted"] if subject.islower() else [])
+        account.deliver_message(build_raw_message(subject), flags=[r"\Deleted"] if subject.islower() else [])
 
     first_page = account.fetch_page(limit=2)
     second_page = account.fetch_page(max_uid=first_page["nextMaxUid"], limit=2)
@@ -103,10 +103,10 @@ def test_move_keeps_a_message_that_another_client_flagged_as_deleted(
     imap_proxy.replacements[f" ({hidden_capabilities})"] = ""
     account = create_gateway_account(**proxy_settings)
     flagged_raw = build_raw_message("Flagged")
-    account.deliver(flagged_raw, flags=[r"\Deleted"])
+    account.deliver_message(flagged_raw, flags=[r"\Deleted"])
     [uid] = account.add_messages(build_raw_message("Moved"))
 
-    result = account.move([uid], "archive")
+    result = account.move_messages([uid], "archive")
 
     assert result["movedMessages"] == [
         {"sourceUid": uid, "destinationUid": account.list_summaries("archive")[0]["uid"]}
@@ -123,14 +123,14 @@ def test_repeated_move_without_the_move_extension_makes_one_copy(
     imap_proxy.disconnect_once("UID STORE")
     account.post_to_mailbox("move", uids=uids, destination="Archive")
 
-    account.move(uids, "archive")
+    account.move_messages(uids, "archive")
 
     assert (account.list_subjects(), account.list_subjects("archive")) == ([], ["Moved"])
 
 
 def test_expunge_keeps_a_message_that_another_client_flagged_as_deleted(account, imap_server):
     flagged_raw = build_raw_message("Flagged")
-    account.deliver(flagged_raw, flags=[r"\Deleted"])
+    account.deliver_message(flagged_raw, flags=[r"\Deleted"])
 
     account.post_to_mailbox("expunge", uids=account.add_messages(build_raw_message()))
 
@@ -169,7 +169,7 @@ def test_read_only_mailbox_refuses_a_flag_update(account, imap_proxy):
 
 @pytest.mark.parametrize("name", ["Счета/Büro & Co", '2024 "best"', "2024", "NIL"])
 def test_lists_and_selects_a_mailbox_with_an_unusual_name(account, name):
-    account.deliver(build_raw_message(), name)
+    account.deliver_message(build_raw_message(), name)
 
     [mailbox] = [mailbox for mailbox in account.list_mailboxes() if mailbox["name"] == name]
 
@@ -213,7 +213,7 @@ def test_gmail_lists_all_mail_as_the_archive_and_no_virtual_mailbox(gmail_accoun
 
 
 def test_gmail_keeps_the_all_mail_copy_of_a_restored_message(gmail_account):
-    [moved] = gmail_account.move(gmail_account.add_messages(build_raw_message("A")), "archive")[
+    [moved] = gmail_account.move_messages(gmail_account.add_messages(build_raw_message("A")), "archive")[
         "movedMessages"
     ]
     assert gmail_account.list_subjects() == []

@@ -1,8 +1,5 @@
 """The local servers under the host names of a known provider."""
 
-import hashlib
-import ssl
-
 import pytest
 
 from dev.servers.ports import LOOPBACK_HOST
@@ -23,8 +20,7 @@ def loopback_client(settings):
 
 @pytest.fixture
 def gmail_login(create_mail_login, certificates):
-    der_certificate = ssl.PEM_cert_to_DER_cert(certificates.certificate_path.read_text())
-    pin = {"certificateFingerprint": hashlib.sha256(der_certificate).hexdigest()}
+    pin = {"certificateFingerprint": certificates.compute_fingerprint()}
     return create_mail_login(imap={"host": "imap.gmail.com", **pin}, smtp={"host": "smtp.gmail.com", **pin})
 
 
@@ -42,8 +38,8 @@ def test_leaves_the_sent_copy_to_gmail_only_for_a_gmail_mailbox(
 ):
     gmail_login["mail"]["imap"]["host"] = imap_host
     token = read_json(loopback_client.post("/gateway/session", json=gmail_login))["token"]
-    account = MailAccount(loopback_client, gmail_login["mail"]["email"], token, deliver=None)
+    account = MailAccount(loopback_client, gmail_login["mail"]["email"], token, deliver_message=None)
 
-    result = read_json(account.send(build_outgoing_message(account.email, "mara@home.example")))
+    result = read_json(account.send_message(build_outgoing_message(account.email, "mara@home.example")))
 
     assert (result["isSentCopySaved"], account.list_subjects("sent")) == (True, expected_subjects)

@@ -85,7 +85,7 @@ def test_unreadable_message_does_not_fail_the_other_bodies(account, imap_proxy):
 def test_downloads_the_attachment_of_a_forwarded_message(account):
     [uid] = account.add_messages(build_forward())
 
-    assert account.download("attachment", uid=uid, partId="2.2").data == LARGE_CONTENT
+    assert account.download_content("attachment", uid=uid, partId="2.2").data == LARGE_CONTENT
 
 
 def test_text_above_the_limit_gets_a_placeholder_without_a_download(account, imap_proxy, monkeypatch):
@@ -100,7 +100,7 @@ def test_attachment_is_fetched_in_chunks(account, imap_proxy, monkeypatch):
     monkeypatch.setattr(downloads, "CHUNK_BYTES", 100_001)
     [uid] = account.add_messages(build_raw_message(attachments=[("plan.bin", LARGE_CONTENT)]))
 
-    assert account.download("attachment", uid=uid, partId="2").data == LARGE_CONTENT
+    assert account.download_content("attachment", uid=uid, partId="2").data == LARGE_CONTENT
     assert imap_proxy.count_commands(r"BODY\.PEEK\[2\]<") == 5
 
 

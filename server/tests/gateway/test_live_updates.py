@@ -58,7 +58,7 @@ def test_reports_new_mail_after_the_initial_event(api_server, account):
     with connect_socket(api_server, {"token": account.token}) as receive_event:
         assert receive_event() == MAIL_EVENT
 
-        account.deliver(build_raw_message())
+        account.deliver_message(build_raw_message())
 
         assert receive_event() == MAIL_EVENT
 

@@ -33,7 +33,7 @@ def test_repeated_listing_selects_a_large_inbox_and_stays_current(account, imap_
     message_counts = []
 
     for _ in range(3):
-        account.deliver(build_raw_message())
+        account.deliver_message(build_raw_message())
         message_counts.append(sum(mailbox["messageCount"] for mailbox in account.list_mailboxes()))
 
     assert (message_counts, imap_proxy.count_commands(" SELECT ")) == ([1, 2, 3], 1)

@@ -59,8 +59,8 @@ def test_imap_response_has_a_line_limit(client, create_mail_login, imap_proxy, p
 
 
 def test_oversized_header_does_not_fail_the_page_of_summaries(account, monkeypatch):
-    account.deliver(b"Subject: Huge\r\n" + b"Cc: mara@home.example\r\n" * 2000 + b"\r\nText\r\n")
-    account.deliver(build_raw_message("Small"))
+    account.deliver_message(b"Subject: Huge\r\n" + b"Cc: mara@home.example\r\n" * 2000 + b"\r\nText\r\n")
+    account.deliver_message(build_raw_message("Small"))
     monkeypatch.setattr(transport, "MAX_LITERAL_BYTES", 30_000)
 
     assert account.list_subjects() == ["Huge", "Small"]

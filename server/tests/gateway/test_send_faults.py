@@ -21,8 +21,8 @@ def send(account, app):
     message = build_outgoing_message(account.email, "mara@home.example")
 
     def send_message(**fields):
-        sender = MailAccount(app.test_client(), account.email, account.token, account.deliver)
-        return sender.send(message | fields, idempotency_key="key").json
+        sender = MailAccount(app.test_client(), account.email, account.token, account.deliver_message)
+        return sender.send_message(message | fields, idempotency_key="key").json
 
     return send_message
 
@@ -164,7 +164,7 @@ def test_deletes_a_copy_that_the_provider_saves_late(
     send, account, smtp_server, scheduled_calls, count_copies
 ):
     send()
-    account.deliver(smtp_server.accepted[-1].raw, "Sent")
+    account.deliver_message(smtp_server.accepted[-1].raw, "Sent")
 
     scheduled_calls[0]()
 

@@ -30,6 +30,6 @@ def test_polls_a_server_without_idle(app, create_gateway_account, imap_proxy, pr
     notices = app.extensions["gateway"].watch_changes(account.token)
     next(notices)
 
-    account.deliver(build_raw_message())
+    account.deliver_message(build_raw_message())
 
     assert (next(notices), imap_proxy.count_commands(" IDLE")) == (watcher.MAIL_NOTICE, 0)

@@ -45,7 +45,7 @@ def fill_database(app):
         f"From: ada@studio.example\r\nContent-Type: text/plain; charset=utf-8\r\n\r\n{FIXTURE_TEXT}".encode()
     )
     archived_uid, flagged_uid = account.add_messages(raw, raw)
-    account.move([archived_uid], "archive")
+    account.move_messages([archived_uid], "archive")
     account.set_flag([flagged_uid], "flagged")
     put_contact(account)
     run_in_app(app, add_sending_rows)

@@ -120,11 +120,6 @@ def test_calendar_reply_is_alternative_of_body():
     assert calendar.get_content() == "METHOD:REPLY\r\n"
 
 
-def test_refuses_missing_attachment_content():
-    with pytest.raises(InvalidRequestError, match="Expected 1 files, received 0"):
-        build_raw(attachments=[OutgoingAttachment("plan.pdf", "application/pdf")])
-
-
 def test_holds_one_copy_of_large_attachment():
     content = bytes(MAX_ATTACHMENT_BYTES)
     attachments = [OutgoingAttachment("video.mp4", "video/mp4")]

@@ -26,14 +26,14 @@ def resolver():
 
 @pytest.fixture
 def network(certificates, resolver):
-    def connect(address, timeout):
+    def open_connection(address, timeout):
         assert address in [(LOOPBACK_HOST, port) for port in resolver.port_map.values()]
         return socket.create_connection(address, timeout)
 
     settings = OutboundSettings(
         outbound_allowed_networks=[LOOPBACK_HOST], outbound_ca_file=certificates.ca_path
     )
-    return OutboundNetwork(settings, resolver, connect)
+    return OutboundNetwork(settings, resolver, open_connection)
 
 
 @pytest.fixture

@@ -1,5 +1,4 @@
 import hashlib
-import ssl
 from datetime import UTC, datetime
 
 import pytest
@@ -10,10 +9,6 @@ from kithmail.errors import CertificateInvalidError, TlsUnavailableError
 OTHER_FINGERPRINT = "0" * 64
 
 
-def compute_fingerprint(certificates):
-    return hashlib.sha256(ssl.PEM_cert_to_DER_cert(certificates.certificate_path.read_text())).hexdigest()
-
-
 def fetch_peer_fingerprint(network, host="test.example", fingerprint=None):
     with network.open_tls_socket(host, 443, "dav", fingerprint) as tls_socket:
         return hashlib.sha256(tls_socket.getpeercert(binary_form=True)).hexdigest()
@@ -22,13 +17,13 @@ def fetch_peer_fingerprint(network, host="test.example", fingerprint=None):
 @pytest.fixture
 def untrusted_fingerprint(serve_https, untrusted_certificates):
     serve_https(lambda request: Response(), certificates=untrusted_certificates)
-    return compute_fingerprint(untrusted_certificates)
+    return untrusted_certificates.compute_fingerprint()
 
 
 @pytest.fixture
 def trusted_fingerprint(serve_https, certificates):
     serve_https(lambda request: Response())
-    return compute_fingerprint(certificates)
+    return certificates.compute_fingerprint()
 
 
 def test_accepts_a_certificate_of_the_configured_authority(network, trusted_fingerprint):

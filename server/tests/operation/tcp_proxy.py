@@ -1,16 +1,11 @@
 """A loopback proxy that simulates an outage without touching the service behind it."""
 
 import asyncio
-from contextlib import closing, contextmanager, suppress
+from contextlib import contextmanager
 
 from dev.servers.event_loop import run_coroutine, run_event_loop, start_listener
 from dev.servers.ports import LOOPBACK_HOST
-
-
-async def copy_stream(reader, writer):
-    with closing(writer), suppress(ConnectionError):
-        while chunk := await reader.read(65536):
-            writer.write(chunk)
+from dev.servers.tls_proxy import copy_stream
 
 
 class TcpProxy:

@@ -13,10 +13,10 @@ from kithmail.cooperative import run_in_native_thread
 """
 BUSY_LOOP_SCRIPT = """
 other_request = gevent.spawn_later(0, print, "served")
-def compute():
+def run_busy_loop():
     while not other_request.dead:
         pass
-run_in_native_thread(compute)
+run_in_native_thread(run_busy_loop)
 """
 FAILURE_SCRIPT = """
 try:

@@ -78,7 +78,7 @@ def test_login_during_an_outage_is_a_transient_failure(client, account, proxy):
 
 def test_send_retried_after_a_postgresql_outage_delivers_once(postgresql_proxy, account, recipient):
     send = partial(
-        account.send, build_outgoing_message(account.email, recipient.email), idempotency_key="key"
+        account.send_message, build_outgoing_message(account.email, recipient.email), idempotency_key="key"
     )
 
     with postgresql_proxy.simulate_outage():
@@ -110,7 +110,7 @@ def test_lmtp_session_continues_after_deferred_data(app, postgresql_proxy, accou
 
 def test_mail_is_delivered_and_queued_during_a_redis_outage(app, redis_proxy, account, recipient):
     with redis_proxy.simulate_outage():
-        response = account.send(
+        response = account.send_message(
             build_outgoing_message(account.email, recipient.email, "anna@elsewhere.example")
         )
 
@@ -123,7 +123,7 @@ def test_watch_ends_after_a_redis_outage_because_notices_may_be_lost(app, redis_
     notices = run_in_app(app, watch_changes, account.token)
 
     with redis_proxy.simulate_outage():
-        account.deliver(build_raw_message())
+        account.deliver_message(build_raw_message())
 
     with pytest.raises(ServerUnreachableError):
         next(notices)

@@ -83,7 +83,7 @@ def test_message_of_a_killed_celery_worker_is_relayed_once(
         relay.data_reply = HANG
 
     with run_celery_worker(build_environment(settings, **changes)) as worker:
-        account.send(build_outgoing_message(account.email, "anna@elsewhere.example"))
+        account.send_message(build_outgoing_message(account.email, "anna@elsewhere.example"))
         assert relay.hang_started.wait(TIMEOUT_SECONDS)
         worker.kill()
     relay.recipient_replies, relay.data_reply = {}, "250 OK"

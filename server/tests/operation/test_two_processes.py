@@ -26,7 +26,7 @@ def test_message_sent_through_one_process_notifies_a_socket_of_the_other(
 
 def test_socket_receives_no_event_of_another_user(server, account, recipient):
     with server.connect_socket(account) as socket, server.connect_socket(recipient) as recipient_socket:
-        recipient.deliver(build_raw_message())
+        recipient.deliver_message(build_raw_message())
         recipient_socket.receive(TIMEOUT_SECONDS)
         put_contact(account)
 

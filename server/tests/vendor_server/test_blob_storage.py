@@ -47,12 +47,12 @@ def test_source_and_attachment_are_read_from_the_blob(account):
 
     [uid] = account.add_messages(raw)
 
-    assert account.download("source", uid=uid).data == raw
-    assert account.download("attachment", uid=uid, partId="2").data == bytes(range(256)) * 2000
+    assert account.download_content("source", uid=uid).data == raw
+    assert account.download_content("attachment", uid=uid, partId="2").data == bytes(range(256)) * 2000
 
 
 def test_cleanup_deletes_the_blobs_of_a_deleted_user(app, account, count_blobs):
-    account.deliver(build_raw_message())
+    account.deliver_message(build_raw_message())
     run_in_app(app, delete_user, account.email)
 
     run_later_cleanup(app)
@@ -62,7 +62,7 @@ def test_cleanup_deletes_the_blobs_of_a_deleted_user(app, account, count_blobs):
 
 @pytest.mark.parametrize("is_local", [True, False], ids=["delivered", "queued"])
 def test_cleanup_keeps_a_message_that_only_its_sender_deleted(app, account, recipient, count_blobs, is_local):
-    account.send(
+    account.send_message(
         build_outgoing_message(account.email, recipient.email if is_local else "anna@elsewhere.example")
     )
     account.post_to_mailbox("expunge", "sent", uids=[1])

@@ -78,7 +78,7 @@ def test_user_cannot_be_deleted_through_an_alias(run_command, account):
 
 
 def store_outdated_message(app, account):
-    account.deliver(build_raw_message(text="Lunch?"))
+    account.deliver_message(build_raw_message(text="Lunch?"))
     with app.app_context():
         db.session.execute(update(ContentRow).values(headers_json="{}", body_json="{}", search_text=""))
         db.session.commit()

@@ -19,7 +19,7 @@ def test_acknowledged_message_is_stored_byte_for_byte(lmtp, account):
 
     lmtp.sendmail(SENDER, account.email, raw)
 
-    assert account.download("source", uid=1).data == raw
+    assert account.download_content("source", uid=1).data == raw
 
 
 def test_unknown_recipient_is_refused_permanently(lmtp):

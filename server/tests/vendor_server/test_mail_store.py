@@ -9,8 +9,8 @@ def test_counters_equal_a_recount_after_changes(account):
     account.set_flag([1, 2, 3], "seen")
     account.set_flag([1, 2], "seen")
     account.set_flag([3, 4], "seen", False)
-    account.move([1, 4], "archive")
-    account.move([2], "inbox")
+    account.move_messages([1, 4], "archive")
+    account.move_messages([2], "inbox")
     account.post_to_mailbox("expunge", uids=[1, 5])
 
     for mailbox in account.list_mailboxes():
@@ -23,7 +23,9 @@ def test_counters_equal_a_recount_after_changes(account):
     [("STRASSE", 1), ("会議", 1), ("50%", 1), ("budget.xlsx", 1), ("lind 50", 1), ("5_%", 0), (" ", 0)],
 )
 def test_search_matches_literal_substrings_in_any_case(account, text, expected_count):
-    account.deliver(build_raw_message("Hauptstraße", "明日の会議です 50% off", [("Budget.xlsx", b"1")]))
+    account.deliver_message(
+        build_raw_message("Hauptstraße", "明日の会議です 50% off", [("Budget.xlsx", b"1")])
+    )
 
     assert len(account.post_to_mailbox("search", text=text, limit=10).json) == expected_count
 
@@ -32,7 +34,7 @@ def test_incremental_changes_list_the_uids_that_remain_after_moves_and_deletions
     account.add_messages(*build_raw_messages("1", "2", "3", "4", "5"))
     modseq = account.get_mailbox()["highestModseq"]
 
-    account.move([1, 3], "archive")
+    account.move_messages([1, 3], "archive")
     account.post_to_mailbox("expunge", uids=[5, 6])
     account.post_to_mailbox("move", "archive", uids=[1], destination="INBOX")
 

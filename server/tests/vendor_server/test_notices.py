@@ -10,11 +10,11 @@ from tests.contract.mail.factories import build_outgoing_message, build_raw_mess
 from tests.vendor_server.fixtures import put_contact, run_in_app, sign_in
 
 MAIL_CHANGES = {
-    "delivery": lambda account: account.deliver(build_raw_message()),
+    "delivery": lambda account: account.deliver_message(build_raw_message()),
     "flag": lambda account: account.set_flag([1], "seen"),
-    "move": lambda account: account.move([1], "archive"),
+    "move": lambda account: account.move_messages([1], "archive"),
     "expunge": lambda account: account.post_to_mailbox("expunge", uids=[1]),
-    "send": lambda account: account.send(build_outgoing_message(account.email, account.email)),
+    "send": lambda account: account.send_message(build_outgoing_message(account.email, account.email)),
     "draft": lambda account: account.save_draft(build_outgoing_message(account.email)),
 }
 REVOCATIONS = {
@@ -26,7 +26,7 @@ REVOCATIONS = {
 
 @pytest.mark.parametrize("change_name", MAIL_CHANGES)
 def test_mail_change_yields_a_notice(app, account, change_name):
-    account.deliver(build_raw_message())
+    account.deliver_message(build_raw_message())
     notices = run_in_app(app, watch_changes, account.token)
 
     MAIL_CHANGES[change_name](account)
@@ -56,7 +56,7 @@ def test_sign_out_of_another_device_keeps_the_watch(app, account):
     notices = run_in_app(app, watch_changes, account.token)
 
     sign_in(app, account.email).request("DELETE", "/session")
-    account.deliver(build_raw_message())
+    account.deliver_message(build_raw_message())
 
     assert next(notices) == ChangeNotice("mail")
 

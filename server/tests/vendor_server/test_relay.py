@@ -28,7 +28,7 @@ def run_due_attempts(app, account, **columns):
 
 
 def send_and_relay(app, account, *emails, **fields):
-    read_json(account.send(build_outgoing_message(account.email, *emails, **fields)))
+    read_json(account.send_message(build_outgoing_message(account.email, *emails, **fields)))
     run_due_attempts(app, account)
 
 
@@ -75,7 +75,7 @@ def test_deferred_data_is_retried(app, relay, account):
 
 
 def test_duplicate_task_does_not_shorten_the_retry_delay(app, relay, account):
-    account.send(build_outgoing_message(account.email, ANNA))
+    account.send_message(build_outgoing_message(account.email, ANNA))
     [outbound_id] = expire_retry_delays(app, account)
     run_in_app(app, queue.claim_attempt, outbound_id)
 
@@ -85,7 +85,7 @@ def test_duplicate_task_does_not_shorten_the_retry_delay(app, relay, account):
 
 
 def test_superseded_attempt_cannot_start_data(app, account):
-    account.send(build_outgoing_message(account.email, ANNA))
+    account.send_message(build_outgoing_message(account.email, ANNA))
     slow_attempt = run_in_app(app, queue.claim_attempt, *expire_retry_delays(app, account))
     run_in_app(app, queue.claim_attempt, *expire_retry_delays(app, account))
 

@@ -51,7 +51,7 @@ REQUESTS = {
     "expunge_messages": build_mailbox_request("expunge", uids=[1]),
     "download_attachment": build_download_request("attachment", partId="2"),
     "download_source": build_download_request("source"),
-    "send_message": lambda caller, _: caller.send(build_message(caller), idempotency_key=OUTGOING_ID),
+    "send_message": lambda caller, _: caller.send_message(build_message(caller), idempotency_key=OUTGOING_ID),
     "save_draft": lambda caller, _: caller.request(
         "POST", "/drafts", data=build_form(build_message(caller), ())
     ),
@@ -73,10 +73,10 @@ BLUEPRINTS_WITHOUT_USER_DATA = {"autoconfig", "gateway_sessions", "health", "uns
 @pytest.fixture
 def owner(app, create_vendor_account, account):
     owner = create_vendor_account()
-    owner.deliver(build_raw_message(SECRET, SECRET, [(SECRET, SECRET.encode())]))
+    owner.deliver_message(build_raw_message(SECRET, SECRET, [(SECRET, SECRET.encode())]))
     owner.save_draft(build_message(owner, SECRET))
     refused_recipients = {"cc": build_addresses(f"{SECRET}@kithmail.example")}
-    owner.send(build_message(owner, SECRET) | refused_recipients, idempotency_key=OUTGOING_ID)
+    owner.send_message(build_message(owner, SECRET) | refused_recipients, idempotency_key=OUTGOING_ID)
     put_contact(owner, SECRET)
     with app.app_context():
         # With different values, the UIDVALIDITY check would refuse the requests before they read anything.
@@ -119,7 +119,7 @@ def test_request_neither_reveals_nor_changes_the_data_of_another_user(owner, acc
 def test_metadata_is_independent_of_the_changes_of_another_user(owner, account, route_name):
     expected_response = REQUESTS[route_name](account, owner)
 
-    owner.deliver(build_raw_message())
+    owner.deliver_message(build_raw_message())
     put_contact(owner, name="second.vcf")
 
     assert REQUESTS[route_name](account, owner).json == expected_response.json

@@ -35,10 +35,8 @@ def combine_results(futures: list[Future[DiscoveredSettings | None]], deadline: 
     return combined
 
 
-def discover_settings(
-    network: OutboundNetwork, email: str, timeout: float = DISCOVERY_TIMEOUT_SECONDS
-) -> DiscoveredSettings:
-    deadline = time.monotonic() + timeout
+def discover_settings(network: OutboundNetwork, email: str) -> DiscoveredSettings:
+    deadline = time.monotonic() + DISCOVERY_TIMEOUT_SECONDS
     address = parse_address(email)
     if provider := PROVIDERS_BY_DOMAIN.get(address.domain):
         return provider.build_settings(address)

@@ -75,8 +75,8 @@ class ImapConnection:
             self.transport.send(b"Z LOGOUT\r\n")
         self.transport.shutdown()
 
-    def execute(self, command: str, *arguments: str | bytes, **options: Any) -> Responses:
-        responses = self.transport.execute(command, *arguments, **options)
+    def run_command(self, command: str, *arguments: str | bytes, **options: Any) -> Responses:
+        responses = self.transport.run_command(command, *arguments, **options)
         if self.selected:
             self._track_selection(self.selected, responses)
         return responses
@@ -94,7 +94,7 @@ class ImapConnection:
         """Bring the server's view of the selected mailbox, if there is one, up to date."""
         if self.transport.state != "SELECTED":
             return
-        responses = self.execute("NOOP", refusal_class=ConnectionLostError)
+        responses = self.run_command("NOOP", refusal_class=ConnectionLostError)
         # After a mailbox is replaced on disk, Dovecot sends an untagged NO and keeps reporting the old one.
         if "NO" in responses and not responses.keys() & {"ALERT", "OVERQUOTA"}:
             raise ConnectionLostError("The IMAP server lost the selected mailbox.", ERROR_DETAILS)
@@ -107,7 +107,7 @@ class ImapConnection:
             return self.selected
         # RFC 3501 section 6.3.1: a failed SELECT leaves no mailbox selected.
         self.selected, self.transport.state = None, "AUTH"
-        responses = self.execute("SELECT", encode_mailbox_name(name), refusal_class=NotFoundError)
+        responses = self.run_command("SELECT", encode_mailbox_name(name), refusal_class=NotFoundError)
         self.transport.state = "SELECTED"
         self.selected = SelectedMailbox(
             name,
@@ -131,7 +131,7 @@ class ImapConnection:
 
     def fetch_set(self, uid_set: str, items: str) -> dict[int, FetchItems]:
         """Return the data by UID. It can include the flags of other messages (RFC 3501 section 7.4.2)."""
-        return _parse_fetch(self.execute("UID", "FETCH", uid_set, f"({items})"))
+        return _parse_fetch(self.run_command("UID", "FETCH", uid_set, f"({items})"))
 
     def fetch_messages(self, uids: Collection[int], items: str) -> dict[int, FetchItems]:
         """Return `items` and RFC822.SIZE for each of `uids` that exists."""
@@ -148,15 +148,15 @@ class ImapConnection:
         return fetched[uid]
 
     def search_uids(self, *criteria: str | bytes, literal: bytes | None = None) -> list[int]:
-        return _parse_search(self.execute("UID", "SEARCH", *criteria, literal=literal))
+        return _parse_search(self.run_command("UID", "SEARCH", *criteria, literal=literal))
 
     def search_sequence_numbers(self, criteria: str) -> list[int]:
-        return _parse_search(self.execute("SEARCH", criteria))
+        return _parse_search(self.run_command("SEARCH", criteria))
 
     def search_uid_ranges(self, selected: SelectedMailbox, criteria: str) -> list[UidRange]:
         """Search a whole mailbox of any size."""
         if "ESEARCH" in self.capabilities:
-            responses = self.execute("UID", "SEARCH", "RETURN (ALL)", criteria)
+            responses = self.run_command("UID", "SEARCH", "RETURN (ALL)", criteria)
             fields = parse_lines(parse_response, responses.get("ESEARCH", []))
             ranges = parse_uid_set(fields[fields.index(b"ALL") + 1]) if b"ALL" in fields else []
             return sorted(ranges, key=lambda item: item.first)
@@ -176,7 +176,7 @@ class ImapConnection:
         last_uid = None
         while (last_number := min(last_number, selected.message_count)) > 0:
             first_number = max(last_number - size + 1, 1)
-            fetched = _parse_fetch(self.execute("FETCH", f"{first_number},{last_number}", "(UID)"))
+            fetched = _parse_fetch(self.run_command("FETCH", f"{first_number},{last_number}", "(UID)"))
             uids = {items[b"SEQ"]: uid for uid, items in fetched.items()}
             if not {first_number, last_number} <= uids.keys():
                 raise ServerUnreachableError(f"{selected.name!r} changed during the request.", ERROR_DETAILS)

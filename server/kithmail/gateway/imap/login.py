@@ -23,11 +23,11 @@ def open_imap_connection(endpoint: Endpoint) -> ImapConnection:
         cleanup.callback(transport.shutdown)
         transport.sock.settimeout(COMMAND_TIMEOUT_SECONDS)
         with limit_duration(transport.sock, COMMAND_TIMEOUT_SECONDS):
-            capabilities = _read_capabilities(transport, _authenticate(transport, endpoint, capabilities))
+            capabilities = _read_capabilities(transport, _send_credentials(transport, endpoint, capabilities))
             if "ID" in capabilities:
                 # NetEase refuses SELECT until the client has sent ID (RFC 2971).
                 with suppress(OperationRefusedError):
-                    transport.execute("ID", '("name" "Kithmail")')
+                    transport.run_command("ID", '("name" "Kithmail")')
         cleanup.pop_all()
     return ImapConnection(transport, capabilities)
 
@@ -41,17 +41,19 @@ def _create_transport(
     # RFC 9051 section 7.1.4: STARTTLS is not possible after a PREAUTH greeting.
     if "STARTTLS" not in transport.capabilities or transport.state != "NONAUTH":
         raise TlsUnavailableError("The IMAP server does not offer STARTTLS.", ERROR_DETAILS)
-    transport.execute("STARTTLS", refusal_class=TlsUnavailableError)
+    transport.run_command("STARTTLS", refusal_class=TlsUnavailableError)
     transport.attach_socket(upgrade_to_tls())
     # RFC 3501 section 6.2.1: the capabilities that were received in plaintext must be discarded.
     return transport, _read_capabilities(transport, {})
 
 
-def _authenticate(transport: ImapTransport, endpoint: Endpoint, capabilities: frozenset[str]) -> Responses:
+def _send_credentials(
+    transport: ImapTransport, endpoint: Endpoint, capabilities: frozenset[str]
+) -> Responses:
     responses: Responses = {}
     if {"AUTH=PLAIN", "SASL-IR"} <= capabilities:
         response = base64.b64encode(endpoint.build_plain_response())
-        responses = transport.execute("AUTHENTICATE", "PLAIN", response, refusal_class=WrongPasswordError)
+        responses = transport.run_command("AUTHENTICATE", "PLAIN", response, refusal_class=WrongPasswordError)
     elif "AUTH=PLAIN" in capabilities:
         with translate_errors(WrongPasswordError):
             transport.authenticate("PLAIN", lambda _challenge: endpoint.build_plain_response())
@@ -60,12 +62,14 @@ def _authenticate(transport: ImapTransport, endpoint: Endpoint, capabilities: fr
     else:
         username = quote_string(endpoint.settings.username.encode())
         password = endpoint.password.encode()
-        responses = transport.execute("LOGIN", username, literal=password, refusal_class=WrongPasswordError)
+        responses = transport.run_command(
+            "LOGIN", username, literal=password, refusal_class=WrongPasswordError
+        )
     transport.state = "AUTH"
     return responses
 
 
 def _read_capabilities(transport: ImapTransport, responses: Responses) -> frozenset[str]:
     if "CAPABILITY" not in responses:
-        responses = transport.execute("CAPABILITY")
+        responses = transport.run_command("CAPABILITY")
     return frozenset(responses.get("CAPABILITY", [b""])[-1].decode().upper().split())

@@ -26,7 +26,7 @@ def list_mailboxes(connection: ImapConnection) -> list[Mailbox]:
         connection.select_mailbox("INBOX")
     else:
         connection.poll_selection()
-    responses = connection.execute("LIST", '""', '"*"', *_get_list_options(connection))
+    responses = connection.run_command("LIST", '""', '"*"', *_get_list_options(connection))
     entries = _parse_entries(connection, responses)
     statuses = _parse_statuses(responses)
     roles = assign_roles(entries)
@@ -44,7 +44,7 @@ def list_mailboxes(connection: ImapConnection) -> list[Mailbox]:
 
 
 def fetch_status(connection: ImapConnection, name: str) -> Status:
-    responses = connection.execute(
+    responses = connection.run_command(
         "STATUS", encode_mailbox_name(name), _get_status_items(connection), refusal_class=NotFoundError
     )
     statuses = list(_parse_statuses(responses).values())
@@ -59,7 +59,7 @@ def fetch_status(connection: ImapConnection, name: str) -> Status:
 
 
 def find_entry(connection: ImapConnection, role: MailboxRole) -> ListEntry | None:
-    entries = _parse_entries(connection, connection.execute("LIST", '""', '"*"'))
+    entries = _parse_entries(connection, connection.run_command("LIST", '""', '"*"'))
     roles = assign_roles(entries)
     return next((entry for entry in entries if roles.get(entry.name) == role), None)
 
@@ -72,9 +72,9 @@ def ensure_entry(connection: ImapConnection, role: MailboxRole) -> ListEntry:
     name = encode_mailbox_name(_fetch_personal_prefix(connection) + ROLE_NAMES[role][0])
     refusal = OperationRefusedError(f"The IMAP server does not list the new {role} mailbox.")
     try:
-        connection.execute("CREATE", name)
+        connection.run_command("CREATE", name)
         # Many clients show only subscribed mailboxes.
-        connection.execute("SUBSCRIBE", name)
+        connection.run_command("SUBSCRIBE", name)
     except OperationRefusedError as error:
         # A concurrent request may have created it.
         refusal = error
@@ -92,7 +92,7 @@ def ensure_mailbox(connection: ImapConnection, role: MailboxRole) -> Mailbox:
 def _fetch_personal_prefix(connection: ImapConnection) -> str:
     if "NAMESPACE" not in connection.capabilities:
         return ""
-    personal_namespaces = parse_response(connection.execute("NAMESPACE")["NAMESPACE"])[0]
+    personal_namespaces = parse_response(connection.run_command("NAMESPACE")["NAMESPACE"])[0]
     return decode_mailbox_name(personal_namespaces[0][0]) if personal_namespaces else ""
 
 

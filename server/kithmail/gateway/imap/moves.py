@@ -77,7 +77,7 @@ def _transfer_messages(
     connection.is_operation_repeatable = False
     moved_messages: list[MovedMessage] = []
     for batch in split_uids(uids):
-        responses = connection.execute(
+        responses = connection.run_command(
             "UID", command, format_uid_set(batch), encode_mailbox_name(request.destination)
         )
         if command == "COPY" and not keeps_originals:

@@ -130,7 +130,7 @@ class ImapTransport(imaplib.IMAP4):
         with suppress(OSError), self.sock:
             self._reader.close()
 
-    def execute(
+    def run_command(
         self,
         command: str,
         *arguments: str | bytes,

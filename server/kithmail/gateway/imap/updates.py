@@ -32,7 +32,7 @@ def set_flags(connection: ImapConnection, update: FlagUpdate) -> None:
     select_writable_mailbox(connection, update)
     action = "+FLAGS.SILENT" if update.value else "-FLAGS.SILENT"
     for uid_set in map(format_uid_set, split_uids(update.uids)):
-        connection.execute("UID", "STORE", uid_set, action, f"({SYSTEM_FLAGS[update.flag]})")
+        connection.run_command("UID", "STORE", uid_set, action, f"({SYSTEM_FLAGS[update.flag]})")
 
 
 def expunge_messages(connection: ImapConnection, selection: MessageSelection) -> None:
@@ -42,15 +42,15 @@ def expunge_messages(connection: ImapConnection, selection: MessageSelection) ->
 
 def delete_uids(connection: ImapConnection, uids: Collection[int]) -> None:
     for uid_set in map(format_uid_set, split_uids(uids)):
-        connection.execute("UID", "STORE", uid_set, "+FLAGS.SILENT", r"(\Deleted)")
+        connection.run_command("UID", "STORE", uid_set, "+FLAGS.SILENT", r"(\Deleted)")
         # RFC 4315 section 2.1: a plain EXPUNGE would also destroy messages that another client flagged.
         if "UIDPLUS" in connection.capabilities:
-            connection.execute("UID", "EXPUNGE", uid_set)
+            connection.run_command("UID", "EXPUNGE", uid_set)
 
 
 def append_message(connection: ImapConnection, mailbox: str, flags: str, message: SpooledMessage) -> None:
     connection.is_operation_repeatable = False
-    connection.execute("APPEND", encode_mailbox_name(mailbox), f"({flags})", literal=message)
+    connection.run_command("APPEND", encode_mailbox_name(mailbox), f"({flags})", literal=message)
 
 
 def save_draft(connection: ImapConnection, message_id: str, message: SpooledMessage) -> SavedDraft:

@@ -28,7 +28,7 @@ def watch_mail(endpoint: Endpoint, expires_at: datetime) -> Iterator[ChangeNotic
         if "NOTIFY" in connection.capabilities:
             # RFC 5465 extends the notifications to the other mailboxes.
             with suppress(OperationRefusedError):
-                connection.execute("NOTIFY", f"SET (selected {NOTIFY_EVENTS}) (personal {NOTIFY_EVENTS})")
+                connection.run_command("NOTIFY", f"SET (selected {NOTIFY_EVENTS}) (personal {NOTIFY_EVENTS})")
         watch = _watch_with_idle if "IDLE" in connection.capabilities else _watch_with_polling
         yield from watch(connection, deadline)
 
@@ -50,5 +50,5 @@ def _watch_with_polling(connection: ImapConnection, deadline: float) -> Iterator
     yield MAIL_NOTICE
     while (remaining_seconds := deadline - time.monotonic()) > 0:
         time.sleep(min(remaining_seconds, POLL_INTERVAL_SECONDS))
-        if CHANGE_RESPONSES.intersection(connection.execute("NOOP")):
+        if CHANGE_RESPONSES.intersection(connection.run_command("NOOP")):
             yield MAIL_NOTICE

@@ -68,25 +68,25 @@ class OutboundNetwork:
     ) -> ssl.SSLSocket:
         """Connect with implicit TLS."""
 
-        def connect(context: ssl.SSLContext) -> ssl.SSLSocket:
+        def open_connection(context: ssl.SSLContext) -> ssl.SSLSocket:
             with (
                 self.open_socket(host, port, protocol, timeout) as tcp_socket,
                 limit_duration(tcp_socket, timeout),
             ):
                 return context.wrap_socket(tcp_socket, server_hostname=normalize_host(host))
 
-        return self.connect_with_tls(host, protocol, fingerprint, connect)
+        return self.connect_with_tls(host, protocol, fingerprint, open_connection)
 
     def connect_with_tls(
         self,
         host: str,
         protocol: OutboundProtocol,
         fingerprint: str | None,
-        connect: Callable[[ssl.SSLContext], Connection],
+        open_connection: Callable[[ssl.SSLContext], Connection],
     ) -> Connection:
-        """Return the result of `connect` for a certificate that is valid or has the pinned `fingerprint`.
+        """Return a connection whose certificate is valid or has the pinned `fingerprint`.
 
-        `connect` opens a new connection and completes the handshake with the given context. It can be
+        `open_connection` also completes the handshake, with the given context. It can be
         called again, because the `ssl` module does not expose a certificate that fails verification.
         """
         details = {"protocol": protocol, "host": host}
@@ -94,11 +94,11 @@ class OutboundNetwork:
             if fingerprint:
                 # A pinned certificate is often replaced by a valid one, which needs no new consent.
                 with suppress(CertificateInvalidError):
-                    return connect(create_pinned_context(protocol, fingerprint))
+                    return open_connection(create_pinned_context(protocol, fingerprint))
             try:
-                return connect(self._verifying_context)
+                return open_connection(self._verifying_context)
             except ssl.SSLCertVerificationError:
-                return connect(create_pinned_context(protocol, fingerprint))
+                return open_connection(create_pinned_context(protocol, fingerprint))
         except OSError as error:
             if isinstance(error, ssl.SSLError) and error.errno == ssl.SSL_ERROR_SSL:
                 raise TlsUnavailableError(f"The TLS handshake with {host} failed.", details) from error

@@ -32,7 +32,7 @@ def open_smtp_connection(endpoint: Endpoint) -> Iterator[SmtpClient]:
             with limit_duration(client.connected_socket, OPERATION_TIMEOUT_SECONDS):
                 # A token can name an SMTP login that was never tested, so sending counts failures too.
                 with limit_failed_logins(account_key):
-                    _authenticate(client, endpoint)
+                    _send_credentials(client, endpoint)
                 yield client
         except OSError as error:
             raise ServerUnreachableError(f"The SMTP connection failed: {error}", ERROR_DETAILS) from error
@@ -55,7 +55,7 @@ def _create_client(connected_socket: socket.socket, upgrade_to_tls: TlsUpgrade |
     return client
 
 
-def _authenticate(client: SmtpClient, endpoint: Endpoint) -> None:
+def _send_credentials(client: SmtpClient, endpoint: Endpoint) -> None:
     # `SMTP.login` cannot encode a non-ASCII password, and repeats a wrong one with each mechanism.
     mechanisms = client.esmtp_features.get("auth", "").upper().split()
     if "PLAIN" in mechanisms:

@@ -15,13 +15,13 @@ def expand_ranges(ranges):
 
 
 class MailAccount:
-    """Calls the HTTP API as one signed-in user. `deliver(raw)` returns once `raw` is in the user's Inbox."""
+    """Calls the API as one signed-in user. `deliver_message(raw)` returns once `raw` is in the Inbox."""
 
-    def __init__(self, client, email, token, deliver):
+    def __init__(self, client, email, token, deliver_message):
         self.client = client
         self.email = email
         self.token = token
-        self.deliver = deliver
+        self.deliver_message = deliver_message
 
     def request(self, method, path, **options):
         headers = {"Authorization": f"Bearer {self.token}"}
@@ -56,7 +56,7 @@ class MailAccount:
     def add_messages(self, *raw_messages):
         """Deliver `raw_messages` and return their UIDs."""
         for raw in raw_messages:
-            self.deliver(raw)
+            self.deliver_message(raw)
         return [summary["uid"] for summary in self.list_summaries()][-len(raw_messages) :]
 
     def fetch_changes(self, since_modseq=None):
@@ -66,17 +66,17 @@ class MailAccount:
     def fetch_body(self, uid, role="inbox"):
         return read_json(self.post_to_mailbox("bodies", role, uids=[uid]))[0]["body"]
 
-    def download(self, resource, role="inbox", **query):
+    def download_content(self, resource, role="inbox", **query):
         return self.request("GET", f"/messages/{resource}", query_string=self.get_reference(role) | query)
 
     def set_flag(self, uids, flag, value=True):
         response = self.post_to_mailbox("flags", uids=uids, flag=flag, value=value)
         assert response.status_code == 204, response.text
 
-    def move(self, uids, role):
+    def move_messages(self, uids, role):
         return read_json(self.post_to_mailbox("move", uids=uids, destination=self.get_mailbox(role)["name"]))
 
-    def send(self, message, files=(), idempotency_key=None):
+    def send_message(self, message, files=(), idempotency_key=None):
         query = {"idempotencyKey": idempotency_key or uuid.uuid4().hex}
         return self.request("POST", "/outbox", query_string=query, data=build_form(message, files))
 

@@ -27,7 +27,7 @@ def test_lists_and_downloads_an_attachment(account, size):
 
     [attachment] = body["attachments"]
     assert (body["visibleText"], attachment["filename"]) == ("Attached.", "Plän.bin")
-    assert account.download("attachment", uid=uid, partId=attachment["partId"]).data == content
+    assert account.download_content("attachment", uid=uid, partId=attachment["partId"]).data == content
 
 
 def test_downloads_the_source(account):
@@ -35,26 +35,26 @@ def test_downloads_the_source(account):
     [uid] = account.add_messages(raw)
 
     # Delivery may prepend trace fields.
-    assert account.download("source", uid=uid).data.endswith(raw)
+    assert account.download_content("source", uid=uid).data.endswith(raw)
 
 
 @pytest.mark.parametrize("part_id", ["7", "2#0", "1] FLAGS BODY[1"])
 def test_reports_a_missing_part(account, part_id):
     [uid] = account.add_messages(build_raw_message(attachments=[("a.bin", bytes(300_000))]))
 
-    assert account.download("attachment", uid=uid, partId=part_id).json["code"] == "not_found"
+    assert account.download_content("attachment", uid=uid, partId=part_id).json["code"] == "not_found"
 
 
 def test_reports_a_missing_message(account):
-    assert account.download("source", uid=9999).json["code"] == "not_found"
+    assert account.download_content("source", uid=9999).json["code"] == "not_found"
 
 
 def test_fetching_never_sets_the_seen_flag(account):
     [uid] = account.add_messages(build_raw_message(attachments=[("a.bin", bytes(300_000))]))
 
     account.fetch_body(uid)
-    account.download("attachment", uid=uid, partId="2")
-    account.download("source", uid=uid)
+    account.download_content("attachment", uid=uid, partId="2")
+    account.download_content("source", uid=uid)
 
     assert account.fetch_changes()["seenUids"] == []
 
@@ -75,13 +75,13 @@ def test_downloads_the_attachment_of_opaque_signed_mail(account, size):
 
     [attachment] = account.fetch_body(uid)["attachments"]
 
-    assert account.download("attachment", uid=uid, partId=attachment["partId"]).data == bytes(size)
+    assert account.download_content("attachment", uid=uid, partId=attachment["partId"]).data == bytes(size)
 
 
 def test_browser_does_not_render_an_attachment(account):
     [uid] = account.add_messages(build_raw_message(attachments=[("page.html", b"<p>Page</p>")]))
 
-    response = account.download("attachment", uid=uid, partId="2")
+    response = account.download_content("attachment", uid=uid, partId="2")
 
     assert (response.mimetype, response.headers["Content-Disposition"]) == (
         "application/octet-stream",

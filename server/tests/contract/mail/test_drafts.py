@@ -26,4 +26,6 @@ def test_draft_keeps_its_attachments(account):
     uid = account.save_draft(message, [b"%PDF"])["uid"]
 
     [attachment] = account.fetch_body(uid, "drafts")["attachments"]
-    assert account.download("attachment", "drafts", uid=uid, partId=attachment["partId"]).data == b"%PDF"
+    assert (
+        account.download_content("attachment", "drafts", uid=uid, partId=attachment["partId"]).data == b"%PDF"
+    )

@@ -26,7 +26,7 @@ def test_counters_include_a_message_that_arrived_after_a_fetch(account):
     account.add_messages(build_raw_message())
     before = get_listed_inbox(account)
 
-    account.deliver(build_raw_message())
+    account.deliver_message(build_raw_message())
 
     after = get_listed_inbox(account)
     assert (after["messageCount"], after["uidNext"]) == (2, before["uidNext"] + 1)
@@ -38,7 +38,7 @@ def test_reading_changes_no_counter(account):
 
     account.fetch_changes()
     account.fetch_body(uid)
-    account.download("source", uid=uid)
+    account.download_content("source", uid=uid)
 
     assert account.list_mailboxes() == before
 

@@ -33,6 +33,6 @@ def test_returns_the_newest_matches_up_to_the_limit(account):
 
 @pytest.mark.parametrize("text", ['zebra" OR "lunch', "zebra\\", "zebra) ALL", "{5} zebra", " "])
 def test_query_syntax_is_plain_text(account, text):
-    account.deliver(build_raw_message())
+    account.deliver_message(build_raw_message())
 
     assert search_subjects(account, text) == []

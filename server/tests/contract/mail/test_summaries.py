@@ -13,7 +13,7 @@ def test_empty_mailbox_has_an_empty_last_page(account):
 
 
 def test_summary_has_decoded_headers_and_flags(account):
-    account.deliver(build_raw_message("Привет, 世界"))
+    account.deliver_message(build_raw_message("Привет, 世界"))
 
     [summary] = account.list_summaries()
 
@@ -63,6 +63,6 @@ def test_page_is_full_despite_deleted_messages(account):
 
 def test_8_bit_subject_has_the_charset_of_the_first_part(account):
     body = build_multipart("mixed", build_part("Text", "text/plain; charset=windows-1251"))
-    account.deliver("Subject: Привет\r\n".encode("cp1251") + body)
+    account.deliver_message("Subject: Привет\r\n".encode("cp1251") + body)
 
     assert account.list_subjects() == ["Привет"]
