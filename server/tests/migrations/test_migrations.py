@@ -9,6 +9,7 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import text
 
 from dev.servers.databases import SERVER_DIRECTORY, create_empty_database, run_alembic
+from dev.servers.ports import wait_until
 from kithmail.database import Model, db
 from kithmail.schema_revision import SCHEMA_REVISION
 from kithmail.settings import DatabaseSettings
@@ -19,7 +20,7 @@ from tests.migrations.schema_fixtures import (
     connect_database,
     read_tables,
 )
-from tests.operation.server_processes import run_module, wait_until
+from tests.operation.server_processes import run_module
 from tests.vendor_server.fixtures import post_login, sign_in
 
 FIXTURE_REVISIONS = sorted(path.stem for path in FIXTURE_DIRECTORY.glob("*.sql"))
@@ -99,7 +100,7 @@ def test_a_killed_migration_leaves_the_old_schema_and_data():
             # Alembic updates this row after the statements of the migration.
             connection.execute(text("SELECT 1 FROM alembic_version FOR UPDATE"))
             with run_module(["alembic", "upgrade", "head"], os.environ | {"DATABASE_URL": url}) as process:
-                wait_until(lambda: connection.scalar(is_blocking))
+                wait_until(lambda: connection.scalar(is_blocking), "the migration to block")
                 process.kill()
                 process.wait()
 
