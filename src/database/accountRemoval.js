@@ -1,14 +1,19 @@
+import { deleteAccountSource } from './collections/sources';
 import { compactSearchIndex } from './search/searchIndex';
 
 // Conversations go first, which takes the account's mail out of the lists. Other tables follow by cascade.
 const LARGE_TABLES = ['conversations', 'messages'];
 
-export function markAccountRemoved(connection, accountId) {
-  return connection.run('UPDATE accounts SET is_removed = 1 WHERE id = ?', [accountId]);
+/** Hides the account. Its unsent events, tasks and contacts move to the local collections. */
+export async function markAccountRemoved(connection, accountId) {
+  await connection.run('UPDATE accounts SET is_removed = 1 WHERE id = ?', [accountId]);
+  await deleteAccountSource(connection, accountId);
 }
 
 export function listRemovedAccounts(connection) {
-  return connection.getAll('SELECT id, kind, email, server_url, credential_ref FROM accounts WHERE is_removed');
+  return connection.getAll(
+    'SELECT id, kind, email, server_url, credential_ref FROM accounts WHERE is_removed',
+  );
 }
 
 /** Deletes up to `limit` rows of a large table, or else the account. Returns true while the account exists. */

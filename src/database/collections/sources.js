@@ -1,6 +1,8 @@
 import { LOCAL_COLLECTION_IDS } from './collections';
 import { pickNextColor } from '../../domain/identityColors';
 
+const IS_UNSENT = '(is_upload_pending OR is_conflict)';
+
 const SELECT_SOURCES = `SELECT id, account_id, dav_json, credential_ref, name, last_sync_at, error_json,
     EXISTS (
       SELECT 1 FROM collections WHERE source_id = collection_sources.id AND (
@@ -23,7 +25,7 @@ export function getSource(connection, sourceId) {
 export function insertVendorSources(connection) {
   return connection.run(
     `INSERT INTO collection_sources (account_id, name)
-     SELECT id, email FROM accounts WHERE kind = 'vendor'
+     SELECT id, email FROM accounts WHERE kind = 'vendor' AND NOT is_removed
        AND NOT EXISTS (SELECT 1 FROM collection_sources WHERE account_id = accounts.id)`,
   );
 }
@@ -66,7 +68,7 @@ async function deleteCollectionsExcept(connection, sourceId, remoteIds) {
     await connection.run(
       `UPDATE collection_objects SET collection_id = ? ->> kind, name = lower(hex(randomblob(16))), etag = NULL,
          is_upload_pending = 0, unconfirmed_text = NULL, upload_error_json = NULL
-       WHERE collection_id = ? AND (is_upload_pending OR is_conflict)`,
+       WHERE collection_id = ? AND ${IS_UNSENT}`,
       [LOCAL_COLLECTION_IDS, collectionId],
     );
     await connection.run('DELETE FROM collections WHERE id = ?', [collectionId]);
@@ -76,6 +78,26 @@ async function deleteCollectionsExcept(connection, sourceId, remoteIds) {
 export async function deleteSource(connection, sourceId) {
   await deleteCollectionsExcept(connection, sourceId, []);
   await connection.run('DELETE FROM collection_sources WHERE id = ?', [sourceId]);
+}
+
+/** Has no effect for an IMAP account, which has no source. */
+export async function deleteAccountSource(connection, accountId) {
+  const [sourceId] = await connection.getColumn('SELECT id FROM collection_sources WHERE account_id = ?', [
+    accountId,
+  ]);
+  if (sourceId) await deleteSource(connection, sourceId);
+}
+
+/** Counts the account's events, tasks and contacts whose latest text only this device has. */
+export async function countUnsentObjects(connection, accountId) {
+  const [objectCount] = await connection.getColumn(
+    `SELECT count(*) FROM collection_sources
+       CROSS JOIN collections ON source_id = collection_sources.id
+       CROSS JOIN collection_objects ON collection_id = collections.id
+     WHERE account_id = ? AND ${IS_UNSENT}`,
+    [accountId],
+  );
+  return objectCount;
 }
 
 /** Makes the source's collections match the server's list, and returns them with their sync tokens. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { countUnsentObjects } from '../../database/collections/sources';
 import { countUnsentMessages } from '../../database/composing/outboxItems';
 import { removeAccount } from '../../sync/accounts/removeAccount';
 import { signOutOfAccount } from '../../sync/accounts/signOut';
@@ -21,11 +22,18 @@ export function useAccountActions(account, onRemovalStart) {
   }
 
   async function requestRemoval() {
-    const count = await runtime.database.read((connection) => countUnsentMessages(connection, account.id));
-    const warning = count > 0 ? `${t('removal.unsentCount', { count })}\n\n` : '';
+    const { messageCount, objectCount } = await runtime.database.read(async (connection) => ({
+      messageCount: await countUnsentMessages(connection, account.id),
+      objectCount: await countUnsentObjects(connection, account.id),
+    }));
+    const paragraphs = [
+      messageCount > 0 && t('removal.unsentCount', { count: messageCount }),
+      t('removal.message', { email: account.email }),
+      objectCount > 0 && t('sources:remove.unsentCount', { count: objectCount }),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t('removal.title'),
-      message: warning + t('removal.message', { email: account.email }),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t('removal.action'),
       isDestructive: true,
     });

@@ -1,10 +1,13 @@
-import { addImapAccount } from './addAccount';
+import { addImapAccount, addVendorAccount } from './addAccount';
 import { purgeRemovedAccounts, removeAccount } from './removeAccount';
+import { openAddressBook } from '../../../test/addressBook';
 import { addTestAccount, createTestRuntime } from '../../../test/createTestRuntime';
 import { buildAccount, CLEO } from '../../../test/factories';
 import { FAKE_PASSWORD } from '../../../test/fakes/FakeServer';
+import { buildNamedVCard } from '../../../test/objectTexts';
 import { markAccountRemoved } from '../../database/accountRemoval';
 import { listAccounts } from '../../database/accounts';
+import { countUnsentObjects } from '../../database/collections/sources';
 import { createRuntime } from '../runtime';
 
 /** Counts the rows of every table, so that a table added later is checked too. */
@@ -69,6 +72,33 @@ test('neither waits for a hanging request nor stores its late response', async (
   await runtime.mailSync.refreshAccount(account.id);
 
   expect(await countRowsByTable(context)).toEqual(expectedCounts);
+});
+
+describe('a vendor account with a synced and an unsent contact', () => {
+  async function createVendorAccount() {
+    const { runtime } = await createTestRuntime({ hasAccount: false });
+    const account = await addVendorAccount(runtime, { ...buildAccount(), password: FAKE_PASSWORD });
+    await runtime.mailSync.stopAllAccounts();
+    const { createContact, syncSources, listTitles } = await openAddressBook(runtime);
+    await createContact(buildNamedVCard('Ada'));
+    await syncSources();
+    await createContact(buildNamedVCard('Ben'));
+    return { runtime, account, listTitles };
+  }
+
+  test('counts the unsent contact', async () => {
+    const { runtime, account } = await createVendorAccount();
+
+    expect(await runtime.database.read((connection) => countUnsentObjects(connection, account.id))).toBe(1);
+  });
+
+  test('leaves only the unsent contact on the device', async () => {
+    const { runtime, account, listTitles } = await createVendorAccount();
+
+    await removeAccount(runtime, account.id);
+
+    expect(await listTitles()).toEqual(['Ben']);
+  });
 });
 
 describe('after an interrupted removal', () => {
