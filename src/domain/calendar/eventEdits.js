@@ -13,8 +13,8 @@ import { indexEventComponents, isRecurring, listEvents, readSeries } from './ser
 import {
   endSeriesBefore,
   ensureOverride,
+  excludeInstance,
   moveSeries,
-  removeOverrides,
   removeRepeat,
   setRepeat,
   startSeriesAt,
@@ -22,7 +22,7 @@ import {
 import { createCalendar, formatComponent, getChildren, parseCalendar } from '../icalendar/components';
 import { createItem, duplicateCalendarObject } from '../icalendar/objects';
 import { addProperty, getProperty, getText } from '../icalendar/properties';
-import { formatTimeProperty, markModified } from '../icalendar/times';
+import { markModified } from '../icalendar/times';
 import { DAY_MS, floorToUnit } from '../icalendar/wallTime';
 import { convertToWallTime } from '../icalendar/zones';
 
@@ -81,14 +81,14 @@ function editOccurrence(calendar, { event, recurrenceId }, originalValues, chang
   return [override];
 }
 
-/** An override keeps a text of its own, unless it is the edited occurrence. */
-function patchSeriesDetails(calendar, recurrenceId, changes) {
+/** An override keeps a text of its own, unless it is `overrideId`, which the edited occurrence comes from. */
+function patchSeriesDetails(calendar, overrideId, changes) {
   const componentsById = indexEventComponents(calendar);
   const originalMaster = { ...componentsById.get(null) };
   for (const [id, component] of componentsById) {
     const isInherited = (name) => !name || getText(component, name) === getText(originalMaster, name);
     const entries = Object.entries(changes).filter(
-      ([field]) => id === recurrenceId || isInherited(TEXT_PROPERTY_NAMES[field]),
+      ([field]) => id === overrideId || isInherited(TEXT_PROPERTY_NAMES[field]),
     );
     patchDetails(component, Object.fromEntries(entries));
   }
@@ -102,9 +102,14 @@ function patchSeriesTimes(calendar, occurrence, values, previousStart) {
   const ruleFollowsStart = frequency !== 'custom' && weekdays.length === 0;
   const oldDay = floorToUnit(convertToWallTime(occurrence.start, span.start.zone), DAY_MS);
   const dayShiftMs = isFirst || ruleFollowsStart ? floorToUnit(span.start.wallTime, DAY_MS) - oldDay : 0;
-  const override = indexEventComponents(calendar).get(occurrence.recurrenceId);
+  const overrideId = occurrence.event.recurrenceId;
+  const override = indexEventComponents(calendar).get(overrideId);
   moveSeries(calendar, span, dayShiftMs);
-  if (override) patchSpan(calendar, override, span);
+  if (override) {
+    // A range override can start before the edited occurrence.
+    const wallTime = span.start.wallTime - (occurrence.recurrenceId - overrideId);
+    patchSpan(calendar, override, { ...span, start: { ...span.start, wallTime } });
+  }
   return dayShiftMs !== 0;
 }
 
@@ -114,7 +119,7 @@ function editSeries(calendar, occurrence, originalValues, changes) {
   // A rule in UTC would move by an hour with DST, so an event that starts to repeat gets the device's zone.
   const needsZone = changes.repeat && !isRecurring(series) && !series.master.start.zone?.id;
   const previousStart = needsZone ? null : series.master.start;
-  patchSeriesDetails(calendar, occurrence.recurrenceId, changes);
+  patchSeriesDetails(calendar, occurrence.event.recurrenceId, changes);
   if (changes.repeat?.frequency === 'none') {
     removeRepeat(calendar, values);
   } else {
@@ -137,12 +142,15 @@ function editSeries(calendar, occurrence, originalValues, changes) {
  * and, in the scope 'following', `earlierText`: the part of the series that keeps its UID. `text` then has `uid`.
  */
 export function editEvent(text, { recurrenceId, scope, changes, uid, now }) {
-  const { occurrence, values } = readEventDetails(text, recurrenceId);
+  const details = readEventDetails(text, recurrenceId);
   const isSplit = scope === 'following';
   const calendar = parseCalendar(isSplit ? duplicateCalendarObject(text, uid) : text);
   if (isSplit) startSeriesAt(calendar, recurrenceId);
+  const occurrence = isSplit ? findOccurrence(readSeries(calendar), recurrenceId) : details.occurrence;
   const applyEdit = scope === 'occurrence' ? editOccurrence : editSeries;
-  applyEdit(calendar, occurrence, values, changes).forEach((component) => markModified(component, now));
+  applyEdit(calendar, occurrence, details.values, changes).forEach((component) =>
+    markModified(component, now),
+  );
   return {
     text: formatComponent(calendar),
     earlierText: isSplit ? deleteOccurrences(text, { recurrenceId, scope, now }) : null,
@@ -154,17 +162,8 @@ export function deleteOccurrences(text, { recurrenceId, scope, now }) {
   if (scope === 'series') return null;
   const calendar = parseCalendar(text);
   const master = indexEventComponents(calendar).get(null);
-  if (scope === 'following') {
-    endSeriesBefore(calendar, recurrenceId);
-  } else {
-    removeOverrides(calendar, (id) => id === recurrenceId);
-    if (master)
-      addProperty(
-        master,
-        'EXDATE',
-        formatTimeProperty({ ...readSeries(calendar).master.start, wallTime: recurrenceId }),
-      );
-  }
+  if (scope === 'following') endSeriesBefore(calendar, recurrenceId);
+  else excludeInstance(calendar, recurrenceId);
   if (master) markModified(master, now);
   return getChildren(calendar, 'VEVENT').length > 0 ? formatComponent(calendar) : null;
 }

@@ -2,7 +2,7 @@
 import { createOccurrence } from './occurrences';
 import { getAttendees, getOrganizer, parseParticipant, setAttendeeStatus } from './participants';
 import { convertToRecurrenceId, indexEventComponents, readEvent, readSeries } from './series';
-import { ensureOverride, removeOverrides } from './seriesPatches';
+import { ensureOverride, removeOverrides, setOverrideRange } from './seriesPatches';
 import {
   CalendarError,
   cloneComponent,
@@ -148,19 +148,22 @@ function applyRequest(calendar, recurrenceId, component, source, identityAddress
   if (!replaced) calendar.children.push(replacement);
 }
 
+/** Returns the VEVENTs of the series, of the instance `recurrenceId`, or with `isRange` of all from it on. */
+function ensureCancellationTargets(calendar, recurrenceId, isRange) {
+  if (recurrenceId === null) return getChildren(calendar, 'VEVENT');
+  const override = ensureOverride(calendar, recurrenceId);
+  if (!isRange) return [override];
+  setOverrideRange(override, true);
+  return [...indexEventComponents(calendar)]
+    .filter(([id]) => id !== null && id >= recurrenceId)
+    .map(([, component]) => component);
+}
+
 /** A cancelled event stays, with its revision, so that an older invitation cannot restore it. */
 function applyCancellation(calendar, recurrenceId, component) {
   if (recurrenceId !== null && !findGoverningComponent(calendar, recurrenceId)) return;
-  const targets =
-    recurrenceId === null ? getChildren(calendar, 'VEVENT') : [ensureOverride(calendar, recurrenceId)];
-  const range = getProperty(component, 'RECURRENCE-ID')?.parameters.range;
-  if (range && recurrenceId !== null) {
-    const property = getProperty(targets[0], 'RECURRENCE-ID');
-    setProperties(targets[0], 'RECURRENCE-ID', [
-      { ...property, parameters: { ...property.parameters, range } },
-    ]);
-  }
-  for (const target of targets) {
+  const isRange = Boolean(getProperty(component, 'RECURRENCE-ID')?.parameters.range);
+  for (const target of ensureCancellationTargets(calendar, recurrenceId, isRange)) {
     setText(target, 'STATUS', 'CANCELLED');
     setText(target, 'SEQUENCE', String(Math.max(getSequence(target), getSequence(component))));
     setText(target, STAMP_NAME, getText(component, STAMP_NAME));

@@ -110,6 +110,19 @@ export function findOccurrence(series, recurrenceId) {
   );
 }
 
+/** Returns the first id from `firstId` on that inherits from the RANGE=THISANDFUTURE override covering it, if any. */
+export function findInheritingInstance(series, firstId) {
+  const segment = listSegments(series).find(({ lastId }) => firstId <= lastId);
+  if (!segment?.event.isRange) return undefined;
+  const skippedIds = new Set([
+    ...series.excludedIds,
+    ...series.overrides.map(({ recurrenceId }) => recurrenceId),
+  ]);
+  return [...collectInstances(series, firstId, segment.lastId).keys()]
+    .sort((first, second) => first - second)
+    .find((id) => !skippedIds.has(id));
+}
+
 /** Returns the wall times between which all occurrences of the series lie. */
 export function getSeriesSpan(series) {
   const spans = listEvents(series).map(({ start, duration }) => [start.wallTime, duration]);

@@ -1,10 +1,10 @@
 /** Changes the recurrence set of a VCALENDAR, in place. */
 import { convertToSpan, patchSpan } from './eventPatches';
-import { findOccurrence } from './occurrences';
+import { findInheritingInstance, findOccurrence } from './occurrences';
 import { formatRepeat, formatUntilPart, getLastRuleDay } from './repeat';
 import { indexEventComponents, readSeries } from './series';
 import { cloneComponent } from '../icalendar/components';
-import { removeProperties, setProperties } from '../icalendar/properties';
+import { addProperty, getProperty, removeProperties, setProperties } from '../icalendar/properties';
 import { expandRule } from '../icalendar/ruleExpansion';
 import { formatTimeProperty, setTime } from '../icalendar/times';
 import { DAY_MS, floorToUnit, MAX_WALL_TIME, SECOND_MS } from '../icalendar/wallTime';
@@ -48,10 +48,18 @@ export function removeOverrides(calendar, isRemoved) {
   );
 }
 
-/** Returns the override of `recurrenceId`, which starts as a copy of the VEVENT that the instance comes from. */
-export function ensureOverride(calendar, recurrenceId) {
+/** RFC 5545 section 3.2.13: with `isRange`, the later instances inherit from `override`. */
+export function setOverrideRange(override, isRange) {
+  const property = getProperty(override, 'RECURRENCE-ID');
+  const { range, ...parameters } = property.parameters;
+  if (Boolean(range) === isRange) return;
+  if (isRange) parameters.range = 'THISANDFUTURE';
+  setProperties(override, 'RECURRENCE-ID', [{ ...property, parameters }]);
+}
+
+/** Adds a copy of the VEVENT that the instance `recurrenceId` inherits from, including its RANGE parameter. */
+function addOverride(calendar, recurrenceId) {
   const componentsById = indexEventComponents(calendar);
-  if (componentsById.has(recurrenceId)) return componentsById.get(recurrenceId);
   const series = readSeries(calendar);
   const event = findOccurrence(series, recurrenceId)?.event ?? series.master;
   const override = cloneComponent(componentsById.get(event.recurrenceId ?? null));
@@ -61,6 +69,35 @@ export function ensureOverride(calendar, recurrenceId) {
   patchSpan(calendar, override, getSpanAt(event, recurrenceId + shiftMs));
   calendar.children.push(override);
   return override;
+}
+
+/** Repeats the range override that covers `firstId`, so that the instances from there on no longer depend on it. */
+function splitRange(calendar, firstId) {
+  const recurrenceId = findInheritingInstance(readSeries(calendar), firstId);
+  if (recurrenceId !== undefined) addOverride(calendar, recurrenceId);
+}
+
+function startsRange(calendar, recurrenceId) {
+  return readSeries(calendar).overrides.some(
+    (override) => override.isRange && override.recurrenceId === recurrenceId,
+  );
+}
+
+/** Returns an override that applies to the instance `recurrenceId` and to no other. */
+export function ensureOverride(calendar, recurrenceId) {
+  if (startsRange(calendar, recurrenceId)) splitRange(calendar, recurrenceId);
+  const override = indexEventComponents(calendar).get(recurrenceId) ?? addOverride(calendar, recurrenceId);
+  setOverrideRange(override, false);
+  return override;
+}
+
+export function excludeInstance(calendar, recurrenceId) {
+  if (startsRange(calendar, recurrenceId)) splitRange(calendar, recurrenceId);
+  const { master } = readSeries(calendar);
+  removeOverrides(calendar, (id) => id === recurrenceId);
+  if (!master) return;
+  const property = formatTimeProperty({ ...master.start, wallTime: recurrenceId });
+  addProperty(indexEventComponents(calendar).get(null), 'EXDATE', property);
 }
 
 function removeInstances(calendar, isRemoved, getRuleEnd) {
@@ -85,6 +122,7 @@ export function endSeriesBefore(calendar, recurrenceId) {
 }
 
 export function startSeriesAt(calendar, recurrenceId) {
+  if (!startsRange(calendar, recurrenceId)) splitRange(calendar, recurrenceId);
   removeInstances(
     calendar,
     (id) => id < recurrenceId,
