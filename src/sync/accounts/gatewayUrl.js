@@ -5,8 +5,9 @@ export function getGatewayUrl({ settings, services }) {
   return settings.getState().gatewayUrl ?? services.defaultServerUrl;
 }
 
-/** Moves the existing IMAP accounts, and those added later, to the gateway at `url`. */
-export async function changeGatewayUrl({ settings, services, database, transports, mailSync }, url) {
+/** Moves the existing IMAP accounts and DAV sources, and those added later, to the gateway at `url`. */
+export async function changeGatewayUrl(runtime, url) {
+  const { settings, services, database, transports, mailSync, collectionSync } = runtime;
   await services.createTransport({ serverUrl: url }).checkHealth();
   const accountIds = await database.write((connection) => setGatewayUrl(connection, url));
   settings.setState({ gatewayUrl: url === services.defaultServerUrl ? null : url });
@@ -14,4 +15,5 @@ export async function changeGatewayUrl({ settings, services, database, transport
     transports.discardTransport(accountId);
     mailSync.refreshAccount(accountId);
   }
+  collectionSync.syncAllSources();
 }

@@ -2,6 +2,7 @@ import { addImapAccount, addVendorAccount } from './addAccount';
 import { changeGatewayUrl, getGatewayUrl } from './gatewayUrl';
 import { signInToImapAccount, signInToVendorAccount } from './signIn';
 import { signOutOfAccount } from './signOut';
+import { DAV_LOGIN, openAddressBook } from '../../../test/addressBook';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { buildAccount, SAM } from '../../../test/factories';
 import { FAKE_PASSWORD } from '../../../test/fakes/FakeServer';
@@ -164,6 +165,18 @@ describe('gateway address', () => {
     expect(await listStoredAccounts()).toMatchObject([
       { serverUrl: OWN_GATEWAY_URL },
       { serverUrl: VENDOR_LOGIN.serverUrl },
+    ]);
+  });
+
+  test('applies to the existing DAV sources', async () => {
+    const { syncSources } = await openAddressBook(runtime, DAV_LOGIN);
+    const { calls } = jest.spyOn(runtime.services, 'createTransport').mock;
+
+    await changeGatewayUrl(runtime, OWN_GATEWAY_URL);
+    await syncSources();
+
+    expect(calls.flat().filter(({ tokenSource }) => tokenSource)).toMatchObject([
+      { serverUrl: OWN_GATEWAY_URL },
     ]);
   });
 
