@@ -8,6 +8,7 @@ import {
 import { getListIdsByPostAddress } from './discussionLists';
 import { getIdentityAddresses } from './identities';
 import { findDescendants, findMessagesByLookupKey, upsertMessages } from './messages';
+import { transferSpamRecords } from './triage/conversationSettings';
 import { groupBy } from '../domain/arrays';
 import { classifyMessage, findParent, findRoots, listAncestorIds } from '../domain/grouping';
 
@@ -68,10 +69,15 @@ export async function groupMessages(connection, accountId, changedMessages) {
 
   const messagesToStore = [];
   const targetIdsBySourceId = new Map();
+  const rekeyedIdPairs = [];
   groupedMessages.forEach((message, index) => {
     const previous = previousMessages[index];
     const hasMoved = previous.conversationId !== null && previous.conversationId !== message.conversationId;
     if (hasMoved) targetIdsBySourceId.set(previous.conversationId, message.conversationId);
+    // A spam record matches by participant key, so it survives a late parent but not a change of that key.
+    if (hasMoved && message.parentId === null && previous.participantKey !== message.participantKey) {
+      rekeyedIdPairs.push([previous.conversationId, message.conversationId]);
+    }
     if (index < changedMessages.length || hasMoved || previous.parentId !== message.parentId) {
       messagesToStore.push(message);
     }
@@ -79,6 +85,7 @@ export async function groupMessages(connection, accountId, changedMessages) {
 
   await upsertMessages(connection, accountId, messagesToStore);
   await mergeEmptiedConversations(connection, targetIdsBySourceId);
+  await transferSpamRecords(connection, rekeyedIdPairs);
   const conversationIds = messagesToStore.map(({ conversationId }) => conversationId);
   await refreshConversations(connection, [...conversationIds, ...targetIdsBySourceId.keys()]);
 }

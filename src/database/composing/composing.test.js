@@ -64,3 +64,29 @@ test('a draft follows its conversation through regrouping', async () => {
   );
   expect(await database.read(getDraftPreviews)).toEqual({ [conversationId]: 'See you at noon.' });
 });
+
+test.each([
+  ['answeredMessage', ({ id }) => ({ answeredMessage: { id } })],
+  ['inReplyTo', ({ lookupKey }) => ({ inReplyTo: lookupKey })],
+])('a draft follows its %s out of a conversation that keeps other mail', async (_field, buildFields) => {
+  const { account, database, mailStore, queryRows, syncMail } = await createTestRuntime();
+  const getReply = async () =>
+    (
+      await queryRows(
+        "SELECT id, lookup_key, conversation_id FROM messages WHERE lookup_key = 'reply@mail.example'",
+      )
+    )[0];
+  mailStore.addMessage();
+  mailStore.addMessage({ messageId: 'reply@mail.example', inReplyTo: 'parent@mail.example' });
+  await syncMail();
+  const reply = await getReply();
+  const draft = buildDraft(account, { conversationId: reply.conversationId, ...buildFields(reply) });
+  await database.write((connection) => saveDraft(connection, draft));
+
+  mailStore.addMessage({ messageId: 'parent@mail.example', cc: [BEN] });
+  await syncMail();
+
+  const { conversationId } = await getReply();
+  expect(conversationId).not.toBe(draft.conversationId);
+  expect(await database.read(getDraftPreviews)).toEqual({ [conversationId]: 'See you at noon.' });
+});

@@ -4,8 +4,13 @@ import { createSnippet } from '../../domain/composing/lines';
 /** A draft that has an Outbox item keeps its row, but no editor or list shows it. */
 export const IS_EDITABLE = 'drafts.id NOT IN (SELECT draft_id FROM outbox_items)';
 
-// Regrouping can merge the draft's conversation into another one.
-const CONVERSATION_ID = '(SELECT coalesce(merged_into_id, id) FROM conversations WHERE id = conversation_id)';
+// Regrouping can move the answered message, or merge the draft's conversation into another one.
+const CONVERSATION_ID = `(SELECT coalesce(
+    (SELECT conversation_id FROM messages WHERE messages.id = content_json ->> '$.answeredMessage.id'),
+    (SELECT conversation_id FROM messages
+     WHERE messages.account_id = drafts.account_id AND lookup_key = content_json ->> 'inReplyTo'),
+    merged_into_id, conversations.id)
+  FROM conversations WHERE conversations.id = drafts.conversation_id)`;
 
 /** @returns {Promise<import('../../domain/composing/drafts').Draft | null>} */
 export async function getDraft(connection, draftId) {

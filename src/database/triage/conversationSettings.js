@@ -21,6 +21,25 @@ export function setSpamRecorded(connection, conversationIds, isRecorded) {
   ]);
 }
 
+/**
+ * Copies each source conversation's spam record to its target. A source without messages loses its record.
+ * @param {[sourceId: number, targetId: number][]} idPairs
+ */
+export async function transferSpamRecords(connection, idPairs) {
+  if (idPairs.length === 0) return;
+  await connection.run(
+    `UPDATE conversations SET is_spam_recorded = 1 WHERE id IN (
+       SELECT value ->> 1 FROM json_each(?) CROSS JOIN conversations AS source ON source.id = value ->> 0
+       WHERE source.is_spam_recorded)`,
+    [idPairs],
+  );
+  await connection.run(
+    `UPDATE conversations SET is_spam_recorded = 0
+     WHERE ${HAS_ID} AND NOT EXISTS (SELECT 1 FROM messages WHERE conversation_id = conversations.id)`,
+    [idPairs.map(([sourceId]) => sourceId)],
+  );
+}
+
 /** Stops the messages that the user has sent so far from keeping the conversations in the main list. */
 export async function markArchived(connection, conversationIds) {
   // The server's clock, which dates sent mail, can be ahead of the device's.

@@ -2,6 +2,7 @@ import { applyReversal } from './reversal';
 import { markNotSpam, markSpam } from './spam';
 import { createListTestRuntime } from '../../../test/createListTestRuntime';
 import { ADA, BEN, CLEO, SAM } from '../../../test/factories';
+import { addAlias } from '../../sync/accounts/aliases';
 
 let context;
 
@@ -79,6 +80,26 @@ test('"Not spam" on a group removes the sender record that diverted its mail', a
   await receiveMessage({ text: 'Later', cc: [BEN] });
 
   expect(context.getServerTexts()).toEqual({ INBOX: ['Group', 'Later'], Junk: ['First'] });
+});
+
+test('the record follows a conversation that a new identity regroups', async () => {
+  const alias = { name: '', email: 'sam@home.example' };
+  await receiveAndMarkSpam({ to: [alias] });
+  await addAlias(context.runtime, context.account.id, alias.email);
+
+  await receiveMessage({ text: 'Later', to: [alias] });
+
+  expect(context.getServerTexts()).toEqual({ Junk: ['First', 'Later'] });
+});
+
+test('a group record that a late parent merges still covers the group and not its members', async () => {
+  await receiveAndMarkSpam({ cc: [BEN], inReplyTo: 'parent@mail.example' });
+  await receiveMessage({ text: 'Parent', messageId: 'parent@mail.example' });
+
+  await receiveMessage({ text: 'Group', cc: [BEN], inReplyTo: 'parent@mail.example' });
+  await receiveMessage({ text: 'Private' });
+
+  expect(context.getServerTexts()).toEqual({ INBOX: ['Parent', 'Private'], Junk: ['First', 'Group'] });
 });
 
 test('Undo removes the record', async () => {
