@@ -63,6 +63,14 @@ function normalizeRecipients({ to = [], cc = [], bcc = [] }, identityAddresses, 
   };
 }
 
+/** RFC 5322 section 3.6.4: References has the parent's ancestors, oldest first, and then the parent. */
+export function buildThreadingFields(parentHeaders) {
+  return {
+    inReplyTo: parentHeaders.messageId,
+    references: [...listAncestorIds(parentHeaders).reverse(), parentHeaders.messageId].filter(Boolean),
+  };
+}
+
 /**
  * @param {import('./participantKeys').GroupingScope} scope
  * @param {'default' | 'all' | 'sender'} mode
@@ -77,9 +85,7 @@ export function computeReply(message, { identityAddresses, accountEmail }, mode 
     from,
     ...normalizeRecipients(recipients, identityAddresses, from),
     subject: `Re: ${stripSubjectPrefixes(headers.subject)}`.trim(),
-    inReplyTo: headers.messageId,
-    // RFC 5322 section 3.6.4: the parent's ancestors, oldest first, and then the parent.
-    references: [...listAncestorIds(headers).reverse(), headers.messageId].filter(Boolean),
+    ...buildThreadingFields(headers),
   };
 }
 

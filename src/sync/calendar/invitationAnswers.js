@@ -1,4 +1,5 @@
 import { storeAnswer } from '../../database/calendar/invitations';
+import { buildThreadingFields } from '../../domain/replies';
 import { i18n } from '../../i18n';
 import { queueMessage } from '../outbox/queueMessage';
 
@@ -12,7 +13,6 @@ export async function sendAnswer(runtime, message, calendarText, answer) {
     storeAnswer(connection, { message, calendarText, answer, preferredCalendarId, now: Date.now() }),
   );
   if (!reply) return;
-  const { messageId, references } = message.headers;
   const title = reply.title.replace(/\s+/g, ' ').trim() || i18n.t('calendar:untitled');
   await queueMessage(runtime, {
     accountId: message.accountId,
@@ -20,7 +20,7 @@ export async function sendAnswer(runtime, message, calendarText, answer) {
     to: [{ name: reply.organizer.name.replace(/\s+/g, ' '), email: reply.organizer.email }],
     subject: i18n.t(`calendar:invitation.replySubject.${answer}`, { title }),
     text: i18n.t(`calendar:invitation.replyText.${answer}`),
-    ...(messageId && { inReplyTo: messageId, references: [...references, messageId] }),
+    ...buildThreadingFields(message.headers),
     textAttachments: [{ filename: 'reply.ics', mime: 'text/calendar; method=REPLY', text: reply.text }],
   });
 }
