@@ -10,11 +10,12 @@ const DEFAULT_ENVIRONMENT = {
 /**
  * Starts the Expo CLI in dev/, without a shell in between, so that the returned process receives signals.
  * @param {string[]} expoArguments
+ * @param {Record<string, string>} [environment] Variables in addition to those of this process.
  */
-function spawnExpo(expoArguments) {
+function spawnExpo(expoArguments, environment) {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: __dirname,
-    env: { ...DEFAULT_ENVIRONMENT, ...process.env },
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env, ...environment },
     stdio: 'inherit',
   });
 }

@@ -14,16 +14,20 @@ import {
 } from '../e2e/pages/desktop';
 import { test } from '../e2e/support/productionFixtures';
 
-test('desktop', async ({ page, context, deployment, demoAccount, capture }) => {
-  await submitFirstLogin(page, deployment.url, demoAccount);
+test('desktop', async ({ page, context, stack, deployment, imapAccount, capture }) => {
+  await stack.deliverAll(imapAccount, [
+    { from: 'Amara Osei <amara@example.org>', subject: 'Second mix', text: 'The low notes are clearer now.' },
+    { from: 'Inês Carvalho <ines@example.org>', subject: 'Poster', text: 'Could you send me the icon?' },
+  ]);
+  await submitFirstLogin(page, deployment.url, imapAccount);
   await page.getByTestId('newPassphrase-field').waitFor();
   await capture('desktop-passphrase-creation');
   await submitPassphraseForm(page, { newPassphrase: PASSPHRASE });
 
-  await getConversationRow(page, 'Inês').first().press('Tab');
+  await getConversationRow(page, 'Inês').focus();
   await capture('desktop-focus');
   await openConversation(page, 'Inês');
-  await getBubble(page, '.pdf').first().waitFor();
+  await getBubble(page, 'send me the icon').waitFor();
   await getMessageInput(page).waitFor();
   const dropFiles = await dragFiles(page, [path.join(ROOT_DIRECTORY, 'public/icons/icon-192.png')]);
   await capture('desktop-drop');

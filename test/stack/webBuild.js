@@ -14,7 +14,11 @@ async function waitForSuccess(child) {
 }
 
 export function exportWebBuild() {
-  return waitForSuccess(spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY]));
+  // A running `npm run dev` serves dev/public, whose page has a looser policy.
+  const environment = { EXPO_PUBLIC_FOLDER: '.state/public' };
+  return waitForSuccess(
+    spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY], environment),
+  );
 }
 
 /** The build has no default server, so a test cannot reach the one in the developer's environment. */
