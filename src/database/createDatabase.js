@@ -93,6 +93,15 @@ export function createDatabase(driver, dependentTables = {}) {
     write: (callback) => enqueueTask(() => runTransaction(callback)),
     close: () => enqueueTask(driver.close),
 
+    /** Resolves when no task is queued. Bulk work awaits it between transactions, so that the UI's tasks run first. */
+    async waitUntilIdle() {
+      let awaitedTail;
+      while (awaitedTail !== queueTail) {
+        awaitedTail = queueTail;
+        await awaitedTail;
+      }
+    },
+
     /** Calls `listener` with the set of changed tables after each commit. Returns the unsubscribe function. */
     subscribe(listener) {
       listeners.add(listener);

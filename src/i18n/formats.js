@@ -19,6 +19,10 @@ export function formatDate(date, options) {
   return dateFormatters.get(key).format(date);
 }
 
+function chooseYearFormat(date) {
+  return new Date(date).getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+}
+
 export function formatTime(date) {
   const { uses24HourClock } = getFormatLocale();
   const clock = uses24HourClock === null ? {} : { hourCycle: uses24HourClock ? 'h23' : 'h12' };
@@ -36,7 +40,7 @@ export function formatHour(hour) {
  */
 export function formatWeekdayDate(date, width = 'short') {
   const year = new Date(date).getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return formatDate(date, { weekday: width, day: 'numeric', month: width, year });
+  return formatDate(date, { weekday: width, day: 'numeric', month: width, year: chooseYearFormat(date) });
 }
 
 /** Sunday is 0. A device that reports no first weekday gets Monday, as in ISO 8601. */
@@ -62,8 +66,7 @@ export function formatDay(date, width = 'long') {
   if (dayCount === 0) return i18n.t('today');
   if (dayCount === 1) return i18n.t('yesterday');
   if (dayCount > 1 && dayCount < 7) return formatDate(date, { weekday: width });
-  const year = moment(date).isSame(moment(), 'year') ? undefined : 'numeric';
-  return formatDate(date, { day: 'numeric', month: width, year });
+  return formatDate(date, { day: 'numeric', month: width, year: chooseYearFormat(date) });
 }
 
 /** Formats the time for today, and the short day otherwise. */

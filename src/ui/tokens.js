@@ -55,6 +55,9 @@ export const SIZES = {
   wideLayoutWidth: 720,
 };
 
+/** How far a list renders beyond its viewport: FlashList's default on a phone, which it doubles on the web. */
+export const LIST_DRAW_DISTANCE = 250;
+
 export const TYPOGRAPHY = {
   metadata: { fontSize: 11, lineHeight: 15 },
   caption: { fontSize: 12, lineHeight: 16 },

@@ -13,6 +13,7 @@ import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { useColors } from '../../ui/theme';
+import { LIST_DRAW_DISTANCE } from '../../ui/tokens';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { useListShortcuts } from '../shortcuts/useListShortcuts';
 
@@ -57,6 +58,7 @@ export function ConversationList({ list, headerHeight }) {
     <PausedWhileCovered>
       <FlashList
         ref={listRef}
+        drawDistance={LIST_DRAW_DISTANCE}
         testID="conversation-list"
         data={rows}
         keyExtractor={getRowKey}

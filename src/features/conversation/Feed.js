@@ -72,6 +72,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
       <View style={styles.feed} onStartShouldSetResponderCapture={releasePin}>
         <FlashList
           ref={listRef}
+          drawDistance={LIST_DRAW_DISTANCE}
           testID="feed"
           data={messageIds}
           keyExtractor={String}

@@ -6,7 +6,7 @@ import { createSerialTask } from '../../sync/serialTask';
 import { showErrorToast } from '../../ui/overlays/overlayStore';
 
 // A backfill commits many times a second, and rendering after each commit would slow it down.
-const REFETCH_PAUSE_MS = 40;
+const MIN_REFETCH_INTERVAL_MS = 40;
 
 const selectResult = ({ result }) => result;
 
@@ -34,8 +34,10 @@ export function subscribeQueriesToDatabase(queryClient, database) {
     const tables = pendingTables;
     pendingTables = new Set();
     const isAffected = ({ state: { data } }) => !data || data.tables.some((table) => tables.has(table));
-    await queryClient.invalidateQueries({ queryKey: ['database'], predicate: isAffected });
-    await new Promise((resolve) => setTimeout(resolve, REFETCH_PAUSE_MS));
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: ['database'], predicate: isAffected }),
+      new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS)),
+    ]);
   });
 
   return database.subscribe((changedTables) => {
@@ -46,9 +48,10 @@ export function subscribeQueriesToDatabase(queryClient, database) {
 
 /**
  * Returns the react-query result of `read(connection)`. `queryKey` must contain every value that `read` uses.
- * Unchanged parts of a plain result keep their identity, so memoized rows do not render again.
+ * Unchanged parts of a plain result keep their identity, so memoized rows do not render again. With
+ * `select`, the component renders only when that part of the result changes.
  */
-export function useDatabaseQuery(queryKey, read, options) {
+export function useDatabaseQuery(queryKey, read, { select, ...options } = {}) {
   const { database } = useRuntime();
   return useQuery({
     queryKey: ['database', ...queryKey],
@@ -57,7 +60,7 @@ export function useDatabaseQuery(queryKey, read, options) {
         result: await read(connection),
         tables: [...connection.readTables],
       })),
-    select: selectResult,
+    select: select ? ({ result }) => select(result) : selectResult,
     ...options,
   });
 }

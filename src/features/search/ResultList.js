@@ -10,7 +10,7 @@ import { ServerSearchFooter } from './ServerSearchFooter';
 import { SectionTitle } from '../../ui/Card';
 import { useBottomInset } from '../../ui/layout';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
-import { SIZES, SPACING } from '../../ui/tokens';
+import { LIST_DRAW_DISTANCE, SIZES, SPACING } from '../../ui/tokens';
 import { ContactResults } from '../contacts/ContactResults';
 import { useOpenConversation } from '../conversation/useOpenConversation';
 
@@ -56,6 +56,7 @@ export function ResultList({ search: { results, loadNextPage, serverSearch }, vi
       <PausedWhileCovered>
         <FlashList
           ref={listRef}
+          drawDistance={LIST_DRAW_DISTANCE}
           data={messages}
           keyExtractor={({ id }) => String(id)}
           renderItem={({ item }) => <MessageResultRow result={item} onOpen={openResult} />}

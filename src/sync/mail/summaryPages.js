@@ -33,6 +33,7 @@ async function storePage(database, mailbox, { summaries, minUid }, onBatchStored
   const batches = summaries.length > 0 ? splitIntoBatches(summaries, STORAGE_BATCH_SIZE) : [[]];
   for (const batch of batches) {
     const batchMinUid = batch === batches.at(-1) ? minUid : batch.at(-1).uid;
+    await database.waitUntilIdle();
     await database.write(async (connection) => {
       await storeSummaries(connection, mailbox, batch);
       await onBatchStored?.(connection, { minUid: batchMinUid, summaryCount: batch.length });
