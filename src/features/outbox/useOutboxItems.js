@@ -1,11 +1,12 @@
 import { listVisibleOutboxItems } from '../../database/composing/outboxItems';
 import { useDatabaseQuery } from '../runtime/queries';
 
-export function useOutboxItems() {
-  return useDatabaseQuery(['outboxItems'], listVisibleOutboxItems);
+export function useOutboxItems(options) {
+  return useDatabaseQuery(['outboxItems'], listVisibleOutboxItems, options);
 }
 
 /** Returns the Outbox item of a message, or null. */
 export function useOutboxItem(messageId) {
-  return useOutboxItems().data?.find((item) => item.messageId === messageId) ?? null;
+  const select = (items) => items.find((item) => item.messageId === messageId);
+  return useOutboxItems({ select }).data ?? null;
 }
