@@ -18,6 +18,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove: () => {} }),
   getInitialURL: jest.fn(async () => 'mailto:ada@studio.example'),

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createNotifications } from './notifications';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
