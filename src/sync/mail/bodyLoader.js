@@ -29,10 +29,15 @@ export function createBodyLoader({ database, transports }) {
   async function fetchBatch(locations) {
     const transport = await transports.getTransport(locations[0].accountId);
     const fetchBodies = (uids) => transport.fetchBodies({ ...getMailboxReference(locations[0]), uids });
-    async function fetchRange({ first, last }) {
-      const uids = locations.slice(first, last + 1).map(({ uid }) => uid);
-      await storeFetchedBodies(locations, await fetchBodies(uids));
+    // The server omits the bodies that exceed the size limit of a response, and those of deleted messages.
+    async function fetchPages(uids) {
+      const bodies = await fetchBodies(uids);
+      await storeFetchedBodies(locations, bodies);
+      const omittedUids = uids.filter((uid) => !bodies.some((body) => body.uid === uid));
+      if (omittedUids.length > 0 && omittedUids.length < uids.length) await fetchPages(omittedUids);
     }
+    const fetchRange = ({ first, last }) =>
+      fetchPages(locations.slice(first, last + 1).map(({ uid }) => uid));
 
     try {
       const indexes = { first: 0, last: locations.length - 1 };
