@@ -30,7 +30,8 @@ export default defineConfig({
       name: `screenshots-${variant}`,
       testDir: 'test/screenshots',
       timeout: 300_000,
-      use,
+      expect: { timeout: 60_000 },
+      use: { ...use, actionTimeout: 60_000 },
     })),
   ],
 });

@@ -5,6 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ONBOARDING_SCREENS, SECTIONS, STACK_SCREENS } from './routes';
+import { SectionLayout } from './SectionLayout';
 import { SectionTabBar } from './SectionTabBar';
 import { useAccounts } from '../features/accounts/useAccounts';
 import { useMailtoLinks } from '../features/composer/useMailtoLinks';
@@ -29,13 +30,18 @@ const REDUCED_MOTION_OPTIONS = {
 const DOCUMENT_TITLE = { enabled: false };
 
 const renderScreenLayout = (props) => <ScreenShortcuts {...props} />;
+const renderSectionLayout = (props) => <SectionLayout {...props} />;
 
 function SectionTabs() {
   useMailtoLinks();
   useNotificationTaps();
   return (
     <TabBarOverlapContext value>
-      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <SectionTabBar {...props} />}>
+      <Tabs.Navigator
+        screenLayout={renderSectionLayout}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <SectionTabBar {...props} />}
+      >
         {Object.entries(SECTIONS).map(([name, { component }]) => (
           <Tabs.Screen key={name} name={name} component={component} />
         ))}

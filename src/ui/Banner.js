@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { RADII, SIZES, SPACING } from './tokens';
 
+const MAX_INLINE_MESSAGE_LENGTH = 60;
 const TONES = {
   info: { fill: 'surface', content: 'secondaryText' },
   warning: { fill: 'warningSurface', content: 'warningText' },
@@ -16,7 +17,7 @@ const TONES = {
 /** A status line. `action` is `{label, onPress}`; `progress` from 0 to 1 fills the background. */
 export function Banner({ icon, title, message, tone = 'info', action, progress }) {
   const colors = useColors();
-  const hasLargeText = useHasLargeText();
+  const isActionStacked = useHasLargeText() || message?.length > MAX_INLINE_MESSAGE_LENGTH;
   const { fill, content } = TONES[tone];
   return (
     <View
@@ -36,11 +37,11 @@ export function Banner({ icon, title, message, tone = 'info', action, progress }
             {message}
           </Text>
         )}
-        {action && hasLargeText && (
+        {action && isActionStacked && (
           <Button variant="plain" isCompact style={styles.stackedAction} {...action} />
         )}
       </View>
-      {action && !hasLargeText && <Button variant="plain" isCompact style={styles.action} {...action} />}
+      {action && !isActionStacked && <Button variant="plain" isCompact style={styles.action} {...action} />}
     </View>
   );
 }
@@ -57,5 +58,10 @@ const styles = StyleSheet.create({
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   action: { maxWidth: '45%' },
-  stackedAction: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  stackedAction: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: SPACING.md,
+    marginLeft: -SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
 });

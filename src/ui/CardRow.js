@@ -20,6 +20,7 @@ export function CardRow({
   title,
   titleLineCount,
   subtitle,
+  subtitleLineCount,
   subtitleColor = 'secondaryText',
   value,
   onPress,
@@ -42,7 +43,7 @@ export function CardRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="preview" color={subtitleColor}>
+          <Text variant="preview" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

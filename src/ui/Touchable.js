@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useColors } from './theme';
@@ -19,18 +20,23 @@ export function createMenuTriggerProps(onOpenMenu) {
 /** A Pressable that tints itself while it is pressed or hovered. */
 export function Touchable({ style, children, disabled, role = 'button', ...pressableProps }) {
   const colors = useColors();
+  const [isHovered, setIsHovered] = useState(false);
+  // Pressable misses the end of a hover while PausedWhileCovered has removed its listeners.
+  useEffect(() => () => setIsHovered(false), []);
   const { borderRadius } = StyleSheet.flatten(style) ?? {};
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
       style={[style, disabled && DISABLED_STYLE]}
       {...pressableProps}
     >
-      {({ pressed, hovered }) => (
+      {({ pressed }) => (
         <>
           {children}
-          {(pressed || hovered) && (
+          {(pressed || isHovered) && (
             <View
               style={[
                 StyleSheet.absoluteFill,

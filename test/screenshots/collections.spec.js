@@ -5,6 +5,7 @@ import {
   closeScreen,
   fillSourceForm,
   getContactRow,
+  getTaskRow,
   openSection,
 } from '../e2e/pages/collections';
 import { openConversation } from '../e2e/pages/conversationList';
@@ -92,6 +93,7 @@ test.describe('with demo data', () => {
     await page.getByRole('textbox').first().fill('Confirm the print run');
     await capture('task-editor');
     await saveEditor(page, 'task');
+    await getTaskRow(page, 'Confirm the print run').waitFor();
     await capture('conversation-details');
     await closeScreen(page);
     await closeScreen(page);

@@ -16,7 +16,7 @@ import { expect, test } from '../e2e/support/fixtures';
 
 test('conversation', async ({ page, demoAccount, capture }) => {
   await addImapAccount(page, demoAccount);
-  await getConversationRow(page, 'Inês Carvalho').getByText('lights off').waitFor({ timeout: 60_000 });
+  await getConversationRow(page, 'Inês Carvalho').getByText('lights off').waitFor();
 
   await openConversation(page, 'Inês Carvalho');
   await expect(getBubble(page, 'Signed plan attached')).toBeVisible();

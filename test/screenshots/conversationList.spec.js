@@ -25,7 +25,6 @@ const RULE_FILE = JSON.stringify({
   ],
 });
 const SENT_SNIPPET = 'all yours from six tomorrow';
-const FIRST_SYNC_TIMEOUT_MS = 60_000;
 const PERSON = 'Inês Carvalho';
 
 const test = baseTest.extend({
@@ -52,9 +51,9 @@ const test = baseTest.extend({
 async function addDemoAccount(page, account) {
   await recordNotifications(page);
   await addImapAccount(page, account);
-  await page.getByText(SENT_SNIPPET).waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
+  await page.getByText(SENT_SNIPPET).waitFor();
   // This row gets its title from the regrouping that ends the first sync.
-  await getConversationRow(page, 'Rosa Delgado').waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
+  await getConversationRow(page, 'Rosa Delgado').waitFor();
 }
 
 test('list and dialogue folders', async ({ page, stack, demoAccount, capture, controls }) => {

@@ -41,6 +41,7 @@ export function ParticipantsCard({ people }) {
         leading={<PersonAvatar person={person} size={36} />}
         title={getDisplayName(person)}
         subtitle={name && email}
+        subtitleLineCount={1}
         {...action}
       />
     );

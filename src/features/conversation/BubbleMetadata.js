@@ -36,7 +36,7 @@ export function BubbleMetadata({ message, outboxItem, identityAddresses, hasSend
       >
         {describeAddressing(message, identityAddresses, hasSenderName)}
       </Text>
-      <Text variant="metadata" color={color} aria-hidden>
+      <Text variant="metadata" color={color} aria-hidden style={styles.time}>
         {outboxItem ? '·' : `· ${formatTime(date)}`}
       </Text>
       {outboxItem && <OutboxStatus item={outboxItem} />}
@@ -50,4 +50,5 @@ export function BubbleMetadata({ message, outboxItem, identityAddresses, hasSend
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
   addressing: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

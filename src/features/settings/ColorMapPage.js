@@ -41,6 +41,7 @@ function IdentityColorRow({ identity: { id, address, color }, isExpanded, onTogg
       <CardRow
         leading={<View style={[styles.swatch, { backgroundColor: color }]} />}
         title={address}
+        titleLineCount={1}
         subtitle={getColorName(color)}
         trailing={
           <Icon icon={isExpanded ? ArrowUp01Icon : ArrowDown01Icon} size={18} color="secondaryText" />

@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.control,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.xl,
+    borderWidth: 1,
+    borderColor: `${PALETTES.dark.secondaryText}55`,
     backgroundColor: PALETTES.dark.selected,
     boxShadow: FLOATING_SHADOW,
   },

@@ -2,6 +2,7 @@ import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
 import { getFirstWeekday } from '../../i18n/formats';
@@ -11,6 +12,9 @@ import { Sheet } from '../overlays/Sheet';
 import { useColors } from '../theme';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../tokens';
 
+const MAX_GRID_HEIGHT = 336;
+// 7 columns by 6 rows of square cells.
+const GRID_ASPECT_RATIO = 7 / 6;
 const COMPONENTS = { IconPrev: <Icon icon={ArrowLeft01Icon} />, IconNext: <Icon icon={ArrowRight01Icon} /> };
 
 function buildPickerStyles(colors) {
@@ -51,6 +55,7 @@ function buildPickerStyles(colors) {
 export function DateSheet({ value, onChange, clearLabel, ...sheetProps }) {
   const { i18n } = useTranslation();
   const colors = useColors();
+  const { width } = useWindowDimensions();
 
   function selectDate(date) {
     onChange(date);
@@ -66,6 +71,7 @@ export function DateSheet({ value, onChange, clearLabel, ...sheetProps }) {
         locale={i18n.language}
         firstDayOfWeek={getFirstWeekday()}
         components={COMPONENTS}
+        containerHeight={Math.min(MAX_GRID_HEIGHT, (width - 2 * SIZES.gutter) / GRID_ASPECT_RATIO)}
         styles={buildPickerStyles(colors)}
       />
       {Boolean(clearLabel && value) && (

@@ -54,7 +54,7 @@ export function DateTimeRow({ title, value, onChange, hasTime = true, error }) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  container: { gap: 6, paddingHorizontal: 14, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   title: { flexGrow: 1 },
   button: { paddingHorizontal: 14 },

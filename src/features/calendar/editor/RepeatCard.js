@@ -133,7 +133,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     height: SIZES.touchTarget,
-    borderRadius: RADII.full,
+    borderRadius: RADII.lg,
   },
   selectedWeekday: { backgroundColor: colors.accentFill },
 }));

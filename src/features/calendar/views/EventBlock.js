@@ -15,7 +15,7 @@ const TEXT_INSET = STRIPE_HEIGHT + 2;
 const LINE_HEIGHT = 13;
 const MIN_WIDE_WIDTH = 72;
 const MIN_TIME_WIDTH = 120;
-const MIN_WRAPPING_WIDTH = 36;
+const MIN_WRAPPING_WIDTH = 40;
 const TEXT_PROPS = { variant: 'metadata', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
 function insetFrame({ width, height, ...position }) {
@@ -42,7 +42,7 @@ export function EventBlock({ occurrence, frame, isBar, onPress }) {
   const lineCount = Math.max(1, Math.floor((frame.height - GAP - TEXT_INSET) / LINE_HEIGHT));
   const isWide = frame.width >= MIN_WIDE_WIDTH;
   const hasTime = frame.width >= MIN_TIME_WIDTH && !isBar && lineCount > 1;
-  const isVertical = !isBar && frame.width < MIN_WRAPPING_WIDTH;
+  const isVertical = !isBar && frame.width < Math.min(MIN_WRAPPING_WIDTH, frame.height);
   return (
     <Touchable
       aria-label={`${title}, ${formatOccurrenceTime(occurrence)}`}

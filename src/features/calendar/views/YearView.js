@@ -11,6 +11,7 @@ import { SPACING } from '../../../ui/tokens';
 import { useBusyDays } from '../useCalendarQueries';
 
 const MONTH_COUNT = 12;
+const MIN_MONTH_WIDTH = 120;
 
 export function YearView({ day, today, topInset, onOpenMonth }) {
   const { width, height } = useWindowDimensions();
@@ -21,7 +22,7 @@ export function YearView({ day, today, topInset, onOpenMonth }) {
   if (error) return <ErrorState error={error} onRetry={refetch} />;
 
   const busyDays = new Set(data);
-  const columnCount = width > height ? 4 : 3;
+  const columnCount = Math.min(width > height ? 4 : 3, Math.floor(width / MIN_MONTH_WIDTH));
   const monthWidth = Math.floor((width - insets.left - insets.right - 2 * SPACING.sm) / columnCount);
   return (
     // A desktop scroll bar would take its width from the months.
