@@ -6,6 +6,7 @@ import { FeedRow } from './FeedRow';
 import { FeedScrollView } from './FeedScrollView';
 import { JumpButton } from './JumpButton';
 import { useFeedScroll } from './useFeedScroll';
+import { LIST_DRAW_DISTANCE } from '../../ui/tokens';
 import { isWideContent } from '../message-content/MessageContent';
 import { useScrollShortcuts } from '../shortcuts/useConversationShortcuts';
 
