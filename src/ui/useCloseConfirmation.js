@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useInsertionEffect } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 /** Counts the components that have unsaved changes. */
@@ -10,7 +10,8 @@ function changeComponentCount(difference) {
 
 /** While `hasUnsavedChanges`, the browser asks before it closes or reloads the desktop window. */
 export function useCloseConfirmation(hasUnsavedChanges) {
-  useLayoutEffect(() => {
+  // Other effects are cleaned up while an Activity hides the component, although its typed text remains.
+  useInsertionEffect(() => {
     if (!hasUnsavedChanges) return undefined;
     changeComponentCount(1);
     return () => changeComponentCount(-1);

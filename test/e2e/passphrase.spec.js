@@ -9,10 +9,12 @@ import {
   submitPassphraseForm,
   unlockApp,
 } from './pages/desktop';
+import { getShownNotifications, recordNotifications } from './pages/notifications';
 import { readDeviceStorage } from './support/deviceStorage';
 import { expect, test } from './support/productionFixtures';
 
 const NEW_PASSPHRASE = 'gravel kettle north';
+const DAY_MS = 24 * 60 * 60_000;
 const LATER_DELIVERY = { from: 'Ben Okafor <ben@shop.example>' };
 
 test('cancelling the choice of a passphrase adds no account and says why', async ({
@@ -80,6 +82,27 @@ test.describe('with an account', () => {
     await stack.deliver(imapAccount, LATER_DELIVERY);
 
     await expect(getConversationRow(page, 'Ben')).toBeVisible();
+  });
+
+  test('a reminder fires while the app is locked', async ({ page }) => {
+    await page.getByTestId('section-Calendar').click();
+    await page.getByTestId('calendar-month').waitFor();
+    // The event is created a month from today.
+    await page.keyboard.type('jc');
+    await page.getByLabel('Title').fill('Dentist');
+    await page.keyboard.press('ControlOrMeta+Enter');
+    await page.getByLabel('Title').waitFor({ state: 'detached' });
+    await recordNotifications(page);
+    await page.clock.install();
+    await page.reload();
+    // The database answers in order, and the count is queried after the reminders.
+    await expect(page).toHaveTitle('(1) Kithmail');
+
+    await page.clock.setSystemTime(Date.now() + 33 * DAY_MS);
+    await page.clock.fastForward('01:00');
+
+    await expect.poll(() => getShownNotifications(page)).toMatchObject([{ title: 'Dentist' }]);
+    await expect(page.getByText('Unlock Kithmail')).toBeVisible();
   });
 
   test('a changed passphrase unlocks the next launch', async ({ page }) => {

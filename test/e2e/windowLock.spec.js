@@ -63,6 +63,7 @@ test('"Use here" moves the app to the second window', async ({ page, context }) 
 test('a window with unsaved changes refuses "Use here"', async ({ page, context }) => {
   await page.getByTestId('section-Tasks').click();
   await page.getByTestId('quick-add').fill('Buy stamps');
+  await page.getByTestId('section-Mail').click();
   const secondPage = await openSecondWindow(context);
   await secondPage.getByRole('button', { name: 'Use here' }).click();
 

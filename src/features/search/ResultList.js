@@ -13,6 +13,7 @@ import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { LIST_DRAW_DISTANCE, SIZES, SPACING } from '../../ui/tokens';
 import { ContactResults } from '../contacts/ContactResults';
 import { useOpenConversation } from '../conversation/useOpenConversation';
+import { useResultShortcuts } from '../shortcuts/useResultShortcuts';
 
 function ResultHeading({ title }) {
   return (
@@ -40,6 +41,8 @@ export function ResultList({ search: { results, loadNextPage, serverSearch }, vi
     },
     [openConversation, visibility],
   );
+  const insets = { top: topInset, bottom: paddingBottom };
+  useResultShortcuts({ messages, listRef, insets, onOpen: openResult });
 
   const header = (
     <>

@@ -1,20 +1,11 @@
 import { useState } from 'react';
 
+import { revealRow } from './revealRow';
 import { createTriageHandlers } from './triageHandlers';
 import { useIsWideLayout } from '../../ui/layout';
 import { useShortcuts } from '../../ui/useShortcuts';
 import { useOpenConversationStore } from '../conversation/useOpenConversation';
 import { useConversationActions } from '../triage/useConversationActions';
-
-/** Scrolls the FlashList `listView` just far enough that no floating control covers the row at `index`. */
-function revealRow(listView, index, insets) {
-  const layout = listView.getLayout(index);
-  if (!layout) return;
-  const top = listView.getFirstItemOffset() + layout.y;
-  const minOffset = top + layout.height + insets.bottom - listView.getWindowSize().height;
-  const offset = Math.min(Math.max(listView.getAbsoluteLastScrollOffset(), minOffset), top - insets.top);
-  listView.scrollToOffset({ offset: index === 0 ? 0 : offset, animated: false });
-}
 
 /**
  * Moves a cursor through `list`, the result of `useConversationList`, and returns the id of the row to highlight.
