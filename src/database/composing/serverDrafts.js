@@ -11,6 +11,13 @@ const IS_MAILBOX_OF_COPY =
 // Some clients keep the Message-ID when they save their edit of a draft.
 const IS_NEWER_THAN_COPY = `EXISTS (SELECT 1 FROM locations JOIN mailboxes ON mailboxes.id = mailbox_id
   WHERE message_id = messages.id AND ${IS_MAILBOX_OF_COPY} AND uid > server_copy_json ->> 'uid')`;
+const SERVER_ONLY_DRAFTS = `messages INDEXED BY messages_outside_feed
+  WHERE visibility <> 'feed' AND visibility = 'draft'
+    AND EXISTS (SELECT 1 FROM locations JOIN mailboxes ON mailboxes.id = mailbox_id
+                WHERE message_id = messages.id AND role NOT IN ('trash', 'spam'))
+    AND (account_id, lookup_key) NOT IN (
+      SELECT account_id, server_key FROM drafts WHERE server_key IS NOT NULL
+      UNION ALL SELECT account_id, server_key FROM obsolete_server_drafts)`;
 
 /**
  * Lists the device's drafts, which have a `draftId`, and the drafts that only the server has, which have a
@@ -25,16 +32,20 @@ export function listAllDrafts(connection) {
      UNION ALL
      SELECT NULL, id, date, snippet, headers_json ->> 'subject', headers_json -> 'to', headers_json -> 'cc',
        headers_json -> 'bcc', has_attachments, has_body
-     FROM messages INDEXED BY messages_outside_feed
-     WHERE visibility <> 'feed' AND visibility = 'draft'
-       AND EXISTS (SELECT 1 FROM locations JOIN mailboxes ON mailboxes.id = mailbox_id
-                   WHERE message_id = messages.id AND role NOT IN ('trash', 'spam'))
-       AND (account_id, lookup_key) NOT IN (
-         SELECT account_id, server_key FROM drafts WHERE server_key IS NOT NULL
-         UNION ALL SELECT account_id, server_key FROM obsolete_server_drafts)
+     FROM ${SERVER_ONLY_DRAFTS}
      ORDER BY updated_at DESC LIMIT ?`,
     [LIST_LIMIT],
   );
+}
+
+/** Returns, by conversation id, the `messageId` and `preview` of the newest reply draft that only the server has. */
+export async function getServerReplyDrafts(connection) {
+  const rows = await connection.getAll(
+    `SELECT conversation_id, id AS message_id, coalesce(nullif(snippet, ''), headers_json ->> 'subject') AS preview
+     FROM ${SERVER_ONLY_DRAFTS} AND parent_id IS NOT NULL ORDER BY date DESC LIMIT ?`,
+    [LIST_LIMIT],
+  );
+  return Object.fromEntries(rows.reverse().map(({ conversationId, ...draft }) => [conversationId, draft]));
 }
 
 export function listDraftIdsToUpload(connection, accountId) {

@@ -8,6 +8,7 @@ import { AnsweredMessagePreview } from './AnsweredMessagePreview';
 import { DraftAttachments } from './DraftAttachments';
 import { ReplyInput } from './ReplyInput';
 import { ReplyRecipientLine } from './ReplyRecipientLine';
+import { ServerDraftBanner } from './ServerDraftBanner';
 import { useAttachmentEditor } from './useAttachmentEditor';
 import { useOpenComposer } from './useOpenComposer';
 import { useReplyEditor } from './useReplyEditor';
@@ -46,6 +47,7 @@ function ReplyControls({ editor, conversation, latestMessage, selectedReply }) {
 
   return (
     <View>
+      <ServerDraftBanner conversationId={conversation.id} />
       {hasPreview && (
         <AnsweredMessagePreview message={answeredMessage} onClear={editor.answerLatestMessage} />
       )}

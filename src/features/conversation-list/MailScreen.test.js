@@ -46,6 +46,24 @@ describe('list', () => {
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
   });
 
+  test("a row with another client's draft leads to that draft", async () => {
+    await renderList(
+      { messageId: 'question@studio.example' },
+      {
+        mailbox: 'Drafts',
+        sender: SAM,
+        to: [ADA],
+        inReplyTo: 'question@studio.example',
+        subject: 'Re: Trip',
+      },
+    );
+
+    await pressButton(/Draft:/);
+    await pressButton('Edit');
+
+    expect(await screen.findByDisplayValue('Re: Trip')).toBeOnTheScreen();
+  });
+
   test('prefixes a snippet with "You:" or with the sender in a group', async () => {
     await renderList(
       { sender: CLEO, cc: [BEN], text: 'Noon works' },
@@ -56,7 +74,7 @@ describe('list', () => {
     expect(screen.getByText('You: On my way')).toBeOnTheScreen();
   });
 
-  test('a new message renders only its own row again, and updates the tab badge', async () => {
+  test('a new message renders only its own row again', async () => {
     await renderList({ sender: ADA }, { sender: BEN });
     const getRowHandler = async () => (await findRow(BEN)).props.onAccessibilityAction;
     const expectedHandler = await getRowHandler();
@@ -67,6 +85,15 @@ describe('list', () => {
     await screen.findByText('News');
     // Every render of a row creates a new handler.
     expect(await getRowHandler()).toBe(expectedHandler);
+  });
+
+  test('a new message updates the tab badge', async () => {
+    await renderList({ sender: ADA }, { sender: BEN });
+    await findRow(BEN);
+
+    context.mailStore.addMessage();
+    await act(context.syncMail);
+
     const mailTab = within(screen.getByRole('tab', { name: 'Mail' }));
     expect(await mailTab.findByText('3', { includeHiddenElements: true })).toBeOnTheScreen();
   });
@@ -146,14 +173,21 @@ describe('dialogue folders', () => {
 
   beforeEach(() => context.database.write((connection) => updateFolders(connection, () => [SHOPS])));
 
-  test('the editor previews matches while the user types, and refuses a taken name', async () => {
+  test('the editor previews matches while the user types', async () => {
     await renderList({ sender: ADA });
     await chooseListMenuItem('Dialogue folders');
     await pressButton('New folder');
 
     fireEvent.changeText(await screen.findByLabelText('Their domain'), 'Studio.example');
     expect(await screen.findByText('1 conversation matches')).toBeOnTheScreen();
-    fireEvent.changeText(screen.getByLabelText('Name'), 'shops');
+  });
+
+  test('the editor refuses a name that another folder has', async () => {
+    await renderList({ sender: ADA });
+    await chooseListMenuItem('Dialogue folders');
+    await pressButton('New folder');
+
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'shops');
     await pressButton('Save');
 
     expect(await screen.findByText('Another folder has this name.')).toBeOnTheScreen();

@@ -1,17 +1,16 @@
 import { useDraftPreviews } from '../composer/useDraftPreviews';
-import { useOutboxItems } from '../outbox/useOutboxItems';
-
-const PENDING_STATES = ['queued', 'sending'];
+import { useServerReplyDrafts } from '../composer/useServerReplyDrafts';
+import { useFailedOutboxItems } from '../outbox/useOutboxItems';
 
 /** Returns a function that adds `draftText` and `hasFailedSend` to a row of `view`. */
 export function useUnsentState({ kind }) {
   const draftPreviews = useDraftPreviews();
-  const { data: outboxItems = [] } = useOutboxItems();
+  const serverDrafts = useServerReplyDrafts();
+  const failedItems = useFailedOutboxItems();
   if (kind === 'spam' || kind === 'trash') return (row) => row;
-  const failedItems = outboxItems.filter(({ state }) => !PENDING_STATES.includes(state));
   return (row) => ({
     ...row,
-    draftText: draftPreviews[row.id] ?? null,
+    draftText: draftPreviews[row.id] ?? serverDrafts[row.id]?.preview ?? null,
     hasFailedSend: failedItems.some(({ conversationId }) => conversationId === row.id),
   });
 }

@@ -5,6 +5,12 @@ export function useOutboxItems(options) {
   return useDatabaseQuery(['outboxItems'], listVisibleOutboxItems, options);
 }
 
+/** Returns the items that will not reach every recipient unless the user acts. */
+export function useFailedOutboxItems() {
+  const { data: items = [] } = useOutboxItems();
+  return items.filter(({ state }) => state !== 'queued' && state !== 'sending');
+}
+
 /** Returns the Outbox item of a message, or null. */
 export function useOutboxItem(messageId) {
   const select = (items) => items.find((item) => item.messageId === messageId);

@@ -6,7 +6,7 @@ import { buildDraft } from '../../../test/drafts';
 import { ADA, SAM } from '../../../test/factories';
 import { ApiError } from '../../api/ApiError';
 import { saveDraft } from '../../database/composing/drafts';
-import { listAllDrafts } from '../../database/composing/serverDrafts';
+import { getServerReplyDrafts, listAllDrafts } from '../../database/composing/serverDrafts';
 import { reviseDraft } from '../../domain/composing/drafts';
 import { convertTextToLines } from '../../domain/composing/lines';
 import { queueDraft } from '../outbox/queueMessage';
@@ -94,6 +94,30 @@ test.each([
   await syncDraftsAndMail();
 
   await expectDraftsAfterSync(['Edited']);
+});
+
+describe('a reply that another client has saved', () => {
+  beforeEach(async () => {
+    context.mailStore.addMessage({ messageId: 'question@studio.example' });
+    addServerDraft('From the desktop', { inReplyTo: 'question@studio.example' });
+    await syncDraftsAndMail();
+  });
+
+  test('belongs to its conversation before it is opened', async () => {
+    const [{ id }] = await context.queryRows('SELECT id FROM conversations');
+
+    expect(await context.database.read(getServerReplyDrafts)).toMatchObject({
+      [id]: { preview: 'From the desktop' },
+    });
+  });
+
+  test('is not offered again once it is opened', async () => {
+    const [{ messageId }] = Object.values(await context.database.read(getServerReplyDrafts));
+
+    await prepareDraft(runtime, { draftMessageId: messageId });
+
+    expect(await context.database.read(getServerReplyDrafts)).toEqual({});
+  });
 });
 
 describe('an uploaded draft', () => {
