@@ -26,7 +26,8 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
           <>
             {belowHeader}
             <UpdateBanner />
-            <OutboxBanner fallback={<SyncBanner accountId={list.view.accountId} />} />
+            <OutboxBanner />
+            <SyncBanner accountId={list.view.accountId} />
           </>
         }
         onHeightChange={setHeaderHeight}

@@ -2,16 +2,15 @@ import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useOutboxItems } from './useOutboxItems';
+import { useFailedOutboxItems } from './useOutboxItems';
 import { Banner } from '../../ui/Banner';
 
-/** Reports the messages that will not reach a recipient unless the user acts. Otherwise shows `fallback`. */
-export function OutboxBanner({ fallback = null }) {
+/** Reports the messages that will not reach a recipient unless the user acts. */
+export function OutboxBanner() {
   const { t } = useTranslation('composer');
   const navigation = useNavigation();
-  const { data: items = [] } = useOutboxItems();
-  const count = items.filter(({ state }) => state !== 'queued' && state !== 'sending').length;
-  if (count === 0) return fallback;
+  const count = useFailedOutboxItems().length;
+  if (count === 0) return null;
   return (
     <Banner
       icon={AlertCircleIcon}
