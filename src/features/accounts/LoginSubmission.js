@@ -31,11 +31,14 @@ export function LoginError({ error, onTrustCertificate }) {
   );
 }
 
-/** The end of a login form: its error and "Test & Save". `login` is the result of `useLoginMutation`. */
-export function LoginSubmission({ form, login, error = login.error }) {
+/**
+ * The end of a login form: its error and "Test & Save". `login` is the result of `useLoginMutation`. Without
+ * `onTrustCertificate`, trusting pins the certificate in the form's IMAP or SMTP settings.
+ */
+export function LoginSubmission({ form, login, error = login.error, onTrustCertificate }) {
   const { t } = useTranslation('accounts');
 
-  function trustCertificate({ protocol, host, fingerprint }) {
+  function trustMailCertificate({ protocol, host, fingerprint }) {
     // The error has the ASCII form of an internationalized host name, and the form has the typed one.
     form.setValue(`${protocol}.trustedCertificate`, {
       host: login.variables?.[protocol].host ?? host,
@@ -48,7 +51,7 @@ export function LoginSubmission({ form, login, error = login.error }) {
     <>
       {error && (
         <AutoScrollSection>
-          <LoginError error={error} onTrustCertificate={trustCertificate} />
+          <LoginError error={error} onTrustCertificate={onTrustCertificate ?? trustMailCertificate} />
         </AutoScrollSection>
       )}
       <Button

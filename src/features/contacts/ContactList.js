@@ -1,10 +1,9 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ContactRow } from './ContactRow';
 import { SectionIndex } from './SectionIndex';
@@ -14,13 +13,12 @@ import { SectionTitle } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
-import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useDatabaseQuery } from '../runtime/queries';
 import { KIND_ICONS } from '../sources/collectionLabels';
-import { SyncRefreshControl } from '../sources/SyncRefreshControl';
+import { ObjectList } from '../sources/ObjectList';
 import { useFileImport } from '../sources/useObjectFiles';
 
 const MIN_INDEXED_CONTACT_COUNT = 12;
@@ -67,7 +65,6 @@ export function ContactList({ filter: { collectionId, query }, openId, onOpen, t
     return { letters: [...sections.keys()], items: [...sections].flat(2) };
   }, [contacts]);
 
-  useScrollToTop(listRef);
   useEffect(() => void listRef.current?.scrollToTop({ animated: false }), [collectionId, query]);
 
   function renderItem({ item }) {
@@ -95,22 +92,17 @@ export function ContactList({ filter: { collectionId, query }, openId, onOpen, t
     ) : null;
   return (
     <>
-      <PausedWhileCovered>
-        <FlashList
-          ref={listRef}
-          data={items}
-          keyExtractor={getItemKey}
-          getItemType={getItemType}
-          renderItem={renderItem}
-          ListEmptyComponent={<ContactListPlaceholder query={contactsQuery} isSearching={query !== ''} />}
-          ListFooterComponent={footer}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={() => Keyboard.dismiss()}
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
-          contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom: bottomInset }}
-        />
-      </PausedWhileCovered>
+      <ObjectList
+        ref={listRef}
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        ListEmptyComponent={<ContactListPlaceholder query={contactsQuery} isSearching={query !== ''} />}
+        ListFooterComponent={footer}
+        topInset={topInset}
+        bottomInset={bottomInset}
+      />
       {query === '' && contacts?.length >= MIN_INDEXED_CONTACT_COUNT && (
         <SectionIndex letters={letters} top={topInset} bottom={bottomInset} onSelect={scrollToSection} />
       )}

@@ -10,7 +10,8 @@ import { FloatingActionButton } from '../../ui/FloatingActionButton';
 import { useHeaderHeight } from '../../ui/Header';
 import { useIsWideLayout } from '../../ui/layout';
 import { SplitView } from '../runtime/SplitView';
-import { CollectionHeader, useCollectionFilter } from '../sources/CollectionHeader';
+import { CollectionHeader } from '../sources/CollectionHeader';
+import { useCollectionFilter } from '../sources/useCollectionFilter';
 import { KIND_ICONS } from '../sources/collectionLabels';
 
 export function ContactsScreen({ navigation }) {

@@ -1,7 +1,6 @@
 import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +8,6 @@ import { getCollectionName, KIND_ICONS } from './collectionLabels';
 import { describeCollectionItem } from './CollectionRow';
 import { SourceBanner } from './SourceBanner';
 import { useCollectionMenuItems } from './useCollectionMenuItems';
-import { useCollections } from './useCollections';
 import { FloatingSurface } from '../../ui/FloatingSurface';
 import { Header, HeaderButton } from '../../ui/Header';
 import { Icon } from '../../ui/Icon';
@@ -19,24 +17,6 @@ import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useShortcuts } from '../../ui/useShortcuts';
 import { SearchHeader } from '../search/SearchHeader';
-
-/** Returns the state of a CollectionHeader. `collectionId` is null while all collections show. */
-export function useCollectionFilter(kind) {
-  const collections = useCollections(kind);
-  const [chosenId, selectCollection] = useState(null);
-  const [searchText, setSearchText] = useState(null);
-  const collection = collections.find(({ id }) => id === chosenId);
-  return {
-    kind,
-    collections,
-    collection,
-    collectionId: collection?.id ?? null,
-    selectCollection,
-    isSearching: searchText !== null,
-    query: searchText ?? '',
-    setSearchText,
-  };
-}
 
 function CollectionSelector({ filter: { kind, collections, collection, selectCollection } }) {
   const { t } = useTranslation('sources');

@@ -5,7 +5,7 @@ import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
 import { ListSkeleton } from '../../ui/Skeleton';
 
-/** Stands in for a page while its `query` loads, has failed, or has found that the object is deleted. */
+/** Replaces a page while its `query` loads, has failed, or has found that the object is deleted. */
 export function ObjectPlaceholderPage({ title, query: { data, error, refetch }, onBack }) {
   const { t } = useTranslation('sources');
   return (

@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useSources } from './useSources';
 import { buildSourceFormValues, DAV_TYPES, sourceSchema } from '../../domain/collections/sourceForm';
 import { addDavSources, changeDavLogin } from '../../sync/collections/davSources';
-import { Button } from '../../ui/Button';
 import { FormPasswordField } from '../../ui/FormPasswordField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { LiteralField } from '../accounts/fields';
-import { AutoScrollSection, FormIntroduction, FormPage } from '../accounts/FormPage';
+import { FormIntroduction, FormPage } from '../accounts/FormPage';
 import { GatewayNotice } from '../accounts/GatewayNotice';
-import { LoginError } from '../accounts/LoginSubmission';
+import { LoginSubmission } from '../accounts/LoginSubmission';
 import { useLoginMutation } from '../accounts/useLoginMutation';
 import { useRuntime } from '../runtime/RuntimeContext';
 
@@ -81,17 +80,7 @@ function SourceForm({ source, onSaved }) {
         onSubmitEditing={login.submit}
         testID="password-field"
       />
-      {login.error && (
-        <AutoScrollSection>
-          <LoginError error={login.error} onTrustCertificate={trustCertificate} />
-        </AutoScrollSection>
-      )}
-      <Button
-        label={t('accounts:testAndSave')}
-        isBusy={login.isPending || login.isSuccess}
-        onPress={login.submit}
-        testID="test-and-save"
-      />
+      <LoginSubmission form={form} login={login} onTrustCertificate={trustCertificate} />
       <GatewayNotice />
     </>
   );

@@ -1,9 +1,7 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TaskRow } from './TaskRow';
 import { useTaskActions } from './useTaskActions';
@@ -13,12 +11,11 @@ import { SectionTitle } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
-import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { KIND_ICONS } from '../sources/collectionLabels';
-import { SyncRefreshControl } from '../sources/SyncRefreshControl';
+import { ObjectList } from '../sources/ObjectList';
 
 const getItemKey = ({ group, task }) => String(task?.id ?? group);
 const getItemType = ({ task }) => (task ? 'task' : 'heading');
@@ -57,11 +54,10 @@ export function TaskList({ list, header, topInset }) {
   const actions = useTaskActions();
   const today = useToday();
   const listRef = useRef(null);
-  const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
+  const bottomInset = useBottomInset() + FLOATING_ACTION_CLEARANCE;
   const { data } = list;
   const items = useMemo(() => (data ? buildListItems(data, today) : []), [data, today]);
 
-  useScrollToTop(listRef);
   useEffect(
     () => void listRef.current?.scrollToTop({ animated: false }),
     [data?.isDone, data?.collectionId, data?.query],
@@ -91,24 +87,19 @@ export function TaskList({ list, header, topInset }) {
   }
 
   return (
-    <PausedWhileCovered>
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<TaskListPlaceholder list={list} />}
-        onEndReached={list.loadNextPage}
-        onEndReachedThreshold={2}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={() => Keyboard.dismiss()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
-        contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom }}
-      />
-    </PausedWhileCovered>
+    <ObjectList
+      ref={listRef}
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<TaskListPlaceholder list={list} />}
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={2}
+      topInset={topInset}
+      bottomInset={bottomInset}
+    />
   );
 }
 

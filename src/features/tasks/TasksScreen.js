@@ -10,7 +10,8 @@ import { FloatingActionButton } from '../../ui/FloatingActionButton';
 import { useHeaderHeight } from '../../ui/Header';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SIZES } from '../../ui/tokens';
-import { CollectionHeader, useCollectionFilter } from '../sources/CollectionHeader';
+import { CollectionHeader } from '../sources/CollectionHeader';
+import { useCollectionFilter } from '../sources/useCollectionFilter';
 
 export function TasksScreen({ navigation }) {
   const { t } = useTranslation('tasks');
