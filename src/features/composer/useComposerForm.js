@@ -14,7 +14,7 @@ import { queueDraft } from '../../sync/outbox/queueMessage';
 import { requestConfirmation, showErrorToast, showToast } from '../../ui/overlays/overlayStore';
 import { useCloseConfirmation } from '../../ui/useCloseConfirmation';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
-import { useWithdrawItem } from '../outbox/useOutboxItemActions';
+import { useWithdrawItem } from '../outbox/useWithdrawItem';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 const HEADER_FIELDS = [...RECIPIENT_FIELDS, 'subject'];

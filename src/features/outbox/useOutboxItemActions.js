@@ -3,29 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LOGIN_SETTINGS_CODES } from '../../api/ApiError';
+import { useWithdrawItem } from './useWithdrawItem';
 import { dismissRefusedRecipients } from '../../database/composing/outboxItems';
 import { discardDraft } from '../../sync/drafts/discardDrafts';
-import { markItemSent, resendItem, retryItem, withdrawItem } from '../../sync/outbox/itemActions';
-import { requestConfirmation, showToast } from '../../ui/overlays/overlayStore';
+import { listItemActionNames, markItemSent, resendItem, retryItem } from '../../sync/outbox/itemActions';
+import { requestConfirmation } from '../../ui/overlays/overlayStore';
 import { useOpenComposer } from '../composer/useOpenComposer';
 import { useIsOnline, useRuntime } from '../runtime/RuntimeContext';
-
-/** Returns a function that turns an item back into a draft. It resolves with false when that did not happen. */
-export function useWithdrawItem() {
-  const { t } = useTranslation('composer');
-  const runtime = useRuntime();
-
-  return async function withdrawWithConfirmation(item) {
-    let outcome = await withdrawItem(runtime, item.id);
-    if (outcome === 'possiblySent') {
-      if (!(await requestConfirmation(t('outbox.possiblySent', { returnObjects: true })))) return false;
-      outcome = await withdrawItem(runtime, item.id, { isDuplicateRiskAccepted: true });
-    }
-    if (outcome !== 'withdrawn') showToast({ message: t(`outbox.tooLate.${outcome}`) });
-    return outcome === 'withdrawn';
-  };
-}
 
 function useIsBefore(time) {
   const [now, setNow] = useState(Date.now);
@@ -71,16 +55,7 @@ export function useOutboxItemActions(item) {
     },
   };
 
-  const canRetryEarly = item.lastError && isOnline && item.isSignedIn;
-  const needsNewLogin = LOGIN_SETTINGS_CODES.includes(item.lastError?.code);
-  const namesByState = {
-    queued: isInUndoPeriod ? ['undo'] : [canRetryEarly && 'retry', 'edit', 'discard'].filter(Boolean),
-    sending: [],
-    sent: ['dismiss'],
-    failed: [needsNewLogin && 'signIn', 'retry', 'edit', 'discard'].filter(Boolean),
-    deliveryUnknown: ['sendAgain', 'markSent', 'edit', 'discard'],
-  };
-  return namesByState[item.state].map((name) => ({
+  return listItemActionNames(item, { isOnline, isInUndoPeriod }).map((name) => ({
     label: t(`outbox.actions.${name}`),
     onPress: () => runAction(actions[name]),
   }));

@@ -1,8 +1,23 @@
 /** What the user can do with an Outbox item. Each action checks the stored state, which the screen can lag. */
+import { LOGIN_SETTINGS_CODES } from '../../api/ApiError';
 import { getDraft, releaseServerCopy, saveDraft } from '../../database/composing/drafts';
 import { deleteOutboxItem, getOutboxItem, updateOutboxItem } from '../../database/composing/outboxItems';
 import { deleteMessages } from '../../database/messageStorage';
 import { reviseDraft } from '../../domain/composing/drafts';
+
+/** Returns the actions that the state of `item` allows, in display order. */
+export function listItemActionNames(item, { isOnline, isInUndoPeriod }) {
+  const canRetryEarly = item.lastError && isOnline && item.isSignedIn;
+  const needsNewLogin = LOGIN_SETTINGS_CODES.includes(item.lastError?.code);
+  const namesByState = {
+    queued: isInUndoPeriod ? ['undo'] : [canRetryEarly && 'retry', 'edit', 'discard'],
+    sending: [],
+    sent: ['dismiss'],
+    failed: [needsNewLogin && 'signIn', 'retry', 'edit', 'discard'],
+    deliveryUnknown: ['sendAgain', 'markSent', 'edit', 'discard'],
+  };
+  return namesByState[item.state].filter(Boolean);
+}
 
 /**
  * Turns the item back into a draft and removes its bubble. A message that may have been sent is withdrawn
