@@ -4,10 +4,10 @@ import { createTestRuntime } from '../../../test/createTestRuntime';
 import { buildDraft } from '../../../test/drafts';
 import { ADA, BEN, SAM } from '../../../test/factories';
 import { createContactText } from '../../domain/vcard/editContact';
+import { LOCAL_COLLECTION_IDS } from '../collections/collections';
 import { saveObject } from '../collections/objects';
 import { addIdentities } from '../identities';
 
-const LOCAL_ADDRESS_BOOK_ID = 3;
 const YULIA = { name: 'Юлия Орлова', email: 'orlova@post.example' };
 
 test.each([
@@ -36,7 +36,7 @@ test('completes a contact without any mail, and ignores accents', async () => {
     emails: [{ value: contact.email, label: '' }],
   });
   await database.write((connection) =>
-    saveObject(connection, { kind: 'contact', collectionId: LOCAL_ADDRESS_BOOK_ID, text }),
+    saveObject(connection, { kind: 'contact', collectionId: LOCAL_COLLECTION_IDS.contact, text }),
   );
 
   expect(await database.read((connection) => suggestRecipients(connection, 'zoe', []))).toMatchObject([

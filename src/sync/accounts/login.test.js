@@ -51,10 +51,15 @@ describe('IMAP account', () => {
     expect(listCalls('createGatewaySession')).toHaveLength(1);
   });
 
-  test('tests SMTP too, and keeps the password only in the keychain', async () => {
+  test('tests the SMTP login too', async () => {
     await addImapAccount(runtime, IMAP_LOGIN);
 
     expect(listCalls('createGatewaySession')[0].parameters[0].mail.shouldTestSmtp).toBe(true);
+  });
+
+  test('keeps the password only in the keychain', async () => {
+    await addImapAccount(runtime, IMAP_LOGIN);
+
     expect(await listSecrets()).toEqual([FAKE_PASSWORD]);
     expect(JSON.stringify(await listStoredAccounts())).not.toContain(FAKE_PASSWORD);
   });

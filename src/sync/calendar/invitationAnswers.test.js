@@ -22,9 +22,9 @@ async function createContext() {
   const context = await createTestRuntime();
   const { runtime, database, mailStore, queryRows } = context;
 
-  async function receiveInvitation({ sender = ADA, mailbox, ...fields } = {}) {
+  async function receiveInvitation({ sender = ADA, mailbox, references = [], ...fields } = {}) {
     const calendarText = buildInvitationText({ start: START, ...fields });
-    mailStore.addMessage({ sender, mailbox, body: { calendarText } });
+    mailStore.addMessage({ sender, mailbox, references, body: { calendarText } });
     await context.syncMail();
     const [message] = await queryRows(`SELECT ${MESSAGE_COLUMNS} FROM messages ORDER BY id DESC`);
     await runtime.bodyLoader.loadBodies([message.id]);
@@ -73,6 +73,17 @@ describe('answering', () => {
     ]);
     expect(await listEvents()).toHaveLength(eventCount);
     expect(await invitation.getCard()).toMatchObject({ state: 'open', answer });
+  });
+
+  test('a reply in a long thread stays within the 100 References that the server accepts', async () => {
+    const { receiveInvitation, listReplies } = await createContext();
+    const references = Array.from({ length: 100 }, (_, index) => `ancestor-${index}@mail.example`);
+    const invitation = await receiveInvitation({ references });
+
+    await invitation.sendAnswer('ACCEPTED');
+
+    const [{ headers }] = await listReplies();
+    expect(headers.references.length).toBeLessThanOrEqual(100);
   });
 
   test("changing the answer keeps the user's edits", async () => {

@@ -268,14 +268,20 @@ describe('sources', () => {
     expect(await syncSources()).toEqual([]);
   });
 
-  test('removal deletes the password and the synced data, and keeps unsent edits', async () => {
-    const { runtime, services, source, createContact, listTitles, listServerNames } =
-      await createSyncedAddressBook();
-    await createContact(buildNamedVCard('Ben'));
+  test('removal deletes the password', async () => {
+    const { runtime, services, source } = await createSyncedAddressBook();
 
     await removeDavSource(runtime, source);
 
     expect(await services.secretStore.getSecret(source.credentialRef)).toBeNull();
+  });
+
+  test('removal leaves only the unsent edits on the device', async () => {
+    const { runtime, source, createContact, listTitles, listServerNames } = await createSyncedAddressBook();
+    await createContact(buildNamedVCard('Ben'));
+
+    await removeDavSource(runtime, source);
+
     expect([await listTitles(), listServerNames()]).toEqual([['Ben'], ['Ada']]);
   });
 });

@@ -245,20 +245,28 @@ describe('when the delivery is unknown', () => {
   });
 });
 
-test('sends a generated message at once, and then deletes its file', async () => {
+describe('a generated message', () => {
   const attachment = { filename: 'reply.ics', mime: 'text/calendar; method=REPLY' };
-  await queueMessage(runtime, {
-    accountId: context.account.id,
-    senderAddress: SAM.email,
-    to: [ADA],
-    subject: 'Accepted',
-    text: 'Yes',
-    textAttachments: [{ ...attachment, text: 'BEGIN:VCALENDAR' }],
-  });
-  await advanceTime();
 
-  expect([...context.mailStore.sentMessages.values()]).toMatchObject([{ attachments: [attachment] }]);
-  expect(context.services.files.contentsByPath.size).toBe(0);
+  beforeEach(async () => {
+    await queueMessage(runtime, {
+      accountId: context.account.id,
+      senderAddress: SAM.email,
+      to: [ADA],
+      subject: 'Accepted',
+      text: 'Yes',
+      textAttachments: [{ ...attachment, text: 'BEGIN:VCALENDAR' }],
+    });
+    await advanceTime();
+  });
+
+  test('is sent without an Undo period', () => {
+    expect([...context.mailStore.sentMessages.values()]).toMatchObject([{ attachments: [attachment] }]);
+  });
+
+  test('leaves no file once it is sent', () => {
+    expect(context.services.files.contentsByPath.size).toBe(0);
+  });
 });
 
 test('sends a message that became due on a full disk once there is space', async () => {
