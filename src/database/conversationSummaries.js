@@ -46,7 +46,7 @@ export async function refreshConversations(connection, conversationIds) {
 }
 
 /**
- * Hands the user's state of each conversation that regrouping emptied to the one that took its messages.
+ * Transfers the user's state of each conversation that regrouping emptied to the one that took its messages.
  * @param {Map<number, number>} targetIdsBySourceId
  */
 export async function mergeEmptiedConversations(connection, targetIdsBySourceId) {

@@ -2,7 +2,7 @@ import { getPeople } from './correspondents';
 import { getDiscussionLists } from './discussionLists';
 import { parseParticipantKey } from '../domain/participantKeys';
 
-export const CONVERSATION_COLUMNS = `conversations.id, conversations.account_id, conversations.participant_key,
+const CONVERSATION_COLUMNS = `conversations.id, conversations.account_id, conversations.participant_key,
   conversations.state, conversations.receiving_address, archived_at, is_pinned, is_muted, last_message_id,
   last_message_at, unread_count`;
 

@@ -73,7 +73,7 @@ export function createServerUrlSchema({ allowsHttpServers }) {
 }
 
 /** Converts stored or discovered server settings to the values of their form fields. */
-function toServerFieldValues({ host, port, security, username, certificateFingerprint = null }) {
+function convertSettingsToFieldValues({ host, port, security, username, certificateFingerprint = null }) {
   const trustedCertificate = { host, fingerprint: certificateFingerprint };
   return { host, port: String(port), security, username, trustedCertificate };
 }
@@ -81,7 +81,7 @@ function toServerFieldValues({ host, port, security, username, certificateFinger
 /** Returns the field values of both servers. A server that `settings` lacks has no host and the usual port. */
 export function buildServerFieldValues(email, settings) {
   const buildValues = (protocol) =>
-    toServerFieldValues(
+    convertSettingsToFieldValues(
       settings?.[protocol] ?? {
         host: '',
         port: DEFAULT_PORTS[protocol].ssl,

@@ -2,7 +2,7 @@
 const BANNER_PRIORITY = ['signedOut', 'certificateInvalid', 'offline', 'failed', 'backfilling'];
 
 /**
- * Returns the one thing to say about an account.
+ * Returns the status of an account that has the highest priority.
  * @param {import('../sync/mail/mailSync').SyncStatus & {isLoginRefused: boolean}} [syncStatus]
  */
 export function getAccountStatus(account, syncStatus, isOnline) {

@@ -7,10 +7,10 @@ const MINUTES_BY_UNIT = { weeks: 7 * 24 * 60, days: 24 * 60, hours: 60, minutes:
 const NO_BREAK_SPACE = '\u00A0';
 const WORKING_WEEKDAYS = '1,2,3,4,5';
 
-const translate = (key, options) => i18n.t(`calendar:${key}`, options);
+const translateKey = (key, options) => i18n.t(`calendar:${key}`, options);
 
 export function getEventTitle({ title }) {
-  return title.trim() || translate('untitled');
+  return title.trim() || translateKey('untitled');
 }
 
 /** Lists the weekdays in the order of the locale. Sunday is 0. */
@@ -37,7 +37,7 @@ export function formatDayRange(firstDay, lastDay) {
     return `${formatDate(firstDay, shortDate)} – ${formatDate(lastDay, { ...shortDate, year })}`;
   const [first, last] = [firstDay, lastDay].map((day) => moment(day).date());
   const lastDate = formatDate(lastDay, year ? { ...shortDate, year } : { day: 'numeric', month: 'long' });
-  return lastDate.replace(new RegExp(`\\b${last}\\b`), translate('dayRange', { first, last }));
+  return lastDate.replace(new RegExp(`\\b${last}\\b`), translateKey('dayRange', { first, last }));
 }
 
 /** Formats the day and the time of day of an occurrence, as in "Thu 14 Jan, 10:00 – 11:00". */
@@ -57,12 +57,12 @@ export function formatTimeRange({ start, end }) {
 /** @param {import('../domain/calendar/repeat').Repeat} repeat */
 export function describeRepeat({ frequency, interval, weekdays }) {
   if (frequency === 'none') return '';
-  if (frequency === 'custom') return translate('repeat.repeats');
-  if (interval === 1 && weekdays.join() === WORKING_WEEKDAYS) return translate('repeat.everyWeekday');
+  if (frequency === 'custom') return translateKey('repeat.repeats');
+  if (interval === 1 && weekdays.join() === WORKING_WEEKDAYS) return translateKey('repeat.everyWeekday');
   const period =
     interval === 1
-      ? translate(`repeat.frequencies.${frequency}`)
-      : translate(`repeat.intervals.${frequency}`, { count: interval });
+      ? translateKey(`repeat.frequencies.${frequency}`)
+      : translateKey(`repeat.intervals.${frequency}`, { count: interval });
   const names = listWeekdays().flatMap((weekday) =>
     weekdays.includes(weekday) ? formatWeekday(weekday, 'short') : [],
   );
@@ -71,21 +71,22 @@ export function describeRepeat({ frequency, interval, weekdays }) {
 
 /** Returns '' for a series without an end. */
 export function describeRepeatEnd({ untilDate, count }) {
-  if (untilDate) return translate('repeat.until', { date: formatWeekdayDate(moment(untilDate).valueOf()) });
-  return count ? translate('repeat.times', { count }) : '';
+  if (untilDate)
+    return translateKey('repeat.until', { date: formatWeekdayDate(moment(untilDate).valueOf()) });
+  return count ? translateKey('repeat.times', { count }) : '';
 }
 
 export function describeReminder(minutes, isAllDay) {
-  if (minutes === null) return translate('reminder.none');
+  if (minutes === null) return translateKey('reminder.none');
   if (isAllDay && minutes > -MINUTES_BY_UNIT.days) {
     const count = Math.ceil(minutes / MINUTES_BY_UNIT.days);
     const time = formatTime(new Date(2000, 0, 1, 0, count * MINUTES_BY_UNIT.days - minutes));
     return count > 0
-      ? translate('reminder.daysBeforeAt', { count, time })
-      : translate('reminder.sameDayAt', { time });
+      ? translateKey('reminder.daysBeforeAt', { count, time })
+      : translateKey('reminder.sameDayAt', { time });
   }
-  if (minutes === 0) return translate('reminder.atStart');
-  if (minutes < 0) return translate('reminder.minutesAfter', { count: -minutes });
+  if (minutes === 0) return translateKey('reminder.atStart');
+  if (minutes < 0) return translateKey('reminder.minutesAfter', { count: -minutes });
   const [unit, unitMinutes] = Object.entries(MINUTES_BY_UNIT).find(([, size]) => minutes % size === 0);
-  return translate(`reminder.${unit}Before`, { count: minutes / unitMinutes });
+  return translateKey(`reminder.${unit}Before`, { count: minutes / unitMinutes });
 }

@@ -1,3 +1,4 @@
+import { logFailures } from './logFailures';
 import { sortNextBatch } from '../database/dialogue-folders/folders';
 
 /**
@@ -6,10 +7,7 @@ import { sortNextBatch } from '../database/dialogue-folders/folders';
  */
 export function startFolderSorting({ database }) {
   let timer = null;
-
-  function sortBatch() {
-    database.write(sortNextBatch).catch((error) => console.error('Folder sorting failed.', error));
-  }
+  const sortBatch = logFailures('Folder sorting', () => database.write(sortNextBatch));
 
   function scheduleBatch() {
     clearTimeout(timer);

@@ -36,7 +36,7 @@ const FOREGROUND_TASKS = [
 
 const runtimesByServices = new WeakMap();
 
-/** Returns the settings store, and keeps the app's language in step with it. */
+/** Returns the settings store, and applies its `language` whenever that changes. */
 export async function loadSettings(services) {
   const settings = await loadSettingsStore(services.settingsStorage);
   const updateLanguage = ({ language }) => applyLanguage(language, services.getDeviceLocale());

@@ -9,7 +9,7 @@ function createTokenSource(services, account, gatewaySession) {
   return createGatewayTokenSource(services, account, { mail }, gatewaySession);
 }
 
-/** Holds one MailTransport per account. This is the only place in sync that knows the account kind. */
+/** Holds one MailTransport per account. This is the only module in sync that knows the account kind. */
 export function createTransportRegistry({ services, database }) {
   const transportsByAccountId = new Map();
   const sessionsByCredentialRef = new Map();

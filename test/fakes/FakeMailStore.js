@@ -12,8 +12,8 @@ const MAILBOX_NAMES = {
 };
 const FLAG_PROPERTIES = { seen: 'isSeen', flagged: 'isFlagged' };
 
-const toSummary = ({ body, ...summary }) => summary;
-const toRanges = (messages) => convertUidsToRanges(messages.map(({ uid }) => uid));
+const convertToSummary = ({ body, ...summary }) => summary;
+const listUidRanges = (messages) => convertUidsToRanges(messages.map(({ uid }) => uid));
 
 /** One account's mail in memory. It has the mail methods of MailTransport, and methods to arrange a test. */
 export class FakeMailStore {
@@ -104,16 +104,19 @@ export class FakeMailStore {
     const messages = this.#openMailbox(reference)
       .messages.filter(({ uid }) => uid >= minUid && uid <= maxUid)
       .reverse();
-    return { summaries: messages.slice(0, limit).map(toSummary), nextMaxUid: messages[limit]?.uid ?? null };
+    return {
+      summaries: messages.slice(0, limit).map(convertToSummary),
+      nextMaxUid: messages[limit]?.uid ?? null,
+    };
   }
 
   fetchChanges(reference) {
     const { messages } = this.#openMailbox(reference);
     return {
-      existingUids: toRanges(messages),
-      changedUids: toRanges(messages),
-      seenUids: toRanges(messages.filter(({ isSeen }) => isSeen)),
-      flaggedUids: toRanges(messages.filter(({ isFlagged }) => isFlagged)),
+      existingUids: listUidRanges(messages),
+      changedUids: listUidRanges(messages),
+      seenUids: listUidRanges(messages.filter(({ isSeen }) => isSeen)),
+      flaggedUids: listUidRanges(messages.filter(({ isFlagged }) => isFlagged)),
     };
   }
 
@@ -138,7 +141,7 @@ export class FakeMailStore {
     const { messages } = this.#openMailbox(reference);
     return messages
       .filter(({ body }) => body.visibleText.toLowerCase().includes(text.toLowerCase()))
-      .map(toSummary);
+      .map(convertToSummary);
   }
 
   setFlags({ flag, value, ...selection }) {

@@ -8,7 +8,7 @@ const OBJECT_COLUMNS =
   'id, collection_id, kind, uid, text, is_conflict, is_upload_pending, upload_error_json';
 const RANDOM_NAME_SQL = 'lower(hex(randomblob(16))) || ?';
 
-export class ReadOnlyCollectionError extends Error {
+class ReadOnlyCollectionError extends Error {
   code = 'read_only_collection';
 }
 

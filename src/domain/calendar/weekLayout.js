@@ -6,7 +6,7 @@ import { convertToWallTime } from '../icalendar/zones';
 // A shorter block has no room for its title.
 const MIN_BLOCK_HOURS = 0.5;
 
-export function belongsInAllDayRow({ isAllDay, start, end }) {
+function belongsInAllDayRow({ isAllDay, start, end }) {
   return isAllDay || end - start >= DAY_MS;
 }
 

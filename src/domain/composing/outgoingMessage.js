@@ -5,13 +5,13 @@ import { formatMailHtml } from './formatHtml';
 import { convertLinesToText, convertTextToLines, createLine, createSnippet } from './lines';
 import { isValidAddress } from './recipients';
 
-const toSingleLine = (text) => text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
+const convertToSingleLine = (text) => text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
 
 /** An invalid recipient blocks sending, so only a draft for the Drafts mailbox can have one. */
 function formatRecipients(recipients) {
   return recipients
     .filter(({ email }) => isValidAddress(email))
-    .map(({ name, email }) => ({ name: toSingleLine(name), email }));
+    .map(({ name, email }) => ({ name: convertToSingleLine(name), email }));
 }
 
 function getSignatureLines(draft, signature) {
@@ -44,15 +44,18 @@ export function buildOutgoingMessage(draft, sender, messageId) {
   ];
   return {
     messageId,
-    sender: { name: toSingleLine(sender.name), email: draft.senderAddress },
+    sender: { name: convertToSingleLine(sender.name), email: draft.senderAddress },
     to: formatRecipients(draft.to),
     cc: formatRecipients(draft.cc),
     bcc: formatRecipients(draft.bcc),
-    subject: toSingleLine(draft.subject).slice(0, MAX_SUBJECT_LENGTH),
+    subject: convertToSingleLine(draft.subject).slice(0, MAX_SUBJECT_LENGTH),
     html: sections.filter(Boolean).join(formatMailHtml([createLine()])),
     inReplyTo: draft.inReplyTo,
     references: draft.references,
-    attachments: draft.attachments.map(({ filename, mime }) => ({ filename: toSingleLine(filename), mime })),
+    attachments: draft.attachments.map(({ filename, mime }) => ({
+      filename: convertToSingleLine(filename),
+      mime,
+    })),
   };
 }
 

@@ -87,12 +87,6 @@ export function joinCalendarObjects(texts) {
   return formatComponent(createCalendar([...indexZoneDefinitions(calendars).values(), ...items]));
 }
 
-/** Returns `{kind, uid}` of a stored object, or null when it has neither an event nor a task. */
-export function identifyCalendarObject(text) {
-  const item = parseCalendar(text).children.find(isItem);
-  return item ? { kind: KINDS_BY_COMPONENT_NAME[item.name], uid: getUid(item) } : null;
-}
-
 /** Returns a copy under `uid`. It has no ORGANIZER, or a scheduling server would invite everyone again. */
 export function duplicateCalendarObject(text, uid) {
   const calendar = parseCalendar(text);

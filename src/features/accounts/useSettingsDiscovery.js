@@ -9,7 +9,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 
 const NO_SETTINGS = { imap: null, smtp: null, source: null, provider: null };
 
-/** Looks up the servers of the form's address and fills them in. The result lapses when the address changes. */
+/** Looks up the servers of the form's address and fills them in. A changed address invalidates the result. */
 export function useSettingsDiscovery(form) {
   const runtime = useRuntime();
   const serverUrl = useGatewayUrl();

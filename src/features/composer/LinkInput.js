@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { TextInput } from '../../ui/TextInput';
 import { RADII, SIZES } from '../../ui/tokens';
 
-/** Takes the place of the toolbar while the user enters the address of a link. */
+/** Replaces the toolbar while the user enters the address of a link. */
 export function LinkInput({ onSubmit, onCancel }) {
   const { t } = useTranslation('composer');
   const [text, setText] = useState('');

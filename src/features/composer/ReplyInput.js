@@ -28,7 +28,7 @@ export function ReplyInput({ ref, lines, onChangeLines, onExpand, onSend }) {
   }
 
   return (
-    <FloatingSurface style={styles.capsule}>
+    <FloatingSurface style={styles.surface}>
       {hasFormatting(lines) ? (
         <Touchable
           aria-label={`${t('reply.editFormatted')}: ${text}`}
@@ -66,7 +66,7 @@ export function ReplyInput({ ref, lines, onChangeLines, onExpand, onSend }) {
 }
 
 const styles = StyleSheet.create({
-  capsule: { flex: 1, alignItems: 'flex-end', borderRadius: RADII.xl },
+  surface: { flex: 1, alignItems: 'flex-end', borderRadius: RADII.xl },
   content: {
     flex: 1,
     minHeight: SIZES.control,

@@ -43,7 +43,7 @@ export function ReplyRecipientLine({ editor, conversation, onExpand, onNewSubjec
   const { draft } = editor;
   const audience = classifyAudience(draft, conversation);
   const names = formatRecipientNames(draft, conversation) || t('noRecipients');
-  const lead = t(`reply.audience.${audience}`, { names });
+  const audienceLabel = t(`reply.audience.${audience}`, { names });
   const details = [audience === 'all' ? ` ${t('reply.toNames', { names })}` : '', draft.subject].join(
     draft.subject && ' · ',
   );
@@ -77,7 +77,7 @@ export function ReplyRecipientLine({ editor, conversation, onExpand, onNewSubjec
 
   return (
     <Touchable
-      aria-label={`${t('reply.recipients')}: ${lead}${details}`}
+      aria-label={`${t('reply.recipients')}: ${audienceLabel}${details}`}
       onPress={openMenu}
       style={styles.line}
     >
@@ -89,7 +89,7 @@ export function ReplyRecipientLine({ editor, conversation, onExpand, onNewSubjec
         style={styles.text}
       >
         <Text variant="label" color={audience === 'all' ? 'accentText' : 'warningText'}>
-          {lead}
+          {audienceLabel}
         </Text>
         {details}
       </Text>

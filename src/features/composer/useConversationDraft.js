@@ -45,8 +45,8 @@ export function useConversationDraft(conversationId) {
 
     storeDraft(draft) {
       const visibleDraft = hasUserContent(draft) ? draft : null;
-      const write = () => runtime.database.write((connection) => saveOrDeleteDraft(connection, draft));
-      return commitChange(visibleDraft, write, visibleDraft);
+      const writeDraft = () => runtime.database.write((connection) => saveOrDeleteDraft(connection, draft));
+      return commitChange(visibleDraft, writeDraft, visibleDraft);
     },
   };
 }

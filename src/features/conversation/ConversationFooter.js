@@ -41,7 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SIZES.gutter,
   },
   fade: { position: 'absolute', top: 0, left: 0, right: 0, height: SPACING.md },
-  // The recipient line has no capsule, so bubbles must not show through it.
+  // The recipient line has no background, so bubbles must not show through it.
   fill: {
     position: 'absolute',
     top: SPACING.md,

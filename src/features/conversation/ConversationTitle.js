@@ -17,7 +17,7 @@ function describeParticipants({ kind, participants, receivingAddress }, t) {
   return participants[0]?.email ?? t('header.mailingList');
 }
 
-/** The header's title capsule. It is empty until `conversation` has loaded. */
+/** The header's title button. It is empty until `conversation` has loaded. */
 export function ConversationTitle({ conversation, visibility }) {
   const { t } = useTranslation('conversation');
   const navigation = useNavigation();

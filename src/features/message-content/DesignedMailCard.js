@@ -11,7 +11,7 @@ import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 /** Extends a card into the padding of its bubble. */
-export const CARD_BLEED_STYLE = { marginHorizontal: -4 };
+export const CARD_MARGIN_STYLE = { marginHorizontal: -4 };
 
 /** The start of designed mail at a fixed height. The preview takes no input, so the feed scrolls over it. */
 export function DesignedMailCard({ message, body, areImagesAllowed, onLongPress }) {
@@ -22,7 +22,7 @@ export function DesignedMailCard({ message, body, areImagesAllowed, onLongPress 
   const openFullMessage = () => navigation.navigate('FullMessage', { messageId: message.id });
   return (
     <View style={styles.card}>
-      <View style={[styles.preview, CARD_BLEED_STYLE, { height: getPreviewHeight(body) }]}>
+      <View style={[styles.preview, CARD_MARGIN_STYLE, { height: getPreviewHeight(body) }]}>
         <View aria-hidden style={styles.document}>
           <MessageHtml
             key={message.id}

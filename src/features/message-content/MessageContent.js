@@ -5,7 +5,7 @@ import { AttachmentList } from './AttachmentList';
 import { BlockList } from './BlockList';
 import { PendingBody, UnreadableBody } from './bodyNotices';
 import { BUBBLE_COLORS, BubbleColorsContext, useBubbleColors } from './bubbleColors';
-import { CARD_BLEED_STYLE, DesignedMailCard } from './DesignedMailCard';
+import { CARD_MARGIN_STYLE, DesignedMailCard } from './DesignedMailCard';
 import { ImagesHiddenBanner } from './ImagesHiddenBanner';
 import { TextAction } from './TextAction';
 import { useImageAccess } from './useImageAccess';
@@ -44,7 +44,7 @@ function LoadedBody({ message, body, onLongPress }) {
           imageCount={hiddenImageCount}
           onLoadOnce={loadOnce}
           onAllowSender={allowSender}
-          style={isDesigned ? CARD_BLEED_STYLE : styles.banner}
+          style={isDesigned ? CARD_MARGIN_STYLE : styles.banner}
         />
       )}
       {body.status !== 'ok' && <UnreadableBody messageId={message.id} status={body.status} />}

@@ -46,8 +46,8 @@ async function loadDataUris(runtime, messageId, attachments, signal) {
 /** Returns the `data:` URIs of a body's inline images by part id, because an HtmlView has no file access. */
 export function useInlineDataUris(messageId, body) {
   const attachments = body.attachments.filter(canLoadInline);
-  const load = (runtime, signal) => loadDataUris(runtime, messageId, attachments, signal);
-  return useInlineQuery(['inlineDataUris', messageId], load, {
+  const loadUris = (runtime, signal) => loadDataUris(runtime, messageId, attachments, signal);
+  return useInlineQuery(['inlineDataUris', messageId], loadUris, {
     enabled: attachments.length > 0,
     gcTime: 30_000,
   }).data;

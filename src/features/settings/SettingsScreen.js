@@ -24,7 +24,7 @@ export function SettingsScreen({ navigation }) {
   const isWideLayout = useIsWideLayout();
   const { data: accounts } = useAccounts();
   const [chosenPage, setChosenPage] = useState({});
-  // The first account's page stands in until a page is chosen, and after the chosen account is removed.
+  // The first account's page is the default until a page is chosen, and after the chosen account is removed.
   const account = accounts.find(({ id }) => id === chosenPage.accountId) ?? accounts[0];
   const page = chosenPage.name ? chosenPage : account && { accountId: account.id };
 

@@ -9,7 +9,7 @@ const BATCH_SIZE = 300;
 
 async function purgeAccount(runtime, account) {
   for (const runStep of PURGE_STEPS) await runStep(runtime, account);
-  // One transaction per batch gives the UI's queries their turn in between.
+  // One transaction per batch lets the UI's queries run between batches.
   let hasMoreRows = true;
   while (hasMoreRows) {
     hasMoreRows = await runtime.database.write((connection) =>

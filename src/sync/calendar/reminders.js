@@ -1,6 +1,7 @@
 import { listReminders } from '../../database/calendar/occurrences';
 import { i18n } from '../../i18n';
 import { formatOccurrenceTime, getEventTitle } from '../../i18n/eventTexts';
+import { logFailures } from '../logFailures';
 import { createSerialTask } from '../serialTask';
 
 // iOS keeps at most 64 pending notifications.
@@ -44,9 +45,7 @@ export function createReminderScheduler({ database, services: { notifications } 
 
 /** A foreground task that reschedules the reminders after every change. Returns the function that stops it. */
 export function startReminderScheduling({ database, events, scheduleReminders }) {
-  function requestScheduling() {
-    return scheduleReminders().catch((error) => console.error('Scheduling reminders failed.', error));
-  }
+  const requestScheduling = logFailures('Scheduling reminders', scheduleReminders);
 
   function handleCommit(tables) {
     if (OBSERVED_TABLES.some((table) => tables.has(table))) requestScheduling();
