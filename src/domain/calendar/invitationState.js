@@ -12,7 +12,7 @@ import {
 import { compareOccurrences, createOccurrence, expandSeries, findOccurrence } from './occurrences';
 import { getAttendees, getOrganizer, setAttendeeStatus } from './participants';
 import { NO_REPEAT, readRepeat } from './repeat';
-import { readEvent, readSeries } from './series';
+import { isRangeOverride, readEvent, readSeries } from './series';
 import { ensureOverride } from './seriesPatches';
 import { cloneComponent, formatComponent, getChildren, parseCalendar } from '../icalendar/components';
 import { getKeyword, getText } from '../icalendar/properties';
@@ -95,7 +95,9 @@ export function describeInvitation(context, now) {
  */
 export function answerInvitation(context, { answer, fallbackAddress, now }) {
   const { calendar, recurrenceId, component: governingComponent } = resolveTarget(context);
-  const component = recurrenceId === null ? governingComponent : ensureOverride(calendar, recurrenceId);
+  const isRangeAnswer = isRangeOverride(context.invitation.component) && isRangeOverride(governingComponent);
+  const component =
+    recurrenceId === null || isRangeAnswer ? governingComponent : ensureOverride(calendar, recurrenceId);
   const email = findOwnAttendee(component, context.identityAddresses)?.email ?? fallbackAddress;
   for (const answered of recurrenceId === null ? getChildren(calendar, 'VEVENT') : [component]) {
     if (answer) setAttendeeStatus(answered, email, answer);

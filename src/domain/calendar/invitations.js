@@ -1,7 +1,13 @@
 /** The attendee's side of iTIP (RFC 5546) over mail (RFC 6047). */
 import { createOccurrence } from './occurrences';
 import { getAttendees, getOrganizer, parseParticipant, setAttendeeStatus } from './participants';
-import { convertToRecurrenceId, indexEventComponents, readEvent, readSeries } from './series';
+import {
+  convertToRecurrenceId,
+  indexEventComponents,
+  isRangeOverride,
+  readEvent,
+  readSeries,
+} from './series';
 import { ensureOverride, removeOverrides, setOverrideRange } from './seriesPatches';
 import {
   CalendarError,
@@ -15,7 +21,6 @@ import {
 import {
   getKeyword,
   getProperties,
-  getProperty,
   getSequence,
   getText,
   getUid,
@@ -162,8 +167,7 @@ function ensureCancellationTargets(calendar, recurrenceId, isRange) {
 /** A cancelled event stays, with its revision, so that an older invitation cannot restore it. */
 function applyCancellation(calendar, recurrenceId, component) {
   if (recurrenceId !== null && !findGoverningComponent(calendar, recurrenceId)) return;
-  const isRange = Boolean(getProperty(component, 'RECURRENCE-ID')?.parameters.range);
-  for (const target of ensureCancellationTargets(calendar, recurrenceId, isRange)) {
+  for (const target of ensureCancellationTargets(calendar, recurrenceId, isRangeOverride(component))) {
     setText(target, 'STATUS', 'CANCELLED');
     setText(target, 'SEQUENCE', String(Math.max(getSequence(target), getSequence(component))));
     setText(target, STAMP_NAME, getText(component, STAMP_NAME));

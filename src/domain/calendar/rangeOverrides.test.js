@@ -1,7 +1,8 @@
 import { deleteOccurrences, editEvent } from './eventEdits';
 import { applyUpdate, parseInvitation } from './invitations';
+import { answerInvitation } from './invitationState';
 import { buildCalendarText, buildEventLines, expandText } from '../../../test/calendarFixtures';
-import { ADA } from '../../../test/factories';
+import { ADA, SAM } from '../../../test/factories';
 import { formatComponent, parseCalendar } from '../icalendar/components';
 
 const NOW = Date.UTC(2027, 0, 1);
@@ -74,4 +75,16 @@ test.each([
   applyUpdate(calendar, { invitation, senderEmail: ADA.email }, new Set());
 
   expect(describeOccurrences(formatComponent(calendar))).toBe(expected);
+});
+
+test('the answer to an invitation for a range covers that range', () => {
+  const line = 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270105T090000Z';
+  const invitation = parseInvitation(
+    buildCalendarText('METHOD:REQUEST', buildEventLines(line, ORGANIZER_LINE)),
+  );
+  const context = { invitation, storedText: TEXT, relatedMessages: [], identityAddresses: new Set() };
+
+  const { reply } = answerInvitation(context, { answer: 'ACCEPTED', fallbackAddress: SAM.email, now: NOW });
+
+  expect(reply.text).toContain(line);
 });

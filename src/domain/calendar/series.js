@@ -135,6 +135,10 @@ export function indexEventComponents(calendar) {
   return componentsById;
 }
 
+export function isRangeOverride(component) {
+  return getProperty(component, 'RECURRENCE-ID')?.parameters.range?.toUpperCase() === 'THISANDFUTURE';
+}
+
 /** @returns {Series} */
 export function readSeries(calendar) {
   const componentsById = indexEventComponents(calendar);
@@ -144,7 +148,7 @@ export function readSeries(calendar) {
     .map(([recurrenceId, override]) => ({
       ...readEvent(override, calendar),
       recurrenceId,
-      isRange: getProperty(override, 'RECURRENCE-ID').parameters.range?.toUpperCase() === 'THISANDFUTURE',
+      isRange: isRangeOverride(override),
     }))
     .sort((first, second) => first.recurrenceId - second.recurrenceId);
   const component = componentsById.get(null);
