@@ -1,4 +1,5 @@
 import { getPhotoUris } from './contacts/contactPhotos';
+import { CONTACT_NAME_SQL } from './contacts/contacts';
 import { buildSearchText } from '../domain/collections/searchText';
 
 /** A person's own From name outranks the name that others use for them, and a later name an earlier one. */
@@ -53,7 +54,7 @@ export function recordCorrespondents(connection, accountId, messages) {
 export async function getPeople(connection, emails) {
   const people = await connection.getAll(
     `SELECT value AS email,
-       coalesce((SELECT name FROM contact_emails WHERE email = value AND name <> '' ORDER BY object_id LIMIT 1),
+       coalesce(${CONTACT_NAME_SQL},
          (SELECT name FROM correspondents WHERE email = value ORDER BY name_rank DESC LIMIT 1), '') AS name,
        (SELECT photo_key FROM contact_emails JOIN contacts USING (object_id)
          WHERE contact_emails.email = value AND photo_key IS NOT NULL LIMIT 1) AS photo_key

@@ -1,4 +1,5 @@
 import { getBodies } from './bodies';
+import { getContactNames } from './contacts/contacts';
 import { getConversation } from './conversations';
 import { findTrailingUnreadRun, getLatestMessage, listMessagesBefore, listMessagesFrom } from './feed';
 import { getIdentityAddresses } from './identities';
@@ -19,6 +20,18 @@ async function findStart(connection, filter, { messageId, startsAtEnd }, latestM
   return { cursor: { date, id }, unreadCount: unreadRun?.count ?? 0, isHighlighted: Boolean(message) };
 }
 
+/** Adds the nullable `contactName` of the sender. The headers stay as they are, because a reply copies them. */
+async function attachContactNames(connection, messages) {
+  const names = await getContactNames(
+    connection,
+    messages.flatMap(({ headers }) => headers.sender?.email ?? []),
+  );
+  return messages.map((message) => ({
+    ...message,
+    contactName: names.get(message.headers.sender?.email) ?? null,
+  }));
+}
+
 /** `messagesById` also has the parents of the window's messages, and the message that precedes the window. */
 async function readWindow(connection, filter, { cursor, olderCount, newerCount }) {
   const older = await listMessagesBefore(connection, filter, cursor, olderCount + 1);
@@ -27,12 +40,11 @@ async function readWindow(connection, filter, { cursor, olderCount, newerCount }
   const messageIds = messages.map(({ id }) => id);
   const parentIds = messages.map(({ parentId }) => parentId).filter((id) => id && !messageIds.includes(id));
   const parents = await getMessages(connection, parentIds);
+  const namedMessages = await attachContactNames(connection, [...parents, ...older, ...newer]);
   return {
     messageIds,
     // Keyed by id, a message keeps its object identity in the query cache when a page is added before it.
-    messagesById: Object.fromEntries(
-      [...parents, ...older, ...newer].map((message) => [message.id, message]),
-    ),
+    messagesById: Object.fromEntries(namedMessages.map((message) => [message.id, message])),
     precedingMessageId: older.length > olderCount ? older[0].id : null,
     hasNewerMessages: newer.length > newerCount,
   };

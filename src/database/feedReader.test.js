@@ -1,7 +1,10 @@
+import { LOCAL_COLLECTION_IDS } from './collections/collections';
+import { saveObject } from './collections/objects';
 import { markFeedRead } from './feed';
 import { createFeedReader } from './feedReader';
 import { createTestRuntime } from '../../test/createTestRuntime';
 import { ADA, BEN, SAM } from '../../test/factories';
+import { buildNamedVCard } from '../../test/objectTexts';
 import { addNewerPage, addOlderPage, FEED_PAGE_SIZE, INITIAL_FEED_RANGE } from '../domain/feedRanges';
 
 /** Syncs one message per entry of `messageOptions`. The subject of each is its index. */
@@ -124,4 +127,16 @@ test('returns null for a conversation without messages', async () => {
   const { openFeed } = await createConversation([{}]);
 
   expect(await openFeed({ visibility: 'trash' })()).toBeNull();
+});
+
+test("a message has its sender's contact name outside its headers", async () => {
+  const { database, openFeed } = await createConversation([{}]);
+  const text = buildNamedVCard('Landlady', [`EMAIL:${ADA.email}`]);
+  await database.write((connection) =>
+    saveObject(connection, { kind: 'contact', collectionId: LOCAL_COLLECTION_IDS.contact, text }),
+  );
+
+  const { messagesById } = await openFeed()();
+
+  expect(Object.values(messagesById)).toMatchObject([{ contactName: 'Landlady', headers: { sender: ADA } }]);
 });

@@ -11,6 +11,12 @@ export function getShortName({ name, email }) {
   return words.find((word) => !word.endsWith('.')) || name || email.split('@')[0];
 }
 
+/** Returns the short name of `sender` as in the conversation's title. A list's participant is not a person. */
+export function getParticipantShortName({ kind, participants, sender }) {
+  const participant = participants.find(({ email, name }) => name && email === sender.email);
+  return getShortName(kind === 'list' ? sender : (participant ?? sender));
+}
+
 /** `conversation` has the properties that `attachParticipants` adds. */
 export function getConversationTitle({ kind, participants, listName }) {
   if (kind === 'self') return i18n.t('notesToSelf');

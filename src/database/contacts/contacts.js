@@ -28,6 +28,19 @@ export async function findContactId(connection, email) {
   return contactId;
 }
 
+/** Selects the name of the oldest contact that has the address `value`. */
+export const CONTACT_NAME_SQL =
+  "(SELECT name FROM contact_emails WHERE email = value AND name <> '' ORDER BY object_id LIMIT 1)";
+
+/** Maps each of `emails` to the name of its contact, or to null. */
+export async function getContactNames(connection, emails) {
+  const rows = await connection.getAll(
+    `SELECT value AS email, ${CONTACT_NAME_SQL} AS name FROM json_each(?)`,
+    [[...new Set(emails)]],
+  );
+  return new Map(rows.map(({ email, name }) => [email, name]));
+}
+
 /** Returns the one-to-one conversations with any address of the contact, most recent first. */
 export function listContactConversations(connection, contactId) {
   return connection.getAll(

@@ -2,13 +2,19 @@ import { summarizeRecipients } from '../../domain/feedAnnotations';
 import { i18n } from '../../i18n';
 import { getDisplayName, getShortName } from '../../i18n/names';
 
-export function getSenderName({ headers: { sender } }) {
+function getNamedSender({ headers: { sender }, contactName }) {
+  return sender && { ...sender, name: contactName ?? sender.name };
+}
+
+export function getSenderName(message) {
+  const sender = getNamedSender(message);
   return sender ? getDisplayName(sender) : i18n.t('conversation:unknownSender');
 }
 
 /** The sender of bulk mail is an organization, which has no given name. */
 export function getSenderShortName(message) {
-  const { sender, isBulk, listId } = message.headers;
+  const sender = getNamedSender(message);
+  const { isBulk, listId } = message.headers;
   return sender && !isBulk && listId === null ? getShortName(sender) : getSenderName(message);
 }
 

@@ -1,6 +1,6 @@
 /** Builds notifications from the results of `listNotifiableMessages`. */
 import { i18n } from '../../i18n';
-import { getConversationTitle, getShortName } from '../../i18n/names';
+import { getConversationTitle, getParticipantShortName } from '../../i18n/names';
 
 const MAX_LINE_COUNT = 4;
 const MAX_TITLE_COUNT = 8;
@@ -8,8 +8,8 @@ const MAX_TITLE_COUNT = 8;
 const describeCount = (messages) => i18n.t('notifications:newMessages', { count: messages.length });
 const listIds = (messages) => messages.map(({ id }) => id);
 
-function addSenderPrefix({ kind, sender }, text) {
-  return kind === 'direct' || !sender ? text : `${getShortName(sender)}: ${text}`;
+function addSenderPrefix(message, text) {
+  return message.kind === 'direct' || !message.sender ? text : `${getParticipantShortName(message)}: ${text}`;
 }
 
 function buildPreview(messages) {
