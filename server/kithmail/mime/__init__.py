@@ -1,7 +1,7 @@
 """Parses, sanitizes and builds Internet messages."""
 
 from kithmail.mime.addresses import encode_email_address, list_recipients
-from kithmail.mime.attachments import extract_attachment
+from kithmail.mime.attachments import extract_attachment, extract_attachment_chunks
 from kithmail.mime.body import build_placeholder_body, parse_body
 from kithmail.mime.building import build_message
 from kithmail.mime.content import is_content_required
@@ -15,6 +15,7 @@ __all__ = [
     "build_placeholder_body",
     "encode_email_address",
     "extract_attachment",
+    "extract_attachment_chunks",
     "is_content_required",
     "list_recipients",
     "parse_body",

@@ -2,6 +2,7 @@
 
 import mimetypes
 import re
+from collections.abc import Iterator
 from pathlib import PurePosixPath
 
 from kithmail.errors import NotFoundError
@@ -38,6 +39,11 @@ def build_attachment(part_id: str, filename: str, mime_type: str, size: int) -> 
 
 def extract_attachment(raw: bytes, part_id: str) -> bytes:
     """Return the decoded content of the part `part_id`, or raise NotFoundError."""
+    return b"".join(extract_attachment_chunks(raw, part_id))
+
+
+def extract_attachment_chunks(raw: bytes, part_id: str) -> Iterator[bytes]:
+    """Find the part at once, and decode it as the result is consumed."""
     section, separator, file_index = part_id.partition("#")
     error = NotFoundError(f"The message has no part {part_id!r}.")
     try:
@@ -46,15 +52,15 @@ def extract_attachment(raw: bytes, part_id: str) -> bytes:
         raise error from cause
     if part is None or part_id.count("#") > MAX_CONTAINER_DEPTH:
         raise error
-    content = part.decode_content()
     if not separator:
-        return content
+        return part.decode_chunks()
+    content = part.decode_content()
     if entity := unwrap_signed_data(content):
-        return extract_attachment(entity, part_id.removeprefix(f"{section}{SIGNED_ENTITY_SUFFIX}."))
+        return extract_attachment_chunks(entity, part_id.removeprefix(f"{section}{SIGNED_ENTITY_SUFFIX}."))
     container = parse_tnef(content)
     for index, file in enumerate(container.files if container else []):
         if str(index) == file_index:
-            return file.content
+            return iter([file.content])
     raise error
 
 

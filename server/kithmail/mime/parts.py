@@ -101,13 +101,13 @@ class Part(Message):
     def decode_content(self) -> bytes:
         output = BytesIO()
         # Joining the chunks would hold the content twice.
-        output.writelines(self._decode_chunks())
+        output.writelines(self.decode_chunks())
         return output.getvalue()
 
     def count_content_bytes(self) -> int:
-        return sum(map(len, self._decode_chunks()))
+        return sum(map(len, self.decode_chunks()))
 
-    def _decode_chunks(self) -> Iterator[bytes]:
+    def decode_chunks(self) -> Iterator[bytes]:
         if self._runs.is_empty or self.get_field("content-transfer-encoding").lower() != "base64":
             payload = cast(bytes | None, self.get_payload(decode=True)) or b""
             return map(bytes, self._runs.restore_runs(payload))

@@ -6,7 +6,7 @@ from uuid import UUID
 from kithmail.cooperative import run_in_native_thread
 from kithmail.database import db
 from kithmail.errors import InvalidRequestError
-from kithmail.mime import extract_attachment
+from kithmail.mime import extract_attachment_chunks
 from kithmail.records.bodies import AttachmentReference, BodyQuery, FetchedBody, MessageReference
 from kithmail.records.changes import ChangeQuery, MailboxChanges
 from kithmail.records.mailboxes import Mailbox, MailboxReference, MailboxRole
@@ -69,7 +69,7 @@ class VendorMailStore:
 
     def stream_attachment(self, reference: AttachmentReference) -> Iterator[bytes]:
         raw = read_content(self._get_content_id(reference))
-        return iter([run_in_native_thread(lambda: extract_attachment(raw, reference.part_id))])
+        return run_in_native_thread(lambda: extract_attachment_chunks(raw, reference.part_id))
 
     def stream_source(self, reference: MessageReference) -> Iterator[bytes]:
         return read_chunks(open_content(self._get_content_id(reference)))
