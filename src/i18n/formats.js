@@ -39,7 +39,6 @@ export function formatHour(hour) {
  * @param {'long' | 'short'} width
  */
 export function formatWeekdayDate(date, width = 'short') {
-  const year = new Date(date).getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
   return formatDate(date, { weekday: width, day: 'numeric', month: width, year: chooseYearFormat(date) });
 }
 
