@@ -1,6 +1,7 @@
 import { ApiError } from '../../src/api/ApiError';
 
 const FAULTS = ['lostRequest', 'lostResponse', 'duplicatedRequest', 'longDelay'];
+const UPLOAD_METHODS = ['sendMessage', 'saveDraft'];
 const MAX_LATENCY_MS = 1500;
 const MAX_LONG_DELAY_MS = 15_000;
 
@@ -21,7 +22,8 @@ export function addNetworkFaults(transport, { random, conditions, recordEvent },
   async function callMethod(method, parameters) {
     const hasFault = conditions.hasFaults && random.drawBoolean(conditions.networkFaultProbability);
     const fault = hasFault ? random.pickItem(FAULTS) : null;
-    const maxDelayMs = fault === 'longDelay' ? MAX_LONG_DELAY_MS : MAX_LATENCY_MS;
+    const isSlow = fault === 'longDelay' || (conditions.hasFaults && UPLOAD_METHODS.includes(method));
+    const maxDelayMs = isSlow ? MAX_LONG_DELAY_MS : MAX_LATENCY_MS;
     if (fault) recordEvent(fault, method);
 
     async function deliverRequest() {

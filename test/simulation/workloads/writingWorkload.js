@@ -33,6 +33,14 @@ export function createWritingWorkload({ random, recordEvent, server, account }) 
     intentsByDraftId.set(id, { state: 'editing', text, acceptedRiskCount: 0 });
   }
 
+  async function replaceText({ database }, draft, intent) {
+    const text = drawText();
+    const revisedDraft = reviseDraft(draft, { lines: convertTextToLines(text) });
+    await database.write((connection) => saveDraft(connection, revisedDraft));
+    intent.text = text;
+    return revisedDraft;
+  }
+
   /** Opens a draft as the Composer does, and calls `action(runtime, draft, intent)`. */
   const createEditorAction = (action) => async (runtime) => {
     const [id, intent] =
@@ -91,14 +99,12 @@ export function createWritingWorkload({ random, recordEvent, server, account }) 
     userActions: {
       createDraft,
       retryUnsentItems,
-      editDraft: createEditorAction(async ({ database, draftSync }, draft, intent) => {
-        const text = drawText();
-        await database.write((connection) =>
-          saveDraft(connection, reviseDraft(draft, { lines: convertTextToLines(text) })),
-        );
-        intent.text = text;
-        // "Save draft" syncs at once.
-        if (random.drawBoolean()) draftSync.syncDrafts();
+      editDraft: createEditorAction(async (runtime, draft, intent) => {
+        const revisedDraft = await replaceText(runtime, draft, intent);
+        // The user keeps typing while an upload runs.
+        runtime.draftSync.syncDrafts();
+        await new Promise((resolve) => setTimeout(resolve, random.drawInteger(0, 4000)));
+        await replaceText(runtime, revisedDraft, intent);
       }),
       discardDraft: createEditorAction(async (runtime, draft, intent) => {
         await discardDraft(runtime, draft.id);
