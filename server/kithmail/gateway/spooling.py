@@ -2,12 +2,13 @@
 
 import io
 from collections.abc import Iterator
+from contextlib import ExitStack
 from datetime import datetime
-from tempfile import TemporaryFile
+from tempfile import SpooledTemporaryFile
 from typing import IO
 
 from kithmail.cooperative import run_in_native_thread
-from kithmail.mime import build_message
+from kithmail.mime import write_message
 from kithmail.records.outgoing import OutgoingMessage
 
 MAX_IN_MEMORY_BYTES = 512 * 1024
@@ -16,11 +17,9 @@ CHUNK_BYTES = 64 * 1024
 
 
 class SpooledMessage:
-    def __init__(self, raw: bytes) -> None:
-        self._size = len(raw)
-        # The file has no name, so it disappears when it is closed or the process ends.
-        self._file: IO[bytes] = TemporaryFile() if self._size > MAX_IN_MEMORY_BYTES else io.BytesIO()  # noqa: SIM115
-        self._file.write(raw)
+    def __init__(self, file: IO[bytes]) -> None:
+        self._file = file
+        self._size = file.seek(0, io.SEEK_END)
 
     def __len__(self) -> int:
         return self._size
@@ -38,6 +37,11 @@ class SpooledMessage:
 def spool_message(
     message: OutgoingMessage, contents: list[IO[bytes]], *, include_bcc: bool, date: datetime | None = None
 ) -> SpooledMessage:
-    return run_in_native_thread(
-        lambda: SpooledMessage(build_message(message, contents, include_bcc=include_bcc, date=date))
-    )
+    with ExitStack() as cleanup:
+        # The file has no name, so it disappears when it is closed or the process ends.
+        file = cleanup.enter_context(SpooledTemporaryFile(MAX_IN_MEMORY_BYTES))
+        run_in_native_thread(
+            lambda: write_message(file, message, contents, include_bcc=include_bcc, date=date)
+        )
+        cleanup.pop_all()
+    return SpooledMessage(file)

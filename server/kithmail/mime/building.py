@@ -36,6 +36,19 @@ def build_message(
     message: OutgoingMessage, contents: list[IO[bytes]], *, include_bcc: bool, date: datetime | None = None
 ) -> bytes:
     """Return 7-bit bytes with CRLF line ends. `contents` has one seekable file per attachment."""
+    output = BytesIO()
+    write_message(output, message, contents, include_bcc=include_bcc, date=date)
+    return output.getvalue()
+
+
+def write_message(
+    output: IO[bytes],
+    message: OutgoingMessage,
+    contents: list[IO[bytes]],
+    *,
+    include_bcc: bool,
+    date: datetime | None,
+) -> None:
     fields = build_header_fields(message, date or datetime.now(UTC), include_bcc=include_bcc)
     alternatives = _build_alternatives(message.html)
     # The generator copies a payload several times, so it gets a marker that is replaced afterwards.
@@ -55,13 +68,11 @@ def build_message(
     root = MIMEMultipart("mixed", None, [alternatives, *file_parts]) if file_parts else alternatives
     for name, value in fields.items():
         root[name] = value
-    output = BytesIO()
     for index, segment in enumerate(root.as_bytes(policy=SMTP_POLICY).split(marker.encode())):
         if index % 2:
             _write_content(contents[int(segment)], encodings[int(segment)], output)
         else:
             output.write(segment)
-    return output.getvalue()
 
 
 def _build_alternatives(source: str) -> MIMEMultipart:
@@ -110,7 +121,7 @@ def _select_mime_type(attachment: OutgoingAttachment, content: IO[bytes]) -> str
     return mime_type if MEDIA_TYPE.fullmatch(mime_type) and not is_composite else GENERIC_TYPE
 
 
-def _write_content(content: IO[bytes], encoding: str, output: BytesIO) -> None:
+def _write_content(content: IO[bytes], encoding: str, output: IO[bytes]) -> None:
     content.seek(0)
     if encoding == "7bit":
         output.writelines(line.replace(b"\r", b"").replace(b"\n", b"\r\n") for line in content)
