@@ -23,7 +23,7 @@ async function findStoredObject(connection, uid) {
  * Records the invitations among fetched bodies, and applies updates and cancellations to stored events.
  * @param {{messageId: number, body: import('../../api/generated/schemas').MessageBody}[]} entries
  */
-export async function storeInvitations(connection, entries) {
+export async function storeInvitations(connection, entries, { isReplay = false } = {}) {
   for (const { messageId, body } of entries) {
     const invitation = body.calendarText && parseInvitation(body.calendarText);
     const [message] = invitation ? await getMessages(connection, [messageId]) : [];
@@ -36,9 +36,21 @@ export async function storeInvitations(connection, entries) {
     if (!object) continue;
     const calendar = parseCalendar(object.text);
     const identityAddresses = await getIdentityAddresses(connection, message.accountId);
-    if (applyUpdate(calendar, { invitation, senderEmail: message.headers.sender?.email }, identityAddresses))
+    const update = { invitation, senderEmail: message.headers.sender?.email, isReplay };
+    if (applyUpdate(calendar, update, identityAddresses))
       await saveObject(connection, { ...object, text: formatComponent(calendar) });
   }
+}
+
+/** Applies the updates and cancellations among `messageIds`, which had no effect while in Spam or Trash. */
+export async function replayInvitations(connection, messageIds) {
+  if (messageIds.length === 0) return;
+  const entries = await connection.getAll(
+    `SELECT message_id, body_json FROM invitation_messages CROSS JOIN message_bodies USING (message_id)
+     WHERE message_id IN (SELECT value FROM json_each(?))`,
+    [messageIds],
+  );
+  await storeInvitations(connection, entries, { isReplay: true });
 }
 
 async function loadContext(connection, message, invitation) {

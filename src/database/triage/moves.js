@@ -1,6 +1,7 @@
 /** Queues moves of message copies. Each function returns the operations that reverse it. */
 import { groupBy } from '../../domain/arrays';
-import { listMessageIds } from '../../domain/triage';
+import { filterCopiesByRole, listMessageIds } from '../../domain/triage';
+import { replayInvitations } from '../calendar/invitations';
 import { ensureRoleMailbox } from '../mailboxes';
 import { enqueueOperations } from '../messageStates';
 
@@ -28,6 +29,8 @@ export async function enqueueMoves(connection, moves) {
     destinationMailboxId: destination.id,
   }));
   await enqueueOperations(connection, operations);
+  const copies = moves.map(({ copy }) => copy);
+  await replayInvitations(connection, listMessageIds(filterCopiesByRole(copies, 'spam', 'trash')));
   return operations.map((operation) => ({
     ...operation,
     sourceMailboxId: operation.destinationMailboxId,

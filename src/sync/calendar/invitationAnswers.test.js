@@ -14,6 +14,7 @@ import { listOccurrences, listUpcomingMeetings } from '../../database/calendar/o
 import { LOCAL_COLLECTION_IDS } from '../../database/collections/collections';
 import { saveObject } from '../../database/collections/objects';
 import { MESSAGE_COLUMNS } from '../../database/messages';
+import { markNotSpam } from '../../database/triage/spam';
 import { DAY_MS, HOUR_MS, WEEK_MS } from '../../domain/icalendar/wallTime';
 
 const START = moment().add(3, 'days').startOf('hour').valueOf();
@@ -218,6 +219,17 @@ describe('mailed changes', () => {
       expect((await change.getCard()).state).toMatch(/unverified|outdated/);
       expect((await original.getCard()).state).toBe('open');
     });
+  });
+
+  test('a cancellation in Spam applies after "Not spam"', async () => {
+    const { database, acceptInvitation, receiveInvitation, listEvents, queryRows } = await createContext();
+    await acceptInvitation();
+    await receiveInvitation({ method: 'CANCEL', sequence: 1, mailbox: 'Junk' });
+    const [{ id }] = await queryRows('SELECT id FROM conversations');
+
+    await database.write((connection) => markNotSpam(connection, [id]));
+
+    expect(await listEvents()).toMatchObject([{ event: { isCancelled: true } }]);
   });
 
   test('an invitation that was cancelled before the answer says so', async () => {
