@@ -68,7 +68,7 @@ function listMonthlyOptions(start, selectedMode, t) {
 export function RepeatCard({ repeat, start, hasCustomRule, error, onChange }) {
   const { t } = useTranslation('calendar');
   const { frequency, interval, weekdays, monthlyMode, untilDate, count } = repeat;
-  const update = (changes) => onChange({ ...repeat, ...changes });
+  const updateRepeat = (changes) => onChange({ ...repeat, ...changes });
   const frequencies = ['none', ...FREQUENCIES, ...(hasCustomRule ? ['custom'] : [])];
   const isEditableRule = FREQUENCIES.includes(frequency);
 
@@ -94,14 +94,14 @@ export function RepeatCard({ repeat, start, hasCustomRule, error, onChange }) {
             label: describeRepeat({ frequency, interval: value, weekdays: [] }),
           }))}
           value={interval}
-          onChange={(value) => update({ interval: value })}
+          onChange={(value) => updateRepeat({ interval: value })}
         />
       )}
       {frequency === 'WEEKLY' && (
         <WeekdayPicker
           weekdays={weekdays}
           startWeekday={moment(start).day()}
-          onChange={(value) => update({ weekdays: value })}
+          onChange={(value) => updateRepeat({ weekdays: value })}
         />
       )}
       {frequency === 'MONTHLY' && (
@@ -109,7 +109,7 @@ export function RepeatCard({ repeat, start, hasCustomRule, error, onChange }) {
           title={t('repeat.day')}
           options={listMonthlyOptions(start, monthlyMode, t)}
           value={monthlyMode}
-          onChange={(value) => update({ monthlyMode: value })}
+          onChange={(value) => updateRepeat({ monthlyMode: value })}
         />
       )}
       {isEditableRule && (
@@ -119,7 +119,7 @@ export function RepeatCard({ repeat, start, hasCustomRule, error, onChange }) {
           subtitleColor="dangerText"
           value={untilDate}
           emptyLabel={count ? t('repeat.times', { count }) : t('repeat.names.none')}
-          onChange={(value) => update({ untilDate: value, count: null })}
+          onChange={(value) => updateRepeat({ untilDate: value, count: null })}
         />
       )}
     </Card>
