@@ -13,6 +13,11 @@ export function listIdentities(connection) {
   );
 }
 
+/** Does not read `accounts`, which every mail refresh updates. A removed account counts until it is purged. */
+export async function getAllIdentityAddresses(connection) {
+  return new Set(await connection.getColumn('SELECT address FROM identities WHERE NOT is_removed'));
+}
+
 export async function getIdentityAddresses(connection, accountId) {
   return new Set(
     await connection.getColumn('SELECT address FROM identities WHERE account_id = ? AND NOT is_removed', [

@@ -6,7 +6,7 @@ import { readRepeat } from '../../domain/calendar/repeat';
 import { DAY_MS } from '../../domain/icalendar/wallTime';
 import { convertToInstant } from '../../domain/icalendar/zones';
 import { findIdentity } from '../../domain/identities';
-import { listIdentities } from '../identities';
+import { getAllIdentityAddresses } from '../identities';
 
 const MEETING_LOOKAHEAD_MS = 366 * DAY_MS;
 const MAX_MEETING_COUNT = 5;
@@ -29,7 +29,7 @@ function listSeriesRows(connection, from, condition, parameters) {
 
 /** Returns a function like `expandSeries` that leaves out the occurrences that the user declined. */
 async function createExpander(connection) {
-  const addresses = new Set((await listIdentities(connection)).map(({ address }) => address));
+  const addresses = await getAllIdentityAddresses(connection);
   const isOwnAddress = (email) => findIdentity(email, addresses);
   return (series, from, to) =>
     expandSeries(series, from, to).filter(({ event }) => !event.declinedBy.some(isOwnAddress));

@@ -15,7 +15,7 @@ import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { SIZES, SPACING } from '../../ui/tokens';
+import { LIST_DRAW_DISTANCE, SIZES, SPACING } from '../../ui/tokens';
 import { useDatabaseQuery } from '../runtime/queries';
 import { KIND_ICONS } from '../sources/collectionLabels';
 import { ObjectList } from '../sources/ObjectList';
@@ -94,6 +94,7 @@ export function ContactList({ filter: { collectionId, query }, openId, onOpen, t
     <>
       <ObjectList
         ref={listRef}
+        drawDistance={LIST_DRAW_DISTANCE}
         data={items}
         keyExtractor={getItemKey}
         getItemType={getItemType}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { i18n } from '../../../i18n';
@@ -16,7 +17,7 @@ export function getDayLabel(day, isToday, eventCount) {
   return parts.filter(Boolean).join(', ');
 }
 
-export function DayNumber({ day, isFilled, isOutlined, isDimmed, size = 36 }) {
+export const DayNumber = memo(function DayNumber({ day, isFilled, isOutlined, isDimmed, size = 36 }) {
   const styles = useStyles();
   const plainColor = isDimmed ? 'secondaryText' : 'text';
   return (
@@ -37,7 +38,7 @@ export function DayNumber({ day, isFilled, isOutlined, isDimmed, size = 36 }) {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   circle: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center', borderRadius: RADII.full },
