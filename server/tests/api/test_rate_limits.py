@@ -99,6 +99,8 @@ def test_success_is_withheld_when_concurrent_attempts_reach_the_limit(app, clien
 
 
 def test_gateway_sessions_are_limited_after_failures_of_any_kind(client):
+    # The route limits of all test applications share their counters.
+    client.environ_base["REMOTE_ADDR"] = "192.0.2.120"
     request_count = FAILED_GATEWAY_SESSIONS_PER_CLIENT.amount + 1
 
     codes = [client.post("/gateway/session", json={}).json["code"] for _ in range(request_count)]
