@@ -1,4 +1,5 @@
 import { addImapAccount } from '../e2e/pages/accounts';
+import { getMessageInput } from '../e2e/pages/composer';
 import {
   getBubble,
   getBubbles,
@@ -31,6 +32,7 @@ test('conversation', async ({ page, demoAccount, capture }) => {
   await openConversation(page, /^Noor, Theo/);
   await expect(getBubble(page, 'Cake?')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await getMessageInput(page).waitFor();
   await capture('conversation-group');
 
   await openBubbleMenu(page, 'Adding Callum');

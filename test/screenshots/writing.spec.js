@@ -44,6 +44,7 @@ test.beforeEach(async ({ page, stack, imapAccount }) => {
 
 test('reply bar, Composer and Drafts', async ({ page, capture }) => {
   await getMessageInput(page).waitFor();
+  await getBubble(page, 'island').waitFor();
   await capture('reply-bar');
   await pressButton(page, /^(Recipients|Empfänger):/);
   await capture('reply-menu');

@@ -6,6 +6,7 @@ import { getNextDay } from '../../domain/calendar/periods';
 import { describeRepeat, getEventTitle } from '../../i18n/eventTexts';
 import { formatDate, formatTime } from '../../i18n/formats';
 import { Icon } from '../../ui/Icon';
+import { useHasLargeText } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -33,21 +34,26 @@ function getTimeLines({ start, end, isAllDay }, day, t) {
 export function EventRow({ occurrence, day, onPress }) {
   const { t } = useTranslation('calendar');
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { event, color, repeat, isConflict } = occurrence;
   const [firstLine, secondLine] = getTimeLines(occurrence, day, t);
   const subtitle = event.isCancelled ? t('cancelled') : event.location || describeRepeat(repeat);
+  const times = (
+    <View style={hasLargeText ? styles.timeLine : { minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+      <Text variant="subtitle">{firstLine}</Text>
+      {Boolean(secondLine) && (
+        <Text variant="caption" color="secondaryText">
+          {secondLine}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <Touchable onPress={() => onPress(occurrence)} style={styles.row}>
-      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
-        <Text variant="subtitle">{firstLine}</Text>
-        {Boolean(secondLine) && (
-          <Text variant="caption" color="secondaryText">
-            {secondLine}
-          </Text>
-        )}
-      </View>
+      {!hasLargeText && times}
       <View style={[styles.stripe, { backgroundColor: color }]} />
       <View style={styles.texts}>
+        {hasLargeText && times}
         <Text variant="title" numberOfLines={2} style={event.isCancelled && CANCELLED_STYLE}>
           {getEventTitle(event)}
         </Text>
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },
+  timeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   stripe: { alignSelf: 'stretch', width: 4, marginVertical: SPACING.xs, borderRadius: RADII.full },
   texts: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -18,10 +18,9 @@ import { Touchable } from '../../ui/Touchable';
 import { useShortcuts } from '../../ui/useShortcuts';
 import { SearchHeader } from '../search/SearchHeader';
 
-function CollectionSelector({ filter: { kind, collections, collection, selectCollection } }) {
-  const { t } = useTranslation('sources');
-  const title = collection ? getCollectionName(collection, t) : t(`kinds.${kind}`);
-  const items = [
+/** Returns one menu item for all collections of the filter, and one for each. */
+export function listFilterItems({ kind, collections, collection, selectCollection }, t) {
+  return [
     {
       label: t(`filter.all.${kind}`),
       icon: KIND_ICONS[kind],
@@ -34,6 +33,13 @@ function CollectionSelector({ filter: { kind, collections, collection, selectCol
       onPress: () => selectCollection(candidate.id),
     })),
   ];
+}
+
+function CollectionSelector({ filter }) {
+  const { kind, collection } = filter;
+  const { t } = useTranslation('sources');
+  const title = collection ? getCollectionName(collection, t) : t(`kinds.${kind}`);
+  const items = listFilterItems(filter, t);
   return (
     <FloatingSurface style={styles.surface}>
       <Touchable

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuickAdd } from './QuickAdd';
 import { TaskList } from './TaskList';
+import { TaskListsPane } from './TaskListsPane';
 import { useTaskList } from './useTaskList';
 import { FloatingActionButton } from '../../ui/FloatingActionButton';
 import { useHeaderHeight } from '../../ui/Header';
+import { TabBarOverlapContext, useIsWideLayout } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SIZES } from '../../ui/tokens';
 import { CollectionHeader } from '../sources/CollectionHeader';
@@ -16,6 +18,7 @@ import { useCollectionFilter } from '../sources/useCollectionFilter';
 export function TasksScreen({ navigation }) {
   const { t } = useTranslation('tasks');
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
+  const isWideLayout = useIsWideLayout();
   const [status, setStatus] = useState('open');
   const filter = useCollectionFilter('task');
   const list = useTaskList(filter, status === 'done');
@@ -25,8 +28,8 @@ export function TasksScreen({ navigation }) {
     { value: 'open', label: t('open'), count: list.data?.openCount },
     { value: 'done', label: t('done') },
   ];
-  return (
-    <View style={styles.screen}>
+  const tasks = (
+    <View style={styles.tasks}>
       <CollectionHeader
         filter={filter}
         below={
@@ -52,8 +55,18 @@ export function TasksScreen({ navigation }) {
       />
     </View>
   );
+  return (
+    <View style={styles.screen}>
+      {isWideLayout && <TaskListsPane filter={filter} />}
+      <View style={styles.pane}>
+        <TabBarOverlapContext value={!isWideLayout}>{tasks}</TabBarOverlapContext>
+      </View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.pageWidth },
+  screen: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  tasks: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.pageWidth },
 });

@@ -43,11 +43,15 @@ function MenuItem({ item, onPress }) {
   );
 }
 
-/** Opens the popover from `anchor` toward the larger part of the window. */
-function computePopoverPosition({ x, y }, { width, height }, insets) {
+/** Opens the popover from `anchor` toward the larger part of the window, shifted so that all items fit. */
+function computePopoverPosition({ x, y }, itemCount, { width, height }, insets) {
   const left = Math.min(x, width - insets.right - POPOVER_WIDTH - SIZES.gutter);
-  if (y < height / 2) return { left, top: y, maxHeight: height - y - insets.bottom - SPACING.xl };
-  return { left, bottom: height - y, maxHeight: y - insets.top - SPACING.xl };
+  const [edge, oppositeEdge, anchorOffset] =
+    y < height / 2 ? ['top', 'bottom', y] : ['bottom', 'top', height - y];
+  const endOffset = height - insets[oppositeEdge] - SIZES.gutter;
+  const menuHeight = itemCount * SIZES.control + SPACING.xl;
+  const offset = Math.max(insets[edge] + SIZES.gutter, Math.min(anchorOffset, endOffset - menuHeight));
+  return { left, [edge]: offset, maxHeight: endOffset - offset };
 }
 
 export function Menu({ title, items, anchor, onFinish }) {
@@ -74,7 +78,7 @@ export function Menu({ title, items, anchor, onFinish }) {
   return (
     <ModalLayer label={title} isDimmed={false} {...layerProps}>
       <ScrollView
-        style={[styles.popover, computePopoverPosition(anchor, windowSize, insets)]}
+        style={[styles.popover, computePopoverPosition(anchor, items.length, windowSize, insets)]}
         contentContainerStyle={styles.popoverContent}
       >
         {list}

@@ -8,6 +8,7 @@ import { formatHour, formatTime } from '../../i18n/formats';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
+import { useHasLargeText } from '../layout';
 import { Sheet } from '../overlays/Sheet';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
@@ -19,6 +20,7 @@ const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
 function ValueGrid({ title, values, selectedValue, formatValue, onSelect }) {
   const styles = useStyles();
+  const cellWidth = useHasLargeText() ? '33.33%' : '16.66%';
   return (
     <Card title={title}>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
@@ -28,7 +30,7 @@ function ValueGrid({ title, values, selectedValue, formatValue, onSelect }) {
             role="radio"
             aria-checked={value === selectedValue}
             onPress={() => onSelect(value)}
-            style={[styles.cell, value === selectedValue && styles.selectedCell]}
+            style={[styles.cell, { width: cellWidth }, value === selectedValue && styles.selectedCell]}
           >
             <Text
               variant="subtitle"
@@ -101,6 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
   time: { minWidth: 140, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.xs },
-  cell: { justifyContent: 'center', width: '16.66%', minHeight: SIZES.touchTarget, borderRadius: RADII.full },
+  cell: { justifyContent: 'center', minHeight: SIZES.touchTarget, borderRadius: RADII.full },
   selectedCell: { backgroundColor: colors.accentFill },
 }));
