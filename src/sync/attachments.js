@@ -7,6 +7,18 @@ import { sanitizeFilename } from '../domain/content/attachments';
 
 export const DOWNLOAD_DIRECTORY = 'downloads';
 const SOURCE_SUBPATH = 'message.eml';
+const WHOLE_MESSAGE_PART_ID = 'message';
+
+/** Returns an attachment whose content is the raw `message`. */
+export function createSourceAttachment({ size }) {
+  return {
+    partId: WHOLE_MESSAGE_PART_ID,
+    filename: SOURCE_SUBPATH,
+    mime: 'message/rfc822',
+    size,
+    isInline: false,
+  };
+}
 
 function getAttachmentSubpath({ partId, filename }) {
   return `${sanitizeFilename(partId)}/${sanitizeFilename(filename)}`;
@@ -47,6 +59,7 @@ export async function findAttachmentFile(runtime, messageId, attachment) {
  */
 export async function ensureAttachmentDownloaded(runtime, messageId, attachment, options) {
   if (await hasLocalFile(runtime, attachment)) return attachment.localPath;
+  if (attachment.partId === WHOLE_MESSAGE_PART_ID) return ensureSourceDownloaded(runtime, messageId, options);
   return ensureCached(runtime, messageId, getAttachmentSubpath(attachment), (transport, reference, path) =>
     transport.downloadAttachment({ ...reference, partId: attachment.partId }, { ...options, path }),
   );

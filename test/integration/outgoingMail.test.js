@@ -52,6 +52,20 @@ test('a forward has the whole original with its attachments', async () => {
   expect(readAttachments(message)).toEqual(ATTACHMENTS);
 });
 
+test('encrypted mail is forwarded as an attached message', async () => {
+  const text = '-----BEGIN PGP MESSAGE-----\n\nY2lwaGVydGV4dA\n-----END PGP MESSAGE-----';
+  const forwardedMessageId = await storeServerMessage({ text });
+
+  const message = await sendDraft({
+    ...(await prepareDraft(context.runtime, { forwardedMessageId })),
+    to: [ADA],
+  });
+
+  expect(readAttachments(message)).toEqual([
+    { filename: 'message.eml', content: expect.stringContaining('Y2lwaGVydGV4dA') },
+  ]);
+});
+
 test("the server's copy of a reply collapses its signature and quote, like the local bubble", async () => {
   const id = await storeServerMessage({ text: 'Hungry?' });
   await context.database.write((connection) => connection.run("UPDATE identities SET signature = 'Sam'"));

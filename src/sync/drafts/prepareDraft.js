@@ -13,6 +13,7 @@ import { parseMailtoUrl } from '../../domain/composing/mailto';
 import { stripSubjectPrefixes } from '../../domain/subjects';
 import { i18n } from '../../i18n';
 import { formatDateTime } from '../../i18n/formats';
+import { createSourceAttachment } from '../attachments';
 
 const MAX_REFERENCE_COUNT = 100;
 
@@ -21,14 +22,12 @@ async function loadMessage({ bodyLoader, database }, messageId) {
   const [message] = await database.read((connection) => getMessages(connection, [messageId]));
   const body = (await database.read((connection) => getBodies(connection, [messageId]))).get(messageId);
   if (!body) throw new ApiError('not_found', `Message ${messageId} has no body on the server.`);
-  if (body.status !== 'ok')
-    throw new ApiError('unreadable_message', `The body of message ${messageId} has status "${body.status}".`);
   return { message, body };
 }
 
 /** Returns the fields that a draft takes from `message`. Its attachments are downloaded when they are needed. */
-function getSourceFields({ createUuid }, message, body) {
-  const attachments = body.attachments.map((attachment) => ({
+function getSourceFields({ createUuid }, message, sourceAttachments) {
+  const attachments = sourceAttachments.map((attachment) => ({
     filename: attachment.filename,
     mime: attachment.mime,
     size: attachment.size,
@@ -59,8 +58,10 @@ function formatForwardHeader({ date, headers: { sender, subject, to, cc } }) {
 
 async function createForwardDraft(runtime, messageId) {
   const { message, body } = await loadMessage(runtime, messageId);
+  // Content that Kithmail cannot read, such as encrypted mail, is forwarded unchanged as a file.
+  const attachments = body.status === 'ok' ? body.attachments : [createSourceAttachment(message)];
   return createDraft({
-    ...getSourceFields(runtime.services, message, body),
+    ...getSourceFields(runtime.services, message, attachments),
     subject: `Fwd: ${stripSubjectPrefixes(message.headers.subject)}`.trim(),
     history: createForward(formatForwardHeader(message), body),
   });
@@ -68,9 +69,11 @@ async function createForwardDraft(runtime, messageId) {
 
 async function importServerDraft(runtime, messageId) {
   const { message, body } = await loadMessage(runtime, messageId);
+  if (body.status !== 'ok')
+    throw new ApiError('unreadable_message', `The body of message ${messageId} has status "${body.status}".`);
   const { to, cc, bcc, subject, inReplyTo, references } = message.headers;
   const draft = createDraft({
-    ...getSourceFields(runtime.services, message, body),
+    ...getSourceFields(runtime.services, message, body.attachments),
     conversationId: message.parentId === null ? null : message.conversationId,
     to,
     cc,
