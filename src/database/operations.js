@@ -38,3 +38,10 @@ export function deleteOperations(connection, operationIds) {
 export function listAccountIdsWithOperations(connection) {
   return connection.getColumn('SELECT DISTINCT account_id FROM operations');
 }
+
+export async function countOperations(connection, accountId) {
+  const [count] = await connection.getColumn('SELECT count(*) FROM operations WHERE account_id = ?', [
+    accountId,
+  ]);
+  return count;
+}

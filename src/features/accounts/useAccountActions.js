@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countUnsentObjects } from '../../database/collections/sources';
 import { countUnsentMessages } from '../../database/composing/outboxItems';
+import { countOperations } from '../../database/operations';
 import { removeAccount } from '../../sync/accounts/removeAccount';
 import { signOutOfAccount } from '../../sync/accounts/signOut';
 import { requestConfirmation, showErrorToast } from '../../ui/overlays/overlayStore';
@@ -22,12 +23,14 @@ export function useAccountActions(account, onRemovalStart) {
   }
 
   async function requestRemoval() {
-    const { messageCount, objectCount } = await runtime.database.read(async (connection) => ({
+    const { messageCount, operationCount, objectCount } = await runtime.database.read(async (connection) => ({
       messageCount: await countUnsentMessages(connection, account.id),
+      operationCount: await countOperations(connection, account.id),
       objectCount: await countUnsentObjects(connection, account.id),
     }));
     const paragraphs = [
       messageCount > 0 && t('removal.unsentCount', { count: messageCount }),
+      operationCount > 0 && t('removal.unsyncedChanges'),
       t('removal.message', { email: account.email }),
       objectCount > 0 && t('sources:remove.unsentCount', { count: objectCount }),
     ];

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { ADA, SAM } from '../../../test/factories';
 import { renderApp, TABLET_WINDOW } from '../../../test/renderApp';
+import { enqueueFlagChange } from '../../database/messageStates';
 import { queueMessage } from '../../sync/outbox/queueMessage';
 
 const ALIAS = 'hello@work.example';
@@ -109,6 +110,19 @@ test('warns about unsent mail before it removes an account', async () => {
   await pressControl('button', 'Remove account');
 
   expect(await screen.findByText(/1 message has not been sent yet and will be lost/)).toBeOnTheScreen();
+});
+
+test('warns about queued operations before it removes an account', async () => {
+  context.mailStore.addMessage();
+  await context.syncMail();
+  const [{ id }] = await context.queryRows('SELECT id FROM messages');
+  context.server.failCalls('setFlags', 'server_unreachable');
+  await context.database.write((connection) => enqueueFlagChange(connection, [id], 'seen', true));
+  await openSettings(SAM.email);
+
+  await pressControl('button', 'Remove account');
+
+  expect(await screen.findByText(/have not reached the server and will be lost/)).toBeOnTheScreen();
 });
 
 test('returns to Welcome after the last account is removed', async () => {
