@@ -56,14 +56,15 @@ export function createFileStore(driver) {
     return files;
   }
 
+  const pickAssets = ({ type = '*/*', multiple = true } = {}) => driver.pickAssets({ type, multiple });
   const readBytes = async (path, maxByteCount = Infinity) =>
     driver.readBytes(validatePath(path), maxByteCount);
 
   return {
+    pickAssets,
     importAssets,
     /** Resolves with no files when the user cancels. */
-    pickFiles: async ({ type = '*/*', multiple = true } = {}) =>
-      importAssets(await driver.pickAssets({ type, multiple })),
+    pickFiles: async (options) => importAssets(await pickAssets(options)),
     readBytes,
     readBase64: async (path) => driver.readBase64(validatePath(path)),
     readText: async (path) => new TextDecoder().decode(await readBytes(path)),

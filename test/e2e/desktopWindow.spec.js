@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 import path from 'node:path';
 
 import { addImapAccount, openSettingsPage } from './pages/accounts';
-import { getMessageInput, getSubjectInput, openComposer } from './pages/composer';
+import { getMessageInput, getSubjectInput, openComposer, pressSend } from './pages/composer';
 import { getBubble } from './pages/conversation';
 import {
   chooseListMenuItem,
@@ -106,6 +106,23 @@ test('the Composer attaches a dropped file and names a dropped directory', async
 
   await expect(page.getByText('Folders can’t be attached: icons')).toBeVisible();
   await expect(getDraftAttachment(page, 'icon-192.png')).toBeVisible();
+});
+
+test('Send waits for a file that is still being attached', async ({ page, stack, imapAccount }) => {
+  await page.evaluate(() => {
+    const directory = navigator.storage.getDirectory();
+    const resumption = new Promise((resolve) => (window.resumeFileAccess = resolve));
+    navigator.storage.getDirectory = () => resumption.then(() => directory);
+  });
+  await pasteFile(getMessageInput(page), 'chart.png');
+  await getMessageInput(page).fill('Here it is');
+  await pressSend(page);
+
+  await page.evaluate(() => window.resumeFileAccess());
+
+  await expect
+    .poll(() => stack.listSubmissions(imapAccount))
+    .toMatchObject([{ attachments: [{ filename: 'chart.png' }] }]);
 });
 
 test('files pasted in quick succession are all attached', async ({ page }) => {

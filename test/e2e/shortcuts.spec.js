@@ -119,7 +119,8 @@ test('Escape closes the conversation first, and then its list', async ({ page })
   await expect(page.getByRole('heading', { name: 'Archive', exact: true })).toBeVisible();
   await expectOpenConversation(page, 'Ada');
   await pressKeys(page, 'Escape');
-  await expect(page.getByRole('heading', { name: 'No conversation selected' })).toBeVisible();
+  await expect(getMessageInput(page)).toBeHidden();
+  await expect(page.getByText('Nothing archived')).toBeVisible();
 
   await pressKeys(page, 'Escape');
 

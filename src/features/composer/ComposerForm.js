@@ -47,14 +47,15 @@ export function ComposerForm({ initialDraft, onBack }) {
     field: { value: attachments, onChange: setAttachments },
     fieldState: { error: attachmentError },
   } = useController({ control: form.control, name: 'attachments' });
-  const { addAttachments, removeAttachment } = useAttachmentEditor(
+  const { addAttachments, removeAttachment, requestSend } = useAttachmentEditor(
     { ...sender, attachments },
     setAttachments,
+    sendAndClose,
   );
   const identity = useSenderIdentity(sender);
   const signature = initialDraft.hasSignature && identity?.signature;
   const focusedField = getFirstEmptyField(initialDraft);
-  useShortcuts({ submit: sendAndClose });
+  useShortcuts({ submit: requestSend });
 
   function removeQuote() {
     form.setValue('answeredMessage', null);
@@ -77,7 +78,7 @@ export function ComposerForm({ initialDraft, onBack }) {
         fill="accentFill"
         color="onAccent"
         label={t('send')}
-        onPress={sendAndClose}
+        onPress={requestSend}
       />
     </>
   );

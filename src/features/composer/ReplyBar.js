@@ -23,8 +23,10 @@ function ReplyControls({ editor, conversation, latestMessage, selectedReply }) {
   const openComposer = useOpenComposer();
   const inputRef = useRef(null);
   const { draft, changeDraft } = editor;
-  const { addAttachments, removeAttachment } = useAttachmentEditor(draft, (attachments) =>
-    changeDraft({ attachments }),
+  const { addAttachments, removeAttachment, requestSend } = useAttachmentEditor(
+    draft,
+    (attachments) => changeDraft({ attachments }),
+    sendReply,
   );
   const { answeredMessage } = draft;
   const hasPreview = answeredMessage && (selectedReply || answeredMessage.id !== latestMessage?.id);
@@ -65,14 +67,14 @@ function ReplyControls({ editor, conversation, latestMessage, selectedReply }) {
           lines={draft.lines}
           onChangeLines={(lines) => changeDraft({ lines })}
           onExpand={() => expandDraft()}
-          onSend={sendReply}
+          onSend={requestSend}
         />
         <IconButton
           icon={SentIcon}
           fill="accentFill"
           color="onAccent"
           label={t('send')}
-          onPress={sendReply}
+          onPress={requestSend}
         />
       </View>
     </View>
