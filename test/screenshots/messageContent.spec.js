@@ -59,6 +59,7 @@ test('designed mail and attachments', async ({ page, demoAccount, capture }) => 
   await capture('content-card');
 
   await pressButton(page, /Open full message|Ganze Nachricht öffnen/);
+  await page.getByTitle(/^(Full message|Ganze Nachricht)$/).waitFor();
   await capture('content-full-message');
   const imageResponse = page.waitForResponse(/\.png/);
   await pressButton(page, /^(Always for|Immer für)/);

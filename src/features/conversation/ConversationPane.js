@@ -27,7 +27,10 @@ function usePaneRegistration(paneKey) {
         if (isOpen && width < SIZES.wideLayoutWidth) navigateToOpenConversation(navigation, false);
       });
       return () => {
-        useOpenConversationStore.setState({ isPaneFocused: false });
+        // A pushed screen registers its pane before the previous screen loses the focus.
+        if (useOpenConversationStore.getState().paneKey === paneKey) {
+          useOpenConversationStore.setState({ isPaneFocused: false });
+        }
         removeListener();
         subscription.remove();
       };

@@ -12,6 +12,7 @@ import { getMessages } from '../../database/messages';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { HeaderButton } from '../../ui/Header';
 import { showMenu } from '../../ui/overlays/overlayStore';
+import { TextSkeleton } from '../../ui/TextSkeleton';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { ViewerFrame } from '../attachments/ViewerFrame';
@@ -55,8 +56,9 @@ function FullMessage({ message, body }) {
 
 export function FullMessageScreen({ route }) {
   const { t } = useTranslation('content');
+  const styles = useStyles();
   const { messageId } = route.params;
-  const { data, error, refetch } = useDatabaseQuery(
+  const { data, error, isPending, refetch } = useDatabaseQuery(
     ['fullMessage', messageId],
     async (connection) => ({
       message: (await getMessages(connection, [messageId]))[0],
@@ -67,7 +69,8 @@ export function FullMessageScreen({ route }) {
   );
   if (data?.body?.html) return <FullMessage {...data} />;
   return (
-    <ViewerFrame title={data ? t('fullMessage') : ''}>
+    <ViewerFrame title={t('fullMessage')}>
+      {isPending && <TextSkeleton style={styles.column} />}
       {error && <ErrorState error={error} onRetry={refetch} />}
       {data && <EmptyState icon={Mail01Icon} title={t('missing.title')} message={t('missing.message')} />}
     </ViewerFrame>

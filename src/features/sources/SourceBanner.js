@@ -1,6 +1,6 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
-import WifiOff01Icon from '@hugeicons/core-free-icons/WifiOff01Icon';
+import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -47,7 +47,14 @@ export function SourceBanner({ kind }) {
 
   if (failedSource) return <SourceErrorBanner source={failedSource} message={failedSource.name} />;
   if (!isOnline && sources.length > 0)
-    return <Banner icon={WifiOff01Icon} title={t('offline.title')} message={t('offline.message')} />;
+    return (
+      <Banner
+        tone="warning"
+        icon={WifiDisconnected01Icon}
+        title={t('offline.title')}
+        message={t('offline.message')}
+      />
+    );
   return (
     sources.some(({ lastSyncAt }) => lastSyncAt === null) && (
       <Banner icon={RefreshIcon} title={t('status.syncing')} />
