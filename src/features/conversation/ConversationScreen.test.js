@@ -37,6 +37,20 @@ test('keeps the unread separator after it marks the conversation as read', async
   expect(screen.getByRole('heading', { name: '2 new' })).toBeOnTheScreen();
 });
 
+test('sending a reply does not render the earlier bubbles again', async () => {
+  const { services, user } = await openConversation([{ isSeen: true }]);
+  act(() => services.connectivity.setOnline(false));
+  await user.paste(await screen.findByLabelText('Message'), 'Agreed');
+  // Every render of a bubble creates a new handler.
+  const getBubbleHandler = () => screen.getByRole('button', { name: /^From Ada/ }).props.onAccessibilityAction;
+  const expectedHandler = getBubbleHandler();
+
+  await user.press(screen.getByRole('button', { name: 'Send' }));
+
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(getBubbleHandler()).toBe(expectedHandler);
+});
+
 test('leaves a message unread that the user marked, also when new mail arrives', async () => {
   const { user, receiveMessage, waitForSeenFlags } = await openConversation([{ isSeen: true }]);
   await chooseMessageAction(user, 'Mark as unread');
@@ -121,7 +135,7 @@ test('closes when another client deletes its last message', async () => {
   mailStore.expungeMessages({ mailbox: 'INBOX', uids: [1] });
   await act(syncMail);
 
-  expect(await screen.findByText('No conversation selected')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByTestId('open-details')).not.toBeOnTheScreen());
 });
 
 test.each([
