@@ -189,3 +189,14 @@ test('warns before editing a message of unknown delivery', async () => {
 
   expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Lunch');
 });
+
+test('leads from an untrusted SMTP certificate to the server settings', async () => {
+  context.server.failCalls('sendMessage', 'certificate_invalid');
+  await queueDraft(context.runtime, buildDraft(context.account), 0);
+  user = renderApp(context);
+
+  await pressButton('Outbox');
+  await pressButton('Sign in again');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
