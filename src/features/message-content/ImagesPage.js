@@ -44,6 +44,7 @@ function SenderCard({ policy, permissions, onRevoke }) {
           key={permission.senderEmail}
           icon={SENDER_POLICY_ICONS[policy]}
           title={permission.senderEmail}
+          titleLineCount={1}
           trailing={
             <IconButton
               icon={Cancel01Icon}

@@ -78,6 +78,7 @@ export function NotificationsPage({ onBack }) {
             key={id}
             icon={Mail01Icon}
             title={email}
+            titleLineCount={1}
             isOn={!silencedAccountIds.includes(id)}
             onChange={(isOn) => setAccountEnabled(id, isOn)}
           />
