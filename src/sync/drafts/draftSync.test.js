@@ -207,3 +207,14 @@ test('deletes the server copy of a discarded draft that a resync has not reached
 
   expect(listServerTexts()).not.toContain('Discarded');
 });
+
+test('uploads an edit that was made during an upload', async () => {
+  const draft = await storeText('First');
+  jest.spyOn(context.mailStore, 'saveDraft').mockImplementationOnce(async (message) => {
+    await storeText('Second', draft);
+    return context.mailStore.saveDraft(message);
+  });
+  await syncDraftsAndMail();
+
+  await expectDraftsAfterSync(['Second']);
+});
