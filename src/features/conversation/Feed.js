@@ -29,7 +29,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
   const [initialScrollIndex] = useState(startIndex >= 0 ? startIndex : messageIds.length - 1);
-  const { isFarFromEnd, pinToEnd, releasePin, restorePin, scrollProps } = useFeedScroll(
+  const { isFarFromEnd, pinToEnd, releasePin, restorePin, onWheel, scrollProps } = useFeedScroll(
     listRef,
     startIndex,
     hasNewerMessages,
@@ -70,7 +70,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
 
   return (
     <>
-      <View style={styles.feed} onStartShouldSetResponderCapture={releasePin}>
+      <View style={styles.feed} onStartShouldSetResponderCapture={releasePin} onWheel={onWheel}>
         <FlashList
           ref={listRef}
           drawDistance={LIST_DRAW_DISTANCE}

@@ -40,6 +40,11 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
     pinRef.current = null;
   }
 
+  /** While bodies load, scroll events cannot tell the user's movement from the list's own. */
+  function onWheel({ deltaY }) {
+    if (deltaY < 0) releasePin();
+  }
+
   function restorePin() {
     if (pinRef.current === null && !isFarFromEnd) pinToEnd();
   }
@@ -77,6 +82,7 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
     pinToEnd,
     releasePin,
     restorePin,
+    onWheel,
     scrollProps: { onScroll, onContentSizeChange, onContentInsetChange },
   };
 }
