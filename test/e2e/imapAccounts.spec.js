@@ -26,24 +26,28 @@ test('a fresh install offers both kinds of account', { tag: '@check-1' }, async 
   await expect(page.getByRole('button', { name: 'Add vendor server account' })).toBeVisible();
 });
 
-test('automatic setup prefills the servers, and the Inbox appears', { tag: '@check-2' }, async ({ page, stack, imapAccount }) => {
-  await stack.deliver(imapAccount, DELIVERY);
-  await openAddAccount(page, 'imap');
+test(
+  'automatic setup prefills the servers, and the Inbox appears',
+  { tag: '@check-2' },
+  async ({ page, stack, imapAccount }) => {
+    await stack.deliver(imapAccount, DELIVERY);
+    await openAddAccount(page, 'imap');
 
-  await page.getByLabel('E-mail address').fill(imapAccount.email);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: /^Incoming mail/ }).click();
+    await page.getByLabel('E-mail address').fill(imapAccount.email);
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await page.getByRole('button', { name: /^Incoming mail/ }).click();
 
-  await expect(page.getByLabel('Host (IMAP)')).toHaveValue('imap.test.example');
-  await expect(page.getByLabel('Port (IMAP)')).toHaveValue(String(stack.ports.imapTls));
-  await expect(page.getByLabel('Host (SMTP)')).toHaveValue('smtp.test.example');
-  await expect(page.getByLabel('Port (SMTP)')).toHaveValue(String(stack.ports.smtpStarttls));
+    await expect(page.getByLabel('Host (IMAP)')).toHaveValue('imap.test.example');
+    await expect(page.getByLabel('Port (IMAP)')).toHaveValue(String(stack.ports.imapTls));
+    await expect(page.getByLabel('Host (SMTP)')).toHaveValue('smtp.test.example');
+    await expect(page.getByLabel('Port (SMTP)')).toHaveValue(String(stack.ports.smtpStarttls));
 
-  await page.getByLabel('Password').fill(imapAccount.password);
-  await page.getByRole('button', { name: 'Test & Save' }).click();
+    await page.getByLabel('Password').fill(imapAccount.password);
+    await page.getByRole('button', { name: 'Test & Save' }).click();
 
-  await expect(getConversationRow(page, SENDER_NAME)).toBeVisible();
-});
+    await expect(getConversationRow(page, SENDER_NAME)).toBeVisible();
+  },
+);
 
 test('accepts capitals and spaces in the address, and a non-ASCII password', async ({ page, stack }) => {
   const account = await stack.createImapAccount({ password: 'pässwörd пароль' });

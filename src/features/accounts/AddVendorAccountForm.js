@@ -19,7 +19,9 @@ export function AddVendorAccountForm({ onAdded }) {
   const runtime = useRuntime();
   const serverUrlSchema = createServerUrlSchema(runtime.services);
   const form = useForm({
-    resolver: zodResolver(z.object({ email: emailSchema, password: passwordSchema, serverUrl: serverUrlSchema })),
+    resolver: zodResolver(
+      z.object({ email: emailSchema, password: passwordSchema, serverUrl: serverUrlSchema }),
+    ),
     defaultValues: { email: '', password: '', serverUrl: useGatewayUrl() },
   });
   const login = useLoginMutation(form, (values) => addVendorAccount(runtime, values), onAdded);
@@ -27,7 +29,11 @@ export function AddVendorAccountForm({ onAdded }) {
 
   return (
     <>
-      <FormIntroduction icon={ServerStack01Icon} title={t('add.vendorTitle')} message={t('add.vendorMessage')} />
+      <FormIntroduction
+        icon={ServerStack01Icon}
+        title={t('add.vendorTitle')}
+        message={t('add.vendorMessage')}
+      />
       <EmailField
         control={form.control}
         autoFocus

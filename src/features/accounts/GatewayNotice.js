@@ -17,7 +17,12 @@ export function GatewayNotice() {
       <Text variant="caption" color="secondaryText" style={styles.text}>
         {t('gateway.notice', { host })}
       </Text>
-      <Button variant="plain" isCompact label={t('gateway.change')} onPress={() => navigation.navigate('Gateway')} />
+      <Button
+        variant="plain"
+        isCompact
+        label={t('gateway.change')}
+        onPress={() => navigation.navigate('Gateway')}
+      />
     </View>
   );
 }

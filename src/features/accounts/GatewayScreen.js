@@ -27,7 +27,11 @@ export function GatewayForm({ onSaved }) {
 
   return (
     <>
-      <FormIntroduction icon={ServerStack01Icon} title={t('gateway.heading')} message={t('gateway.explanation')} />
+      <FormIntroduction
+        icon={ServerStack01Icon}
+        title={t('gateway.heading')}
+        message={t('gateway.explanation')}
+      />
       <ServerUrlField control={form.control} enterKeyHint="go" onSubmitEditing={login.submit} />
       <LoginSubmission form={form} login={login} />
       {Boolean(defaultServerUrl) && gatewayUrl !== defaultServerUrl && (

@@ -43,7 +43,11 @@ export function ServerFields({ form, protocol }) {
           inputMode="url"
           style={styles.host}
         />
-        <LiteralField {...getFieldProps('port')} inputMode="numeric" style={{ width: PORT_FIELD_WIDTH * fontScale }} />
+        <LiteralField
+          {...getFieldProps('port')}
+          inputMode="numeric"
+          style={{ width: PORT_FIELD_WIDTH * fontScale }}
+        />
       </View>
       <SegmentedControl
         label={getAccessibleLabel('security')}

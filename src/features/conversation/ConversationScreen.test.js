@@ -42,7 +42,8 @@ test('sending a reply does not render the earlier bubbles again', async () => {
   act(() => services.connectivity.setOnline(false));
   await user.paste(await screen.findByLabelText('Message'), 'Agreed');
   // Every render of a bubble creates a new handler.
-  const getBubbleHandler = () => screen.getByRole('button', { name: /^From Ada/ }).props.onAccessibilityAction;
+  const getBubbleHandler = () =>
+    screen.getByRole('button', { name: /^From Ada/ }).props.onAccessibilityAction;
   const expectedHandler = getBubbleHandler();
 
   await user.press(screen.getByRole('button', { name: 'Send' }));
