@@ -1,7 +1,6 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import FloppyDiskIcon from '@hugeicons/core-free-icons/FloppyDiskIcon';
 import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
-import SentIcon from '@hugeicons/core-free-icons/SentIcon';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,13 +11,13 @@ import { DraftAttachments } from './DraftAttachments';
 import { FieldError } from './FieldRow';
 import { HeaderFields } from './HeaderFields';
 import { HistoryPreview } from './HistoryPreview';
+import { SendButton } from './SendButton';
 import { useSenderIdentity } from './SenderField';
 import { useAttachmentEditor } from './useAttachmentEditor';
 import { useComposerForm } from './useComposerForm';
 import { useEditorFormatting } from './useEditorFormatting';
 import { listRecipients } from '../../domain/composing/recipients';
 import { HeaderButton } from '../../ui/Header';
-import { IconButton } from '../../ui/IconButton';
 import { showMenu } from '../../ui/overlays/overlayStore';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
@@ -73,13 +72,7 @@ export function ComposerForm({ initialDraft, onBack }) {
         label={t('general:moreActions')}
         onPress={(event) => showMenu({ items: menuItems, event })}
       />
-      <IconButton
-        icon={SentIcon}
-        fill="accentFill"
-        color="onAccent"
-        label={t('send')}
-        onPress={requestSend}
-      />
+      <SendButton onPress={requestSend} />
     </>
   );
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_ATTACHMENT_BYTES, partitionBySizeLimit } from '../../domain/composing/drafts';
 import { formatByteCount } from '../../i18n/formats';
 import { copyAttachmentFiles, deleteAttachmentFiles } from '../../sync/drafts/attachmentFiles';
-import { requestChoice } from '../../ui/overlays/overlayStore';
+import { showNotice } from '../../ui/overlays/overlayStore';
 import { useIncomingFiles } from '../desktop/useIncomingFiles';
 import { useRuntime } from '../runtime/RuntimeContext';
 
@@ -23,14 +23,12 @@ export function useAttachmentEditor({ accountId, attachments }, onChange, onSend
   });
 
   function reportRefusedFiles(files) {
-    requestChoice({
+    showNotice({
       title: t('attachments.refused.title'),
       message: t('attachments.refused.message', {
         limit: formatByteCount(MAX_ATTACHMENT_BYTES),
         files: files.map(({ filename, size }) => `${filename} (${formatByteCount(size)})`).join(', '),
       }),
-      actions: [],
-      cancelLabel: t('general:close'),
     });
   }
 

@@ -9,7 +9,7 @@ import { assertRuleFileSize, parseRuleFile, RuleFileError, serializeRuleFile } f
 import { describeRuleFileError } from '../../i18n/describeRuleFileError';
 import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
-import { requestChoice, showErrorToast, showToast } from '../../ui/overlays/overlayStore';
+import { requestChoice, showErrorToast, showNotice, showToast } from '../../ui/overlays/overlayStore';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 const EXPORT_PATH = 'exports/kithmail-folders.json';
@@ -54,8 +54,7 @@ export function RuleFileCard({ folders }) {
 
   function reportImportError(error) {
     if (!(error instanceof RuleFileError)) return showErrorToast(error);
-    const message = describeRuleFileError(error);
-    requestChoice({ title: t('file.refused'), message, actions: [], cancelLabel: t('general:close') });
+    showNotice({ title: t('file.refused'), message: describeRuleFileError(error) });
   }
 
   const { mutate: importRules } = useMutation({

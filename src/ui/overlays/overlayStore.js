@@ -1,6 +1,7 @@
 /** Opens menus, dialogs and toasts from any event handler. OverlayHost renders them. */
 import { create } from 'zustand';
 
+import { i18n } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
 
 export const useOverlayStore = create(() => ({ menu: null, dialog: null, toast: null, modalKey: 0 }));
@@ -32,6 +33,11 @@ export function requestChoice(dialog) {
 export async function requestConfirmation({ confirmLabel, isDestructive, ...dialog }) {
   const action = { label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' };
   return (await requestChoice({ ...dialog, actions: [action] })) === true;
+}
+
+/** Opens a dialog whose only action closes it. */
+export function showNotice({ title, message }) {
+  requestChoice({ title, message, actions: [], cancelLabel: i18n.t('general:close') });
 }
 
 /** @param {{message: string, action?: {label: string, onPress: () => void}}} toast */
