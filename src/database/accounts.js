@@ -1,7 +1,7 @@
 import { addIdentities } from './identities';
 
 const ACCOUNT_COLUMNS = `id, kind, email, display_name, server_url, imap_json, smtp_json, credential_ref, state,
-  created_at, last_sync_at`;
+  created_at, last_sync_at, last_sync_at IS NOT NULL AS has_synced`;
 
 export function listAccounts(connection) {
   return connection.getAll(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE NOT is_removed ORDER BY id`);
@@ -41,6 +41,14 @@ export function markAccountSynced(connection, accountId) {
     "UPDATE accounts SET state = 'active', last_sync_at = ? WHERE id = ? AND state <> 'needsLogin'",
     [Date.now(), accountId],
   );
+}
+
+/** Returns the time of the account's last successful refresh, or null. */
+export async function getLastSyncTime(connection, accountId) {
+  const [time = null] = await connection.getColumn('SELECT last_sync_at FROM accounts WHERE id = ?', [
+    accountId,
+  ]);
+  return time;
 }
 
 /** Stores the server settings of a login that succeeded. */

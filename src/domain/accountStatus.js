@@ -12,7 +12,7 @@ export function getAccountStatus(account, syncStatus, isOnline) {
   if (syncStatus?.error)
     return syncStatus.error.code === 'certificate_invalid' ? 'certificateInvalid' : 'failed';
   if (syncStatus?.progress) return 'backfilling';
-  return syncStatus?.isRefreshing || account.lastSyncAt === null ? 'refreshing' : 'upToDate';
+  return syncStatus?.isRefreshing || !account.hasSynced ? 'refreshing' : 'upToDate';
 }
 
 /** Returns the entry whose `status` the banner shows, or undefined. */

@@ -1,6 +1,6 @@
 import { findMostUrgentEntry, getAccountStatus } from './accountStatus';
 
-const ACTIVE_ACCOUNT = { state: 'active', lastSyncAt: 1 };
+const ACTIVE_ACCOUNT = { state: 'active', hasSynced: true };
 const FAILED_BACKFILL = {
   error: { code: 'server_unreachable' },
   progress: { storedCount: 1, totalCount: 2 },
@@ -13,7 +13,7 @@ test.each([
   ['failed', ACTIVE_ACCOUNT, FAILED_BACKFILL, true],
   ['certificateInvalid', ACTIVE_ACCOUNT, { error: { code: 'certificate_invalid' } }, true],
   ['backfilling', ACTIVE_ACCOUNT, { ...FAILED_BACKFILL, error: null }, true],
-  ['refreshing', { ...ACTIVE_ACCOUNT, lastSyncAt: null }, undefined, true],
+  ['refreshing', { ...ACTIVE_ACCOUNT, hasSynced: false }, undefined, true],
   ['upToDate', ACTIVE_ACCOUNT, undefined, true],
 ])('reports %s ahead of less urgent conditions', (expectedStatus, account, syncStatus, isOnline) => {
   expect(getAccountStatus(account, syncStatus, isOnline)).toBe(expectedStatus);

@@ -21,7 +21,8 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
   const regroupMessages = createSerialTask(
     logFailures('Regrouping', () => regroupForIdentities(database, accountId)),
   );
-  let wasLastRefreshSuccessful = false;
+  let wasLastRunSuccessful = false;
+  let isRefreshRequested = false;
 
   /** Returns true when `task` succeeded. */
   async function runWithSession(task) {
@@ -57,10 +58,10 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
       listQueuedOperations(connection, accountId, 1),
     );
     // During an outage, other clients may have moved the messages, and a change to a stale UID has no effect.
-    if (queuedOperations.length > 0 && !wasLastRefreshSuccessful) await refreshAllMailboxes();
+    if (queuedOperations.length > 0 && !wasLastRunSuccessful) await refreshAllMailboxes();
     await replayOperations(session, refreshAllMailboxes);
     await refreshAllMailboxes();
-    // Listeners of `newMessages` queue operations, and a resync releases waiting ones.
+    // New mail from a recorded spam sender queues a move, and a resync releases waiting operations.
     await replayOperations(session, refreshAllMailboxes);
     await regroupMessages();
     await deleteOrphanedMessages(database, accountId, refreshAllMailboxes);
@@ -69,18 +70,36 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
     await events.emit('accountSynced', { accountId });
   }
 
-  const requestRefresh = createSerialTask(async () => {
-    updateStatus({ isRefreshing: true });
-    wasLastRefreshSuccessful = await runWithSession(refreshAccount);
-    updateStatus({ isRefreshing: false });
-    return wasLastRefreshSuccessful;
+  async function replayQueue(session) {
+    const refreshAllMailboxes = () => refreshMailboxes(session, announceMessages);
+    await replayOperations(session, refreshAllMailboxes);
+    await deleteOrphanedMessages(database, accountId, refreshAllMailboxes);
+  }
+
+  /** Each run replays the queue. It also refreshes the account on request and after a failure. */
+  const requestReplay = createSerialTask(async () => {
+    if (isRefreshRequested || !wasLastRunSuccessful) {
+      isRefreshRequested = false;
+      updateStatus({ isRefreshing: true });
+      wasLastRunSuccessful = await runWithSession(refreshAccount);
+      updateStatus({ isRefreshing: false });
+    } else {
+      wasLastRunSuccessful = await runWithSession(replayQueue);
+    }
+    return wasLastRunSuccessful;
   });
+
+  function requestRefresh() {
+    isRefreshRequested = true;
+    return requestReplay();
+  }
 
   async function fetchOlderMail(session) {
     await bodyLoader.prefetchNextBodies(accountId, NEWEST_BODY_COUNT);
-    const hasBackfilled = await backfillAccount(session, (progress) => updateStatus({ progress })).finally(
-      () => updateStatus({ progress: null }),
-    );
+    const hasBackfilled = await backfillAccount(session, {
+      onProgress: (progress) => updateStatus({ progress }),
+      onSentMailStored: regroupMessages,
+    }).finally(() => updateStatus({ progress: null }));
     if (hasBackfilled) await requestRefresh();
     let hasMoreBodies = true;
     while (hasMoreBodies && !signal.aborted) {
@@ -96,5 +115,5 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
     await Promise.all([requestRefresh(), requestOlderMail()]);
   }
 
-  return { requestRefresh, requestOlderMail, regroupMessages, stopSync };
+  return { requestRefresh, requestReplay, requestOlderMail, regroupMessages, stopSync };
 }

@@ -41,9 +41,11 @@ async function measureProgress(connection, mailboxes) {
 
 /**
  * Stores the summaries of the account's older mail. Returns true when there were any to fetch.
- * @param {(progress: {storedCount: number, totalCount: number}) => void} onProgress
+ * @param {object} callbacks
+ * @param {(progress: {storedCount: number, totalCount: number}) => void} callbacks.onProgress
+ * @param {() => Promise<void>} callbacks.onSentMailStored Older mail in Sent can have added aliases.
  */
-export async function backfillAccount(session, onProgress) {
+export async function backfillAccount(session, { onProgress, onSentMailStored }) {
   const { database, accountId, signal } = session;
   const mailboxes = await database.read((connection) => listMailboxes(connection, accountId));
   const incompleteMailboxes = mailboxes.filter(({ backfillUid }) => backfillUid > 0);
@@ -56,8 +58,9 @@ export async function backfillAccount(session, onProgress) {
   }
   reportProgress(0);
   for (const mailbox of incompleteMailboxes) {
-    if (!signal.aborted)
-      await syncUnlessUnavailable(session, mailbox, () => backfillMailbox(session, mailbox, reportProgress));
+    if (signal.aborted) break;
+    await syncUnlessUnavailable(session, mailbox, () => backfillMailbox(session, mailbox, reportProgress));
+    if (mailbox.role === 'sent') await onSentMailStored();
   }
   return true;
 }

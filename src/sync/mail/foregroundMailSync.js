@@ -52,12 +52,7 @@ export function startForegroundMailSync(runtime) {
 
   async function replayQueuedOperations() {
     const accountIds = await database.read(listAccountIdsWithOperations);
-    accountIds.forEach((accountId) => mailSync.refreshAccount(accountId));
-  }
-
-  async function regroupAllAccounts() {
-    const accounts = await database.read(listAccounts);
-    await Promise.all(accounts.map(({ id }) => mailSync.regroupMessages(id)));
+    accountIds.forEach((accountId) => mailSync.replayOperations(accountId));
   }
 
   function retryFailedAccounts() {
@@ -76,8 +71,6 @@ export function startForegroundMailSync(runtime) {
     startLiveUpdates(runtime),
     services.connectivity.subscribe((isOnline) => isOnline && mailSync.refreshAllAccounts()),
     database.subscribe((tables) => tables.has('operations') && replayQueuedOperations()),
-    // An alias that a first sync finds in Sent must not stay in the list until that sync ends.
-    database.subscribe((tables) => tables.has('identities') && regroupAllAccounts()),
   ];
   return () => {
     timers.forEach((timer) => clearInterval(timer));

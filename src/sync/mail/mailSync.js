@@ -53,6 +53,7 @@ export function createMailSync(runtime) {
     refreshAccount,
     stopAccount,
     stopAllAccounts: () => Promise.all([...syncsByAccountId.keys()].map(stopAccount)),
+    replayOperations: (accountId) => getAccountSync(accountId).requestReplay(),
     regroupMessages: (accountId) => getAccountSync(accountId).regroupMessages(),
 
     async refreshAllAccounts() {

@@ -29,7 +29,7 @@ test('the newest page is stored while older mail is still loading', async () => 
 });
 
 test('the mailboxes after the Inbox load their first pages concurrently', async () => {
-  for (const mailbox of ['Sent', 'Archive']) context.mailStore.addMessage({ mailbox });
+  for (const mailbox of ['Projects', 'Archive']) context.mailStore.addMessage({ mailbox });
   const unblockCalls = context.server.blockCalls('fetchSummaries');
 
   const refresh = context.syncMail();

@@ -11,12 +11,16 @@ async function storePage(connection, mailbox, summaries) {
   return mailbox.role === 'inbox' ? divertRecordedSpam(connection, newMessageIds) : newMessageIds;
 }
 
-/** Stores the newest page of a mailbox that has no cursors, and leaves the older UIDs to the backfill. */
-export async function fetchFirstPage({ database, transport }, mailbox, status) {
+/**
+ * Stores the newest page of a mailbox that has no cursors, and leaves the older UIDs to the backfill.
+ * @param {Promise<void>[]} precedingSteps The page loads at once, but is stored only when these have settled.
+ */
+export async function fetchFirstPage({ database, transport }, mailbox, status, precedingSteps = []) {
   const highestUid = status.uidNext - 1;
   const query = { minUid: 1, maxUid: highestUid, limit: PAGE_SIZE };
   const page =
     status.messageCount > 0 ? await fetchSummaryPage(transport, mailbox, query) : { summaries: [] };
+  await Promise.allSettled(precedingSteps);
   await database.write(async (connection) => {
     await storePage(connection, mailbox, page.summaries);
     await updateSyncCursors(connection, mailbox.id, {

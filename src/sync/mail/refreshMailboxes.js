@@ -45,6 +45,11 @@ export async function syncMailboxList({ database, events, transport, accountId }
     .map((mailbox) => ({ mailbox, status: statuses.find(({ name }) => name === mailbox.remoteName) }));
 }
 
+/** No step may still be writing when a failure ends the refresh. */
+function waitForSteps(steps) {
+  return Promise.all(steps).finally(() => Promise.allSettled(steps));
+}
+
 /** Returns the mailboxes that were unavailable. */
 async function syncEntries(session, entries, onNewInboxMessages) {
   const unavailableMailboxes = [];
@@ -53,21 +58,24 @@ async function syncEntries(session, entries, onNewInboxMessages) {
     if (!isSuccess) unavailableMailboxes.push(entry.mailbox);
   }
 
-  async function fetchAdditions({ mailbox, status }) {
-    if (mailbox.highestUid === null) return fetchFirstPage(session, mailbox, status);
+  async function fetchAdditions({ mailbox, status, precedingSteps }) {
+    if (mailbox.highestUid === null) return fetchFirstPage(session, mailbox, status, precedingSteps);
     const messageIds = await fetchNewMessages(session, mailbox, status);
     if (mailbox.role === 'inbox' && messageIds.length > 0) await onNewInboxMessages(messageIds);
   }
 
   // Additions precede removals, so that a message that another client moved never disappears in between.
   // The Inbox is first and alone, because a message counts as new only in the mailbox that stores it first.
-  for (const batch of [
-    entries.slice(0, 1),
-    ...splitIntoBatches(entries.slice(1), CONCURRENT_MAILBOX_COUNT),
-  ]) {
-    const steps = batch.map((entry) => runStep(entry, fetchAdditions));
-    // No step may still be writing when a failure ends this refresh.
-    await Promise.all(steps).finally(() => Promise.allSettled(steps));
+  // A first sync has no new mail, and stores Sent before it, so that no alias is listed as a participant.
+  const isFirstSync = entries.every(({ mailbox }) => mailbox.highestUid === null);
+  const sentEntries = entries.filter(({ mailbox }) => isFirstSync && mailbox.role === 'sent');
+  const otherEntries = entries.filter((entry) => !sentEntries.includes(entry));
+  const startSteps = (batch, precedingSteps) =>
+    batch.map((entry) => runStep({ ...entry, precedingSteps }, fetchAdditions));
+  const sentSteps = startSteps(sentEntries);
+  await waitForSteps([...sentSteps, ...startSteps(otherEntries.slice(0, 1), sentSteps)]);
+  for (const batch of splitIntoBatches(otherEntries.slice(1), CONCURRENT_MAILBOX_COUNT)) {
+    await waitForSteps(startSteps(batch));
   }
   for (const entry of entries.filter(({ mailbox }) => mailbox.highestUid !== null)) {
     await runStep(entry, ({ mailbox, status }) => syncMailboxChanges(session, mailbox, status));
