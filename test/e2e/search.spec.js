@@ -21,12 +21,13 @@ const OLD_8BIT_MESSAGE = Buffer.from(
   ].join('\r\n'),
 );
 
-/** The later messages keep the first one out of the feed's first page. */
+/** A feed without unread messages opens at its end, so `firstMessage` is outside its first page. */
 async function deliverLongConversation(stack, account, firstMessage) {
-  await stack.deliver(account, firstMessage);
+  const flags = ['\\Seen'];
+  await stack.deliver(account, { ...firstMessage, flags });
   await stack.deliverAll(
     account,
-    Array.from({ length: 70 }, (_, index) => ({ text: `Update ${index}` })),
+    Array.from({ length: 70 }, (_, index) => ({ text: `Update ${index}`, flags })),
   );
 }
 
@@ -97,6 +98,7 @@ test('the search in a conversation downloads older text and jumps to the match',
   await addImapAccount(page, imapAccount);
   await openConversation(page, 'Alex');
   await searchConversation(page, 'deposit');
+  await expect(page.getByTestId('match-position')).toHaveText('No results');
   await page.getByRole('button', { name: 'Download' }).click();
   await expect(getBubble(page, 'The deposit').getByTestId('search-match')).toBeInViewport();
 });
