@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FeedRow } from './FeedRow';
@@ -28,12 +28,9 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
   const listRef = useRef(null);
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
-  const [initialScrollIndex] = useState(startIndex >= 0 ? startIndex : messageIds.length - 1);
-  const { isFarFromEnd, pinToEnd, releasePin, restorePin, onWheel, scrollProps } = useFeedScroll(
-    listRef,
-    startIndex,
-    hasNewerMessages,
-  );
+  const initialScrollIndex = startIndex >= 0 ? startIndex : messageIds.length - 1;
+  const { hasLeftStart, isFarFromEnd, pinToEnd, releasePin, restorePin, onWheel, scrollProps } =
+    useFeedScroll(listRef, startIndex, hasNewerMessages);
   const scrollToEnd = hasNewerMessages ? onJumpToEnd : pinToEnd;
 
   function followLatestMessage() {
@@ -48,7 +45,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
 
   useChangeEffect(latestMessage.id, followLatestMessage);
   useChangeEffect(bottomInset, restorePin);
-  useScrollShortcuts(listRef, topInset + bottomInset);
+  useScrollShortcuts(listRef, topInset + bottomInset, releasePin);
 
   function renderRow({ item: messageId, index }) {
     const message = messagesById[messageId];
@@ -79,7 +76,8 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           keyExtractor={String}
           getItemType={(messageId) => (isWideContent(bodiesById[messageId]) ? 'card' : 'bubble')}
           renderItem={renderRow}
-          initialScrollIndex={initialScrollIndex}
+          // FlashList returns to this index after each render in its first 100 ms, which would undo a scroll.
+          initialScrollIndex={hasLeftStart ? undefined : initialScrollIndex}
           onStartReached={onStartReached}
           onStartReachedThreshold={1}
           onEndReached={onEndReached}

@@ -11,6 +11,7 @@ const NEAR_END_DISTANCE = 200;
 export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
   const isMotionReduced = useReducedMotion();
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [hasLeftStart, setHasLeftStart] = useState(false);
   /** @type {React.RefObject<{edge: 'start' | 'end', isAnimated?: boolean} | null>} */
   const pinRef = useRef({ edge: 'start' });
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
@@ -32,17 +33,19 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
 
   function pinToEnd() {
     pinRef.current = { edge: 'end', isAnimated: !isMotionReduced };
+    setHasLeftStart(true);
     scrollToPin();
   }
 
   /** A bubble that the user expands must grow downward, so a touch releases the pin. */
   function releasePin() {
     pinRef.current = null;
+    setHasLeftStart(true);
   }
 
   /** While bodies load, scroll events cannot tell the user's movement from the list's own. */
   function onWheel({ deltaY }) {
-    if (deltaY < 0) releasePin();
+    if (deltaY < 0 || pinRef.current?.edge === 'start') releasePin();
   }
 
   function restorePin() {
@@ -58,7 +61,7 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
     // An event with a new content height comes from the list's own offset correction, not from the user.
     if (contentSize.height === previous.contentHeight && contentOffset.y !== previous.offset) {
       if (endDistance <= END_TOLERANCE && !hasNewerMessages) pinRef.current = { edge: 'end' };
-      else if (pinRef.current?.edge === 'start' || contentOffset.y < previous.offset) releasePin();
+      else if (pinRef.current?.edge === 'start' || contentOffset.y < previous.offset) pinRef.current = null;
     }
     updateEndDistance(endDistance);
   }
@@ -78,6 +81,7 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
   }
 
   return {
+    hasLeftStart,
     isFarFromEnd,
     pinToEnd,
     releasePin,

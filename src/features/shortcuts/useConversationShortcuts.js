@@ -30,8 +30,9 @@ export function useConversationShortcuts({ latestMessage, menuItems, messageActi
 }
 
 /** Scrolls a FlashList by pages. `coveredHeight` is the height of the controls that float above it. */
-export function useScrollShortcuts(listRef, coveredHeight) {
+export function useScrollShortcuts(listRef, coveredHeight, onScrollStart) {
   function scrollByPages(pageCount) {
+    onScrollStart();
     const listView = listRef.current;
     const distance = pageCount * SCROLL_PAGE_FRACTION * (listView.getWindowSize().height - coveredHeight);
     listView.scrollToOffset({ offset: listView.getAbsoluteLastScrollOffset() + distance, animated: true });
