@@ -11,6 +11,9 @@ from gunicorn.workers.base import Worker
 
 from kithmail.structured_logs import build_logging_config
 
+# Above the object count of a page of summaries, which reference counting frees anyway. The default is 700.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 wsgi_app = "kithmail.app:create_app()"
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
@@ -41,4 +44,5 @@ def post_worker_init(worker: Worker) -> None:
     make_psycopg2_cooperative()
     # A large response would otherwise trigger collections that traverse every imported module.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     gevent.spawn(close_websockets_on_shutdown, worker)

@@ -5,7 +5,7 @@ from kithmail.mime.attachments import extract_attachment, extract_attachment_chu
 from kithmail.mime.body import build_placeholder_body, parse_body
 from kithmail.mime.building import build_message, write_message
 from kithmail.mime.content import is_content_required
-from kithmail.mime.headers import SUMMARY_HEADER_FIELDS, parse_headers
+from kithmail.mime.headers import SUMMARY_HEADER_FIELDS, parse_header_blocks, parse_headers
 from kithmail.mime.limits import MAX_MESSAGE_BYTES
 
 __all__ = [
@@ -19,6 +19,7 @@ __all__ = [
     "is_content_required",
     "list_recipients",
     "parse_body",
+    "parse_header_blocks",
     "parse_headers",
     "write_message",
 ]

@@ -51,16 +51,17 @@ def decode_text(content: bytes, charset: str | None) -> str:
     return remove_unprintable(text)
 
 
-def decode_raw_field(value: str, charset: str | None = None) -> str:
-    """Unfold a field from the `email` parser.
+def decode_field_bytes(content: bytes, charset: str | None) -> str:
+    """A field is in UTF-8 (RFC 6532 section 3.2) or, from older senders, in the `charset` of the body."""
+    text = decode_text(content, "utf-8")
+    return decode_text(content, charset) if REPLACEMENT_CHARACTER in text else text
 
-    Its 8-bit bytes are UTF-8 (RFC 6532 section 3.2) or, from older senders, in the `charset` of the body.
-    """
+
+def decode_raw_field(value: str, charset: str | None = None) -> str:
+    """Unfold a field, and decode the 8-bit bytes that the `email` parser has escaped."""
     if value.isprintable():
         return value.strip()
-    content = value.encode("utf-8", "surrogateescape")
-    text = decode_text(content, "utf-8")
-    return collapse_whitespace(decode_text(content, charset) if REPLACEMENT_CHARACTER in text else text)
+    return collapse_whitespace(decode_field_bytes(value.encode("utf-8", "surrogateescape"), charset))
 
 
 def decode_encoded_words(value: str) -> str:

@@ -2,15 +2,13 @@
 
 import re
 from datetime import UTC, datetime
-from email.message import Message
-from email.parser import BytesHeaderParser
 from email.utils import parsedate_to_datetime
 from urllib.parse import unquote
 
 from kithmail.mime.addresses import parse_addresses
-from kithmail.mime.decoding import REPLACEMENT_CHARACTER, decode_encoded_words, decode_raw_field
-from kithmail.mime.limits import MAX_HEADER_BYTES
-from kithmail.records.summaries import Address, MessageHeaders
+from kithmail.mime.decoding import collapse_whitespace, decode_encoded_words, decode_raw_field
+from kithmail.mime.header_fields import HeaderFields, read_header_fields
+from kithmail.records.summaries import MessageHeaders
 
 SUMMARY_HEADER_FIELDS = (
     "Message-ID", "In-Reply-To", "References", "From", "Reply-To", "To", "Cc", "Bcc", "X-Original-To",
@@ -19,76 +17,21 @@ SUMMARY_HEADER_FIELDS = (
 )  # fmt: skip
 MAX_REFERENCE_COUNT = 100
 MAX_SUBJECT_LENGTH = 1000
-HEADER_END = re.compile(rb"\n\r?\n")
-# RFC 5322 section 4.5 allows white space before the colon.
-OBSOLETE_FIELD_NAME = re.compile(rb"^([\w-]+)[ \t]+:", re.MULTILINE)
-UNINDENTED_CONTINUATION = re.compile(rb"\n(?![!-9;-~]+:|[ \t]|--)")
-LAST_FIELD_START = re.compile(rb".*\n[!-9;-~]+:", re.DOTALL)
 BRACKETED_VALUE = re.compile(r"<([^<>]{1,900})>")
 COMMENT = re.compile(r"(?<![^\s>])\([^()]*\)")
 # Old clients write 'Message from Jane <jane@example.org> of "date" <id@example.org>'.
 PARENT_AUTHOR = re.compile(r"\bfrom [^<>]{0,200}<[^<>]*>")
 BARE_IDENTIFIER = re.compile(r"[^\s<>]{1,900}")
 MAILTO_ADDRESS = re.compile(r"mailto:([^>?,\s]+)", re.IGNORECASE)
-CHARSET_PARAMETER = re.compile(
-    rb"^content-type:(?:.|\n[ \t]){0,300}?charset ?= ?\"?([\w.:-]{1,40})", re.IGNORECASE | re.MULTILINE
-)
-CHARSET_SEARCH_BYTES = 32 * 1024
 
 
-class HeaderFields:
-    """The unfolded fields of a message, by lower-case name."""
-
-    def __init__(self, message: Message, charset: str | None) -> None:
-        self._charset = charset
-        self._values: dict[str, list[str]] = {}
-        for name, value in message.raw_items():
-            self._values.setdefault(name.lower(), []).append(value)
-
-    def has_field(self, name: str) -> bool:
-        return name in self._values
-
-    def get_value(self, name: str) -> str:
-        values = self._values.get(name)
-        return decode_raw_field(values[0], self._charset) if values else ""
-
-    def get_addresses(self, name: str) -> list[Address]:
-        values = self._values.get(name)
-        return parse_addresses(decode_raw_field(", ".join(values), self._charset)) if values else []
+def parse_header_blocks(messages: list[bytes]) -> list[MessageHeaders]:
+    """Parse header blocks or whole messages. A malformed field yields its empty value."""
+    return [_read_headers(fields) for fields in read_header_fields(messages)]
 
 
 def parse_headers(raw: bytes) -> MessageHeaders:
-    """Parse a header block or a whole message. A malformed field yields its empty value."""
-    header_block = raw[: _find_header_end(raw)]
-    message = BytesHeaderParser().parsebytes(header_block)
-    if message.defects:
-        message = BytesHeaderParser().parsebytes(repair_header_block(header_block))
-    return _read_headers(HeaderFields(message, None if header_block.isascii() else find_charset(raw)))
-
-
-def find_charset(raw: bytes) -> str | None:
-    """Return the first charset that the message or one of its first parts declares."""
-    match = CHARSET_PARAMETER.search(raw, 0, CHARSET_SEARCH_BYTES)
-    return match[1].decode() if match else None
-
-
-def requires_part_charset(header_block: bytes) -> bool:
-    """Return whether `parse_headers` needs the start of the body to decode `header_block`."""
-    if header_block.isascii() or find_charset(header_block):
-        return False
-    return REPLACEMENT_CHARACTER in header_block.decode(errors="replace")
-
-
-def repair_header_block(raw: bytes) -> bytes:
-    """Fix the malformed lines that the `email` parser would take for the start of the body."""
-    header_block = raw[: _find_header_end(raw)]
-    repaired_block = OBSOLETE_FIELD_NAME.sub(rb"\1:", header_block.removeprefix(b"\xef\xbb\xbf"))
-    has_header = b":" in repaired_block.partition(b"\n")[0]
-    if not has_header:
-        return raw
-    if match := LAST_FIELD_START.match(repaired_block):
-        repaired_block = UNINDENTED_CONTINUATION.sub(b"\n ", match[0]) + repaired_block[match.end() :]
-    return raw if repaired_block == header_block else repaired_block + raw[len(header_block) :]
+    return parse_header_blocks([raw])[0]
 
 
 def _read_headers(fields: HeaderFields) -> MessageHeaders:
@@ -109,7 +52,7 @@ def _read_headers(fields: HeaderFields) -> MessageHeaders:
             address.email
             for address in fields.get_addresses("x-original-to") + fields.get_addresses("delivered-to")
         ],
-        subject=decode_encoded_words(fields.get_value("subject"))[:MAX_SUBJECT_LENGTH],
+        subject=collapse_whitespace(decode_encoded_words(fields.get_value("subject")))[:MAX_SUBJECT_LENGTH],
         date=_parse_date(fields.get_value("date")),
         list_id=list_id,
         list_name=list_name,
@@ -117,11 +60,6 @@ def _read_headers(fields: HeaderFields) -> MessageHeaders:
         is_bulk=fields.has_field("list-unsubscribe") or fields.get_value("precedence").lower() == "bulk",
         has_attachments=fields.get_value("content-type").lower().startswith("multipart/mixed"),
     )
-
-
-def _find_header_end(raw: bytes) -> int:
-    match = HEADER_END.search(raw, 0, MAX_HEADER_BYTES)
-    return match.start() + 1 if match else MAX_HEADER_BYTES
 
 
 def _parse_identifiers(value: str) -> list[str]:

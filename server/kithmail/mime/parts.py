@@ -15,7 +15,7 @@ from kithmail.mime.decoding import (
     decode_raw_field,
     decode_text,
 )
-from kithmail.mime.headers import HEADER_END, find_charset, repair_header_block
+from kithmail.mime.header_fields import HEADER_END, find_charset, repair_header_block
 from kithmail.mime.limits import (
     MAX_HEADER_BYTES,
     MAX_MESSAGE_LINE_COUNT,

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from kithmail.mime import parse_headers
+from kithmail.mime import parse_header_blocks, parse_headers
 from kithmail.records.summaries import Address
 from tests.mime.factories import build_multipart, build_part
 
@@ -147,6 +147,20 @@ def test_original_recipient_precedes_delivered_to():
 )
 def test_malformed_line_does_not_end_header(field):
     assert parse_fields(field, "Subject: Kept").subject == "Kept"
+
+
+@pytest.mark.parametrize("first_line", ["From ivo@example.net", "From ivo Mon Jan 4 09:00:00 2027", " rest"])
+def test_skips_leading_line_that_is_not_a_field(first_line):
+    assert parse_fields(first_line, "Subject: Kept").subject == "Kept"
+
+
+def test_subject_does_not_depend_on_folding():
+    assert parse_fields("Subject: One \r\n\ttwo").subject == parse_fields("Subject: One  two").subject
+
+
+def test_unparsable_block_keeps_its_index_in_a_batch():
+    blocks = [b"Subject: First\r\n", b" \xff", b"Subject: Third\r\n"]
+    assert [headers.subject for headers in parse_header_blocks(blocks)] == ["First", "", "Third"]
 
 
 def test_ignores_fields_in_body():

@@ -6,8 +6,8 @@ from datetime import UTC, datetime
 from kithmail.cooperative import run_in_native_thread
 from kithmail.errors import OperationRefusedError
 from kithmail.gateway.imap.connection import FetchItems, ImapConnection, get_section_content
-from kithmail.mime import SUMMARY_HEADER_FIELDS, parse_headers
-from kithmail.mime.headers import CHARSET_SEARCH_BYTES, requires_part_charset
+from kithmail.mime import SUMMARY_HEADER_FIELDS, parse_header_blocks
+from kithmail.mime.header_fields import CHARSET_SEARCH_BYTES, requires_part_charset
 from kithmail.records.summaries import MessageSummary, SummaryPage, SummaryQuery
 
 SUMMARY_ITEMS = f"FLAGS INTERNALDATE BODY.PEEK[HEADER.FIELDS ({' '.join(SUMMARY_HEADER_FIELDS)})]"
@@ -87,13 +87,13 @@ def _parse_summaries(connection: ImapConnection, fetched: dict[int, FetchItems])
 
 def _build_summaries(fetched: dict[int, FetchItems], header_blocks: dict[int, bytes]) -> list[MessageSummary]:
     summaries = []
-    for uid in sorted(fetched, reverse=True):
+    uids = sorted(fetched, reverse=True)
+    for uid, headers in zip(uids, parse_header_blocks([header_blocks[uid] for uid in uids]), strict=True):
         items = fetched[uid]
         # imapclient parses a keyword that has only digits as a number.
         flags = {flag.lower() for flag in items.get(b"FLAGS", ()) if isinstance(flag, bytes)}
         if rb"\deleted" in flags:
             continue
-        headers = parse_headers(header_blocks[uid])
         summary = MessageSummary(
             uid=uid,
             headers=headers,

@@ -5,7 +5,7 @@ from email.parser import BytesHeaderParser
 from uuid import UUID
 
 from kithmail.errors import NotFoundError
-from kithmail.mime.headers import HEADER_END
+from kithmail.mime.header_fields import HEADER_END
 from kithmail.mime.limits import MAX_HEADER_BYTES
 from kithmail.records.mailboxes import MailboxRole
 from kithmail.vendor_server.accounts.addresses import find_recipient_id, normalize_address
