@@ -229,6 +229,17 @@ def test_recognizes_outlook_forward_by_subject(prefix):
     assert QUESTION in body.visible_text
 
 
+@pytest.mark.parametrize(
+    ("labels", "is_forward"),
+    [(("Fra", "Sendt", "Emne"), True), (("Lähettäjä", "Lähetetty", "Aihe"), False)],
+    ids=["Danish", "Finnish"],
+)
+def test_interprets_the_prefix_vs_by_the_language_of_the_header_block(labels, is_forward):
+    header_block = "{}: {author}\n{}: 4.1.2027 09:05\n{}: Day".format(*labels, author=AUTHOR)
+    body = parse_text(f"{ANSWER}\n\n{header_block}\n\n{QUESTION}", "Subject: VS: Day")
+    assert (QUESTION in body.visible_text) == is_forward
+
+
 def test_collapses_signature_after_delimiter():
     body = parse_text(f"{ANSWER}\n\n-- \nAda Byron")
     assert (body.visible_text, body.quoted_text) == (ANSWER, "--\nAda Byron")

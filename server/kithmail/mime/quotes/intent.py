@@ -5,9 +5,9 @@ from typing import Literal
 
 from kithmail.mime.decoding import decode_encoded_words
 from kithmail.mime.parts import Part
-from kithmail.mime.quotes.vocabulary import FORWARD_SUBJECT
+from kithmail.mime.quotes.vocabulary import AMBIGUOUS_SUBJECT, FORWARD_SUBJECT
 
-Intent = Literal["reply", "forward", "new"]
+Intent = Literal["reply", "forward", "reply_if_finnish", "new"]
 
 # "Re:" in any language.
 SUBJECT_PREFIX = re.compile(r"(?:^|[\]:] ?)\w{1,6}(?:\[\d+\])?\.? ?[:：]")
@@ -18,5 +18,7 @@ def detect_intent(message: Part) -> Intent:
     subject = decode_encoded_words(message.get_field("subject"))
     if FORWARD_SUBJECT.match(subject):
         return "forward"
+    if AMBIGUOUS_SUBJECT.match(subject):
+        return "reply_if_finnish"
     has_parent = "in-reply-to" in message or "references" in message
     return "reply" if has_parent or not subject or SUBJECT_PREFIX.search(subject) else "new"

@@ -10,7 +10,7 @@ from kithmail.mime.quotes.intent import Intent
 from kithmail.mime.quotes.markers import annotate_markers, normalize_text
 from kithmail.mime.quotes.normalization import normalize_quotes
 from kithmail.mime.quotes.signatures import annotate_signatures
-from kithmail.mime.quotes.vocabulary import INLINE_ANSWER_NOTICE, SALUTATION, SIGN_OFF
+from kithmail.mime.quotes.vocabulary import FINNISH_MARKER, INLINE_ANSWER_NOTICE, SALUTATION, SIGN_OFF
 
 SEPARATOR = re.compile(r"\s*[-_=*~—]{2,}\s*")
 FULL_NAME = re.compile(r"[A-ZА-Я]\w+(?: [A-ZА-Я][\w.-]*){1,2}(?<!\.)|[-–—~] ?[A-ZА-Я]\w+")
@@ -59,9 +59,11 @@ def _find_boundaries(lines: list[Line], intent: Intent) -> tuple[int, int]:
     for marker in annotate_markers(lines):
         if marker.start >= end:
             break
+        texts = [normalize_text(line.text) for line in lines[marker.start : marker.end]]
+        if intent == "reply_if_finnish":
+            intent = "reply" if any(map(FINNISH_MARKER.search, texts)) else "forward"
         if marker.kind == "forward" or intent == "forward":
             return marker.start, len(lines)
-        texts = [normalize_text(line.text) for line in lines[marker.start : marker.end]]
         if marker.kind == "history" and intent == "new" and not has_all_header_fields(texts):
             # A contact form, a memo or a notification has some of the fields of a header block.
             return marker.start, len(lines)
@@ -72,7 +74,7 @@ def _find_boundaries(lines: list[Line], intent: Intent) -> tuple[int, int]:
             last = _build_segments(lines)[-1]
             is_older_history = last.indexes[0] > marker.end and last.is_quote and _is_attributed(last)
             return end, last.indexes[0] if is_older_history else len(lines)
-    if intent == "forward":
+    if intent in ("forward", "reply_if_finnish"):
         end = next((index for index, line in enumerate(lines[:end]) if line.quote_depth), end)
     return end, len(lines)
 

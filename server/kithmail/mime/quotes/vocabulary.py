@@ -82,10 +82,14 @@ FORWARDED_MESSAGE = _compile_alternatives(
     转发|轉寄|転送|전달
     """,
 )
+SUBJECT_TEMPLATE = r"(?:\[[^\]]*\]:? *|ext(?:ernal)?: *)*\[?(?:%s) ?[:：]"
 FORWARD_SUBJECT = _compile_alternatives(
-    r"(?:\[[^\]]*\]:? *|ext(?:ernal)?: *)*\[?(?:%s) ?[:：]",
+    SUBJECT_TEMPLATE,
     "fwd?|wg|trs?|rv|enc|i|vb|vl|fs|pd|doorst|továbbítás|[iİ]lt|πρθ|пересл|הועבר|转发|轉寄|轉發|転送|전달",
 )
+# "VS:" marks a forward in Danish and Norwegian, and a reply in Finnish.
+AMBIGUOUS_SUBJECT = _compile_alternatives(SUBJECT_TEMPLATE, "vs")
+FINNISH_MARKER = _compile_alternatives("%s", "lähettäjä|alkuperäinen viesti|kirjoitti")
 ANSWER_WORD = _compile_alternatives(
     r"\b(?:%s)\b",
     r"""
