@@ -10,6 +10,7 @@ const BACKGROUND_STEPS = {
   syncDrafts: ({ draftSync }) => draftSync.syncDrafts(),
   syncCollections: ({ collectionSync }) => collectionSync.syncAllSources(),
   scheduleReminders: ({ scheduleReminders }) => scheduleReminders(),
+  revokeSessions: ({ sessionRevoker }) => sessionRevoker.revokeSessions(),
 };
 
 /** Runs every step, also after one has failed. Returns true when none threw. */

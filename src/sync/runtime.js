@@ -1,4 +1,5 @@
 import { resumeAccountRemovals } from './accounts/removeAccount';
+import { createSessionRevoker, startSessionRevocation } from './accounts/sessionRevoker';
 import { startBackgroundScheduling } from './backgroundSync';
 import { createReminderScheduler, startReminderScheduling } from './calendar/reminders';
 import { createCollectionSync } from './collections/collectionSync';
@@ -24,6 +25,7 @@ import { applyLanguage } from '../i18n';
 const FOREGROUND_TASKS = [
   startDeviceBackup,
   resumeAccountRemovals,
+  startSessionRevocation,
   startForegroundNotifications,
   startBackgroundScheduling,
   startForegroundMailSync,
@@ -53,6 +55,7 @@ export async function createRuntime(services) {
   const database = await openDatabase(await services.openDatabaseDriver());
   const runtime = { services, settings, database, events: createEventEmitter() };
   runtime.transports = createTransportRegistry(runtime);
+  runtime.sessionRevoker = createSessionRevoker(runtime);
   runtime.bodyLoader = createBodyLoader(runtime);
   runtime.mailSync = createMailSync(runtime);
   runtime.mailNotifier = createMailNotifier(runtime);

@@ -47,7 +47,7 @@ export function createGatewayTokenSource(services, { serverUrl, credentialRef },
 /** Saves a vendor session in the keychain, with the time at which half of its lifetime has passed. */
 export function saveVendorSession(secretStore, credentialRef, { token, expiresAt }) {
   const renewAt = Math.round((Date.now() + Date.parse(expiresAt)) / 2);
-  return secretStore.setSecret(credentialRef, JSON.stringify({ token, renewAt }));
+  return secretStore.setSecret(credentialRef, JSON.stringify({ token, expiresAt, renewAt }));
 }
 
 /** @returns {import('../api/httpTransport').TokenSource} */

@@ -25,7 +25,7 @@ async function addAccount(runtime, account, createAccount) {
     runtime.mailSync.refreshAccount(storedAccount.id);
     return storedAccount;
   } catch (error) {
-    await deleteCredential(runtime.services, newAccount);
+    await deleteCredential(runtime, newAccount);
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import { addImapAccount, addVendorAccount } from './addAccount';
 import { changeGatewayUrl, getGatewayUrl } from './gatewayUrl';
+import { createSessionRevoker, startSessionRevocation } from './sessionRevoker';
 import { signInToImapAccount, signInToVendorAccount } from './signIn';
 import { signOutOfAccount } from './signOut';
 import { DAV_LOGIN, openAddressBook } from '../../../test/addressBook';
@@ -110,7 +111,7 @@ describe('vendor account', () => {
 
     expect(server.calls.filter((call) => JSON.stringify(call).includes(FAKE_PASSWORD))).toHaveLength(1);
     expect((await listSecrets()).map(JSON.parse)).toEqual([
-      { token: VENDOR_LOGIN.email, renewAt: expect.any(Number) },
+      { token: VENDOR_LOGIN.email, expiresAt: expect.any(String), renewAt: expect.any(Number) },
     ]);
   });
 
@@ -134,6 +135,7 @@ describe('vendor account', () => {
       code: 'duplicate_account',
     });
 
+    await runtime.sessionRevoker.revokeSessions();
     expect(await listSecrets()).toHaveLength(1);
     expect(listCalls('deleteSession')).toMatchObject([{ parameters: [VENDOR_ALIAS] }]);
   });
@@ -144,9 +146,45 @@ describe('vendor account', () => {
 
     await signOutOfAccount(runtime, account);
 
-    expect(listCalls('deleteSession')).toMatchObject([{ parameters: [VENDOR_LOGIN.email] }]);
-    expect(await listSecrets()).toEqual([]);
     expect(await listStoredAccounts()).toMatchObject([{ state: 'needsLogin' }]);
+  });
+
+  describe('after an offline sign-out', () => {
+    let stopFailing;
+    let stopRevocation;
+
+    beforeEach(async () => {
+      jest.useFakeTimers();
+      stopRevocation = startSessionRevocation(runtime);
+      stopFailing = server.failCalls('deleteSession', 'server_unreachable');
+      await signOutOfAccount(runtime, await addVendorAccount(runtime, VENDOR_LOGIN));
+      await jest.advanceTimersByTimeAsync(0);
+      server.calls.length = 0;
+    });
+
+    afterEach(() => {
+      stopRevocation();
+      jest.useRealTimers();
+    });
+
+    test('revokes the session once when the server is reachable again', async () => {
+      stopFailing();
+      await jest.advanceTimersByTimeAsync(20 * 60_000);
+
+      expect(listCalls('deleteSession')).toMatchObject([{ parameters: [VENDOR_LOGIN.email] }]);
+    });
+
+    test('revokes the session after a restart', async () => {
+      await createSessionRevoker(runtime).revokeSessions();
+
+      expect(listCalls('deleteSession')).toMatchObject([{ parameters: [VENDOR_LOGIN.email] }]);
+    });
+
+    test('deletes the token when it has expired', async () => {
+      await jest.advanceTimersByTimeAsync(70 * 60_000);
+
+      expect(await listSecrets()).toEqual([]);
+    });
   });
 
   test('syncs again after a new sign-in', async () => {

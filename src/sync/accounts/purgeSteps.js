@@ -7,8 +7,7 @@ import { deleteAccountDraftFiles } from '../drafts/attachmentFiles';
  * run before the account's rows are deleted, and again after an interrupted removal.
  */
 export const PURGE_STEPS = [
-  // The keychain entry.
-  ({ services }, account) => deleteCredential(services, account),
+  deleteCredential,
   // The notifications of its mail.
   ({ mailNotifier }) => mailNotifier.requestUpdate(),
   deleteAccountDownloads,
