@@ -16,8 +16,15 @@ from kithmail.records.collections import (
     ObjectWrite,
 )
 from kithmail.records.mailboxes import Mailbox, MailboxRole
-from kithmail.records.operations import FlagUpdate, MessageSelection, MoveRequest, MoveResult, SearchQuery
-from kithmail.records.outgoing import OutgoingMessage, SavedDraft, SendResult
+from kithmail.records.operations import (
+    FlagResult,
+    FlagUpdate,
+    MessageSelection,
+    MoveRequest,
+    MoveResult,
+    SearchQuery,
+)
+from kithmail.records.outgoing import DraftMessage, OutgoingMessage, SavedDraft, SendResult
 from kithmail.records.sessions import AccountProfile
 from kithmail.records.summaries import MessageSummary, SummaryPage, SummaryQuery
 
@@ -51,7 +58,7 @@ class MailStore(Protocol):
     def search_messages(self, query: SearchQuery) -> list[MessageSummary]:
         """Return the newest messages whose headers or body contain every word of `query.text`."""
 
-    def set_flags(self, update: FlagUpdate) -> None: ...
+    def set_flags(self, update: FlagUpdate) -> FlagResult: ...
 
     def move_messages(self, request: MoveRequest) -> MoveResult: ...
 
@@ -66,8 +73,8 @@ class MailStore(Protocol):
         `contents` has one file for each entry of `message.attachments`.
         """
 
-    def save_draft(self, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:
-        """Store `message` in the Drafts mailbox, in place of any draft with the same Message-ID."""
+    def save_draft(self, message: DraftMessage, contents: list[IO[bytes]]) -> SavedDraft:
+        """Store `message` in the Drafts mailbox, in place of its `replaced_versions`."""
 
 
 class CollectionStore(Protocol):

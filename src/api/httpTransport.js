@@ -92,7 +92,7 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
     downloadAttachment: (reference, destination) =>
       downloadFile('/messages/attachment', reference, destination),
     downloadSource: (reference, destination) => downloadFile('/messages/source', reference, destination),
-    setFlags: (update) => postJson('/messages/flags', update),
+    setFlags: (update) => postJson('/messages/flags', update, schemas.zSetFlagsResponse),
     moveMessages: (request) => postJson('/messages/move', request, schemas.zMoveMessagesResponse),
     expungeMessages: (selection) => postJson('/messages/expunge', selection),
     sendMessage: (idempotencyKey, message, filePaths) =>

@@ -1,4 +1,5 @@
 /** A message's state is its server copies with its queued operations applied, so a local change wins. */
+import { listAssumedSentCopies } from './composing/outboxItems';
 import { refreshConversations } from './conversationSummaries';
 import { listLocations } from './locations';
 import { insertOperations, listMessageOperations } from './operations';
@@ -8,6 +9,9 @@ import { applyOperations, deriveMessageState } from '../domain/messageState';
 /** Returns, by message id, the locations that each message has once the queue is replayed. */
 export async function getEffectiveLocations(connection, messageIds) {
   const locations = groupBy(await listLocations(connection, messageIds), ({ messageId }) => messageId);
+  if (messageIds.some((id) => !locations.has(id))) {
+    for (const copy of await listAssumedSentCopies(connection)) locations.set(copy.messageId, [copy]);
+  }
   const operations = groupBy(
     await listMessageOperations(connection, messageIds),
     ({ messageId }) => messageId,
@@ -25,7 +29,9 @@ export async function refreshMessageStates(connection, messageIds) {
   const conversationIds = await connection.getColumn(
     `UPDATE messages SET visibility = value ->> 'visibility', is_in_inbox = value ->> 'isInInbox',
        is_seen = value ->> 'isSeen', is_flagged = value ->> 'isFlagged'
-     FROM json_each(?) WHERE messages.id = value ->> 'id' AND NOT is_local RETURNING conversation_id`,
+     FROM json_each(?) WHERE messages.id = value ->> 'id'
+       AND (NOT is_local OR messages.id IN (SELECT message_id FROM outbox_items WHERE state = 'sent'))
+     RETURNING conversation_id`,
     [states],
   );
   await refreshConversations(connection, conversationIds);

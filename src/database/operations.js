@@ -4,9 +4,12 @@ const SELECT_OPERATIONS = `SELECT operations.id, message_id, kind, is_set, sourc
     destination.role AS destination_role
   FROM operations LEFT JOIN mailboxes AS destination ON destination.id = destination_mailbox_id`;
 
+// The operations of a message without a copy wait until sync finds one, or deletes them with the message.
+const IS_REPLAYABLE = 'EXISTS (SELECT 1 FROM locations WHERE locations.message_id = operations.message_id)';
+
 export function listQueuedOperations(connection, accountId, limit) {
   return connection.getAll(
-    `${SELECT_OPERATIONS} WHERE operations.account_id = ? ORDER BY operations.id LIMIT ?`,
+    `${SELECT_OPERATIONS} WHERE operations.account_id = ? AND ${IS_REPLAYABLE} ORDER BY operations.id LIMIT ?`,
     [accountId, limit],
   );
 }
@@ -40,8 +43,9 @@ export function listAccountIdsWithOperations(connection) {
 }
 
 export async function countOperations(connection, accountId) {
-  const [count] = await connection.getColumn('SELECT count(*) FROM operations WHERE account_id = ?', [
-    accountId,
-  ]);
+  const [count] = await connection.getColumn(
+    `SELECT count(*) FROM operations WHERE account_id = ? AND ${IS_REPLAYABLE}`,
+    [accountId],
+  );
   return count;
 }

@@ -145,9 +145,9 @@ export class FakeMailStore {
   }
 
   setFlags({ flag, value, ...selection }) {
-    this.#selectMessages(selection).forEach((message) =>
-      Object.assign(message, { [FLAG_PROPERTIES[flag]]: value }),
-    );
+    const messages = this.#selectMessages(selection);
+    messages.forEach((message) => Object.assign(message, { [FLAG_PROPERTIES[flag]]: value }));
+    return { missingUids: selection.uids.filter((uid) => !messages.some((message) => message.uid === uid)) };
   }
 
   /** A call without `uidValidity` arranges a test, and creates a missing destination. */
@@ -174,16 +174,24 @@ export class FakeMailStore {
     return { status: 'sent', refusedRecipients: [], isSentCopySaved: true };
   }
 
-  saveDraft(message) {
+  saveDraft({ timestamp, replacedVersions, ...message }) {
     const drafts = this.getMailbox('Drafts');
-    drafts.messages = drafts.messages.filter(({ headers }) => headers.messageId !== message.messageId);
-    const { uid } = this.#addOutgoingMessage(message, { mailbox: 'Drafts', isDraft: true });
+    const isReplaced = ({ uid, headers }) =>
+      headers.messageId === message.messageId &&
+      [{ timestamp }, ...replacedVersions].some((version) =>
+        version.uidValidity === drafts.uidValidity
+          ? version.uid === uid
+          : version.timestamp === Math.floor(Date.parse(headers.date) / 1000),
+      );
+    drafts.messages = drafts.messages.filter((copy) => !isReplaced(copy));
+    const date = new Date(timestamp * 1000).toISOString();
+    const { uid } = this.#addOutgoingMessage(message, { mailbox: 'Drafts', isDraft: true, date });
     return { mailbox: drafts.name, uidValidity: drafts.uidValidity, uid };
   }
 
   #addOutgoingMessage({ html, attachments, ...fields }, options) {
     const text = html.split('<div class="kithmail_')[0].replace(/<[^>]+>/g, '');
-    return this.addMessage({ ...fields, ...options, text, isSeen: true, date: new Date().toISOString() });
+    return this.addMessage({ ...fields, text, isSeen: true, date: new Date().toISOString(), ...options });
   }
 
   #appendMessage(mailboxName, message) {

@@ -7,7 +7,14 @@ from kithmail.api.schemas import derive_list_schema, derive_schema
 from kithmail.authentication import open_mail_store
 from kithmail.records.bodies import AttachmentReference, BodyQuery, FetchedBody, MessageReference
 from kithmail.records.changes import ChangeQuery, MailboxChanges
-from kithmail.records.operations import FlagUpdate, MessageSelection, MoveRequest, MoveResult, SearchQuery
+from kithmail.records.operations import (
+    FlagResult,
+    FlagUpdate,
+    MessageSelection,
+    MoveRequest,
+    MoveResult,
+    SearchQuery,
+)
 from kithmail.records.summaries import MessageSummary, SummaryPage, SummaryQuery
 
 BINARY_TYPE = "application/octet-stream"
@@ -72,10 +79,10 @@ def search_messages(query: SearchQuery) -> list[MessageSummary]:
 
 @blueprint.post("/flags")
 @blueprint.arguments(derive_schema(FlagUpdate))
-@blueprint.response(204)
-def set_flags(update: FlagUpdate) -> None:
+@blueprint.response(200, derive_schema(FlagResult))
+def set_flags(update: FlagUpdate) -> FlagResult:
     """Set or clear a flag."""
-    open_mail_store().set_flags(update)
+    return open_mail_store().set_flags(update)
 
 
 @blueprint.post("/move")

@@ -2,7 +2,7 @@
 
 import io
 from dataclasses import dataclass
-from typing import IO
+from typing import IO, TypeVar
 
 from flask import request
 from flask_smorest.fields import Upload
@@ -14,7 +14,15 @@ from kithmail.api.schemas import derive_schema
 from kithmail.authentication import open_mail_store
 from kithmail.errors import InvalidRequestError, TooLargeError
 from kithmail.records.fields import Line
-from kithmail.records.outgoing import MAX_ATTACHMENT_BYTES, OutgoingMessage, SavedDraft, SendResult
+from kithmail.records.outgoing import (
+    MAX_ATTACHMENT_BYTES,
+    DraftMessage,
+    OutgoingMessage,
+    SavedDraft,
+    SendResult,
+)
+
+Message = TypeVar("Message", bound=OutgoingMessage)
 
 blueprint = ApiBlueprint("outgoing", __name__)
 
@@ -29,14 +37,20 @@ class OutgoingFormSchema(Schema):
     files = fields.List(Upload())
 
 
-FORM_BODY = {"required": True, "content": {"multipart/form-data": {"schema": OutgoingFormSchema}}}
+class DraftFormSchema(OutgoingFormSchema):
+    message = fields.Nested(derive_schema(DraftMessage), required=True)
 
 
-def parse_outgoing_form() -> tuple[OutgoingMessage, list[IO[bytes]]]:
+def describe_form(schema: type[Schema]) -> dict[str, object]:
+    return {"required": True, "content": {"multipart/form-data": {"schema": schema}}}
+
+
+def parse_outgoing_form(message_class: type[Message]) -> tuple[Message, list[IO[bytes]]]:
     document = request.form.get("message", "")
     check_json_value_count(document.encode())
+    record_class: type = message_class
     try:
-        message: OutgoingMessage = derive_schema(OutgoingMessage)().loads(document)
+        message: Message = derive_schema(record_class)().loads(document)
     except (RecursionError, ValidationError, ValueError) as error:
         raise InvalidRequestError(f"The form field `message` is invalid: {error}") from error
 
@@ -52,17 +66,17 @@ def parse_outgoing_form() -> tuple[OutgoingMessage, list[IO[bytes]]]:
 
 
 @blueprint.post("/outbox")
-@blueprint.doc(requestBody=FORM_BODY)
+@blueprint.doc(requestBody=describe_form(OutgoingFormSchema))
 @blueprint.arguments(derive_schema(SendOptions), location="query")
 @blueprint.response(200, derive_schema(SendResult))
 def send_message(options: SendOptions) -> SendResult:
     """Submit a message at most once per idempotency key, and save one copy in Sent."""
-    return open_mail_store().send_message(options.idempotency_key, *parse_outgoing_form())
+    return open_mail_store().send_message(options.idempotency_key, *parse_outgoing_form(OutgoingMessage))
 
 
 @blueprint.post("/drafts")
-@blueprint.doc(requestBody=FORM_BODY)
+@blueprint.doc(requestBody=describe_form(DraftFormSchema))
 @blueprint.response(200, derive_schema(SavedDraft))
 def save_draft() -> SavedDraft:
-    """Save a draft in place of any draft with the same Message-ID."""
-    return open_mail_store().save_draft(*parse_outgoing_form())
+    """Save a draft in place of its `replacedVersions`. Other versions with its Message-ID remain."""
+    return open_mail_store().save_draft(*parse_outgoing_form(DraftMessage))

@@ -20,8 +20,15 @@ from kithmail.mime import build_placeholder_body
 from kithmail.records.bodies import AttachmentReference, BodyQuery, FetchedBody, MessageReference
 from kithmail.records.changes import ChangeQuery, MailboxChanges
 from kithmail.records.mailboxes import Mailbox, MailboxReference, MailboxRole
-from kithmail.records.operations import FlagUpdate, MessageSelection, MoveRequest, MoveResult, SearchQuery
-from kithmail.records.outgoing import OutgoingMessage, SavedDraft, SendResult
+from kithmail.records.operations import (
+    FlagResult,
+    FlagUpdate,
+    MessageSelection,
+    MoveRequest,
+    MoveResult,
+    SearchQuery,
+)
+from kithmail.records.outgoing import DraftMessage, OutgoingMessage, SavedDraft, SendResult
 from kithmail.records.sessions import AccountProfile
 from kithmail.records.summaries import MessageSummary, SummaryPage, SummaryQuery
 
@@ -86,8 +93,8 @@ class GatewayMailStore:
     def search_messages(self, query: SearchQuery) -> list[MessageSummary]:
         return self._run_summary_request(search.search_messages, query)
 
-    def set_flags(self, update: FlagUpdate) -> None:
-        self._run_request(updates.set_flags, update)
+    def set_flags(self, update: FlagUpdate) -> FlagResult:
+        return self._run_request(updates.set_flags, update)
 
     def move_messages(self, request: MoveRequest) -> MoveResult:
         return self._run_request(moves.move_messages, request)
@@ -103,8 +110,8 @@ class GatewayMailStore:
         )
         return submission.complete_attempt(claim_attempt(self.email, idempotency_key))
 
-    def save_draft(self, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:
-        with closing(spool_message(message, contents, include_bcc=True)) as draft:
+    def save_draft(self, message: DraftMessage, contents: list[IO[bytes]]) -> SavedDraft:
+        with closing(spool_message(message, contents, include_bcc=True, date=message.date)) as draft:
             return self.pool.run_operation(
-                self.imap, None, lambda connection: updates.save_draft(connection, message.message_id, draft)
+                self.imap, None, lambda connection: updates.save_draft(connection, message, draft)
             )

@@ -15,14 +15,15 @@ from typing import IO
 from kithmail.errors import TooLargeError
 from kithmail.mime.attachments import GENERIC_TYPE, MEDIA_TYPE
 from kithmail.mime.content import TextPart
+from kithmail.mime.css import ImageRewriter
 from kithmail.mime.decoding import remove_unprintable
+from kithmail.mime.inline_images import InlineImages
 from kithmail.mime.limits import LimitExceededError
-from kithmail.mime.outgoing_headers import build_header_fields, format_content_disposition
+from kithmail.mime.outgoing_headers import build_header_fields, format_filename_parameter
 from kithmail.mime.parts import MESSAGE_TYPES
 from kithmail.mime.sanitizer import sanitize_html
 from kithmail.mime.text_alternative import build_text_alternative
 from kithmail.mime.text_parts import check_text_limits
-from kithmail.mime.urls import normalize_image_url
 from kithmail.records.outgoing import OutgoingAttachment, OutgoingMessage
 
 SMTP_POLICY = compat32.clone(linesep="\r\n")
@@ -50,10 +51,12 @@ def write_message(
     date: datetime | None,
 ) -> None:
     fields = build_header_fields(message, date or datetime.now(UTC), include_bcc=include_bcc)
-    alternatives = _build_alternatives(message.html)
+    images = InlineImages(message.attachments)
+    alternatives = _build_alternatives(message.html, images.rewrite_source)
     # The generator copies a payload several times, so it gets a marker that is replaced afterwards.
     marker = secrets.token_hex(16)
     file_parts = []
+    image_parts = []
     encodings = []
     for index, attachment in enumerate(message.attachments):
         part = _build_file_part(attachment, contents[index], payload=f"{marker}{index}{marker}")
@@ -61,11 +64,19 @@ def write_message(
         if part.get_content_type() == "text/calendar" and part.get_param("method") == "REPLY":
             # RFC 6047 section 2.4. Outlook processes an iTIP message only as an alternative of the body.
             alternatives.attach(part)
+        elif index in images.content_ids_by_index:
+            part["Content-ID"] = f"<{images.content_ids_by_index[index]}>"
+            part["Content-Disposition"] = f"inline; {format_filename_parameter(attachment.filename)}"
+            image_parts.append(part)
         else:
-            part["Content-Disposition"] = format_content_disposition(attachment.filename)
+            part["Content-Disposition"] = f"attachment; {format_filename_parameter(attachment.filename)}"
             file_parts.append(part)
 
-    root = MIMEMultipart("mixed", None, [alternatives, *file_parts]) if file_parts else alternatives
+    root = alternatives
+    if image_parts:
+        root = MIMEMultipart("related", None, [root, *image_parts], type="multipart/alternative")
+    if file_parts:
+        root = MIMEMultipart("mixed", None, [root, *file_parts])
     for name, value in fields.items():
         root[name] = value
     for index, segment in enumerate(root.as_bytes(policy=SMTP_POLICY).split(marker.encode())):
@@ -75,10 +86,10 @@ def write_message(
             output.write(segment)
 
 
-def _build_alternatives(source: str) -> MIMEMultipart:
+def _build_alternatives(source: str, rewrite_image: ImageRewriter) -> MIMEMultipart:
     try:
         check_text_limits([TextPart(source, "html")])
-        html = sanitize_html(remove_unprintable(source), normalize_image_url)
+        html = sanitize_html(remove_unprintable(source), rewrite_image)
         text = build_text_alternative(html)
     except (LimitExceededError, RecursionError) as error:
         raise TooLargeError(f"html is too large or too deeply nested. {error}") from error

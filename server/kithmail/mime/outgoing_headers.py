@@ -43,19 +43,17 @@ def build_header_fields(message: OutgoingMessage, date: datetime, *, include_bcc
     return {name: value for name, value in fields.items() if value}
 
 
-def format_content_disposition(filename: str) -> str:
+def format_filename_parameter(filename: str) -> str:
     filename = _normalize_text(filename)
     if PLAIN_FILENAME.fullmatch(filename):
-        return f'attachment; filename="{filename}"'
+        return f'filename="{filename}"'
     if len(filename) <= FILENAME_SEGMENT_LENGTH:
-        return f"attachment; filename*=utf-8''{quote(filename, safe='')}"
+        return f"filename*=utf-8''{quote(filename, safe='')}"
     # RFC 2231 section 4.1: continuations keep each line below the limit of 998 characters.
     offsets = range(0, len(filename), FILENAME_SEGMENT_LENGTH)
     segments = [quote(filename[offset : offset + FILENAME_SEGMENT_LENGTH], safe="") for offset in offsets]
     segments[0] = f"utf-8''{segments[0]}"
-    return "attachment; " + "; ".join(
-        f"filename*{index}*={segment}" for index, segment in enumerate(segments)
-    )
+    return "; ".join(f"filename*{index}*={segment}" for index, segment in enumerate(segments))
 
 
 def _normalize_text(text: str) -> str:

@@ -23,6 +23,12 @@ class FlagUpdate(MessageSelection):
 
 
 @dataclass(frozen=True)
+class FlagResult:
+    # Another client has moved or deleted these messages, so they may not have the new value.
+    missing_uids: list[int]
+
+
+@dataclass(frozen=True)
 class MoveRequest(MessageSelection):
     destination: Line
 

@@ -1,4 +1,5 @@
 from dataclasses import dataclass, field
+from datetime import UTC, datetime
 from typing import Literal
 
 from marshmallow import validate
@@ -20,6 +21,8 @@ class OutgoingAttachment:
     filename: Line
     # A media type, optionally with parameters, such as "text/calendar; method=REPLY".
     mime: Line
+    # The file is an inline image when `html` has the URL "cid:" followed by this value.
+    content_id: Line | None = None
 
 
 @dataclass(frozen=True)
@@ -56,6 +59,36 @@ class SendResult:
     refused_recipients: list[RefusedRecipient]
     # When False for a sent message, repeating the request saves the copy without submitting again.
     is_sent_copy_saved: bool
+
+
+@dataclass(frozen=True)
+class DraftVersion:
+    """Other clients keep the Message-ID when they save a draft, so its UID or its Date names a version."""
+
+    # The Date header in Unix time, or 0 for a message without one.
+    timestamp: int
+    # Both are None when the response to the upload was lost.
+    uid_validity: int | None
+    uid: int | None
+
+
+@dataclass(frozen=True)
+class DraftMessage(OutgoingMessage):
+    # The Date header in Unix time.
+    timestamp: int = field(metadata={"validate": validate.Range(1, 2**32)})
+    replaced_versions: list[DraftVersion] = field(metadata={"validate": validate.Length(max=100)})
+
+    @property
+    def date(self) -> datetime:
+        return datetime.fromtimestamp(self.timestamp, UTC)
+
+    def replaces_copy(self, uid_validity: int, uid: int, date: datetime | None) -> bool:
+        """Return whether a copy with this Message-ID is a replaced version or a repetition of this one."""
+        timestamp = date.timestamp() if date else 0
+        return timestamp == self.timestamp or any(
+            version.uid == uid if version.uid_validity == uid_validity else version.timestamp == timestamp
+            for version in self.replaced_versions
+        )
 
 
 @dataclass(frozen=True)

@@ -139,3 +139,35 @@ def test_attached_message_that_smtp_cannot_carry_keeps_its_bytes(text):
     content = f"Subject: Plan\r\n\r\n{text}".encode()
     raw = build_raw([content], attachments=[OutgoingAttachment("Plan.eml", "message/rfc822")])
     assert (parse_body(raw).attachments[0].mime, extract_attachment(raw, "2")) == ("message/global", content)
+
+
+@pytest.mark.parametrize(
+    "html",
+    [
+        '<img src="cid:2">',
+        '<table><tr><td background="cid:2" bgcolor="#eee">Map<img src="cid:2"></td></tr></table>',
+    ],
+)
+def test_referenced_image_is_an_inline_part(html):
+    raw = build_raw([b"PNG"], html=html, attachments=[OutgoingAttachment("map.png", "image/png", "2")])
+    assert [(file.filename, file.is_inline) for file in parse_body(raw).attachments] == [("map.png", True)]
+
+
+def test_inline_image_is_related_to_the_body_and_a_file_is_not():
+    attachments = [
+        OutgoingAttachment("plan.pdf", "application/pdf"),
+        OutgoingAttachment("map.png", "image/png", "2"),
+    ]
+    message = build_parsed([b"PDF", b"PNG"], html='<img src="cid:2">', attachments=attachments)
+    related, file = message.iter_parts()
+    assert [part.get_content_type() for part in (related, *related.iter_parts(), file)] == [
+        "multipart/related",
+        "multipart/alternative",
+        "image/png",
+        "application/pdf",
+    ]
+
+
+def test_unreferenced_image_is_an_attachment():
+    message = build_parsed([b"PNG"], attachments=[OutgoingAttachment("map.png", "image/png", "2")])
+    assert [part.get_content_disposition() for part in message.iter_attachments()] == ["attachment"]

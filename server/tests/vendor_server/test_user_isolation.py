@@ -7,7 +7,6 @@ from kithmail.database import db
 from kithmail.vendor_server.accounts.users import get_user_id
 from kithmail.vendor_server.mail.models import MailboxRow
 from tests.contract.mail.factories import build_addresses, build_outgoing_message, build_raw_message
-from tests.contract.mail.mail_account import build_form
 from tests.vendor_server.fixtures import put_contact
 
 SECRET = "confidential"
@@ -52,9 +51,7 @@ REQUESTS = {
     "download_attachment": build_download_request("attachment", partId="2"),
     "download_source": build_download_request("source"),
     "send_message": lambda caller, _: caller.send_message(build_message(caller), idempotency_key=OUTGOING_ID),
-    "save_draft": lambda caller, _: caller.request(
-        "POST", "/drafts", data=build_form(build_message(caller), ())
-    ),
+    "save_draft": lambda caller, _: caller.post_draft(build_message(caller)),
     "list_collections": lambda caller, _: caller.request("GET", "/collections"),
     "sync_collection": lambda caller, _: caller.post(
         "/collections/changes", collectionId="contacts", syncToken=None

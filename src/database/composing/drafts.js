@@ -43,12 +43,12 @@ export async function getDraftPreviews(connection) {
 /** Schedules the deletion of the draft's copy in the Drafts mailbox. */
 export async function releaseServerCopy(connection, draftId) {
   await connection.run(
-    `INSERT OR REPLACE INTO obsolete_server_drafts (account_id, server_key, server_copy_json)
-     SELECT account_id, server_key, server_copy_json FROM drafts WHERE id = ? AND server_key IS NOT NULL`,
+    `INSERT INTO obsolete_server_drafts (account_id, server_key, server_versions_json)
+     SELECT account_id, server_key, server_versions_json FROM drafts WHERE id = ? AND server_key IS NOT NULL`,
     [draftId],
   );
   await connection.run(
-    'UPDATE drafts SET server_key = NULL, server_copy_json = NULL, uploaded_revision = NULL WHERE id = ?',
+    "UPDATE drafts SET server_key = NULL, server_versions_json = '[]', uploaded_revision = NULL WHERE id = ?",
     [draftId],
   );
 }

@@ -1,3 +1,6 @@
+import { releaseServerCopy } from './drafts';
+import { ensureRoleMailbox } from '../mailboxes';
+
 const ITEM_COLUMNS = `id, account_id, draft_id, message_id, idempotency_key, state, undo_until, next_attempt_at,
   attempt_count, is_possibly_sent, is_resent, last_error_json, refused_recipients_json`;
 
@@ -25,9 +28,9 @@ export function findOutboxItemByDraft(connection, draftId) {
   return connection.getFirst(`SELECT ${ITEM_COLUMNS} FROM outbox_items WHERE draft_id = ?`, [draftId]);
 }
 
-/** Writes the columns that change after queueing. */
-export function updateOutboxItem(connection, item) {
-  return connection.run(
+/** Writes the columns that change after queueing. A sent item no longer needs its copy in the Drafts mailbox. */
+export async function updateOutboxItem(connection, item) {
+  const rowCount = await connection.run(
     `UPDATE outbox_items SET idempotency_key = ?, state = ?, next_attempt_at = ?, attempt_count = ?,
        is_possibly_sent = ?, is_resent = ?, last_error_json = ?, refused_recipients_json = ?
      WHERE id = ?`,
@@ -43,6 +46,15 @@ export function updateOutboxItem(connection, item) {
       item.id,
     ],
   );
+  if (rowCount === 0 || item.state !== 'sent') return;
+  await releaseServerCopy(connection, item.draftId);
+  // `listAssumedSentCopies` needs this row also when the server has no Sent mailbox.
+  await ensureRoleMailbox(connection, item.accountId, 'sent');
+}
+
+/** Call only while no request can have submitted the item. */
+export function replaceOutgoingMessage(connection, itemId, message) {
+  return connection.run('UPDATE outbox_items SET message_json = ? WHERE id = ?', [message, itemId]);
 }
 
 export function deleteOutboxItem(connection, itemId) {
@@ -93,12 +105,24 @@ export function confirmItemsWithServerCopy(connection, accountId) {
   );
 }
 
+/**
+ * Returns a location in Sent for each sent message of which the server has no copy, so that the user can move
+ * and delete it like any other. Its operations apply to the server's copy if that still appears.
+ */
+export function listAssumedSentCopies(connection) {
+  return connection.getAll(
+    `SELECT message_id, mailboxes.id AS mailbox_id, role, true AS is_seen, false AS is_flagged, false AS is_draft
+     FROM outbox_items CROSS JOIN mailboxes USING (account_id)
+     WHERE state = 'sent' AND role = 'sent' AND NOT ${HAS_SERVER_COPY}`,
+  );
+}
+
 /** Returns the drafts of sent items that nothing needs any more. A local bubble still needs the files. */
 export function findCompletedDraftIds(connection, accountId) {
   return connection.getColumn(
     `SELECT draft_id FROM outbox_items
-     WHERE account_id = ? AND state = 'sent' AND next_attempt_at IS NULL AND refused_recipients_json = '[]'
-       AND (message_id IS NULL OR ${HAS_SERVER_COPY})`,
+     WHERE account_id = ? AND state = 'sent' AND refused_recipients_json = '[]'
+       AND (message_id IS NULL OR (next_attempt_at IS NULL AND ${HAS_SERVER_COPY}))`,
     [accountId],
   );
 }

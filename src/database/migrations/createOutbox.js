@@ -7,8 +7,8 @@ CREATE TABLE drafts (
   updated_at INTEGER NOT NULL,
   -- The Message-ID of the copy in the Drafts mailbox. NULL until the first upload starts.
   server_key TEXT,
-  -- The SavedDraft that locates that copy. NULL while the result of an upload is unknown.
-  server_copy_json TEXT,
+  -- The DraftVersion of each recent upload, newest first. A confirmed one also has its mailbox.
+  server_versions_json TEXT NOT NULL DEFAULT '[]',
   uploaded_revision INTEGER,
   snippet TEXT NOT NULL,
   content_json TEXT NOT NULL
@@ -16,11 +16,11 @@ CREATE TABLE drafts (
 
 -- Copies in the Drafts mailbox that must be deleted. Sync may not have stored them yet.
 CREATE TABLE obsolete_server_drafts (
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
   account_id INTEGER NOT NULL REFERENCES accounts ON DELETE CASCADE,
   server_key TEXT NOT NULL,
-  server_copy_json TEXT,
-  PRIMARY KEY (account_id, server_key)
-) STRICT, WITHOUT ROWID;
+  server_versions_json TEXT NOT NULL
+) STRICT;
 
 CREATE TABLE outbox_items (
   id INTEGER PRIMARY KEY AUTOINCREMENT,

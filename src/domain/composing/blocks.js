@@ -10,6 +10,7 @@ function getBlockSpans({ kind, spans, image }) {
 function splitBlock(block) {
   const markerTag = /\w/.test(block.listMarker ?? '') ? 'ol' : 'ul';
   const format = { quoteDepth: block.quoteDepth, listTag: block.listMarker ? markerTag : null };
+  if (block.image?.partId) return [{ ...createLine([], format), image: block.image }];
   const lines = [createLine([], format)];
   for (const span of getBlockSpans(block)) {
     const texts = format.listTag ? [span.text.replaceAll('\n', ' ')] : span.text.split('\n');

@@ -16,6 +16,11 @@ function formatSpan({ text, styles, href }, index) {
 
 const formatSpans = ({ spans }) => spans.map(formatSpan).join('');
 
+function formatImage({ partId, altText, width }) {
+  const widthAttribute = width ? ` width="${width}"` : '';
+  return `<img src="cid:${escapeHtml(partId)}" alt="${escapeHtml(altText)}"${widthAttribute} style="max-width:100%">`;
+}
+
 /** Splits `lines` into runs of adjacent lines that have the same container element, or none. */
 function splitIntoRuns(lines) {
   const runs = [];
@@ -29,9 +34,9 @@ function splitIntoRuns(lines) {
 
 function formatLines(allLines, dialect) {
   const parts = splitIntoRuns(allLines).map(({ tag, lines }) => {
-    if (tag === null) return lines.map((line) => dialect.formatLine(formatSpans(line))).join('');
+    if (tag === null) return lines.map((line) => dialect.formatLine(dialect.formatContent(line))).join('');
     if (tag !== 'blockquote')
-      return `<${tag}>${lines.map((line) => `<li>${formatSpans(line)}</li>`).join('')}</${tag}>`;
+      return `<${tag}>${lines.map((line) => `<li>${dialect.formatContent(line)}</li>`).join('')}</${tag}>`;
     const innerLines = lines.map((line) => ({ ...line, quoteDepth: line.quoteDepth - 1 }));
     return `<blockquote${dialect.quoteAttributes}>${formatLines(innerLines, dialect)}</blockquote>`;
   });
@@ -41,6 +46,7 @@ function formatLines(allLines, dialect) {
 /** With `isHistory`, quotes are marked as cited mail, which mail clients collapse. */
 export function formatMailHtml(lines, { isHistory = false } = {}) {
   return formatLines(lines, {
+    formatContent: (line) => (line.image ? formatImage(line.image) : formatSpans(line)),
     // Mail clients give a p element margins, which would double the line spacing.
     formatLine: (html) => `<div dir="auto">${html || '<br>'}</div>`,
     quoteAttributes: `${isHistory ? ' type="cite"' : ''} style="${QUOTE_STYLE}"`,
@@ -53,5 +59,5 @@ export function formatEditorHtml(lines) {
     line.quoteDepth > 0 ? { ...line, quoteDepth: 1, listTag: null } : line,
   );
   const formatLine = (html) => (html ? `<p>${html}</p>` : '<br>');
-  return `<html>${formatLines(flatLines, { formatLine, quoteAttributes: '' })}</html>`;
+  return `<html>${formatLines(flatLines, { formatContent: formatSpans, formatLine, quoteAttributes: '' })}</html>`;
 }

@@ -19,9 +19,12 @@ function getCollapsedLines({ html, quotedBlocks, quotedText }) {
   return html === null || !quotedText ? convertBlocksToLines(quotedBlocks) : convertTextToLines(quotedText);
 }
 
-/** Quotes only what the sender of `body` wrote, without the history that they quoted. */
+/** Quotes only what the sender of `body` wrote, without images and the history that they quoted. */
 export function createQuote(attribution, body) {
-  const lines = getVisibleLines(body).map((line) => ({ ...line, quoteDepth: line.quoteDepth + 1 }));
+  const lines = getVisibleLines(body).map(({ image, ...line }) => ({
+    ...line,
+    quoteDepth: line.quoteDepth + 1,
+  }));
   if (lines.length === 0) return null;
   return { kind: 'quote', headerLines: convertTextToLines(attribution), lines, html: null };
 }
@@ -33,7 +36,8 @@ export function createForward(headerText, body) {
     kind: 'forward',
     headerLines: convertTextToLines(`${headerText}\n`),
     lines: [...getVisibleLines(body), ...convertTextToLines(''), ...getCollapsedLines(body)],
-    html: body.html?.replace(/kithmail-remote:(\d+)/g, restoreUrl) ?? null,
+    html:
+      body.html?.replace(/kithmail-remote:(\d+)/g, restoreUrl).replaceAll('kithmail-part:', 'cid:') ?? null,
   };
 }
 

@@ -5,6 +5,7 @@
  * @property {import('../../api/generated/schemas').TextSpan[]} spans Empty for a blank line.
  * @property {number} quoteDepth
  * @property {'ul' | 'ol' | null} listTag
+ * @property {import('../../api/generated/schemas').BlockImage} [image] An inline image of the source message.
  */
 
 const SNIPPET_LENGTH = 200;

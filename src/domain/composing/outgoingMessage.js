@@ -52,9 +52,10 @@ export function buildOutgoingMessage(draft, sender, messageId) {
     html: sections.filter(Boolean).join(formatMailHtml([createLine()])),
     inReplyTo: draft.inReplyTo,
     references: draft.references,
-    attachments: draft.attachments.map(({ filename, mime }) => ({
+    attachments: draft.attachments.map(({ filename, mime, source }) => ({
       filename: convertToSingleLine(filename),
       mime,
+      contentId: source?.attachment.isInline ? source.attachment.partId : null,
     })),
   };
 }

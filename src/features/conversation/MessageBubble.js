@@ -57,7 +57,7 @@ export function MessageBubble({
   const { isOutgoing } = message;
   const outboxItem = useOutboxItem(message.id);
   const widthStyle = isWideContent(body) && styles.fullWidth;
-  const { items, openMenu, selectReply } = useMessageMenu(message, body, identityAddresses);
+  const { items, openMenu, selectReply } = useMessageMenu(message, body, identityAddresses, outboxItem);
   return (
     <SwipeToReply onReply={selectReply}>
       <View style={[styles.column, isOutgoing && styles.outgoingColumn, widthStyle]}>

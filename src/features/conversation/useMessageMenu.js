@@ -20,7 +20,7 @@ import { useContentMenuItems } from '../message-content/useContentMenuItems';
 export const MessageActionsContext = createContext(null);
 
 /** `selectReply` is undefined for a message in Spam or Trash, which cannot be answered. */
-export function useMessageMenu(message, body, identityAddresses) {
+export function useMessageMenu(message, body, identityAddresses, outboxItem) {
   const { t } = useTranslation('conversation');
   const actions = useContext(MessageActionsContext);
   const contentItems = useContentMenuItems(message, body);
@@ -63,7 +63,7 @@ export function useMessageMenu(message, body, identityAddresses) {
     canReply && createEventItem,
     { label: t('menu.details'), icon: InformationCircleIcon, onPress: () => actions.showDetails(message) },
     ...contentItems,
-    !isLocal && {
+    (!outboxItem || outboxItem.state === 'sent') && {
       label: t('general:delete'),
       icon: Delete02Icon,
       isDestructive: true,

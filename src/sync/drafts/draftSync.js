@@ -10,7 +10,7 @@ import {
   expungeObsoleteDrafts,
   finishDraftUpload,
   listDraftIdsToUpload,
-  listObsoleteServerKeys,
+  listObsoleteDraftIds,
 } from '../../database/composing/serverDrafts';
 import { MAX_ATTACHMENT_BYTES, sumAttachmentSizes } from '../../domain/composing/drafts';
 import { buildOutgoingMessage, createMessageId } from '../../domain/composing/outgoingMessage';
@@ -21,10 +21,11 @@ async function prepareUpload(connection, accountId, draftId, uuid) {
   const draft = await getDraft(connection, draftId);
   if (draft?.accountId !== accountId || sumAttachmentSizes(draft.attachments) > MAX_ATTACHMENT_BYTES)
     return null;
-  const serverKey = await beginDraftUpload(connection, draftId, createMessageId(uuid, draft.senderAddress));
-  if (!serverKey) return null;
+  const upload = await beginDraftUpload(connection, draftId, createMessageId(uuid, draft.senderAddress));
+  if (!upload) return null;
   const sender = await getDraftSender(connection, draft);
-  return { draft, message: buildOutgoingMessage(await attachQuote(connection, draft), sender, serverKey) };
+  const message = buildOutgoingMessage(await attachQuote(connection, draft), sender, upload.messageId);
+  return { draft, message: { ...message, ...upload } };
 }
 
 async function uploadDraft(runtime, accountId, draftId) {
@@ -40,7 +41,8 @@ async function uploadDraft(runtime, accountId, draftId) {
       message,
       await ensureAttachmentFiles(runtime, draft.attachments),
     );
-    await database.write((connection) => finishDraftUpload(connection, draft, message.messageId, serverCopy));
+    const version = { ...serverCopy, timestamp: message.timestamp };
+    await database.write((connection) => finishDraftUpload(connection, draft, message.messageId, version));
   } catch (error) {
     // The device keeps the draft, and the next run uploads it again.
     if (!(error instanceof ApiError)) console.error(`Upload of draft ${draftId} failed.`, error);
@@ -53,12 +55,12 @@ export function createDraftSync(runtime) {
   const editors = new Set();
 
   async function syncAccountDrafts(accountId) {
-    const obsoleteKeys = await database.read((connection) => listObsoleteServerKeys(connection, accountId));
+    const obsoleteIds = await database.read((connection) => listObsoleteDraftIds(connection, accountId));
     const draftIds = await database.read((connection) => listDraftIdsToUpload(connection, accountId));
-    if (obsoleteKeys.length + draftIds.length === 0 || !services.connectivity.isOnline()) return;
+    if (obsoleteIds.length + draftIds.length === 0 || !services.connectivity.isOnline()) return;
     // The refresh finds the copies of earlier uploads, and versions that another client has saved.
     if (!(await mailSync.refreshAccount(accountId))) return;
-    await database.write((connection) => expungeObsoleteDrafts(connection, accountId, obsoleteKeys));
+    await database.write((connection) => expungeObsoleteDrafts(connection, accountId, obsoleteIds));
     for (const draftId of draftIds) await uploadDraft(runtime, accountId, draftId);
   }
 

@@ -171,6 +171,41 @@ describe('an uploaded draft', () => {
     await expectDraftsAfterSync(['Mine', 'Theirs']);
   });
 
+  test('keeps the edit that another client saves during an upload', async () => {
+    jest.spyOn(context.mailStore, 'saveDraft').mockImplementationOnce((message) => {
+      replaceServerDraft('Theirs');
+      return context.mailStore.saveDraft(message);
+    });
+    await storeText('Mine', draft);
+
+    await expectDraftsAfterSync(['Mine', 'Theirs']);
+  });
+
+  test('keeps the edit that another client saves after a failed upload', async () => {
+    const stopFailing = context.server.failCalls('saveDraft', 'server_unreachable');
+    await storeText('Mine', draft);
+    await syncDraftsAndMail();
+    replaceServerDraft('Theirs');
+    stopFailing();
+
+    await expectDraftsAfterSync(['Mine', 'Theirs']);
+  });
+
+  test('keeps the edit of another client in a renumbered mailbox', async () => {
+    replaceServerDraft('Theirs');
+    context.mailStore.renumberMailbox('Drafts');
+    await storeText('Mine', draft);
+
+    await expectDraftsAfterSync(['Mine', 'Theirs']);
+  });
+
+  test('is listed once before sync has removed its previous version', async () => {
+    await storeText('Second', draft);
+    await runtime.draftSync.syncDrafts();
+
+    expect(await listShownTexts()).toEqual(['Second']);
+  });
+
   test('disappears when another client deletes it', async () => {
     getDraftsMailbox().messages = [];
 

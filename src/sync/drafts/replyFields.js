@@ -26,7 +26,7 @@ export function buildReplyFields(message, scope, mode) {
   };
 }
 
-/** Quotes the answered message if its body is stored. A reply never waits for that body. */
+/** Quotes the answered message if its body is stored. Otherwise the Outbox adds the quote before sending. */
 export async function attachQuote(connection, draft) {
   if (!draft.answeredMessage || draft.history) return draft;
   const { id, date, sender } = draft.answeredMessage;

@@ -112,5 +112,5 @@ export function createBodyLoader({ database, transports }) {
     return messageIds.length > 0;
   }
 
-  return { loadBodies, prefetchNextBodies };
+  return { loadAvailableBodies, loadBodies, prefetchNextBodies };
 }

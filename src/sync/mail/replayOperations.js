@@ -14,7 +14,7 @@ import { groupBy } from '../../domain/arrays';
 import { convertUidsToRanges } from '../../domain/uidRanges';
 
 const BATCH_SIZE = 400;
-// Another client has renumbered, renamed or deleted the source or the destination. A refresh shows which.
+// Another client has moved the message, or has renumbered, renamed or deleted a mailbox. A refresh shows which.
 const STALE_REFERENCE_CODES = ['uid_validity_changed', 'not_found'];
 const MAX_RESYNC_COUNT = 3;
 
@@ -68,7 +68,9 @@ async function replayFlagChange({ database, transport }, { operations, locations
   const { kind: flag, isSet } = operations[0];
   const locationsByMailboxId = groupBy(locations, ({ mailboxId }) => mailboxId);
   for (const group of locationsByMailboxId.values()) {
-    await transport.setFlags({ ...selectMessages(group), flag, value: isSet });
+    const { missingUids } = await transport.setFlags({ ...selectMessages(group), flag, value: isSet });
+    if (missingUids.length > 0)
+      throw new ApiError('not_found', `${missingUids.length} UIDs no longer exist.`);
   }
   await finishOperations(database, operations, async (connection) => {
     for (const [mailboxId, group] of locationsByMailboxId) {

@@ -145,6 +145,28 @@ test('a flag that was set during an outage reaches a message that another client
   expect(listServerSubjects('Archive', ({ isFlagged }) => isFlagged)).toEqual(['Target']);
 });
 
+test('a flag reaches a message that another client has just moved', async () => {
+  await queueFlag('flagged');
+  context.mailStore.moveMessages({ mailbox: 'INBOX', uids: [1], destination: 'Archive' });
+
+  await context.syncMail();
+
+  expect(listServerSubjects('Archive', ({ isFlagged }) => isFlagged)).toEqual(['Target']);
+});
+
+test('a flag reaches a message that another client moves again during the refresh', async () => {
+  const { mailStore } = context;
+  await queueFlag('flagged');
+  mailStore.moveMessages({ mailbox: 'INBOX', uids: [1], destination: 'Archive' });
+  const statuses = mailStore.listMailboxes();
+  mailStore.moveMessages({ mailbox: 'Archive', uids: [1], destination: 'Projects' });
+  jest.spyOn(mailStore, 'listMailboxes').mockReturnValueOnce(statuses);
+
+  await context.syncMail();
+
+  expect(listServerSubjects('Projects', ({ isFlagged }) => isFlagged)).toEqual(['Target']);
+});
+
 test('a mailbox that the server refuses to open does not block the queue', async () => {
   context.mailStore.addMessage({ mailbox: 'Shared' });
   context.server.failCalls('fetchSummaries', 'operation_refused');

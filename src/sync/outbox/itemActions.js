@@ -1,6 +1,6 @@
 /** What the user can do with an Outbox item. Each action checks the stored state, which the screen can lag. */
 import { LOGIN_SETTINGS_CODES } from '../../api/ApiError';
-import { getDraft, releaseServerCopy, saveDraft } from '../../database/composing/drafts';
+import { getDraft, saveDraft } from '../../database/composing/drafts';
 import { deleteOutboxItem, getOutboxItem, updateOutboxItem } from '../../database/composing/outboxItems';
 import { deleteMessages } from '../../database/messageStorage';
 import { reviseDraft } from '../../domain/composing/drafts';
@@ -63,8 +63,6 @@ export function resendItem({ database, services }, itemId) {
 export function markItemSent({ database }, itemId) {
   return database.write(async (connection) => {
     const item = await getOutboxItem(connection, itemId);
-    if (item?.state !== 'deliveryUnknown') return;
-    await updateOutboxItem(connection, { ...item, state: 'sent' });
-    await releaseServerCopy(connection, item.draftId);
+    if (item?.state === 'deliveryUnknown') await updateOutboxItem(connection, { ...item, state: 'sent' });
   });
 }

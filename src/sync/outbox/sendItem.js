@@ -1,6 +1,7 @@
+import { addMissingQuote } from './missingQuote';
 import { applySendError, applySendResult, requiresSignIn } from './transitions';
 import { setAccountState } from '../../database/accounts';
-import { getDraft, releaseServerCopy } from '../../database/composing/drafts';
+import { getDraft } from '../../database/composing/drafts';
 import { getOutboxItem, updateOutboxItem } from '../../database/composing/outboxItems';
 import { ensureAttachmentFiles } from '../drafts/attachmentFiles';
 
@@ -19,8 +20,9 @@ async function requestSubmission(runtime, item) {
     const transport = await transports.getTransport(item.accountId);
     // A failed upload does not show whether it arrived. When this call fails, nothing was submitted.
     await transport.getProfile();
-    const { attachments } = await database.read((connection) => getDraft(connection, item.draftId));
-    const filePaths = await ensureAttachmentFiles(runtime, attachments);
+    const draft = await database.read((connection) => getDraft(connection, item.draftId));
+    const filePaths = await ensureAttachmentFiles(runtime, draft.attachments);
+    const message = await addMissingQuote(runtime, item, draft);
     if (item.state === 'queued') {
       // Committed first, because the app can be killed while it waits for the response.
       await database.write((connection) =>
@@ -28,7 +30,7 @@ async function requestSubmission(runtime, item) {
       );
     }
     wasRequested = true;
-    const result = await transport.sendMessage(item.idempotencyKey, item.message, filePaths);
+    const result = await transport.sendMessage(item.idempotencyKey, message, filePaths);
     return applySendResult(item, result, Date.now());
   } catch (error) {
     if (requiresSignIn(error))
@@ -46,9 +48,6 @@ export async function sendItem(runtime, itemId) {
   const item = await runtime.database.write((connection) => claimItem(connection, itemId));
   if (!item) return false;
   const nextItem = await requestSubmission(runtime, item);
-  await runtime.database.write(async (connection) => {
-    await updateOutboxItem(connection, nextItem);
-    if (nextItem.state === 'sent') await releaseServerCopy(connection, item.draftId);
-  });
+  await runtime.database.write((connection) => updateOutboxItem(connection, nextItem));
   return nextItem.state === 'sent';
 }

@@ -77,10 +77,11 @@ export class SimulatedMailStore extends FakeMailStore {
   }
 
   setFlags(update) {
-    super.setFlags(update);
+    const result = super.setFlags(update);
     for (const message of this.getMailbox(update.mailbox).messages) {
       if (update.uids.includes(message.uid)) this.#modseqsByMessage.delete(message);
     }
+    return result;
   }
 
   moveMessages(request) {

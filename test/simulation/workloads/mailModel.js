@@ -15,7 +15,7 @@ export function createMailModel({ device: { storage }, server: { mailStore } }) 
   const spamSenders = new Set();
 
   mailStore.onMessageAdded = ({ headers, isSeen, isFlagged }, role) => {
-    if (role === 'drafts') return;
+    if (role === 'drafts' || statesByKey.has(headers.messageId)) return;
     statesByKey.set(headers.messageId, {
       expected: { role, isSeen, isFlagged },
       sender: headers.sender.email,
@@ -43,9 +43,9 @@ export function createMailModel({ device: { storage }, server: { mailStore } }) 
   }
 
   function recordUserOperation({ key, messageId, kind, isSet, sourceRole, destinationRole }) {
+    // A sent message has no server copy yet.
+    if (!statesByKey.has(key)) statesByKey.set(key, { expected: { role: 'sent' } });
     const state = statesByKey.get(key);
-    // A message in the Outbox has no server copy yet.
-    if (!state) return;
     state.hasConflict ||= hasStaleLocation(messageId, state);
     state.remoteLocation = null;
     if (kind === 'expunge') state.isDeleted = true;

@@ -9,7 +9,7 @@ from kithmail.gateway.imap.summaries import SUMMARY_ITEMS, fetch_summaries
 from kithmail.gateway.imap.syntax import format_uid_range, quote_string
 from kithmail.mime import parse_headers
 from kithmail.records.operations import SearchQuery
-from kithmail.records.summaries import MessageSummary
+from kithmail.records.summaries import MessageHeaders, MessageSummary
 
 # A server without a full-text index reads every message of a window, so the search starts with a small one.
 FIRST_WINDOW_SIZE = 2000
@@ -50,17 +50,16 @@ def search_newest_uids(connection: ImapConnection, mailbox: str, count: int) -> 
     return connection.search_uids("UID", format_uid_range(window), "UNDELETED") if window else []
 
 
-def find_uids_by_message_id(connection: ImapConnection, mailbox: str, message_id: str) -> list[int]:
-    """Select `mailbox`, and return in ascending order the UIDs whose Message-ID is exactly `message_id`."""
+def find_headers_by_message_id(
+    connection: ImapConnection, mailbox: str, message_id: str
+) -> dict[int, MessageHeaders]:
+    """Select `mailbox`, and return by UID the Message-ID and Date of the exact matches of `message_id`."""
     # A search index can lag behind or match loosely, so the newest messages are candidates too, and
     # the header of each candidate is compared.
     uids = search_newest_uids(connection, mailbox, NEWEST_CANDIDATE_COUNT)
     with suppress(OperationRefusedError):
         identifier = quote_string(f"<{message_id}>".encode())
         uids += connection.search_uids("UNDELETED HEADER Message-ID", identifier)[-NEWEST_CANDIDATE_COUNT:]
-    candidates = connection.fetch_messages(uids, "BODY.PEEK[HEADER.FIELDS (Message-ID)]")
-    return [
-        uid
-        for uid, items in candidates.items()
-        if parse_headers(get_section_content(items)).message_id == message_id
-    ]
+    candidates = connection.fetch_messages(uids, "BODY.PEEK[HEADER.FIELDS (Message-ID Date)]")
+    headers_by_uid = {uid: parse_headers(get_section_content(items)) for uid, items in candidates.items()}
+    return {uid: headers for uid, headers in headers_by_uid.items() if headers.message_id == message_id}

@@ -5,13 +5,13 @@ from collections.abc import Collection
 from kithmail.errors import OperationRefusedError, ServerUnreachableError
 from kithmail.gateway.imap.connection import ImapConnection, split_uids
 from kithmail.gateway.imap.mailboxes import ensure_mailbox, fetch_status
-from kithmail.gateway.imap.search import find_uids_by_message_id
+from kithmail.gateway.imap.search import find_headers_by_message_id
 from kithmail.gateway.imap.syntax import encode_mailbox_name, format_uid_set
 from kithmail.gateway.imap.transport import ERROR_DETAILS
 from kithmail.gateway.spooling import SpooledMessage
 from kithmail.records.mailboxes import MailboxReference
-from kithmail.records.operations import FlagUpdate, MessageFlag, MessageSelection
-from kithmail.records.outgoing import SavedDraft
+from kithmail.records.operations import FlagResult, FlagUpdate, MessageFlag, MessageSelection
+from kithmail.records.outgoing import DraftMessage, SavedDraft
 
 SYSTEM_FLAGS: dict[MessageFlag, str] = {"seen": r"\Seen", "flagged": r"\Flagged"}
 
@@ -28,11 +28,15 @@ def select_writable_mailbox(connection: ImapConnection, reference: MailboxRefere
         raise OperationRefusedError(f"The mailbox {reference.mailbox!r} is read-only.", ERROR_DETAILS)
 
 
-def set_flags(connection: ImapConnection, update: FlagUpdate) -> None:
+def set_flags(connection: ImapConnection, update: FlagUpdate) -> FlagResult:
     select_writable_mailbox(connection, update)
     action = "+FLAGS.SILENT" if update.value else "-FLAGS.SILENT"
+    missing_uids = set(update.uids)
     for uid_set in map(format_uid_set, split_uids(update.uids)):
         connection.run_command("UID", "STORE", uid_set, action, f"({SYSTEM_FLAGS[update.flag]})")
+        # RFC 3501 section 6.4.8: STORE ignores a UID that does not exist, without an error.
+        missing_uids.difference_update(connection.search_uids("UID", uid_set, "UNDELETED"))
+    return FlagResult(sorted(missing_uids))
 
 
 def expunge_messages(connection: ImapConnection, selection: MessageSelection) -> None:
@@ -53,14 +57,21 @@ def append_message(connection: ImapConnection, mailbox: str, flags: str, message
     connection.run_command("APPEND", encode_mailbox_name(mailbox), f"({flags})", literal=message)
 
 
-def save_draft(connection: ImapConnection, message_id: str, message: SpooledMessage) -> SavedDraft:
-    drafts = ensure_mailbox(connection, "drafts")
+def save_draft(connection: ImapConnection, draft: DraftMessage, content: SpooledMessage) -> SavedDraft:
+    mailbox = ensure_mailbox(connection, "drafts")
     # The previous version is deleted only once the new one is stored.
-    append_message(connection, drafts.name, r"\Draft \Seen", message)
-    uids = find_uids_by_message_id(connection, drafts.name, message_id)
-    if not uids:
+    append_message(connection, mailbox.name, r"\Draft \Seen", content)
+    headers_by_uid = find_headers_by_message_id(connection, mailbox.name, draft.message_id)
+    if not headers_by_uid:
         raise ServerUnreachableError(
             "The IMAP server does not list the draft that it accepted.", ERROR_DETAILS
         )
-    delete_uids(connection, uids[:-1])
-    return SavedDraft(drafts.name, drafts.uid_validity, uids[-1])
+    # Another client can have appended its version after this one.
+    saved_uid = max(headers_by_uid, key=lambda uid: (headers_by_uid[uid].date == draft.date, uid))
+    replaced_uids = [
+        uid
+        for uid, headers in headers_by_uid.items()
+        if uid != saved_uid and draft.replaces_copy(mailbox.uid_validity, uid, headers.date)
+    ]
+    delete_uids(connection, replaced_uids)
+    return SavedDraft(mailbox.name, mailbox.uid_validity, saved_uid)

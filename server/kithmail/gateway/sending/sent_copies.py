@@ -11,7 +11,7 @@ from kithmail.gateway.endpoint import Endpoint
 from kithmail.gateway.imap.connection import ImapConnection
 from kithmail.gateway.imap.mailboxes import ensure_entry, find_entry
 from kithmail.gateway.imap.pool import ConnectionPool
-from kithmail.gateway.imap.search import find_uids_by_message_id
+from kithmail.gateway.imap.search import find_headers_by_message_id
 from kithmail.gateway.imap.updates import append_message, delete_uids
 from kithmail.gateway.spooling import SpooledMessage
 
@@ -46,7 +46,7 @@ class SentCopy:
 
         def append_missing_copy(connection: ImapConnection) -> bool:
             mailbox = ensure_entry(connection, "sent").name
-            if not find_uids_by_message_id(connection, mailbox, self.message_id):
+            if not find_headers_by_message_id(connection, mailbox, self.message_id):
                 with closing(spool_message()) as message:
                     append_message(connection, mailbox, r"\Seen", message)
                 # Some providers save their own copy only after they have accepted the message.
@@ -65,7 +65,7 @@ class SentCopy:
 
     def _find_uids(self, connection: ImapConnection) -> list[int]:
         entry = find_entry(connection, "sent")
-        return find_uids_by_message_id(connection, entry.name, self.message_id) if entry else []
+        return sorted(find_headers_by_message_id(connection, entry.name, self.message_id)) if entry else []
 
     def _try_operation(self, operation: Callable[[ImapConnection], bool]) -> bool:
         try:

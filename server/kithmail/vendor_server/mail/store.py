@@ -10,8 +10,15 @@ from kithmail.mime import extract_attachment_chunks
 from kithmail.records.bodies import AttachmentReference, BodyQuery, FetchedBody, MessageReference
 from kithmail.records.changes import ChangeQuery, MailboxChanges
 from kithmail.records.mailboxes import Mailbox, MailboxReference, MailboxRole
-from kithmail.records.operations import FlagUpdate, MessageSelection, MoveRequest, MoveResult, SearchQuery
-from kithmail.records.outgoing import OutgoingMessage, SavedDraft, SendResult
+from kithmail.records.operations import (
+    FlagResult,
+    FlagUpdate,
+    MessageSelection,
+    MoveRequest,
+    MoveResult,
+    SearchQuery,
+)
+from kithmail.records.outgoing import DraftMessage, OutgoingMessage, SavedDraft, SendResult
 from kithmail.records.sessions import AccountProfile
 from kithmail.records.summaries import MessageSummary, SummaryPage, SummaryQuery
 from kithmail.vendor_server.accounts.addresses import list_addresses
@@ -77,11 +84,14 @@ class VendorMailStore:
     def search_messages(self, query: SearchQuery) -> list[MessageSummary]:
         return reading.search_messages(get_mailbox(self.user_id, query), query)
 
-    def set_flags(self, update: FlagUpdate) -> None:
+    def set_flags(self, update: FlagUpdate) -> FlagResult:
         [mailbox] = self._lock_mailboxes(update)
-        for message in writing.load_messages(mailbox, update.uids):
+        messages = writing.load_messages(mailbox, update.uids)
+        for message in messages:
             writing.set_flag(mailbox, message, update.flag, update.value)
+        result = FlagResult(sorted(set(update.uids) - {message.uid for message in messages}))
         commit_and_notify([self.user_id], "mail")
+        return result
 
     def move_messages(self, request: MoveRequest) -> MoveResult:
         source, destination = self._lock_mailboxes(request, request.destination)
@@ -100,7 +110,7 @@ class VendorMailStore:
     ) -> SendResult:
         return submit_message(self.user_id, idempotency_key, message, contents)
 
-    def save_draft(self, message: OutgoingMessage, contents: list[IO[bytes]]) -> SavedDraft:
+    def save_draft(self, message: DraftMessage, contents: list[IO[bytes]]) -> SavedDraft:
         return save_draft(self.user_id, message, contents)
 
     def _lock_mailboxes(self, reference: MailboxReference, *other_names: str) -> list[MailboxRow]:

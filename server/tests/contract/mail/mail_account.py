@@ -4,6 +4,8 @@ import uuid
 
 from kithmail.records.fields import MAX_UID
 
+DRAFT_TIMESTAMP = 1_700_000_000
+
 
 def read_json(response):
     assert response.status_code == 200, response.text
@@ -70,8 +72,7 @@ class MailAccount:
         return self.request("GET", f"/messages/{resource}", query_string=self.get_reference(role) | query)
 
     def set_flag(self, uids, flag, value=True):
-        response = self.post_to_mailbox("flags", uids=uids, flag=flag, value=value)
-        assert response.status_code == 204, response.text
+        return read_json(self.post_to_mailbox("flags", uids=uids, flag=flag, value=value))
 
     def move_messages(self, uids, role):
         return read_json(self.post_to_mailbox("move", uids=uids, destination=self.get_mailbox(role)["name"]))
@@ -81,7 +82,8 @@ class MailAccount:
         return self.request("POST", "/outbox", query_string=query, data=build_form(message, files))
 
     def post_draft(self, message, files=()):
-        return self.request("POST", "/drafts", data=build_form(message, files))
+        draft = {"timestamp": DRAFT_TIMESTAMP, "replacedVersions": []} | message
+        return self.request("POST", "/drafts", data=build_form(draft, files))
 
     def save_draft(self, message, files=()):
         return read_json(self.post_draft(message, files))

@@ -53,6 +53,13 @@ def test_expunge_removes_only_the_selected_messages(account):
     assert account.fetch_changes(modseq)["existingUids"] == [uids[0], uids[2]]
 
 
+def test_flag_update_reports_the_uid_of_a_moved_message(account):
+    uids = account.add_messages(build_raw_message(), build_raw_message())
+    account.move_messages(uids[:1], "archive")
+
+    assert account.set_flag(uids, "flagged") == {"missingUids": uids[:1]}
+
+
 def test_flag_update_ignores_a_missing_uid(account):
     [uid] = account.add_messages(build_raw_message())
 
