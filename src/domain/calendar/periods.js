@@ -8,8 +8,12 @@ import { convertToInstant, convertToWallTime } from '../icalendar/zones';
 
 export const VIEWS = ['week', 'month', 'year'];
 
+export function getPeriodStart(instant, unit) {
+  return moment(instant).startOf(unit).valueOf();
+}
+
 export function getDay(instant) {
-  return moment(instant).startOf('day').valueOf();
+  return getPeriodStart(instant, 'day');
 }
 
 export function getNextDay(day) {

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { CalendarHeader } from './CalendarHeader';
+import { PeriodPrefetcher } from './PeriodPrefetcher';
 import { useCalendarNavigation } from './useCalendarNavigation';
 import { useCurrentTime } from './useCurrentTime';
 import { useNewEventAction } from './useNewEventAction';
@@ -24,7 +25,7 @@ const VIEW_COMPONENTS = { week: WeekView, month: MonthView, year: YearView };
 const FLOATING_MARGIN = 18;
 
 export function CalendarScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
   const bottom = useBottomInset() + FLOATING_MARGIN;
   const isWideLayout = useIsWideLayout();
@@ -32,11 +33,20 @@ export function CalendarScreen() {
   const today = getDay(useCurrentTime());
   // Null follows today, also across midnight.
   const [selectedDay, setSelectedDay] = useState(null);
-  const day = selectedDay ?? today;
+  const day = getDay(selectedDay ?? today);
   const { openDay, openEvent, createEvent } = useCalendarNavigation();
   const newEventAction = useNewEventAction(day);
   const { gesture, animatedStyle, stepPeriod, guardPress } = usePeriodSwipe((direction) =>
     setSelectedDay((previousDay) => addPeriods(previousDay ?? today, view, direction)),
+  );
+  const viewHandlers = useMemo(
+    () => ({
+      onSelectDay: guardPress(setSelectedDay),
+      onOpenDay: guardPress(openDay),
+      onOpenEvent: guardPress(openEvent),
+      onCreateEvent: guardPress(createEvent),
+    }),
+    [guardPress, openDay, openEvent, createEvent],
   );
   const showToday = () => setSelectedDay(null);
   const ViewComponent = VIEW_COMPONENTS[view];
@@ -70,17 +80,17 @@ export function CalendarScreen() {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View testID={`calendar-${view}`} style={[styles.screen, animatedStyle]}>
           <ViewComponent
+            // Its memoized parts contain formatted dates.
+            key={i18n.language}
             day={day}
             today={today}
             topInset={headerHeight}
-            onSelectDay={guardPress(setSelectedDay)}
-            onOpenDay={guardPress(openDay)}
             onOpenMonth={guardPress(openMonth)}
-            onOpenEvent={guardPress(openEvent)}
-            onCreateEvent={guardPress(createEvent)}
+            {...viewHandlers}
           />
         </Animated.View>
       </GestureDetector>
+      <PeriodPrefetcher view={view} day={day} />
       {!isWideLayout && day !== today && (
         <Button
           variant="secondary"

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EventRow } from './EventRow';
 import { useCalendarNavigation } from './useCalendarNavigation';
-import { useOccurrences } from './useCalendarQueries';
+import { useMonthOccurrences } from './useCalendarQueries';
 import { useNewEventAction } from './useNewEventAction';
+import { getDay } from '../../domain/calendar/periods';
 import { formatWeekdayDate } from '../../i18n/formats';
 import { Card } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
@@ -13,11 +14,12 @@ import { Page } from '../../ui/Page';
 import { ListSkeleton } from '../../ui/Skeleton';
 
 export function DayScreen({ navigation, route }) {
-  const { day } = route.params;
+  const day = getDay(route.params.day);
   const { t } = useTranslation('calendar');
   const { openEvent } = useCalendarNavigation();
   const newEventAction = useNewEventAction(day);
-  const { data: occurrences, error, isPending, refetch } = useOccurrences([day]);
+  const { data: occurrencesByDay, error, isPending, refetch } = useMonthOccurrences(day).query;
+  const occurrences = occurrencesByDay?.get(day);
   return (
     <Page
       title={formatWeekdayDate(day, 'long')}

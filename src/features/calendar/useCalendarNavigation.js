@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 export function useCalendarNavigation() {
   const navigation = useNavigation();
-  return {
-    openDay: (day) => navigation.navigate('CalendarDay', { day }),
-    openEvent: ({ objectId, recurrenceId }) => navigation.navigate('Event', { objectId, recurrenceId }),
-    /** @param {{start: number, title?: string, notes?: string, url?: string}} draft */
-    createEvent: (draft) => navigation.navigate('EventEditor', { draft }),
-  };
+  return useMemo(
+    () => ({
+      openDay: (day) => navigation.navigate('CalendarDay', { day }),
+      openEvent: ({ objectId, recurrenceId }) => navigation.navigate('Event', { objectId, recurrenceId }),
+      /** @param {{start: number, title?: string, notes?: string, url?: string}} draft */
+      createEvent: (draft) => navigation.navigate('EventEditor', { draft }),
+    }),
+    [navigation],
+  );
 }

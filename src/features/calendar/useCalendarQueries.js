@@ -1,23 +1,42 @@
+import { useMemo } from 'react';
+
 import { getEventDetails } from '../../database/calendar/events';
 import { listBusyDays, listOccurrences } from '../../database/calendar/occurrences';
-import { getNextDay } from '../../domain/calendar/periods';
+import {
+  addPeriods,
+  getNextDay,
+  getPeriodStart,
+  groupByDay,
+  listGridDays,
+} from '../../domain/calendar/periods';
+import { getFirstWeekday } from '../../i18n/formats';
 import { useDatabaseQuery } from '../runtime/queries';
 
-// Comparing thousands of occurrences with their previous values takes longer than rendering the view.
-const LARGE_RESULT_OPTIONS = { structuralSharing: false };
-
-/** `days` are consecutive. */
-export function useOccurrences(days) {
+/**
+ * Returns the `query` of the month grid around `day`, and its `occurrencesByDay`, whose lists are empty while it
+ * loads. The grid contains the week of `day`, so the month, week and day views share one query.
+ */
+export function useMonthOccurrences(day, options) {
+  const firstDay = getPeriodStart(day, 'month');
+  const firstWeekday = getFirstWeekday();
+  const days = useMemo(() => listGridDays(firstDay, 'month', firstWeekday), [firstDay, firstWeekday]);
   const range = [days[0], getNextDay(days.at(-1))];
-  return useDatabaseQuery(
+  const query = useDatabaseQuery(
     ['occurrences', range],
-    (connection) => listOccurrences(connection, ...range),
-    LARGE_RESULT_OPTIONS,
+    async (connection) => groupByDay(await listOccurrences(connection, ...range), days),
+    options,
   );
+  return { query, occurrencesByDay: query.data ?? groupByDay([], days) };
 }
 
-export function useBusyDays(from, to) {
-  return useDatabaseQuery(['busyDays', from, to], (connection) => listBusyDays(connection, from, to));
+/** Returns the query of the wall days that have an event in the year of `day`. */
+export function useBusyDays(day, options) {
+  const from = getPeriodStart(day, 'year');
+  return useDatabaseQuery(
+    ['busyDays', from],
+    (connection) => listBusyDays(connection, from, addPeriods(from, 'year', 1)),
+    options,
+  );
 }
 
 /** `target` is `{objectId, recurrenceId}`. */

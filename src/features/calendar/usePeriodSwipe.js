@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -44,9 +45,12 @@ export function usePeriodSwipe(onStep) {
     opacity: Math.max(0, 1 - Math.abs(offset.get()) / FADE_DISTANCE),
     transform: [{ translateX: offset.get() }],
   }));
-  const guardPress = (onPress) => (value) => {
-    if (!isSwiping.get()) onPress(value);
-  };
+  const guardPress = useCallback(
+    (onPress) => (value) => {
+      if (!isSwiping.get()) onPress(value);
+    },
+    [isSwiping],
+  );
 
   return { gesture, animatedStyle, stepPeriod, guardPress };
 }

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getEventFill } from './eventColors';
 import { formatOccurrenceTime, formatTimeRange, getEventTitle } from '../../../i18n/eventTexts';
@@ -30,13 +31,13 @@ function getVerticalTitleStyle({ width, height }) {
     width: length,
     maxWidth: length,
     left: (width - GAP - length) / 2,
-    top: TEXT_INSET + (length - LINE_HEIGHT) / 2,
+    top: TEXT_INSET - STRIPE_HEIGHT + (length - LINE_HEIGHT) / 2,
     transform: [{ rotate: '90deg' }],
   };
 }
 
-/** An event of the week view. `frame` is `{left, top, width, height}`. */
-export function EventBlock({ occurrence, frame, isBar, onPress }) {
+/** An event of the week view. The props of `frame` are `left`, `top`, `width` and `height`. */
+export const EventBlock = memo(function EventBlock({ occurrence, isBar, onPress, ...frame }) {
   const { event, color } = occurrence;
   const title = getEventTitle(event);
   const lineCount = Math.max(1, Math.floor((frame.height - GAP - TEXT_INSET) / LINE_HEIGHT));
@@ -52,10 +53,9 @@ export function EventBlock({ occurrence, frame, isBar, onPress }) {
         isBar && styles.bar,
         isWide && styles.wideBlock,
         insetFrame(frame),
-        { backgroundColor: getEventFill(color) },
+        { backgroundColor: getEventFill(color), borderTopColor: color },
       ]}
     >
-      {!isBar && <View style={[styles.stripe, { backgroundColor: color }]} />}
       <Text
         {...TEXT_PROPS}
         numberOfLines={isVertical ? 1 : lineCount - Number(hasTime)}
@@ -76,10 +76,10 @@ export function EventBlock({ occurrence, frame, isBar, onPress }) {
       )}
     </Touchable>
   );
-}
+});
 
 /** Stands for `count` events that do not fit. */
-export function OverflowBlock({ count, frame, onPress }) {
+export function OverflowBlock({ count, onPress, ...frame }) {
   const { t } = useTranslation('calendar');
   const colors = useColors();
   return (
@@ -104,15 +104,15 @@ export function OverflowBlock({ count, frame, onPress }) {
 const styles = StyleSheet.create({
   block: {
     position: 'absolute',
-    paddingTop: TEXT_INSET,
+    borderTopWidth: STRIPE_HEIGHT,
+    paddingTop: TEXT_INSET - STRIPE_HEIGHT,
     paddingLeft: 3,
     borderRadius: 6,
     overflow: 'hidden',
   },
   wideBlock: { paddingLeft: 6, paddingRight: 4 },
-  bar: { justifyContent: 'center', paddingTop: 0 },
+  bar: { justifyContent: 'center', borderTopWidth: 0, paddingTop: 0 },
   overflow: { alignItems: 'center', paddingLeft: 0 },
-  stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: STRIPE_HEIGHT },
   title: { lineHeight: LINE_HEIGHT, fontWeight: '600' },
   narrowTitle: { fontSize: 10, letterSpacing: -0.2 },
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MonthGrid } from './MonthGrid';
-import { groupByDay, listGridDays } from '../../../domain/calendar/periods';
-import { formatWeekdayDate, getFirstWeekday } from '../../../i18n/formats';
+import { useIsFirstRender } from './useIsFirstRender';
+import { formatWeekdayDate } from '../../../i18n/formats';
 import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
 import { ErrorState } from '../../../ui/EmptyState';
@@ -15,12 +15,16 @@ import { SIZES, SPACING } from '../../../ui/tokens';
 import { useListPaneWidth } from '../../runtime/SplitView';
 import { SyncRefreshControl } from '../../sources/SyncRefreshControl';
 import { EventRow } from '../EventRow';
-import { useOccurrences } from '../useCalendarQueries';
+import { useMonthOccurrences } from '../useCalendarQueries';
 
 const MIN_TITLED_GRID_WIDTH = 640;
+// More than fit below the grid of a phone.
+const FIRST_RENDER_ROW_COUNT = 8;
 
 function DayCard({ day, occurrences, query, onOpenEvent }) {
   const { t } = useTranslation('calendar');
+  const isFirstRender = useIsFirstRender(query.isSuccess && day);
+  const renderedOccurrences = isFirstRender ? occurrences.slice(0, FIRST_RENDER_ROW_COUNT) : occurrences;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return (
     <Card title={formatWeekdayDate(day, 'long')}>
@@ -28,8 +32,8 @@ function DayCard({ day, occurrences, query, onOpenEvent }) {
       {query.isSuccess && occurrences.length === 0 && (
         <CardRow icon={Calendar03Icon} title={t('emptyDay.title')} subtitle={t('emptyDay.hint')} />
       )}
-      {occurrences.map((occurrence) => (
-        <EventRow key={occurrence.key} occurrence={occurrence} day={day} onPress={onOpenEvent} />
+      {renderedOccurrences.map((occurrence, index) => (
+        <EventRow key={index} occurrence={occurrence} day={day} onPress={onOpenEvent} />
       ))}
     </Card>
   );
@@ -40,9 +44,7 @@ export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
   const listPaneWidth = useListPaneWidth();
   const hasSidePane = useWindowDimensions().width - listPaneWidth >= MIN_TITLED_GRID_WIDTH;
   const bottomInset = useBottomInset();
-  const days = listGridDays(day, 'month', getFirstWeekday());
-  const query = useOccurrences(days);
-  const occurrencesByDay = groupByDay(query.data ?? [], days);
+  const { query, occurrencesByDay } = useMonthOccurrences(day);
   const contentStyle = [
     styles.content,
     { paddingTop: topInset, paddingBottom: bottomInset + FLOATING_ACTION_CLEARANCE },

@@ -1,8 +1,9 @@
 import moment from 'moment';
-import { useLayoutEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { EventBlock, OverflowBlock } from './EventBlock';
+import { useIsFirstRender } from './useIsFirstRender';
 import { layOutDay } from '../../../domain/calendar/weekLayout';
 import { formatHour } from '../../../i18n/formats';
 import { FLOATING_ACTION_CLEARANCE } from '../../../ui/FloatingActionButton';
@@ -18,6 +19,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MORNING_HOUR = 8;
 const VISIBLE_HOUR_COUNT = 7;
 const MIN_LANE_WIDTH = 36;
+const SCROLL_EVENT_INTERVAL_MS = 100;
 
 function CurrentTimeLine({ left, width }) {
   const styles = useStyles();
@@ -33,7 +35,19 @@ function CurrentTimeLine({ left, width }) {
   );
 }
 
-function DayColumn({ day, occurrences, width, onOpenDay, onOpenEvent, onCreateEvent }) {
+const HourLines = memo(function HourLines() {
+  const styles = useStyles();
+  return HOURS.map((hour) => (
+    <View key={hour} aria-hidden style={[styles.hourLine, { top: hour * HOUR_HEIGHT }]}>
+      <Text variant="metadata" color="secondaryText" maxFontSizeMultiplier={1.15} style={styles.hourLabel}>
+        {formatHour(hour)}
+      </Text>
+    </View>
+  ));
+});
+
+/** Renders the blocks that overlap `renderedHours`, which is `{from, to}`. */
+function DayColumn({ day, occurrences, renderedHours, width, onOpenDay, onOpenEvent, onCreateEvent }) {
   const styles = useStyles();
   const blocks = layOutDay(occurrences, day, Math.max(2, Math.floor(width / MIN_LANE_WIDTH)));
 
@@ -53,6 +67,7 @@ function DayColumn({ day, occurrences, width, onOpenDay, onOpenEvent, onCreateEv
         style={styles.freeTime}
       />
       {blocks.map(({ occurrence, hiddenCount, from, to, lane, laneCount }, index) => {
+        if (to <= renderedHours.from || from >= renderedHours.to) return null;
         const laneWidth = width / laneCount;
         const frame = {
           left: lane * laneWidth,
@@ -61,10 +76,8 @@ function DayColumn({ day, occurrences, width, onOpenDay, onOpenEvent, onCreateEv
           height: (to - from) * HOUR_HEIGHT,
         };
         if (!occurrence)
-          return (
-            <OverflowBlock key={index} count={hiddenCount} frame={frame} onPress={() => onOpenDay(day)} />
-          );
-        return <EventBlock key={index} occurrence={occurrence} frame={frame} onPress={onOpenEvent} />;
+          return <OverflowBlock key={index} count={hiddenCount} {...frame} onPress={() => onOpenDay(day)} />;
+        return <EventBlock key={index} occurrence={occurrence} {...frame} onPress={onOpenEvent} />;
       })}
     </View>
   );
@@ -76,12 +89,18 @@ function getInitialOffset(showsToday) {
   return { x: 0, y: hour * HOUR_HEIGHT };
 }
 
-export function TimeGrid({ occurrencesByDay, today, columnWidth, ...handlers }) {
+export function TimeGrid({ days, occurrencesByDay, isLoaded, today, topInset, columnWidth, ...handlers }) {
   const styles = useStyles();
   const scrollViewRef = useRef(null);
   const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
-  const todayIndex = [...occurrencesByDay.keys()].indexOf(today);
+  const todayIndex = days.indexOf(today);
   const [initialOffset] = useState(() => getInitialOffset(todayIndex !== -1));
+  const [topHour, setTopHour] = useState(initialOffset.y / HOUR_HEIGHT);
+  const visibleHours = {
+    from: topHour - 1,
+    to: topHour + (useWindowDimensions().height - topInset) / HOUR_HEIGHT,
+  };
+  const renderedHours = useIsFirstRender(isLoaded && days[0]) ? visibleHours : { from: 0, to: HOURS.length };
 
   // The web ignores `contentOffset`.
   useLayoutEffect(
@@ -93,24 +112,22 @@ export function TimeGrid({ occurrencesByDay, today, columnWidth, ...handlers }) 
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
+      onScroll={({ nativeEvent }) => setTopHour(Math.round(nativeEvent.contentOffset.y / HOUR_HEIGHT))}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentOffset={initialOffset}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={styles.columns}>
-        {HOURS.map((hour) => (
-          <View key={hour} aria-hidden style={[styles.hourLine, { top: hour * HOUR_HEIGHT }]}>
-            <Text
-              variant="metadata"
-              color="secondaryText"
-              maxFontSizeMultiplier={1.15}
-              style={styles.hourLabel}
-            >
-              {formatHour(hour)}
-            </Text>
-          </View>
-        ))}
-        {[...occurrencesByDay].map(([day, occurrences], index) => (
-          <DayColumn key={index} day={day} occurrences={occurrences} width={columnWidth} {...handlers} />
+        <HourLines />
+        {days.map((day, index) => (
+          <DayColumn
+            key={index}
+            day={day}
+            occurrences={occurrencesByDay.get(day)}
+            renderedHours={renderedHours}
+            width={columnWidth}
+            {...handlers}
+          />
         ))}
         {todayIndex !== -1 && <CurrentTimeLine left={todayIndex * columnWidth} width={columnWidth} />}
       </View>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DayNumber, getDayLabel } from './DayNumber';
 import { EventBlock, OverflowBlock } from './EventBlock';
 import { HOUR_LABEL_WIDTH, TimeGrid } from './TimeGrid';
-import { groupByDay, listGridDays } from '../../../domain/calendar/periods';
+import { listGridDays } from '../../../domain/calendar/periods';
 import { countLanes, layOutAllDayRow } from '../../../domain/calendar/weekLayout';
 import { formatDate, getFirstWeekday } from '../../../i18n/formats';
 import { ErrorState } from '../../../ui/EmptyState';
@@ -12,7 +12,7 @@ import { useIsWideLayout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { MAX_CONTROL_FONT_SCALE, RADII, SIZES, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { useOccurrences } from '../useCalendarQueries';
+import { useMonthOccurrences } from '../useCalendarQueries';
 
 const BAR_HEIGHT = 26;
 const MAX_BAR_LANE_COUNT = 3;
@@ -35,7 +35,7 @@ function AllDayRow({ occurrences, days, columnWidth, onOpenDay, onOpenEvent }) {
           <EventBlock
             key={bar.occurrence.key}
             occurrence={bar.occurrence}
-            frame={getFrame(bar)}
+            {...getFrame(bar)}
             isBar
             onPress={onOpenEvent}
           />
@@ -46,7 +46,7 @@ function AllDayRow({ occurrences, days, columnWidth, onOpenDay, onOpenEvent }) {
         ).length;
         const frame = getFrame({ from: index, to: index + 1, lane: shownLaneCount });
         return (
-          count > 0 && <OverflowBlock key={day} count={count} frame={frame} onPress={() => onOpenDay(day)} />
+          count > 0 && <OverflowBlock key={day} count={count} {...frame} onPress={() => onOpenDay(day)} />
         );
       })}
     </View>
@@ -59,10 +59,10 @@ export function WeekView({ day: selectedDay, today, topInset, onOpenDay, onOpenE
   const gridWidth =
     useWindowDimensions().width - insets.left - insets.right - HOUR_LABEL_WIDTH - SIZES.gutter;
   const days = listGridDays(selectedDay, 'week', getFirstWeekday());
-  const { data: occurrences = [], error, refetch } = useOccurrences(days);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  const { query, occurrencesByDay } = useMonthOccurrences(selectedDay);
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
 
-  const occurrencesByDay = groupByDay(occurrences, days);
+  const occurrences = [...new Set(days.flatMap((day) => occurrencesByDay.get(day)))];
   const sharedProps = { columnWidth: gridWidth / days.length, onOpenDay, onOpenEvent };
   return (
     <View style={[styles.view, { paddingTop: topInset }]}>
@@ -83,8 +83,11 @@ export function WeekView({ day: selectedDay, today, topInset, onOpenDay, onOpenE
       </View>
       <AllDayRow occurrences={occurrences} days={days} {...sharedProps} />
       <TimeGrid
+        days={days}
+        isLoaded={query.isSuccess}
         occurrencesByDay={occurrencesByDay}
         today={today}
+        topInset={topInset}
         onCreateEvent={onCreateEvent}
         {...sharedProps}
       />

@@ -1,9 +1,8 @@
-import moment from 'moment';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { YearMonth } from './YearMonth';
-import { addPeriods } from '../../../domain/calendar/periods';
+import { addPeriods, getPeriodStart } from '../../../domain/calendar/periods';
 import { ErrorState } from '../../../ui/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '../../../ui/FloatingActionButton';
 import { useBottomInset } from '../../../ui/layout';
@@ -17,8 +16,8 @@ export function YearView({ day, today, topInset, onOpenMonth }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
-  const yearStart = moment(day).startOf('year').valueOf();
-  const { data, error, refetch } = useBusyDays(yearStart, addPeriods(yearStart, 'year', 1));
+  const yearStart = getPeriodStart(day, 'year');
+  const { data, error, refetch } = useBusyDays(day);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
 
   const busyDays = new Set(data);
