@@ -1,4 +1,5 @@
 /** A message's state is its server copies with its queued operations applied, so a local change wins. */
+import { applyDeferredInvitations } from './calendar/invitations';
 import { listAssumedSentCopies } from './composing/outboxItems';
 import { refreshConversations } from './conversationSummaries';
 import { listLocations } from './locations';
@@ -35,6 +36,7 @@ export async function refreshMessageStates(connection, messageIds) {
     [states],
   );
   await refreshConversations(connection, conversationIds);
+  await applyDeferredInvitations(connection);
 }
 
 /**

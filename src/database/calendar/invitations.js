@@ -28,11 +28,13 @@ export async function storeInvitations(connection, entries, { isReplay = false }
     const invitation = body.calendarText && parseInvitation(body.calendarText);
     const [message] = invitation ? await getMessages(connection, [messageId]) : [];
     if (!message || invitation.method === 'REPLY') continue;
-    await connection.run('INSERT OR IGNORE INTO invitation_messages (message_id, uid) VALUES (?, ?)', [
-      messageId,
-      invitation.uid,
-    ]);
-    const object = message.visibility === 'feed' && (await findStoredObject(connection, invitation.uid));
+    const isDeferred = message.visibility !== 'feed';
+    await connection.run(
+      `INSERT INTO invitation_messages (message_id, uid, is_deferred) VALUES (?, ?, ?)
+       ON CONFLICT DO UPDATE SET is_deferred = excluded.is_deferred`,
+      [messageId, invitation.uid, isDeferred],
+    );
+    const object = !isDeferred && (await findStoredObject(connection, invitation.uid));
     if (!object) continue;
     const calendar = parseCalendar(object.text);
     const identityAddresses = await getIdentityAddresses(connection, message.accountId);
@@ -42,13 +44,12 @@ export async function storeInvitations(connection, entries, { isReplay = false }
   }
 }
 
-/** Applies the updates and cancellations among `messageIds`, which had no effect while in Spam or Trash. */
-export async function replayInvitations(connection, messageIds) {
-  if (messageIds.length === 0) return;
+/** Applies the updates and cancellations that had no effect in Spam or Trash, and have since left it. */
+export async function applyDeferredInvitations(connection) {
   const entries = await connection.getAll(
-    `SELECT message_id, body_json FROM invitation_messages CROSS JOIN message_bodies USING (message_id)
-     WHERE message_id IN (SELECT value FROM json_each(?))`,
-    [messageIds],
+    `SELECT message_id, body_json FROM invitation_messages
+       CROSS JOIN messages ON messages.id = message_id CROSS JOIN message_bodies USING (message_id)
+     WHERE is_deferred AND visibility = 'feed'`,
   );
   await storeInvitations(connection, entries, { isReplay: true });
 }

@@ -17,7 +17,10 @@ CREATE INDEX event_series_by_span ON event_series (last_end, first_start);
 -- The messages that carry an invitation, an update or a cancellation.
 CREATE TABLE invitation_messages (
   message_id INTEGER PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
-  uid TEXT NOT NULL
+  uid TEXT NOT NULL,
+  -- The message was in Spam or Trash when its body arrived, so it has not been applied.
+  is_deferred INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX invitation_messages_by_uid ON invitation_messages (uid);
+CREATE INDEX invitation_messages_deferred ON invitation_messages (message_id) WHERE is_deferred;
 `;

@@ -1,7 +1,6 @@
 /** Queues moves of message copies. Each function returns the operations that reverse it. */
 import { groupBy } from '../../domain/arrays';
-import { filterCopiesByRole, listMessageIds } from '../../domain/triage';
-import { replayInvitations } from '../calendar/invitations';
+import { listMessageIds } from '../../domain/triage';
 import { ensureRoleMailbox } from '../mailboxes';
 import { enqueueOperations } from '../messageStates';
 
@@ -29,8 +28,6 @@ export async function enqueueMoves(connection, moves) {
     destinationMailboxId: destination.id,
   }));
   await enqueueOperations(connection, operations);
-  const copies = moves.map(({ copy }) => copy);
-  await replayInvitations(connection, listMessageIds(filterCopiesByRole(copies, 'spam', 'trash')));
   return operations.map((operation) => ({
     ...operation,
     sourceMailboxId: operation.destinationMailboxId,

@@ -232,6 +232,18 @@ describe('mailed changes', () => {
     expect(await listEvents()).toMatchObject([{ event: { isCancelled: true } }]);
   });
 
+  test('a cancellation applies after another client moves it out of Spam', async () => {
+    const { acceptInvitation, receiveInvitation, listEvents, mailStore, syncMail } = await createContext();
+    await acceptInvitation();
+    await receiveInvitation({ method: 'CANCEL', sequence: 1, mailbox: 'Junk' });
+    const { uidValidity } = mailStore.getMailbox('Junk');
+    mailStore.moveMessages({ mailbox: 'Junk', uidValidity, uids: [1], destination: 'INBOX' });
+
+    await syncMail();
+
+    expect(await listEvents()).toMatchObject([{ event: { isCancelled: true } }]);
+  });
+
   test('an invitation that was cancelled before the answer says so', async () => {
     const { receiveInvitation } = await createContext();
     const invitation = await receiveInvitation();
