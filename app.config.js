@@ -10,6 +10,13 @@ const LOCAL_NETWORK_PURPOSES = {
   ru: 'Kithmail подключается к вашему почтовому серверу, если он находится в этой сети.',
 };
 
+/** App Store review requires this text for an app that links the photo picker. */
+const PHOTO_PURPOSES = {
+  en: 'Kithmail uses the photo that you choose for a contact.',
+  de: 'Kithmail verwendet das Foto, das du für einen Kontakt auswählst.',
+  ru: 'Kithmail использует фото, которое вы выбираете для контакта.',
+};
+
 /** Expo's template or a library declares these for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
@@ -33,7 +40,12 @@ module.exports = {
   locales: Object.fromEntries(
     Object.entries(LOCAL_NETWORK_PURPOSES).map(([language, purpose]) => [
       language,
-      { ios: { NSLocalNetworkUsageDescription: purpose } },
+      {
+        ios: {
+          NSLocalNetworkUsageDescription: purpose,
+          NSPhotoLibraryUsageDescription: PHOTO_PURPOSES[language],
+        },
+      },
     ]),
   ),
   ios: {
@@ -69,6 +81,10 @@ module.exports = {
     './plugins/withoutRemotePush',
     './plugins/withBackupRules',
     'expo-background-task',
+    [
+      'expo-image-picker',
+      { photosPermission: PHOTO_PURPOSES.en, cameraPermission: false, microphonePermission: false },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(LOCAL_NETWORK_PURPOSES), supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0B5FE0' }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],

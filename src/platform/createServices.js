@@ -5,6 +5,7 @@ import { openURL } from 'expo-linking';
 
 import { getDeviceLocale } from './deviceLocale';
 import { haptics } from './haptics';
+import { pickPhoto } from './photoPicker';
 import { createHttpTransport } from '../api/httpTransport';
 
 /** Completes a platform's adapters with the services that are the same on every platform. */
@@ -17,6 +18,7 @@ export function createServices(adapters) {
     createUuid: randomUUID,
     getDeviceLocale,
     haptics,
+    pickPhoto,
     createTransport: (options) => createHttpTransport({ ...options, files: adapters.files }),
     ...adapters,
   };

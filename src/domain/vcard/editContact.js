@@ -1,3 +1,5 @@
+import { createBirthdayProperty, isSameBirthday } from './birthdays';
+import { EMPTY_ADDRESS_PARTS, formatPostalAddress } from './postalAddresses';
 import {
   createProperty,
   escapeText,
@@ -10,7 +12,18 @@ import {
 } from './properties';
 import { findLabelProperty, readEntries, STANDARD_LABELS } from './readContact';
 
-export const EMPTY_CONTACT = { name: '', organization: '', jobTitle: '', emails: [], phones: [], notes: '' };
+export const EMPTY_CONTACT = {
+  name: '',
+  organization: '',
+  jobTitle: '',
+  emails: [],
+  phones: [],
+  postalAddresses: [],
+  urls: [],
+  birthday: null,
+  notes: '',
+  photoUri: null,
+};
 
 /** Returns the value of N for `name`. Components of `previousValue` that `name` still contains keep their role. */
 function buildStructuredName(name, previousValue) {
@@ -41,10 +54,25 @@ function relabelHead(head, label) {
   return STANDARD_LABELS.includes(label) ? `${unlabeledHead};TYPE=${label.toUpperCase()}` : unlabeledHead;
 }
 
-function buildEntryProperty(head, { value, label }, previousLabel) {
+function formatEntryValue(name, { value, parts }, previousValue) {
+  if (name === 'adr') return formatPostalAddress(parts, previousValue);
+  // A URI is not text, so it has no backslash escapes (RFC 6350, section 6.7.8).
+  return name === 'url' ? value.replace(/\s/g, encodeURIComponent) : escapeText(value);
+}
+
+/** `previous` is the `head`, `value` and `label` of the property that the new one replaces. */
+function buildEntryProperty(name, entry, previous = { head: name.toUpperCase(), value: '' }) {
   // The user types text, which need not be a valid tel: URI.
-  const textHead = head.replace(/;VALUE=uri/i, '');
-  return createProperty(label === previousLabel ? textHead : relabelHead(textHead, label), escapeText(value));
+  const textHead = previous.head.replace(/;VALUE=uri/i, '');
+  const head = entry.label === previous.label ? textHead : relabelHead(textHead, entry.label);
+  return createProperty(head, formatEntryValue(name, entry, previous.value));
+}
+
+function isSameEntry(first, second) {
+  const hasSameParts = Object.keys(EMPTY_ADDRESS_PARTS).every(
+    (part) => first.parts?.[part] === second.parts?.[part],
+  );
+  return hasSameParts && first.value === second.value && first.label === second.label;
 }
 
 /** Changes the property of `previousEntry`, or removes it when `entry` is undefined. */
@@ -54,12 +82,13 @@ function replaceEntry(properties, name, previousEntry, entry) {
   const storedEntry =
     storedEntries.find(({ source }) => source === previousEntry.source) ??
     storedEntries.find(({ value }) => value === previousEntry.value);
-  if (!storedEntry)
-    return entry ? [...properties, buildEntryProperty(name.toUpperCase(), entry)] : properties;
+  if (!storedEntry) return entry ? [...properties, buildEntryProperty(name, entry)] : properties;
 
   const target = properties.find(({ source }) => source === storedEntry.source);
   const obsoleteLabel = entry?.label !== previousEntry.label && findLabelProperty(properties, target);
-  const replacements = entry ? [buildEntryProperty(target.head, entry, previousEntry.label)] : [];
+  const replacements = entry
+    ? [buildEntryProperty(name, entry, { ...target, label: previousEntry.label })]
+    : [];
   return properties
     .filter((property) => property !== obsoleteLabel)
     .flatMap((property) => (property === target ? replacements : property));
@@ -71,11 +100,27 @@ function patchEntries(properties, name, entries, previousEntries) {
   for (const previousEntry of previousEntries) {
     const index = unmatchedEntries.findIndex(({ source }) => source === previousEntry.source);
     const [entry] = index === -1 ? [] : unmatchedEntries.splice(index, 1);
-    if (entry?.value !== previousEntry.value || entry.label !== previousEntry.label) {
+    if (!entry || !isSameEntry(entry, previousEntry)) {
       result = replaceEntry(result, name, previousEntry, entry);
     }
   }
-  return [...result, ...unmatchedEntries.map((entry) => buildEntryProperty(name.toUpperCase(), entry))];
+  return [...result, ...unmatchedEntries.map((entry) => buildEntryProperty(name, entry))];
+}
+
+function createPhotoProperty(photoUri, isVersion4) {
+  if (isVersion4) return createProperty('PHOTO', photoUri);
+  const [, format, base64] = /^data:image\/(\w+);base64,(.*)/.exec(photoUri);
+  return createProperty(`PHOTO;ENCODING=b;TYPE=${format.toUpperCase()}`, base64);
+}
+
+/** Replaces the properties `name` with one for `value` in the card's version, or removes them for null. */
+function replaceProperties(properties, name, value, createVersionedProperty) {
+  const otherProperties = properties.filter((property) => property.name !== name);
+  if (value === null) return otherProperties;
+  return [
+    ...otherProperties,
+    createVersionedProperty(value, getValue(properties, 'version').trim() === '4.0'),
+  ];
 }
 
 const FIELD_PATCHERS = {
@@ -90,6 +135,14 @@ const FIELD_PATCHERS = {
   jobTitle: (properties, jobTitle) => setValue(properties, 'title', escapeText(jobTitle)),
   emails: (properties, emails, previousEmails) => patchEntries(properties, 'email', emails, previousEmails),
   phones: (properties, phones, previousPhones) => patchEntries(properties, 'tel', phones, previousPhones),
+  postalAddresses: (properties, addresses, previousAddresses) =>
+    patchEntries(properties, 'adr', addresses, previousAddresses),
+  urls: (properties, urls, previousUrls) => patchEntries(properties, 'url', urls, previousUrls),
+  birthday: (properties, birthday, previousBirthday) =>
+    isSameBirthday(birthday, previousBirthday)
+      ? properties
+      : replaceProperties(properties, 'bday', birthday, createBirthdayProperty),
+  photoUri: (properties, photoUri) => replaceProperties(properties, 'photo', photoUri, createPhotoProperty),
   notes(properties, notes) {
     // The editor shows all NOTE properties as one text.
     const [, ...mergedNotes] = filterProperties(properties, 'note');

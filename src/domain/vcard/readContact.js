@@ -1,9 +1,12 @@
+import { parseBirthday } from './birthdays';
+import { readPostalAddress } from './postalAddresses';
 import { filterProperties, getValue, parseProperties, splitComponents, unescapeText } from './properties';
 
 /**
  * @typedef {object} ContactEntry An address, a phone number or a similar value of which a contact has several.
  * @property {string} value
  * @property {string} label One of STANDARD_LABELS, the user's own text, or ''.
+ * @property {Record<string, string>} [parts] Of a postal address.
  * @property {string} [source] The content line that the entry was read from.
  */
 
@@ -32,20 +35,18 @@ function readLabel(properties, property) {
   return STANDARD_LABELS.find((label) => types.includes(label)) ?? customLabel;
 }
 
-function readPostalAddress(value) {
-  const [postOfficeBox, extension, street, city, region, postalCode, country] = readComponents(value);
-  const cityLine = joinParts(region ? [city, region, postalCode] : [postalCode, city], ' ');
-  return joinParts([postOfficeBox, extension, street, cityLine, country], '\n');
+function readEntryValue({ name, value }) {
+  if (name === 'adr') return readPostalAddress(value);
+  const text = unescapeText(value);
+  // vCard 4.0 prefers a URI as the value of TEL (RFC 6350, section 6.4.1).
+  return { value: name === 'url' ? text : text.replace(/^(tel|mailto):/i, '') };
 }
 
-// vCard 4.0 prefers a URI as the value of TEL (RFC 6350, section 6.4.1).
-const readTextWithoutScheme = (value) => unescapeText(value).replace(/^(tel|mailto):/i, '');
-
 /** @returns {ContactEntry[]} */
-export function readEntries(properties, name, readValue = readTextWithoutScheme) {
+export function readEntries(properties, name) {
   return filterProperties(properties, name)
     .map((property) => ({
-      value: readValue(property.value),
+      ...readEntryValue(property),
       label: readLabel(properties, property),
       source: property.source,
     }))
@@ -65,18 +66,6 @@ function readPhotoUri({ value }) {
   return signature && `data:image/${PHOTO_SIGNATURES[signature]};base64,${base64}`;
 }
 
-/** `year` is null when the card omits it, which Apple writes as the year 1604. */
-function readBirthday(properties) {
-  const [, year, month, day] =
-    /^(\d{4}|--)-?(0[1-9]|1[0-2])-?([0-3]\d)/.exec(getValue(properties, 'bday')) ?? [];
-  if (!day) return null;
-  return {
-    year: year === '--' || year === '1604' ? null : Number(year),
-    month: Number(month),
-    day: Number(day),
-  };
-}
-
 export function readContact(properties) {
   return {
     uid: getValue(properties, 'uid').trim() || null,
@@ -85,9 +74,9 @@ export function readContact(properties) {
     jobTitle: unescapeText(getValue(properties, 'title')),
     emails: readEntries(properties, 'email'),
     phones: readEntries(properties, 'tel'),
-    postalAddresses: readEntries(properties, 'adr', readPostalAddress),
-    urls: readEntries(properties, 'url', unescapeText),
-    birthday: readBirthday(properties),
+    postalAddresses: readEntries(properties, 'adr'),
+    urls: readEntries(properties, 'url'),
+    birthday: parseBirthday(getValue(properties, 'bday')),
     notes: joinParts(
       filterProperties(properties, 'note').map(({ value }) => unescapeText(value)),
       '\n\n',

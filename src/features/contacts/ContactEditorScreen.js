@@ -2,7 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EntryFields } from './EntryFields';
+import { BirthdayCard } from './BirthdayCard';
+import { EntryFields, NAME_INPUT_PROPS } from './EntryFields';
+import { PhotoField } from './PhotoField';
 import { useOpenContact } from './useOpenContact';
 import { buildContactFormValues, createContactSchema } from '../../domain/vcard/contactForm';
 import { createContactText, EMPTY_CONTACT, patchContact } from '../../domain/vcard/editContact';
@@ -12,9 +14,6 @@ import { CollectionRow } from '../sources/CollectionRow';
 import { ObjectEditorPage } from '../sources/ObjectEditorPage';
 import { ObjectPlaceholderPage } from '../sources/ObjectPlaceholderPage';
 import { useEditedObject } from '../sources/useParsedObject';
-
-// Autofill would offer the user's own details.
-const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' };
 
 function ContactForm({ object, fields: contact, collectionId }) {
   const { t } = useTranslation('contacts');
@@ -43,6 +42,7 @@ function ContactForm({ object, fields: contact, collectionId }) {
       }}
       onCreated={openContact}
     >
+      <PhotoField control={control} contact={contact} />
       <FormTextField
         control={control}
         name="name"
@@ -53,6 +53,8 @@ function ContactForm({ object, fields: contact, collectionId }) {
       />
       <EntryFields control={control} name="emails" inputMode="email" />
       <EntryFields control={control} name="phones" inputMode="tel" />
+      <EntryFields control={control} name="postalAddresses" />
+      <EntryFields control={control} name="urls" inputMode="url" />
       <FormTextField
         control={control}
         name="organization"
@@ -60,6 +62,7 @@ function ContactForm({ object, fields: contact, collectionId }) {
         {...NAME_INPUT_PROPS}
       />
       <FormTextField control={control} name="jobTitle" label={t('fields.jobTitle')} autoComplete="off" />
+      <BirthdayCard control={control} />
       <FormTextField control={control} name="notes" label={t('fields.notes')} multiline />
       <Card>
         <CollectionRow

@@ -5,12 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { translateLabel } from './contactLabels';
-import { ENTRY_LABELS } from '../../domain/vcard/contactForm';
+import { createEmptyEntry, ENTRY_LABELS } from '../../domain/vcard/contactForm';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { showMenu } from '../../ui/overlays/overlayStore';
+import { FormTextField } from '../../ui/TextField';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { LiteralField } from '../accounts/fields';
+
+// Autofill would offer the user's own details.
+export const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' };
 
 function LabelButton({ control, name, labels }) {
   const { t } = useTranslation('contacts');
@@ -31,10 +35,39 @@ function LabelButton({ control, name, labels }) {
   );
 }
 
-/** Edits the form's list `name`, which is 'emails' or 'phones'. */
+function AddressFields({ control, name, trailing }) {
+  const { t } = useTranslation('contacts');
+  const getFieldProps = (part) => ({
+    control,
+    name: `${name}.${part}`,
+    label: t(`addressParts.${part}`),
+    ...NAME_INPUT_PROPS,
+  });
+  return (
+    <View style={styles.fields}>
+      <FormTextField {...getFieldProps('street')} trailing={trailing} />
+      <View style={styles.row}>
+        <FormTextField
+          {...getFieldProps('postalCode')}
+          autoCapitalize="characters"
+          style={styles.shortField}
+        />
+        <FormTextField {...getFieldProps('city')} style={styles.longField} />
+      </View>
+      <View style={styles.row}>
+        <FormTextField {...getFieldProps('region')} style={styles.shortField} />
+        <FormTextField {...getFieldProps('country')} style={styles.longField} />
+      </View>
+    </View>
+  );
+}
+
+/** Edits the form's list `name`, which is a key of ENTRY_LABELS. */
 export function EntryFields({ control, name, inputMode }) {
   const { t } = useTranslation('contacts');
   const { fields, append, remove } = useFieldArray({ control, name });
+  const isAddressList = name === 'postalAddresses';
+  const focusName = `${name}.${fields.length}.${isAddressList ? 'parts.street' : 'value'}`;
 
   function renderField({ id }, index) {
     const label = index === 0 ? t(`fields.${name}`) : `${t(`fields.${name}`)} ${index + 1}`;
@@ -51,6 +84,8 @@ export function EntryFields({ control, name, inputMode }) {
         />
       </>
     );
+    if (isAddressList)
+      return <AddressFields key={id} control={control} name={`${name}.${index}.parts`} trailing={controls} />;
     return (
       <LiteralField
         key={id}
@@ -64,14 +99,15 @@ export function EntryFields({ control, name, inputMode }) {
   }
 
   return (
-    <View>
+    <View style={fields.length === 0 && styles.emptyList}>
       <View style={styles.fields}>{fields.map(renderField)}</View>
       <Button
         isCompact
         variant="plain"
         icon={Add01Icon}
         label={t(`editor.add.${name}`)}
-        onPress={() => append({ value: '', label: '' }, { focusName: `${name}.${fields.length}.value` })}
+        onPress={() => append(createEmptyEntry(name), { focusName })}
+        testID={`add-${name}`}
         style={styles.addButton}
       />
     </View>
@@ -80,6 +116,10 @@ export function EntryFields({ control, name, inputMode }) {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  shortField: { flex: 2 },
+  longField: { flex: 3 },
+  emptyList: { marginTop: -SPACING.sm },
   labelButton: { maxWidth: '35%', minWidth: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
   addButton: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
 });

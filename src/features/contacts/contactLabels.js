@@ -1,7 +1,6 @@
+import { LEAP_YEAR } from '../../domain/vcard/birthdays';
 import { STANDARD_LABELS } from '../../domain/vcard/readContact';
 import { formatDate } from '../../i18n/formats';
-
-const LEAP_YEAR = 2000;
 
 export function translateLabel(label, t) {
   return STANDARD_LABELS.includes(label) ? t(`contacts:labels.${label}`) : label;
