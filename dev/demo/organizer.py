@@ -36,6 +36,12 @@ def add_description(component: Component, entry: dict[str, Any]) -> None:
             component.add(property_name, entry[key])
 
 
+def add_attendees(event: Event, statuses_by_key: dict[str, str]) -> None:
+    people = load_people()
+    for key, status in statuses_by_key.items():
+        event.add("attendee", f"mailto:{people[key].email}", {"CN": people[key].name, "PARTSTAT": status})
+
+
 def build_event(entry: dict[str, Any]) -> Event:
     event = Event()
     add_description(event, entry)
@@ -47,6 +53,8 @@ def build_event(entry: dict[str, Any]) -> Event:
         event.end = event.start + timedelta(minutes=entry["minutes"])
     if "repeat" in entry:
         event.add("rrule", vRecur.from_ical(entry["repeat"]))
+    if "attendees" in entry:
+        add_attendees(event, entry["attendees"])
     if "reminder_minutes" in entry:
         alarm = Alarm(action="DISPLAY", description=entry["title"])
         alarm.add("trigger", -timedelta(minutes=entry["reminder_minutes"]))
@@ -89,6 +97,10 @@ def build_contact(person: Person) -> str:
         card.add("tel").value = phone
     if person.organization:
         card.add("org").value = [person.organization]
+    if person.postal_address:
+        card.add("adr").value = vobject.vcard.Address(**person.postal_address)
+    if person.birthday:
+        card.add("bday").value = person.birthday
     if person.note:
         card.add("note").value = person.note
     return card.serialize()

@@ -15,6 +15,8 @@ class Person:
     signature: str | None = None
     organization: str | None = None
     phones: Sequence[str] = ()
+    postal_address: dict[str, str] | None = None
+    birthday: str | None = None
     note: str | None = None
     is_user: bool = False
 

@@ -1,4 +1,5 @@
 # An event has either `start` and `minutes`, or the all-day fields `day` and `day_count`.
+# `attendees` maps keys of people.yaml to their answers.
 - id: calendar
   name: Studio
   color: '#3D8BFF'
@@ -15,14 +16,23 @@
       location: Harbour Museum, lower gallery
       notes: Bring the lux meter and the red torch.
       reminder_minutes: 30
+      attendees: { theo: ACCEPTED }
     - { title: Press check, start: +0d 11:30, minutes: 90, location: Inkwell Print }
     - { title: Interview with Dara, start: +0d 15:30, minutes: 45, reminder_minutes: 10 }
     - { title: Sound check, start: +1d 18:00, minutes: 120, location: Harbour Museum }
     - { title: Visit the Seed Library, start: +2d 11:00, minutes: 90, location: Old tram depot }
-    - { title: Hang the squid, start: +3d 10:00, minutes: 240, reminder_minutes: 60 }
+    - title: Hang the squid
+      start: +3d 10:00
+      minutes: 240
+      reminder_minutes: 60
+      attendees: { theo: ACCEPTED, noor: ACCEPTED, ines: TENTATIVE }
     - { title: Cake (secret), start: +3d 13:00, minutes: 45, location: Behind the squid }
     - { title: Installation, day: 8, day_count: 4 }
-    - { title: Deep Light opens, start: +13d 18:30, minutes: 180, location: Harbour Museum }
+    - title: Deep Light opens
+      start: +13d 18:30
+      minutes: 180
+      location: Harbour Museum
+      attendees: { ines: ACCEPTED, amara: ACCEPTED, greta: TENTATIVE, harriet: NEEDS-ACTION, yuki: DECLINED }
     - { title: Class 4M visit, start: +17d 10:00, minutes: 120 }
     - { title: Spaces Conference, day: 45, day_count: 3, location: Rotterdam }
 - id: personal

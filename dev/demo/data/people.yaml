@@ -14,6 +14,8 @@ ines:
   client: gmail
   organization: Harbour Museum
   phones: ['+44 7700 900114', '+44 117 496 0231']
+  postal_address: { street: 4 Lantern Quay, city: Bristol, code: BS1 4QA, country: United Kingdom }
+  birthday: '1984-06-21'
   note: Curator of Deep Light. Best reached before ten.
 theo:
   name: Theo Brandt
