@@ -7,7 +7,7 @@ from sqlalchemy.engine.interfaces import DBAPIConnection
 from kithmail.database import db
 
 # The latest revision in migrations/versions/.
-SCHEMA_REVISION = "0003"
+SCHEMA_REVISION = "0004"
 
 
 class SchemaRevisionError(Exception):

@@ -9,7 +9,10 @@ from kithmail.records.collections import (
     Collection,
     CollectionChangeQuery,
     CollectionChanges,
+    CollectionCreation,
     CollectionObject,
+    CollectionReference,
+    CollectionUpdate,
     ObjectDeletion,
     ObjectQuery,
     ObjectVersion,
@@ -81,6 +84,13 @@ class CollectionStore(Protocol):
     """The calendars, task lists and address books of one account. A stale ETag raises `ConflictError`."""
 
     def list_collections(self) -> list[Collection]: ...
+
+    def create_collection(self, creation: CollectionCreation) -> CollectionReference: ...
+
+    def update_collection(self, update: CollectionUpdate) -> None: ...
+
+    def delete_collection(self, reference: CollectionReference) -> None:
+        """Delete a calendar or task list with its objects. One that no longer exists is not an error."""
 
     def fetch_changes(self, query: CollectionChangeQuery) -> CollectionChanges: ...
 

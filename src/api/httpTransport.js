@@ -102,6 +102,10 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
     postUnsubscribe: (url) => postJson('/unsubscribe', { url }),
 
     listCollections: () => getJson('/collections', schemas.zListCollectionsResponse),
+    createCollection: (creation) =>
+      postJson('/collections/create', creation, schemas.zCreateCollectionResponse),
+    updateCollection: (update) => postJson('/collections/update', update),
+    deleteCollection: (reference) => postJson('/collections/remove', reference),
     syncCollection: (query) => postJson('/collections/changes', query, schemas.zSyncCollectionResponse),
     fetchObjects: (query) => postJson('/collections/objects', query, schemas.zFetchObjectsResponse),
     putObject: (write) => postJson('/collections/write', write, schemas.zPutObjectResponse),

@@ -1,5 +1,10 @@
 /** A snapshot holds the data that no server has: the dialogue folders and the local collections. */
-import { LOCAL_COLLECTION_IDS } from './collections/collections';
+import {
+  insertLocalCollection,
+  listLocalCollections,
+  LOCAL_COLLECTION_IDS,
+  setCollectionProperties,
+} from './collections/collections';
 import { listObjectTexts, upsertObjects } from './collections/objectBatches';
 import { parseObject } from './collections/objectIndex';
 import { listFolders, updateFolders } from './dialogue-folders/folders';
@@ -18,11 +23,29 @@ export function setSavedRevision(connection, revision) {
 
 export async function buildSnapshot(connection) {
   const folders = (await listFolders(connection)).map(({ name, rules }) => ({ name, rules }));
-  const textsByKind = {};
-  for (const [kind, collectionId] of Object.entries(LOCAL_COLLECTION_IDS)) {
-    textsByKind[kind] = await listObjectTexts(connection, collectionId);
+  const collections = [];
+  for (const { id, kinds, name, color, isBuiltIn } of await listLocalCollections(connection)) {
+    collections.push({
+      kind: kinds[0],
+      name,
+      color,
+      isBuiltIn,
+      texts: await listObjectTexts(connection, id),
+    });
   }
-  return { folders, textsByKind };
+  return { folders, collections };
+}
+
+async function restoreCollection(connection, collection) {
+  const { kind, isBuiltIn } = collection;
+  const collectionId = isBuiltIn
+    ? LOCAL_COLLECTION_IDS[kind]
+    : await insertLocalCollection(connection, collection);
+  if (isBuiltIn) await setCollectionProperties(connection, collectionId, collection);
+  for (const texts of splitIntoBatches(collection.texts, RESTORE_BATCH_SIZE)) {
+    const objects = texts.map((text) => ({ text, ...parseObject(text) }));
+    await upsertObjects(connection, collectionId, objects);
+  }
 }
 
 /** Adds the content of `snapshot`, which is null when there is none, to the stored data. */
@@ -30,10 +53,5 @@ export async function restoreSnapshot(connection, snapshot) {
   await connection.run('UPDATE backup_state SET is_restored = 1');
   if (!snapshot) return;
   await updateFolders(connection, (folders) => mergeFolders(folders, snapshot.folders));
-  for (const [kind, collectionId] of Object.entries(LOCAL_COLLECTION_IDS)) {
-    for (const texts of splitIntoBatches(snapshot.textsByKind[kind], RESTORE_BATCH_SIZE)) {
-      const objects = texts.map((text) => ({ text, ...parseObject(text) }));
-      await upsertObjects(connection, collectionId, objects);
-    }
-  }
+  for (const collection of snapshot.collections) await restoreCollection(connection, collection);
 }

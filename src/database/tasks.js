@@ -1,5 +1,6 @@
 import { buildLinkedMessageSql } from './collections/linkedMessages';
 import { buildWordMatchSql, SYNC_PROBLEM_SQL } from './collections/listingSql';
+import { getObject, saveObject } from './collections/objects';
 import { parseMessageUrl } from '../domain/collections/messageLinks';
 import { buildSearchText, listWordPrefixes } from '../domain/collections/searchText';
 import { parseTask } from '../domain/tasks/readTask';
@@ -61,4 +62,13 @@ export function listConversationTasks(connection, { id, accountId }) {
      ORDER BY ${OPEN_ORDER}`,
     [accountId, id],
   );
+}
+
+/** Applies `patchText` to a task. Returns the new `task` and the `previousObject`, or null for a deleted task. */
+export async function changeTask(connection, { taskId, patchText }) {
+  const previousObject = await getObject(connection, taskId);
+  if (!previousObject) return null;
+  const text = patchText(previousObject.text);
+  await saveObject(connection, { ...previousObject, text });
+  return { previousObject, task: parseTask(text) };
 }

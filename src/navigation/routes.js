@@ -30,6 +30,7 @@ import { OutboxScreen } from '../features/outbox/OutboxScreen';
 import { FullMessageScreen } from '../features/message-content/FullMessageScreen';
 import { MessageSourceScreen } from '../features/message-content/MessageSourceScreen';
 import { SettingsPageScreen, SettingsScreen } from '../features/settings/SettingsScreen';
+import { CollectionEditorScreen } from '../features/sources/CollectionEditorScreen';
 import { SourceEditorScreen } from '../features/sources/SourceEditorScreen';
 import { TaskEditorScreen } from '../features/tasks/TaskEditorScreen';
 import { TasksScreen } from '../features/tasks/TasksScreen';
@@ -74,6 +75,7 @@ export const STACK_SCREENS = {
   TaskEditor: TaskEditorScreen,
   Contact: ContactScreen,
   ContactEditor: ContactEditorScreen,
+  CollectionEditor: CollectionEditorScreen,
   SourceEditor: SourceEditorScreen,
   SettingsPage: SettingsPageScreen,
 };

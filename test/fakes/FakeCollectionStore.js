@@ -2,6 +2,9 @@ import { ApiError } from '../../src/api/ApiError';
 
 export const COLLECTION_METHODS = [
   'listCollections',
+  'createCollection',
+  'updateCollection',
+  'deleteCollection',
   'syncCollection',
   'fetchObjects',
   'putObject',
@@ -55,6 +58,21 @@ export class FakeCollectionStore {
 
   listCollections() {
     return this.collections;
+  }
+
+  createCollection({ key, kind, name, color }) {
+    this.collections = [...this.collections, { ...buildCollection(key, name, kind), color }];
+    return { collectionId: key };
+  }
+
+  updateCollection({ collectionId, name, color }) {
+    const collection = this.collections.find(({ id }) => id === collectionId);
+    Object.assign(collection, { name: name ?? collection.name, color: color ?? collection.color });
+  }
+
+  deleteCollection({ collectionId }) {
+    this.collections = this.collections.filter(({ id }) => id !== collectionId);
+    this.#objectsByCollectionId.delete(collectionId);
   }
 
   syncCollection({ collectionId }) {

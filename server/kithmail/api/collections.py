@@ -5,7 +5,10 @@ from kithmail.records.collections import (
     Collection,
     CollectionChangeQuery,
     CollectionChanges,
+    CollectionCreation,
     CollectionObject,
+    CollectionReference,
+    CollectionUpdate,
     ObjectDeletion,
     ObjectQuery,
     ObjectVersion,
@@ -20,6 +23,30 @@ blueprint = ApiBlueprint("collections", __name__, url_prefix="/collections")
 def list_collections() -> list[Collection]:
     """List the calendars, task lists and address books."""
     return open_collection_store().list_collections()
+
+
+@blueprint.post("/create")
+@blueprint.arguments(derive_schema(CollectionCreation))
+@blueprint.response(200, derive_schema(CollectionReference))
+def create_collection(creation: CollectionCreation) -> CollectionReference:
+    """Create a calendar or task list."""
+    return open_collection_store().create_collection(creation)
+
+
+@blueprint.post("/update")
+@blueprint.arguments(derive_schema(CollectionUpdate))
+@blueprint.response(204)
+def update_collection(update: CollectionUpdate) -> None:
+    """Change the name or color of a collection."""
+    open_collection_store().update_collection(update)
+
+
+@blueprint.post("/remove")
+@blueprint.arguments(derive_schema(CollectionReference))
+@blueprint.response(204)
+def delete_collection(reference: CollectionReference) -> None:
+    """Delete a calendar or task list with its objects."""
+    open_collection_store().delete_collection(reference)
 
 
 @blueprint.post("/changes")

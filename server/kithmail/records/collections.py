@@ -7,6 +7,9 @@ from kithmail.records.fields import Line
 
 MAX_OBJECT_PAGE_BYTES = 32 * 1024 * 1024
 
+COLOR_FORMAT = validate.Regexp(r"^#[0-9A-F]{6}$(?!\n)")
+KEY_FORMAT = validate.Regexp(r"^[0-9a-z-]{1,64}$(?!\n)")
+
 ObjectKind = Literal["event", "task", "contact"]
 
 
@@ -22,6 +25,29 @@ class Collection:
     is_read_only: bool
     # True when the server sends iTIP messages itself (RFC 6638).
     has_server_scheduling: bool
+
+
+@dataclass(frozen=True)
+class CollectionCreation:
+    """The client chooses a random `key`, so that a repeated request creates no second collection."""
+
+    key: str = field(metadata={"validate": KEY_FORMAT})
+    kind: Literal["event", "task"]
+    name: Line
+    color: str = field(metadata={"validate": COLOR_FORMAT})
+
+
+@dataclass(frozen=True)
+class CollectionReference:
+    collection_id: Line
+
+
+@dataclass(frozen=True)
+class CollectionUpdate(CollectionReference):
+    """None leaves a property unchanged."""
+
+    name: Line | None
+    color: str | None = field(metadata={"validate": COLOR_FORMAT})
 
 
 @dataclass(frozen=True)

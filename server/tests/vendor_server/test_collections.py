@@ -66,3 +66,11 @@ def test_deleted_name_can_be_created_again(account):
     account.post("/collections/delete", collectionId="contacts", **put_contact(account).json)
 
     assert put_contact(account, "Mara Berg").status_code == 200
+
+
+def test_a_collection_beyond_the_limit_is_refused(account, monkeypatch):
+    monkeypatch.setattr("kithmail.vendor_server.collections.store.MAX_COLLECTION_COUNT", 3)
+
+    response = account.post("/collections/create", key="garden", kind="task", name="Garden", color="#2FBF8F")
+
+    assert response.json["code"] == "operation_refused"

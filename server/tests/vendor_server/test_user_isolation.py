@@ -53,6 +53,13 @@ REQUESTS = {
     "send_message": lambda caller, _: caller.send_message(build_message(caller), idempotency_key=OUTGOING_ID),
     "save_draft": lambda caller, _: caller.post_draft(build_message(caller)),
     "list_collections": lambda caller, _: caller.request("GET", "/collections"),
+    "create_collection": lambda caller, _: caller.post(
+        "/collections/create", key="garden", kind="task", name="Garden", color="#2FBF8F"
+    ),
+    "update_collection": lambda caller, _: caller.post(
+        "/collections/update", collectionId="tasks", name="Other", color=None
+    ),
+    "delete_collection": lambda caller, _: caller.post("/collections/remove", collectionId="tasks"),
     "sync_collection": lambda caller, _: caller.post(
         "/collections/changes", collectionId="contacts", syncToken=None
     ),
@@ -89,6 +96,7 @@ def read_state(account):
         mailboxes,
         [account.list_summaries(mailbox["role"]) for mailbox in mailboxes],
         list_contacts(account).json,
+        account.request("GET", "/collections").json,
     )
 
 

@@ -5,15 +5,8 @@ import {
   readEventDetails,
 } from '../../domain/calendar/eventEdits';
 import { createEventValues } from '../../domain/calendar/eventValues';
-import { getCollection, listCollections } from '../collections/collections';
+import { getCollection, getDefaultCollection } from '../collections/collections';
 import { deleteObject, getObject, saveObject } from '../collections/objects';
-
-/** Returns the calendar for a new event: `preferredId` if that is writable and shown, or else the first that is. */
-export async function getDefaultCalendar(connection, preferredId) {
-  const calendars = (await listCollections(connection, 'event')).filter(({ isReadOnly }) => !isReadOnly);
-  const shownCalendars = calendars.filter(({ isHidden }) => !isHidden);
-  return shownCalendars.find(({ id }) => id === preferredId) ?? shownCalendars[0] ?? calendars[0];
-}
 
 /** Returns the result of `readEventDetails` with `object` and `collection`, or null for a deleted occurrence. */
 export async function getEventDetails(connection, { objectId, recurrenceId }) {
@@ -28,7 +21,7 @@ export async function prepareEditor(connection, { target, draft }, preferredCale
     const details = await getEventDetails(connection, target);
     return details && { details, initialValues: { ...details.values, collectionId: details.collection.id } };
   }
-  const calendar = await getDefaultCalendar(connection, preferredCalendarId);
+  const calendar = await getDefaultCollection(connection, 'event', [preferredCalendarId]);
   return { url: draft.url, initialValues: { ...createEventValues(draft), collectionId: calendar.id } };
 }
 

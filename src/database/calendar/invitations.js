@@ -1,9 +1,8 @@
-import { getDefaultCalendar } from './events';
 import { listClashes } from './occurrences';
 import { applyUpdate, parseInvitation } from '../../domain/calendar/invitations';
 import { answerInvitation, describeInvitation } from '../../domain/calendar/invitationState';
 import { formatComponent, parseCalendar } from '../../domain/icalendar/components';
-import { getCollection } from '../collections/collections';
+import { getCollection, getDefaultCollection } from '../collections/collections';
 import { listObjectsByUid, saveObject } from '../collections/objects';
 import { getIdentityAddresses } from '../identities';
 import { getMessages } from '../messages';
@@ -98,7 +97,7 @@ export async function storeAnswer(connection, { message, calendarText, answer, p
     now,
   });
   const collection =
-    context.object?.collection ?? (await getDefaultCalendar(connection, preferredCalendarId));
+    context.object?.collection ?? (await getDefaultCollection(connection, 'event', [preferredCalendarId]));
   await saveObject(connection, { id: context.object?.id, collectionId: collection.id, kind: 'event', text });
   // RFC 6638 section 3.2.2: such a server sends the reply itself when it stores the answer.
   return collection.hasServerScheduling ? null : reply;

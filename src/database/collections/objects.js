@@ -1,5 +1,5 @@
 /** The user's edits of events, tasks and contacts. Sync uploads them later. */
-import { getCollection } from './collections';
+import { getCollection, getDefaultCollection } from './collections';
 import { INDEXERS } from './indexers';
 import { indexObjects } from './objectIndex';
 import { getObjectFormat } from '../../domain/collections/objectFormats';
@@ -79,6 +79,12 @@ export async function saveObject(connection, { id, collectionId, kind, text }) {
   );
   await indexObjects(connection, [{ id: objectId, kind, fields }]);
   return objectId;
+}
+
+/** Creates an object in the default collection of `kind`, and returns its id. */
+export async function createObject(connection, kind, text, preferredCollectionIds) {
+  const collection = await getDefaultCollection(connection, kind, preferredCollectionIds);
+  return saveObject(connection, { collectionId: collection.id, kind, text });
 }
 
 /** Applies `patchText` to the latest text of `object`, which a sync may have changed since it was read. */

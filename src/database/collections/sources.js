@@ -1,4 +1,4 @@
-import { LOCAL_COLLECTION_IDS } from './collections';
+import { deleteCollectionRow, LOCAL_COLLECTION_IDS } from './collections';
 import { pickNextColor } from '../../domain/identityColors';
 
 const IS_UNSENT = '(is_upload_pending OR is_conflict)';
@@ -71,7 +71,7 @@ async function deleteCollectionsExcept(connection, sourceId, remoteIds) {
        WHERE collection_id = ? AND ${IS_UNSENT}`,
       [LOCAL_COLLECTION_IDS, collectionId],
     );
-    await connection.run('DELETE FROM collections WHERE id = ?', [collectionId]);
+    await deleteCollectionRow(connection, collectionId);
   }
 }
 

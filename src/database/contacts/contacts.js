@@ -1,5 +1,7 @@
 import { listWordPrefixes, parsePhoneQuery } from '../../domain/collections/searchText';
+import { createContactText } from '../../domain/vcard/editContact';
 import { buildWordMatchSql, SYNC_PROBLEM_SQL } from '../collections/listingSql';
+import { createObject } from '../collections/objects';
 
 const FROM_CONVERSATIONS = `FROM contact_emails CROSS JOIN accounts
     CROSS JOIN conversations ON account_id = accounts.id AND participant_key = contact_emails.email
@@ -26,6 +28,14 @@ export async function findContactId(connection, email) {
     [email],
   );
   return contactId;
+}
+
+/** Saves a mail address as a contact with `uid`, unless a contact has it. Returns `{contactId, isNew}`. */
+export async function ensureContact(connection, { name, email }, uid, preferredCollectionIds) {
+  const existingId = await findContactId(connection, email);
+  if (existingId) return { contactId: existingId, isNew: false };
+  const text = createContactText(uid, { name, emails: [{ value: email, label: '' }] });
+  return { contactId: await createObject(connection, 'contact', text, preferredCollectionIds), isNew: true };
 }
 
 /** Selects the name of the oldest contact that has the address `value`. */

@@ -14,6 +14,12 @@ INSERT INTO backup_state DEFAULT VALUES;
 CREATE TRIGGER count_folder_insert AFTER INSERT ON dialogue_folders ${INCREMENT_REVISION};
 CREATE TRIGGER count_folder_update AFTER UPDATE ON dialogue_folders ${INCREMENT_REVISION};
 CREATE TRIGGER count_folder_delete AFTER DELETE ON dialogue_folders ${INCREMENT_REVISION};
+CREATE TRIGGER count_local_collection_insert AFTER INSERT ON collections
+  WHEN new.source_id IS NULL ${INCREMENT_REVISION};
+CREATE TRIGGER count_local_collection_update AFTER UPDATE OF name, color ON collections
+  WHEN new.source_id IS NULL ${INCREMENT_REVISION};
+CREATE TRIGGER count_local_collection_delete AFTER DELETE ON collections
+  WHEN old.source_id IS NULL ${INCREMENT_REVISION};
 CREATE TRIGGER count_local_object_insert AFTER INSERT ON collection_objects
   WHEN new.collection_id IN ${LOCAL_COLLECTIONS} ${INCREMENT_REVISION};
 CREATE TRIGGER count_local_object_update AFTER UPDATE ON collection_objects

@@ -34,3 +34,11 @@ export function groupTasksByDueDate(tasks, today) {
     tasks: tasksByGroup.get(name),
   }));
 }
+
+/** Returns the `{name, dueDate}` of today and tomorrow, where that would change the due date of an open task. */
+export function listDueShortcuts({ due, isDone }) {
+  if (isDone) return [];
+  return ['dueToday', 'dueTomorrow']
+    .map((name, dayCount) => ({ name, dueDate: getRelativeDate(dayCount) }))
+    .filter(({ dueDate }) => dueDate !== getDueDate(due));
+}

@@ -1,32 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenContact } from './useOpenContact';
-import { findContactId } from '../../database/contacts/contacts';
-import { createContactText } from '../../domain/vcard/editContact';
+import { ensureContact } from '../../database/contacts/contacts';
 import { getDisplayName } from '../../i18n/names';
 import { showToast } from '../../ui/overlays/overlayStore';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { useDefaultCollectionWriter } from '../sources/useCollections';
+import { usePreferredCollectionIds } from '../sources/useCollections';
 
 /** Returns the function that saves a mail address `{name, email}` as a contact, unless a contact has it. */
 export function useAddContact() {
   const { t } = useTranslation('contacts');
   const { createUuid } = useRuntime().services;
-  const createObject = useDefaultCollectionWriter('contact');
+  const preferredIds = usePreferredCollectionIds('contact');
   const openContact = useOpenContact();
-
-  async function addContact(connection, { name, email }) {
-    const existingId = await findContactId(connection, email);
-    if (existingId) return { contactId: existingId, result: 'exists' };
-    const text = createContactText(createUuid(), { name, emails: [{ value: email, label: '' }] });
-    return { contactId: await createObject(connection, text), result: 'added' };
-  }
+  const addContact = (connection, address) => ensureContact(connection, address, createUuid(), preferredIds);
 
   return useDatabaseMutation(addContact, {
-    onSuccess: ({ contactId, result }, address) =>
+    onSuccess: ({ contactId, isNew }, address) =>
       showToast({
-        message: t(`results.${result}`, { name: getDisplayName(address) }),
+        message: t(isNew ? 'results.added' : 'results.exists', { name: getDisplayName(address) }),
         action: { label: t('view'), onPress: () => openContact(contactId) },
       }),
   }).mutate;

@@ -35,11 +35,11 @@ export function listFilterItems({ kind, collections, collection, selectCollectio
   ];
 }
 
-function CollectionSelector({ filter }) {
+function CollectionSelector({ filter, newItem }) {
   const { kind, collection } = filter;
   const { t } = useTranslation('sources');
   const title = collection ? getCollectionName(collection, t) : t(`kinds.${kind}`);
-  const items = listFilterItems(filter, t);
+  const items = [...listFilterItems(filter, t), newItem];
   return (
     <FloatingSurface style={styles.surface}>
       <Touchable
@@ -62,11 +62,14 @@ function CollectionSelector({ filter }) {
   );
 }
 
-/** The header of Tasks and of Contacts: search, the choice of a collection, and the menu. */
-export function CollectionHeader({ filter, below, onHeightChange }) {
+/**
+ * The header of Tasks and of Contacts: search, the choice of a collection, and the menu. The optional menu items
+ * `newItem` and `editItem` create and edit a collection.
+ */
+export function CollectionHeader({ filter, newItem, editItem, below, onHeightChange }) {
   const { t } = useTranslation('sources');
   const { kind, isSearching, query, setSearchText } = filter;
-  const menuItems = useCollectionMenuItems(kind);
+  const menuItems = [newItem, editItem, ...useCollectionMenuItems(kind)];
   const searchLabel = t(`filter.search.${kind}`);
   useShortcuts({ search: () => setSearchText(query) });
 
@@ -97,7 +100,7 @@ export function CollectionHeader({ filter, below, onHeightChange }) {
         onPress={() => setSearchText('')}
         testID={`${kind}-search`}
       />
-      <CollectionSelector filter={filter} />
+      <CollectionSelector filter={filter} newItem={newItem} />
       <HeaderButton
         icon={MoreVerticalIcon}
         label={t('general:menu')}

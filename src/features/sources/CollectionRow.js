@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCollectionName, KIND_ICONS } from './collectionLabels';
+import { describeCollectionLocation, getCollectionName, KIND_ICONS } from './collectionLabels';
 import { useCollections } from './useCollections';
 import { SelectRow } from '../../ui/SelectRow';
 import { RADII, SPACING } from '../../ui/tokens';
@@ -14,7 +14,7 @@ export function CollectionColor({ color }) {
 export function describeCollectionItem(collection, t) {
   return {
     label: getCollectionName(collection, t),
-    description: collection.sourceName ?? undefined,
+    description: describeCollectionLocation(collection, t),
     leading: <CollectionColor color={collection.color} />,
   };
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsSourceSyncing, useSources } from './useSources';
 import { isLoginError } from '../../api/ApiError';
+import { acceptsKind } from '../../domain/collections/collectionForm';
 import { describeError } from '../../i18n/describeError';
 import { Banner } from '../../ui/Banner';
 import { useIsOnline, useRuntime } from '../runtime/RuntimeContext';
@@ -40,7 +41,7 @@ export function SourceBanner({ kind }) {
   const { t } = useTranslation('sources');
   const isOnline = useIsOnline();
   const { data: allSources = [] } = useSources();
-  const sources = allSources.filter(({ dav }) => !dav || (dav.type === 'carddav') === (kind === 'contact'));
+  const sources = allSources.filter((source) => acceptsKind(source, kind));
   const failedSources = sources.filter(({ error }) => error);
   const failedSource =
     failedSources.find(({ error }) => isLoginError(error)) ?? (isOnline && failedSources[0]);

@@ -3,6 +3,7 @@ import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import FileExportIcon from '@hugeicons/core-free-icons/FileExportIcon';
 import Key01Icon from '@hugeicons/core-free-icons/Key01Icon';
 import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
+import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
 import SmartPhone01Icon from '@hugeicons/core-free-icons/SmartPhone01Icon';
 import { useNavigation } from '@react-navigation/native';
@@ -14,19 +15,28 @@ import { CollectionColor } from './CollectionRow';
 import { SourceErrorBanner } from './SourceBanner';
 import { useCollectionExport } from './useObjectFiles';
 import { useIsSourceSyncing } from './useSources';
+import { getObjectFormat } from '../../domain/collections/objectFormats';
 import { formatListTimestamp } from '../../i18n/formats';
 import { removeDavSource } from '../../sync/collections/davSources';
 import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { requestConfirmation, showMenu } from '../../ui/overlays/overlayStore';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useRuntime } from '../runtime/RuntimeContext';
 
+function MenuIcon() {
+  return (
+    <View style={styles.menuIcon}>
+      <Icon icon={MoreVerticalIcon} size={20} color="secondaryText" />
+    </View>
+  );
+}
+
 /** `collection` is an element of `listCollectionSummaries`. */
 function CollectionSummaryRow({ collection }) {
   const { t } = useTranslation('sources');
+  const navigation = useNavigation();
   const exportCollection = useCollectionExport();
   const { kinds, color, isReadOnly, objectCount, malformedCount, conflictCount, refusedCount } = collection;
   const name = collection.name || t(`kinds.${kinds[0]}`);
@@ -42,6 +52,19 @@ function CollectionSummaryRow({ collection }) {
     isReadOnly && t('readOnly'),
     ...problems,
   ];
+  const [kind] = kinds;
+  const items = [
+    kind !== 'contact' && {
+      label: t(`editor.edit.${kind}`),
+      icon: PencilEdit01Icon,
+      onPress: () => navigation.navigate('CollectionEditor', { kind, collectionId: collection.id }),
+    },
+    objectCount > 0 && {
+      label: t('exportFile', { extension: getObjectFormat(kind).extension }),
+      icon: FileExportIcon,
+      onPress: () => exportCollection(collection),
+    },
+  ].filter(Boolean);
   return (
     <CardRow
       leading={
@@ -52,18 +75,8 @@ function CollectionSummaryRow({ collection }) {
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}
       subtitleColor={problems.length > 0 ? 'warningText' : 'secondaryText'}
-      trailing={
-        objectCount > 0 && (
-          <IconButton
-            icon={FileExportIcon}
-            label={t('exportCollection', { name })}
-            color="secondaryText"
-            size={SIZES.touchTarget}
-            iconSize={20}
-            onPress={() => exportCollection(collection)}
-          />
-        )
-      }
+      trailing={items.length > 0 && <MenuIcon />}
+      onPress={items.length > 0 ? (event) => showMenu({ title: name, items, event }) : undefined}
     />
   );
 }
@@ -125,11 +138,7 @@ export function SourceCard({ source, collections }) {
           icon={CloudIcon}
           title={source.name}
           subtitle={describeSyncState(source, isSyncing, t)}
-          trailing={
-            <View style={styles.menuIcon}>
-              <Icon icon={MoreVerticalIcon} size={20} color="secondaryText" />
-            </View>
-          }
+          trailing={<MenuIcon />}
           onPress={openMenu}
         />
         {collections.map(renderCollectionRow)}

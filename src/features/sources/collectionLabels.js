@@ -7,3 +7,8 @@ export const KIND_ICONS = { event: Calendar03Icon, task: CheckmarkCircle02Icon, 
 export function getCollectionName({ name }, t) {
   return name || t('sources:onDevice');
 }
+
+/** Returns where the collection is stored, or undefined when its name already says so. */
+export function describeCollectionLocation({ name, sourceName }, t) {
+  return sourceName ?? (name ? t('sources:onDevice') : undefined);
+}

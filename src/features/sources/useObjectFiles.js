@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getCollectionName } from './collectionLabels';
 import { listCollections } from '../../database/collections/collections';
 import { exportCollection, importIntoCollection, readObjectFile } from '../../sync/collections/objectFiles';
-import { requestChoice, showToast } from '../../ui/overlays/overlayStore';
+import { requestChoice, showNotice, showToast } from '../../ui/overlays/overlayStore';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Resolves with the id of the collection that the user chooses for `count` objects, or with null. */
@@ -29,8 +29,7 @@ function reportImport({ addedCount, existingCount, unreadableCount }, t) {
     existingCount > 0 && t('import.existing', { count: existingCount }),
     unreadableCount > 0 && t('counts.malformed', { count: unreadableCount }),
   ].filter(Boolean);
-  if (unreadableCount > 0)
-    requestChoice({ title, message: remarks.join('\n'), actions: [], cancelLabel: t('general:close') });
+  if (unreadableCount > 0) showNotice({ title, message: remarks.join('\n') });
   showToast({ message: [title, ...remarks].join(' · ') });
 }
 

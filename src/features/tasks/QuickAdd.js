@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDue } from './taskLabels';
+import { createObject } from '../../database/collections/objects';
 import { getRelativeDate } from '../../domain/tasks/dueGroups';
 import { createTaskText } from '../../domain/tasks/editTask';
 import { Button } from '../../ui/Button';
@@ -18,7 +19,7 @@ import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { useCloseConfirmation } from '../../ui/useCloseConfirmation';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { useDefaultCollectionWriter } from '../sources/useCollections';
+import { usePreferredCollectionIds } from '../sources/useCollections';
 
 function DueDateChoices({ value, onChange }) {
   const { t } = useTranslation('tasks');
@@ -62,7 +63,7 @@ export function QuickAdd({ collectionId, isHidden }) {
   const { t } = useTranslation('tasks');
   const styles = useStyles();
   const { createUuid } = useRuntime().services;
-  const createObject = useDefaultCollectionWriter('task', collectionId);
+  const preferredIds = usePreferredCollectionIds('task', collectionId);
   const inputRef = useRef(null);
   const [title, setTitle] = useState('');
   const [dueDate, setDueDate] = useState(null);
@@ -71,7 +72,8 @@ export function QuickAdd({ collectionId, isHidden }) {
   useCloseConfirmation(hasTitle);
 
   const { mutate: createTask } = useDatabaseMutation(
-    (connection, values) => createObject(connection, createTaskText(createUuid(), values)),
+    (connection, values) =>
+      createObject(connection, 'task', createTaskText(createUuid(), values), preferredIds),
     {
       onSuccess: () => showToast({ message: t('results.added') }),
       onError: (_error, values) => setTitle(values.title),

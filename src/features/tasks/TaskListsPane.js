@@ -3,20 +3,21 @@ import { View } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
+import { HeaderButton } from '../../ui/Header';
 import { Page } from '../../ui/Page';
 import { createThemedStyles } from '../../ui/theme';
 import { useListPaneWidth } from '../runtime/SplitView';
 import { listFilterItems } from '../sources/CollectionHeader';
 
 /** The task lists of a wide layout, in the column that the tab bar occupies. */
-export function TaskListsPane({ filter }) {
+export function TaskListsPane({ filter, newListItem }) {
   const { t } = useTranslation('sources');
   const styles = useStyles();
   const width = useListPaneWidth();
   const items = listFilterItems(filter, t);
   return (
     <View style={{ width }}>
-      <Page title={t('tasks:lists')}>
+      <Page title={t('tasks:lists')} actions={<HeaderButton {...newListItem} />}>
         <Card>
           {items.map(({ label, description, icon, leading, isSelected, onPress }, index) => (
             <View key={index} style={isSelected && styles.selectedRow}>

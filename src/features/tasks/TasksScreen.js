@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { QuickAdd } from './QuickAdd';
 import { TaskList } from './TaskList';
 import { TaskListsPane } from './TaskListsPane';
+import { useListMenuItems } from './useListMenuItems';
 import { useTaskList } from './useTaskList';
 import { FloatingActionButton } from '../../ui/FloatingActionButton';
 import { useHeaderHeight } from '../../ui/Header';
@@ -22,6 +23,7 @@ export function TasksScreen({ navigation }) {
   const [status, setStatus] = useState('open');
   const filter = useCollectionFilter('task');
   const list = useTaskList(filter, status === 'done');
+  const { newListItem, editListItem } = useListMenuItems(filter);
   const { collectionId } = filter;
 
   const statusOptions = [
@@ -32,6 +34,8 @@ export function TasksScreen({ navigation }) {
     <View style={styles.tasks}>
       <CollectionHeader
         filter={filter}
+        newItem={newListItem}
+        editItem={editListItem}
         below={
           <SegmentedControl
             label={t('statusFilter')}
@@ -57,7 +61,7 @@ export function TasksScreen({ navigation }) {
   );
   return (
     <View style={styles.screen}>
-      {isWideLayout && <TaskListsPane filter={filter} />}
+      {isWideLayout && <TaskListsPane filter={filter} newListItem={newListItem} />}
       <View style={styles.pane}>
         <TabBarOverlapContext value={!isWideLayout}>{tasks}</TabBarOverlapContext>
       </View>

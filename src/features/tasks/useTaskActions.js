@@ -5,28 +5,18 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDue } from './taskLabels';
-import { getObject, saveObject } from '../../database/collections/objects';
-import { getDueDate, getRelativeDate } from '../../domain/tasks/dueGroups';
+import { changeTask } from '../../database/tasks';
+import { listDueShortcuts } from '../../domain/tasks/dueGroups';
 import { patchTask, setTaskDone } from '../../domain/tasks/editTask';
-import { parseTask } from '../../domain/tasks/readTask';
 import { showMenu } from '../../ui/overlays/overlayStore';
 import { useOpenConversation } from '../conversation/useOpenConversation';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useObjectDeletion, useUndoToast } from '../sources/useObjectDeletion';
 
-const DUE_SHORTCUTS = { dueToday: 0, dueTomorrow: 1 };
-
 /** Returns the function that applies `patchText` to a task, and offers Undo with the text of `describeResult`. */
 function useTaskChange() {
   const showUndoToast = useUndoToast();
-  async function changeTask(connection, { taskId, patchText }) {
-    const previousObject = await getObject(connection, taskId);
-    if (!previousObject) return null;
-    const text = patchText(previousObject.text);
-    await saveObject(connection, { ...previousObject, text });
-    return { previousObject, task: parseTask(text) };
-  }
   return useDatabaseMutation(changeTask, {
     onSuccess: (result, { describeResult }) =>
       result && showUndoToast(describeResult(result.task), result.previousObject),
@@ -39,13 +29,13 @@ export function useTaskActions() {
   const navigation = useNavigation();
   const { haptics } = useRuntime().services;
   const openConversation = useOpenConversation();
-  const changeTask = useTaskChange();
+  const applyChange = useTaskChange();
   const deleteTask = useObjectDeletion(t('results.deleted'));
 
   return useMemo(() => {
     function toggleDone({ id, isDone: wasDone }) {
       haptics.playImpact();
-      changeTask({
+      applyChange({
         taskId: id,
         patchText: (text) => setTaskDone(text, !wasDone),
         describeResult({ isDone, due }) {
@@ -56,19 +46,16 @@ export function useTaskActions() {
     }
 
     function openMenu({ id, title, due, isDone }, event) {
-      const dueItems = Object.entries(DUE_SHORTCUTS)
-        .map(([name, dayCount]) => ({ label: t(name), dueDate: getRelativeDate(dayCount) }))
-        .filter(({ dueDate }) => !isDone && dueDate !== getDueDate(due))
-        .map(({ label, dueDate }) => ({
-          label,
-          icon: Calendar03Icon,
-          onPress: () =>
-            changeTask({
-              taskId: id,
-              patchText: (text) => patchTask(text, {}, { dueDate }),
-              describeResult: () => label,
-            }),
-        }));
+      const dueItems = listDueShortcuts({ due, isDone }).map(({ name, dueDate }) => ({
+        label: t(name),
+        icon: Calendar03Icon,
+        onPress: () =>
+          applyChange({
+            taskId: id,
+            patchText: (text) => patchTask(text, {}, { dueDate }),
+            describeResult: () => t(name),
+          }),
+      }));
       const deleteItem = {
         label: t('general:delete'),
         icon: Delete02Icon,
@@ -84,5 +71,5 @@ export function useTaskActions() {
       openTask: ({ id }) => navigation.navigate('TaskEditor', { taskId: id }),
       openMessage: openConversation,
     };
-  }, [t, navigation, haptics, openConversation, changeTask, deleteTask]);
+  }, [t, navigation, haptics, openConversation, applyChange, deleteTask]);
 }

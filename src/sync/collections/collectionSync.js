@@ -89,6 +89,7 @@ export function createCollectionSync(runtime) {
 
   return {
     activityStore,
+    getTransport,
     loadSources,
     syncSource,
     syncAllSources,

@@ -1,4 +1,4 @@
-"""Sends PROPFIND and REPORT requests and reads their multistatus responses (RFC 4918 section 13)."""
+"""Sends PROPFIND, PROPPATCH and REPORT, and reads their multistatus responses (RFC 4918 section 13)."""
 
 from dataclasses import dataclass
 from typing import cast
@@ -13,6 +13,8 @@ from kithmail.gateway.dav.urls import get_decoded_path, resolve_reference
 
 ETAG = "{DAV:}getetag"
 RESOURCE_TYPE = "{DAV:}resourcetype"
+METHODS_BY_ROOT_TAG = {"{DAV:}propfind": "PROPFIND", "{DAV:}propertyupdate": "PROPPATCH"}
+XML_CONTENT_TYPE = "application/xml; charset=utf-8"
 # The home sets are part of the token, which has to fit into a header field.
 MAX_HREF_COUNT = 16
 MAX_RESOURCE_COUNT = 60_000
@@ -80,9 +82,10 @@ def read_resource(response: Element, base_url: str) -> Resource:
 def send_query(session: DavSession, url: str, query: Element, depth: int) -> Multistatus:
     client = DAVClient(url, headers={"User-Agent": str(session.headers["User-Agent"])})
     client.session = session
-    send_request = client.propfind if query.tag == "{DAV:}propfind" else client.report
+    method = METHODS_BY_ROOT_TAG.get(query.tag, "REPORT")
+    headers = {"Depth": str(depth), "Content-Type": XML_CONTENT_TYPE}
     # `find_objects_and_props` raises for a forbidden property and for a truncated result, so read the tree.
-    tree = cast(Element, send_request(url, tostring(query, encoding="unicode"), depth).tree)
+    tree = cast(Element, client.request(url, method, tostring(query, encoding="unicode"), headers).tree)
     responses = tree.findall("{DAV:}response")
     if len(responses) > MAX_RESOURCE_COUNT:
         raise TooLargeError(f"The DAV server lists more than {MAX_RESOURCE_COUNT} resources.")

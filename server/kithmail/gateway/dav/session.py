@@ -83,7 +83,7 @@ class DavSession(PolicySession):
                 break
             url = resolve_reference(url, response.headers["Location"])
         check_status(method, response.status_code)
-        if method in ("PROPFIND", "REPORT"):
+        if method in ("PROPFIND", "PROPPATCH", "REPORT"):
             check_multistatus(response.content)
         self.response_url = url
         return response

@@ -1,6 +1,6 @@
 from functools import partial
 
-from kithmail.gateway.dav import changes, collections, objects
+from kithmail.gateway.dav import calendars, changes, collections, objects
 from kithmail.gateway.dav.dialects import DIALECTS
 from kithmail.gateway.dav.session import DavSession
 from kithmail.gateway.dav.urls import build_collection_url
@@ -9,7 +9,10 @@ from kithmail.records.collections import (
     Collection,
     CollectionChangeQuery,
     CollectionChanges,
+    CollectionCreation,
     CollectionObject,
+    CollectionReference,
+    CollectionUpdate,
     ObjectDeletion,
     ObjectQuery,
     ObjectVersion,
@@ -29,6 +32,20 @@ class DavCollectionStore:
     def list_collections(self) -> list[Collection]:
         with self._open_session() as session:
             return collections.list_collections(session, self._login)
+
+    def create_collection(self, creation: CollectionCreation) -> CollectionReference:
+        with self._open_session() as session:
+            return CollectionReference(calendars.create_calendar(session, self._login, creation))
+
+    def update_collection(self, update: CollectionUpdate) -> None:
+        url = build_collection_url(self._login.home_urls, update.collection_id)
+        with self._open_session() as session:
+            calendars.update_calendar(session, url, update)
+
+    def delete_collection(self, reference: CollectionReference) -> None:
+        url = build_collection_url(self._login.home_urls, reference.collection_id)
+        with self._open_session() as session:
+            calendars.delete_calendar(session, url)
 
     def fetch_changes(self, query: CollectionChangeQuery) -> CollectionChanges:
         url = build_collection_url(self._login.home_urls, query.collection_id)

@@ -1,1 +1,1 @@
-"""The calendar, task list and address book of each user."""
+"""The calendars, task lists and address book of each user."""

@@ -15,6 +15,8 @@ class CollectionRow(Model):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserForeignKey]
     name: Mapped[str]
+    display_name: Mapped[str | None]
+    color: Mapped[str | None]
     kind: Mapped[ObjectKind] = mapped_column(Text)
     # A sync token has the form "EPOCH:REVISION". A new epoch invalidates all earlier tokens.
     epoch: Mapped[str]

@@ -1,18 +1,23 @@
 import hashlib
 import re
 import secrets
+from contextlib import suppress
 from dataclasses import dataclass
 
 from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
 
 from kithmail.database import db
-from kithmail.errors import ConflictError, NotFoundError, TooLargeError
+from kithmail.errors import ConflictError, NotFoundError, OperationRefusedError, TooLargeError
 from kithmail.records.collections import (
     MAX_OBJECT_PAGE_BYTES,
     Collection,
     CollectionChangeQuery,
     CollectionChanges,
+    CollectionCreation,
     CollectionObject,
+    CollectionReference,
+    CollectionUpdate,
     ObjectDeletion,
     ObjectKind,
     ObjectQuery,
@@ -24,6 +29,7 @@ from kithmail.vendor_server.collections.validation import validate_object
 from kithmail.vendor_server.notices import commit_and_notify
 
 COLLECTION_NAMES: dict[ObjectKind, str] = {"event": "calendar", "task": "tasks", "contact": "contacts"}
+MAX_COLLECTION_COUNT = 100
 
 
 def generate_epoch() -> str:
@@ -54,14 +60,44 @@ class VendorCollectionStore:
         return [
             Collection(
                 id=row.name,
-                name=row.name.capitalize(),
+                name=row.display_name or row.name.capitalize(),
                 kinds=[row.kind],
-                color=None,
+                color=row.color,
                 is_read_only=False,
                 has_server_scheduling=False,
             )
             for row in db.session.scalars(statement)
         ]
+
+    def create_collection(self, creation: CollectionCreation) -> CollectionReference:
+        names = db.session.scalars(select(CollectionRow.name).filter_by(user_id=self.user_id))
+        if len({*names, creation.key}) > MAX_COLLECTION_COUNT:
+            raise OperationRefusedError(f"An account can have at most {MAX_COLLECTION_COUNT} collections.")
+        statement = insert(CollectionRow).values(
+            user_id=self.user_id,
+            name=creation.key,
+            display_name=creation.name,
+            color=creation.color,
+            kind=creation.kind,
+            epoch=generate_epoch(),
+        )
+        db.session.execute(statement.on_conflict_do_nothing())
+        commit_and_notify([self.user_id], "collections")
+        return CollectionReference(creation.key)
+
+    def update_collection(self, update: CollectionUpdate) -> None:
+        collection = self._get_collection(update.collection_id, for_update=True)
+        collection.display_name = update.name or collection.display_name
+        collection.color = update.color or collection.color
+        commit_and_notify([self.user_id], "collections")
+
+    def delete_collection(self, reference: CollectionReference) -> None:
+        with suppress(NotFoundError):
+            collection = self._get_collection(reference.collection_id, for_update=True)
+            if collection.kind == "contact":
+                raise OperationRefusedError("The address book cannot be deleted.")
+            db.session.delete(collection)
+            commit_and_notify([self.user_id], "collections")
 
     def fetch_changes(self, query: CollectionChangeQuery) -> CollectionChanges:
         collection = self._get_collection(query.collection_id)

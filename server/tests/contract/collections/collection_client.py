@@ -8,9 +8,17 @@ class CollectionClient:
         self.kind = kind
         self._client = client
         self._headers = {"Authorization": f"Bearer {token}"}
-        collections = client.get("/collections", headers=self._headers).json
+        collections = self.list_collections().values()
         [self.description] = [collection for collection in collections if kind in collection["kinds"]]
         self.id = self.description["id"]
+
+    def list_collections(self):
+        """Return the account's collections by id."""
+        collections = self._client.get("/collections", headers=self._headers).json
+        return {collection["id"]: collection for collection in collections}
+
+    def create_collection(self, creation):
+        return self._client.post("/collections/create", json=creation, headers=self._headers)
 
     def post(self, route, **fields):
         body = {"collectionId": self.id, **fields}
