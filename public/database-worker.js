@@ -5,6 +5,7 @@ const POOL_DIRECTORY = '.kithmail';
 const RELEASE_TIMEOUT_MS = 30_000;
 const RELEASE_POLL_INTERVAL_MS = 20;
 
+const sqlite = await initSqlite();
 let database;
 
 async function waitUntilFileIsReleased(handle, deadline) {
@@ -27,7 +28,6 @@ async function waitUntilFilesAreReleased(directory, deadline) {
 
 const methods = {
   async open() {
-    const sqlite = await initSqlite();
     const root = await navigator.storage.getDirectory();
     const directory = await root.getDirectoryHandle(POOL_DIRECTORY, { create: true });
     await waitUntilFilesAreReleased(directory, Date.now() + RELEASE_TIMEOUT_MS);
@@ -51,3 +51,4 @@ self.onmessage = async ({ data: { method, parameters } }) => {
     self.postMessage({ errorMessage: error.message });
   }
 };
+self.postMessage('loaded');

@@ -30,6 +30,7 @@
     <meta name="theme-color" content="#071427" media="(prefers-color-scheme: dark)" />
     <title>Kithmail</title>
     <script src="/color-scheme.js"></script>
+    <script src="/database-launcher.js"></script>
     <link rel="stylesheet" href="/page.css" />
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icons/icon-maskable-512.png" />

@@ -1,9 +1,9 @@
 /**
- * Opens SQLite in the worker of public/database-worker.js.
+ * Opens SQLite in the worker that public/database-launcher.js starts.
  * @returns {Promise<import('../../database/createDatabase').DatabaseDriver>}
  */
 export async function openDatabaseDriver() {
-  const worker = new Worker('/database-worker.js', { type: 'module' });
+  const worker = await window.takeDatabaseWorker();
   // The worker answers in the order of the requests.
   const pendingCalls = [];
 
@@ -11,9 +11,6 @@ export async function openDatabaseDriver() {
     const { resolve, reject } = pendingCalls.shift();
     if (errorMessage === undefined) resolve(result);
     else reject(new Error(errorMessage));
-  };
-  worker.onerror = () => {
-    pendingCalls.splice(0).forEach(({ reject }) => reject(new Error('The database worker failed to load.')));
   };
 
   function callWorker(method, ...parameters) {
