@@ -42,8 +42,8 @@ function SectionTabs() {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <SectionTabBar {...props} />}
       >
-        {Object.entries(SECTIONS).map(([name, { component }]) => (
-          <Tabs.Screen key={name} name={name} component={component} />
+        {Object.entries(SECTIONS).map(([name, { getComponent }]) => (
+          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tabs.Navigator>
     </TabBarOverlapContext>
@@ -64,15 +64,16 @@ export function RootNavigator() {
   }, [hideSplashScreen, isPending]);
   if (!accounts) return error && <ErrorState error={error} onRetry={refetch} />;
 
-  const screens = accounts.length === 0 ? ONBOARDING_SCREENS : { Sections: SectionTabs, ...STACK_SCREENS };
+  const screens =
+    accounts.length === 0 ? ONBOARDING_SCREENS : { Sections: () => SectionTabs, ...STACK_SCREENS };
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
         screenLayout={renderScreenLayout}
         screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : STACK_OPTIONS}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

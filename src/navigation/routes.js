@@ -1,81 +1,68 @@
+/** Each route has a function that returns its screen, so that the screen's module loads at its first visit. */
 import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import UserMultipleIcon from '@hugeicons/core-free-icons/UserMultipleIcon';
 
-import { AddAccountScreen } from '../features/accounts/AddAccountScreen';
-import { GatewayScreen } from '../features/accounts/GatewayScreen';
-import { SignInScreen } from '../features/accounts/SignInScreen';
-import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
-import { CalendarScreen } from '../features/calendar/CalendarScreen';
-import { DayScreen } from '../features/calendar/DayScreen';
-import { EventEditorScreen } from '../features/calendar/editor/EventEditorScreen';
-import { EventScreen } from '../features/calendar/EventScreen';
-import { ComposerScreen } from '../features/composer/ComposerScreen';
-import { DraftsScreen } from '../features/composer/DraftsScreen';
-import { AttachmentPreviewScreen } from '../features/attachments/AttachmentPreviewScreen';
-import { ContactEditorScreen } from '../features/contacts/ContactEditorScreen';
-import { ContactScreen } from '../features/contacts/ContactScreen';
-import { ContactsScreen } from '../features/contacts/ContactsScreen';
-import { ConversationScreen } from '../features/conversation/ConversationScreen';
-import { ConversationDetailsScreen } from '../features/conversation-details/ConversationDetailsScreen';
-import { MailboxesScreen } from '../features/conversation-list/MailboxesScreen';
-import { MailScreen } from '../features/conversation-list/MailScreen';
-import { MailViewScreen } from '../features/conversation-list/MailViewScreen';
-import { ConversationFolderScreen } from '../features/dialogue-folders/ConversationFolderScreen';
-import { DialogueFoldersScreen } from '../features/dialogue-folders/DialogueFoldersScreen';
-import { FolderEditorScreen } from '../features/dialogue-folders/FolderEditorScreen';
-import { OutboxScreen } from '../features/outbox/OutboxScreen';
-import { FullMessageScreen } from '../features/message-content/FullMessageScreen';
-import { MessageSourceScreen } from '../features/message-content/MessageSourceScreen';
-import { SettingsPageScreen, SettingsScreen } from '../features/settings/SettingsScreen';
-import { CollectionEditorScreen } from '../features/sources/CollectionEditorScreen';
-import { SourceEditorScreen } from '../features/sources/SourceEditorScreen';
-import { TaskEditorScreen } from '../features/tasks/TaskEditorScreen';
-import { TasksScreen } from '../features/tasks/TasksScreen';
-
 /** The sections of the tab bar, in display order. */
 export const SECTIONS = {
-  Mail: { component: MailScreen, icon: BubbleChatIcon },
-  Calendar: { component: CalendarScreen, icon: Calendar03Icon },
-  Tasks: { component: TasksScreen, icon: CheckmarkCircle02Icon },
-  Contacts: { component: ContactsScreen, icon: UserMultipleIcon },
-  Settings: { component: SettingsScreen, icon: Settings01Icon },
+  Mail: {
+    getComponent: () => require('../features/conversation-list/MailScreen').MailScreen,
+    icon: BubbleChatIcon,
+  },
+  Calendar: {
+    getComponent: () => require('../features/calendar/CalendarScreen').CalendarScreen,
+    icon: Calendar03Icon,
+  },
+  Tasks: {
+    getComponent: () => require('../features/tasks/TasksScreen').TasksScreen,
+    icon: CheckmarkCircle02Icon,
+  },
+  Contacts: {
+    getComponent: () => require('../features/contacts/ContactsScreen').ContactsScreen,
+    icon: UserMultipleIcon,
+  },
+  Settings: {
+    getComponent: () => require('../features/settings/SettingsScreen').SettingsScreen,
+    icon: Settings01Icon,
+  },
 };
 
 /** The screens that exist while there is no account. */
 export const ONBOARDING_SCREENS = {
-  Welcome: WelcomeScreen,
-  AddFirstAccount: AddAccountScreen,
-  Gateway: GatewayScreen,
+  Welcome: () => require('../features/accounts/WelcomeScreen').WelcomeScreen,
+  AddFirstAccount: () => require('../features/accounts/AddAccountScreen').AddAccountScreen,
+  Gateway: () => require('../features/accounts/GatewayScreen').GatewayScreen,
 };
 
 /** The screens that cover the tab bar. */
 export const STACK_SCREENS = {
-  Conversation: ConversationScreen,
-  FullMessage: FullMessageScreen,
-  MessageSource: MessageSourceScreen,
-  AttachmentPreview: AttachmentPreviewScreen,
-  MailView: MailViewScreen,
-  Mailboxes: MailboxesScreen,
-  DialogueFolders: DialogueFoldersScreen,
-  FolderEditor: FolderEditorScreen,
-  ConversationFolder: ConversationFolderScreen,
-  Composer: ComposerScreen,
-  Drafts: DraftsScreen,
-  Outbox: OutboxScreen,
-  CalendarDay: DayScreen,
-  Event: EventScreen,
-  EventEditor: EventEditorScreen,
-  AddAccount: AddAccountScreen,
-  SignIn: SignInScreen,
-  Gateway: GatewayScreen,
-  ConversationDetails: ConversationDetailsScreen,
-  TaskEditor: TaskEditorScreen,
-  Contact: ContactScreen,
-  ContactEditor: ContactEditorScreen,
-  CollectionEditor: CollectionEditorScreen,
-  SourceEditor: SourceEditorScreen,
-  SettingsPage: SettingsPageScreen,
+  Conversation: () => require('../features/conversation/ConversationScreen').ConversationScreen,
+  FullMessage: () => require('../features/message-content/FullMessageScreen').FullMessageScreen,
+  MessageSource: () => require('../features/message-content/MessageSourceScreen').MessageSourceScreen,
+  AttachmentPreview: () => require('../features/attachments/AttachmentPreviewScreen').AttachmentPreviewScreen,
+  MailView: () => require('../features/conversation-list/MailViewScreen').MailViewScreen,
+  Mailboxes: () => require('../features/conversation-list/MailboxesScreen').MailboxesScreen,
+  DialogueFolders: () => require('../features/dialogue-folders/DialogueFoldersScreen').DialogueFoldersScreen,
+  FolderEditor: () => require('../features/dialogue-folders/FolderEditorScreen').FolderEditorScreen,
+  ConversationFolder: () =>
+    require('../features/dialogue-folders/ConversationFolderScreen').ConversationFolderScreen,
+  Composer: () => require('../features/composer/ComposerScreen').ComposerScreen,
+  Drafts: () => require('../features/composer/DraftsScreen').DraftsScreen,
+  Outbox: () => require('../features/outbox/OutboxScreen').OutboxScreen,
+  CalendarDay: () => require('../features/calendar/DayScreen').DayScreen,
+  Event: () => require('../features/calendar/EventScreen').EventScreen,
+  EventEditor: () => require('../features/calendar/editor/EventEditorScreen').EventEditorScreen,
+  AddAccount: () => require('../features/accounts/AddAccountScreen').AddAccountScreen,
+  SignIn: () => require('../features/accounts/SignInScreen').SignInScreen,
+  Gateway: () => require('../features/accounts/GatewayScreen').GatewayScreen,
+  ConversationDetails: () =>
+    require('../features/conversation-details/ConversationDetailsScreen').ConversationDetailsScreen,
+  TaskEditor: () => require('../features/tasks/TaskEditorScreen').TaskEditorScreen,
+  Contact: () => require('../features/contacts/ContactScreen').ContactScreen,
+  ContactEditor: () => require('../features/contacts/ContactEditorScreen').ContactEditorScreen,
+  SourceEditor: () => require('../features/sources/SourceEditorScreen').SourceEditorScreen,
+  CollectionEditor: () => require('../features/sources/CollectionEditorScreen').CollectionEditorScreen,
+  SettingsPage: () => require('../features/settings/SettingsScreen').SettingsPageScreen,
 };
