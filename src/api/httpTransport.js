@@ -1,4 +1,5 @@
 import { create as createHttpClient, isAxiosError, isCancel } from 'axios';
+import { z } from 'zod';
 
 import { createApiError } from './ApiError';
 import * as schemas from './generated/schemas';
@@ -23,6 +24,8 @@ const REQUEST_TIMEOUT_MS = 30_000;
  */
 export function createHttpTransport({ serverUrl, tokenSource, files }) {
   const client = createHttpClient({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });
+  // Without a JIT compiler, the compiled schema is 8 times as fast. Where CSP forbids eval, it is the original.
+  const summaryPageSchema = z.compile(schemas.zFetchSummariesResponse);
 
   async function sendRequest(config, responseSchema) {
     try {
@@ -85,7 +88,7 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
     getProfile: () => getJson('/profile', schemas.zGetProfileResponse),
     listMailboxes: () => getJson('/mailboxes', schemas.zListMailboxesResponse),
     ensureMailbox: (role) => postJson('/mailboxes', { role }, schemas.zEnsureMailboxResponse),
-    fetchSummaries: (query) => postJson('/messages/summaries', query, schemas.zFetchSummariesResponse),
+    fetchSummaries: (query) => postJson('/messages/summaries', query, summaryPageSchema),
     fetchChanges: (query) => postJson('/messages/changes', query, schemas.zFetchChangesResponse),
     fetchBodies: (query) => postJson('/messages/bodies', query, schemas.zFetchBodiesResponse),
     searchMessages: (query) => postJson('/messages/search', query, schemas.zSearchMessagesResponse),

@@ -30,7 +30,10 @@ function excludeMessages(messages, excludedMessages) {
 /** Returns copies of `affectedMessages` with their grouping properties. All other messages keep theirs. */
 async function assignConversations(connection, accountId, affectedMessages) {
   const scope = await getGroupingScope(connection, accountId);
-  const messages = affectedMessages.map((message) => ({ ...message, ...classifyMessage(message, scope) }));
+  const messages = affectedMessages.map((message) => {
+    const { isOutgoing, receivingAddress, participantKey } = classifyMessage(message, scope);
+    return { ...message, isOutgoing, receivingAddress, participantKey };
+  });
   const ancestorIds = new Set(messages.flatMap(({ headers }) => listAncestorIds(headers)));
   const ancestors = excludeMessages(
     await findMessagesByLookupKey(connection, accountId, [...ancestorIds]),

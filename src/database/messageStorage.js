@@ -84,7 +84,13 @@ export async function storeSummaries(connection, mailbox, summaries) {
     );
   }
 
-  const locations = sortedSummaries.map((summary, index) => ({ ...summary, messageId: messageIds[index] }));
+  const locations = sortedSummaries.map(({ uid, isSeen, isFlagged, isDraft }, index) => ({
+    uid,
+    messageId: messageIds[index],
+    isSeen,
+    isFlagged,
+    isDraft,
+  }));
   await upsertLocations(connection, mailbox.id, locations);
   await refreshMessageStates(connection, mergedIds);
   await recordCorrespondents(connection, accountId, newMessages);

@@ -1,6 +1,10 @@
 import { createDatabase } from './createDatabase';
 import { MIGRATIONS } from './migrations';
 
+// A batch of summaries changes up to 700 pages, so the default of 1,000 would checkpoint after every second one.
+const CONNECTION_SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;
+  PRAGMA wal_autocheckpoint = 4000`;
+
 export class NewerDatabaseError extends Error {
   code = 'newer_database';
 }
@@ -23,7 +27,7 @@ async function getDependentTables(connection) {
  * @param {import('./createDatabase').DatabaseDriver} driver
  */
 export async function openDatabase(driver, migrations = MIGRATIONS) {
-  await driver.execute('PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
+  await driver.execute(CONNECTION_SETTINGS);
   const database = createDatabase(driver);
   const [version] = await database.read((connection) => connection.getColumn('PRAGMA user_version'));
   if (version > migrations.length) {

@@ -11,6 +11,7 @@ const MAX_ANCESTOR_COUNT = 20;
 
 /** Returns the Message-IDs of the ancestors, nearest first. A long list keeps the thread's first message. */
 export function listAncestorIds({ messageId, inReplyTo, references }) {
+  if (inReplyTo === null && references.length === 0) return [];
   const ancestorIds = [...new Set([inReplyTo, ...[...references].reverse()])].filter(
     (ancestorId) => ancestorId !== null && ancestorId !== messageId,
   );
@@ -82,11 +83,10 @@ export function findRoots(messages) {
       path.add(current);
       current = messagesById.get(current.parentId);
     }
-    const visited = [...path];
     const root = path.has(current)
-      ? findEarliestMessage(visited.slice(visited.indexOf(current)))
+      ? findEarliestMessage([...path].slice([...path].indexOf(current)))
       : (rootsById.get(current.id) ?? current);
-    for (const { id } of [...visited, current]) rootsById.set(id, root);
+    for (const { id } of path.add(current)) rootsById.set(id, root);
   }
   return rootsById;
 }

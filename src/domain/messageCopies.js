@@ -1,7 +1,30 @@
 /** One message can have copies in several mailboxes. These functions recognize and merge them. */
 import { deriveMessageState } from './messageState';
 
-const MESSAGE_DEFAULTS = { id: null, conversationId: null, parentId: null, isLocal: false };
+/** One literal has every property, because adding one to a spread copy is many times slower than replacing it. */
+function createMessage({ headers, lookupKey, date, size, isLocal }, location) {
+  const { visibility, isInInbox, isSeen, isFlagged } = deriveMessageState([location]);
+  return {
+    id: null,
+    headers,
+    lookupKey,
+    date,
+    size,
+    isLocal,
+    hasSentCopy: location.role === 'sent',
+    hasReceivedCopy: location.role === 'inbox' || location.role === 'spam',
+    visibility,
+    isInInbox,
+    isSeen,
+    isFlagged,
+    // Grouping sets the remaining properties.
+    conversationId: null,
+    parentId: null,
+    isOutgoing: null,
+    receivingAddress: null,
+    participantKey: null,
+  };
+}
 
 /**
  * Converts the summary of a server copy to a message that is not stored yet.
@@ -11,32 +34,21 @@ export function createMessageFromSummary(summary, mailboxRole) {
   const { headers, receivedAt, size, isSeen, isFlagged, isDraft } = summary;
   const arrivalTime = Date.parse(receivedAt);
   const headerTime = headers.date === null ? 0 : Date.parse(headers.date);
-  return {
-    ...MESSAGE_DEFAULTS,
-    ...deriveMessageState([{ role: mailboxRole, isSeen, isFlagged, isDraft }]),
-    headers,
-    // A Message-ID has no spaces, so no reference matches the substitute.
-    lookupKey: headers.messageId ?? `${size} ${headerTime || arrivalTime}`,
-    date: headerTime > 0 && headerTime <= arrivalTime ? headerTime : arrivalTime,
-    size,
-    hasSentCopy: mailboxRole === 'sent',
-    hasReceivedCopy: mailboxRole === 'inbox' || mailboxRole === 'spam',
-  };
+  // A Message-ID has no spaces, so no reference matches the substitute.
+  const lookupKey = headers.messageId ?? `${size} ${headerTime || arrivalTime}`;
+  const date = headerTime > 0 && headerTime <= arrivalTime ? headerTime : arrivalTime;
+  return createMessage(
+    { headers, lookupKey, date, size, isLocal: false },
+    { role: mailboxRole, isSeen, isFlagged, isDraft },
+  );
 }
 
 /** Returns the message that stands for an Outbox item until the server has a copy. */
 export function createLocalMessage(headers, date) {
-  return {
-    ...MESSAGE_DEFAULTS,
-    ...deriveMessageState([{ role: 'sent', isSeen: true, isFlagged: false, isDraft: false }]),
-    headers,
-    lookupKey: headers.messageId,
-    date,
-    size: 0,
-    hasSentCopy: true,
-    hasReceivedCopy: false,
-    isLocal: true,
-  };
+  return createMessage(
+    { headers, lookupKey: headers.messageId, date, size: 0, isLocal: true },
+    { role: 'sent', isSeen: true, isFlagged: false, isDraft: false },
+  );
 }
 
 export function computeFingerprint({ lookupKey, headers }) {

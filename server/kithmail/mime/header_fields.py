@@ -20,6 +20,8 @@ CHARSET_PARAMETER = re.compile(
     rb"^content-type:(?:.|\n[ \t]){0,300}?charset ?= ?\"?([\w.:-]{1,40})", re.IGNORECASE | re.MULTILINE
 )
 CHARSET_SEARCH_BYTES = 32 * 1024
+# One header can have fields in UTF-8 and fields in another charset.
+MAX_SEPARATELY_DECODED_LINE_COUNT = 1000
 # The parser decodes encoded words. RFC 2047 section 6.2 allows that only after a field is split into
 # addresses, because a decoded name can look like an address. This start of an encoded word hides it.
 MASKED_WORD_START = "=\0?"
@@ -89,7 +91,8 @@ def _prepare_header_block(raw: bytes) -> str:
         text = header_block.decode()
     else:
         charset = find_charset(raw)
-        text = "\n".join(decode_field_bytes(line, charset) for line in header_block.splitlines())
+        lines = header_block.split(b"\n", MAX_SEPARATELY_DECODED_LINE_COUNT)
+        text = "\n".join(decode_field_bytes(line, charset) for line in lines)
     return text.replace("\r\n", "\n").replace("\r", "\n").replace("=?", MASKED_WORD_START)
 
 

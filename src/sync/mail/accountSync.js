@@ -2,6 +2,7 @@ import { backfillAccount } from './backfill';
 import { deleteOrphanedMessages, regroupForIdentities } from './maintenance';
 import { refreshMailboxes } from './refreshMailboxes';
 import { replayOperations } from './replayOperations';
+import { waitForAll } from './waitForAll';
 import { ApiError, isLoginError } from '../../api/ApiError';
 import { markAccountSynced, setAccountState } from '../../database/accounts';
 import { listQueuedOperations } from '../../database/operations';
@@ -95,11 +96,13 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
   }
 
   async function fetchOlderMail(session) {
-    await bodyLoader.prefetchNextBodies(accountId, NEWEST_BODY_COUNT);
-    const hasBackfilled = await backfillAccount(session, {
-      onProgress: (progress) => updateStatus({ progress }),
-      onSentMailStored: regroupMessages,
-    }).finally(() => updateStatus({ progress: null }));
+    const [, hasBackfilled] = await waitForAll([
+      bodyLoader.prefetchNextBodies(accountId, NEWEST_BODY_COUNT),
+      backfillAccount(session, {
+        onProgress: (progress) => updateStatus({ progress }),
+        onSentMailStored: regroupMessages,
+      }).finally(() => updateStatus({ progress: null })),
+    ]);
     if (hasBackfilled) await requestRefresh();
     let hasMoreBodies = true;
     while (hasMoreBodies && !signal.aborted) {

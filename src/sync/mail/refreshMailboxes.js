@@ -1,6 +1,7 @@
 import { syncMailboxChanges } from './mailboxChanges';
 import { hasSameReference } from './mailboxReference';
 import { fetchFirstPage, fetchNewMessages } from './newMessages';
+import { waitForAll } from './waitForAll';
 import { ApiError, isRefusal } from '../../api/ApiError';
 import { listMailboxes, updateSyncCursors } from '../../database/mailboxes';
 import { storeMailboxList } from '../../database/mailboxList';
@@ -45,11 +46,6 @@ export async function syncMailboxList({ database, events, transport, accountId }
     .map((mailbox) => ({ mailbox, status: statuses.find(({ name }) => name === mailbox.remoteName) }));
 }
 
-/** No step may still be writing when a failure ends the refresh. */
-function waitForSteps(steps) {
-  return Promise.all(steps).finally(() => Promise.allSettled(steps));
-}
-
 /** Returns the mailboxes that were unavailable. */
 async function syncEntries(session, entries, onNewInboxMessages) {
   const unavailableMailboxes = [];
@@ -73,9 +69,9 @@ async function syncEntries(session, entries, onNewInboxMessages) {
   const startSteps = (batch, precedingSteps) =>
     batch.map((entry) => runStep({ ...entry, precedingSteps }, fetchAdditions));
   const sentSteps = startSteps(sentEntries);
-  await waitForSteps([...sentSteps, ...startSteps(otherEntries.slice(0, 1), sentSteps)]);
+  await waitForAll([...sentSteps, ...startSteps(otherEntries.slice(0, 1), sentSteps)]);
   for (const batch of splitIntoBatches(otherEntries.slice(1), CONCURRENT_MAILBOX_COUNT)) {
-    await waitForSteps(startSteps(batch));
+    await waitForAll(startSteps(batch));
   }
   for (const entry of entries.filter(({ mailbox }) => mailbox.highestUid !== null)) {
     await runStep(entry, ({ mailbox, status }) => syncMailboxChanges(session, mailbox, status));
