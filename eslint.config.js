@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
   api: ['domain'],
   database: ['domain'],
   sync: ['domain', 'api', 'database', 'i18n'],
-  ui: ['i18n'],
+  ui: ['domain', 'i18n'],
   platform: ['domain', 'api'],
   features: ['domain', 'api', 'database', 'sync', 'i18n', 'ui'],
 };

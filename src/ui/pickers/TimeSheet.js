@@ -47,8 +47,8 @@ function ValueGrid({ title, values, selectedValue, formatValue, onSelect }) {
 }
 
 /**
- * Picks the time of day of the instant `value`. Unlike the wheels of the date picker library, its buttons
- * work with a mouse, a keyboard and a screen reader, and do not compete with the sheet's drag gesture.
+ * Picks the time of day of the instant `value`. Unlike wheels, its buttons work with a mouse, a keyboard
+ * and a screen reader, and do not compete with the sheet's drag gesture.
  */
 export function TimeSheet({ value, onChange, ...sheetProps }) {
   const { t } = useTranslation('calendar');

@@ -2,14 +2,15 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DayNumber, getDayLabel } from './DayNumber';
 import { getEventFill } from './eventColors';
 import { splitIntoBatches } from '../../../domain/arrays';
-import { formatWeekday, getEventTitle, listWeekdays } from '../../../i18n/eventTexts';
+import { getEventTitle } from '../../../i18n/eventTexts';
+import { DayNumber, getDayLabel } from '../../../ui/DayNumber';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
-import { MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '../../../ui/tokens';
+import { RADII, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { WeekdayRow } from '../../../ui/WeekdayRow';
 import { CANCELLED_STYLE } from '../EventRow';
 
 const MAX_DOT_COUNT = 3;
@@ -62,19 +63,7 @@ export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onS
   const EventMarks = hasTitles ? EventTitles : EventDots;
   return (
     <View style={hasTitles && styles.largeGrid}>
-      <View aria-hidden style={styles.week}>
-        {listWeekdays().map((weekday) => (
-          <Text
-            key={weekday}
-            variant="caption"
-            color="secondaryText"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={styles.weekday}
-          >
-            {formatWeekday(weekday, hasTitles ? 'short' : 'narrow')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayRow nameWidth={hasTitles ? 'short' : 'narrow'} />
       {splitIntoBatches([...occurrencesByDay], 7).map((week, weekIndex) => (
         <View key={weekIndex} style={[styles.week, hasTitles && styles.largeGrid]}>
           {week.map(([day, occurrences], dayIndex) => (
@@ -109,7 +98,6 @@ export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onS
 const useStyles = createThemedStyles((colors) => ({
   largeGrid: { flexGrow: 1, gap: SPACING.xs },
   week: { flexDirection: 'row' },
-  weekday: { flex: 1, paddingVertical: SPACING.sm, textAlign: 'center' },
   cell: { flex: 1, gap: 2, minHeight: 52, paddingTop: 2, borderRadius: RADII.lg },
   largeCell: { minHeight: 114, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   filledCell: { backgroundColor: colors.capsule },

@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DayNumber, getDayLabel } from './DayNumber';
 import { EventBlock, OverflowBlock } from './EventBlock';
 import { HOUR_LABEL_WIDTH, TimeGrid } from './TimeGrid';
 import { listGridDays } from '../../../domain/calendar/periods';
 import { countLanes, layOutAllDayRow } from '../../../domain/calendar/weekLayout';
 import { formatDate, getFirstWeekday } from '../../../i18n/formats';
+import { DayNumber, getDayLabel } from '../../../ui/DayNumber';
 import { ErrorState } from '../../../ui/EmptyState';
 import { useIsWideLayout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

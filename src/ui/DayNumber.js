@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { i18n } from '../../../i18n';
-import { formatWeekdayDate } from '../../../i18n/formats';
-import { Text } from '../../../ui/Text';
-import { createThemedStyles } from '../../../ui/theme';
-import { MAX_CONTROL_FONT_SCALE, RADII } from '../../../ui/tokens';
+import { i18n } from '../i18n';
+import { formatWeekdayDate } from '../i18n/formats';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { MAX_CONTROL_FONT_SCALE, RADII } from './tokens';
 
 /** Returns the screen reader's label for the button of a day. `eventCount` is undefined while it loads. */
 export function getDayLabel(day, isToday, eventCount) {
