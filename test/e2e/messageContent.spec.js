@@ -23,6 +23,18 @@ test('reflows a fixed-width layout to the width of a phone', async ({ page, open
   expect((await frame.locator('table').first().boundingBox()).width).toBeLessThan(page.viewportSize().width);
 });
 
+test('scrolls wide preformatted text instead of wrapping it', async ({ page, openMessage }) => {
+  await openMessage({ html: `<pre>${'column    '.repeat(9)}<b>total</b></pre>` });
+  const lastColumn = page.getByRole('article').getByText('total', { exact: true });
+  await lastColumn.waitFor();
+  await expect(lastColumn).not.toBeInViewport();
+
+  await page.getByRole('article').hover();
+  await page.mouse.wheel(1000, 0);
+
+  await expect(lastColumn).toBeInViewport();
+});
+
 test('asks before it opens a misleading link of designed mail in a new tab', async ({
   page,
   context,

@@ -1,4 +1,5 @@
 import { addImapAccount, openSettingsPage } from '../e2e/pages/accounts';
+import { closeScreen, openSection } from '../e2e/pages/collections';
 import { getBubbles, leaveConversation } from '../e2e/pages/conversation';
 import { openConversation } from '../e2e/pages/conversationList';
 import { openOnlyConversation } from '../e2e/pages/messageContent';
@@ -17,6 +18,14 @@ Content-Type: application/pkcs7-mime; smime-type=enveloped-data\r
 \r
 AAAA\r
 `;
+
+const TEXT_TABLE = `The quote, in euros:
+
+Item               Supplier           Count   Unit price      Total   Delivery
+Oak worktop        Lindqvist & Sons       2       640.00   1,280.00   14 March
+Drawer runners     Beslag AB             12        18.50     222.00    2 March
+
+Prices hold until Friday.`;
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const goBack = (page) => pressButton(page, /^(Back|Zurück)$/);
@@ -51,8 +60,20 @@ test('personal mail', async ({ page, stack, imapAccount, capture }) => {
   await capture('content-source');
 });
 
+test('preformatted text', async ({ page, stack, imapAccount, capture }) => {
+  await stack.deliver(imapAccount, { subject: 'Kitchen quote', text: TEXT_TABLE });
+  await openOnlyConversation(page, imapAccount);
+  await getBubbles(page).getByText('Prices hold').waitFor();
+  await capture('content-preformatted');
+});
+
 test('designed mail and attachments', async ({ page, demoAccount, capture }) => {
   await addImapAccount(page, demoAccount);
+  await openSettingsPage(page, 'images');
+  await capture('content-image-settings-empty');
+  await closeScreen(page);
+  await openSection(page, 'Mail');
+
   await openConversation(page, 'Tidelines');
   await getBubbles(page).locator('iframe').first().waitFor();
   await getBubbles(page).getByRole('progressbar').waitFor({ state: 'hidden' });

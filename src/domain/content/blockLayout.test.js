@@ -18,6 +18,11 @@ test('folds a long paragraph after a whole word', () => {
   expect(foldText('lighthouse '.repeat(100), 1)).toBe('lighthouse lighthouse lighthouse…');
 });
 
+test('counts a wide preformatted line as one line', () => {
+  const [block] = buildBody(`${'x'.repeat(120)}\n`.repeat(15)).blocks;
+  expect(foldBlocks([{ ...block, kind: 'preformatted' }], 20).isFolded).toBe(false);
+});
+
 test('does not split a surrogate pair', () => {
   expect(foldText(`a${'😀'.repeat(500)}`, 1)).toBe(`a${'😀'.repeat(19)}…`);
 });

@@ -1,18 +1,37 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BlockImage } from './BlockImage';
 import { useBubbleColors } from './bubbleColors';
 import { TextSpans } from './TextSpans';
+import { PREFORMATTED_LINE_LENGTH } from '../../domain/content/blockLayout';
 import { MONOSPACE_STYLE } from '../../ui/monospace';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
+import { RADII, SPACING } from '../../ui/tokens';
 
 // Deeper indentation would leave no room for the text.
 const MAX_INDENT_DEPTH = 4;
 const LIST_INDENT = 18;
 const LIST_ITEM_GAP = 2;
-const TEXT_VARIANTS = { heading: 'header', preformatted: 'caption' };
+const MONOSPACE_CHARACTER_WIDTH = 7.3;
+
+/** Scrolls horizontally, so that code and text tables keep their columns. */
+function PreformattedText({ color, children }) {
+  const backgroundColor = `${useColors()[color]}12`;
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      persistentScrollbar
+      tabIndex={0}
+      style={[styles.scroller, { backgroundColor }]}
+    >
+      <Text variant="caption" color={color} style={styles.preformatted}>
+        {children}
+      </Text>
+    </ScrollView>
+  );
+}
 
 function BlockBody({ block, imageProps }) {
   const { kind, spans, quoteDepth, listDepth, listMarker } = block;
@@ -22,15 +41,16 @@ function BlockBody({ block, imageProps }) {
   if (kind === 'image') return <BlockImage image={block.image} {...imageProps} />;
   if (kind === 'rule') return <View style={[styles.rule, { backgroundColor: colors[color] }]} />;
 
-  const text = (
-    <Text
-      variant={TEXT_VARIANTS[kind]}
-      color={color}
-      style={[styles.text, kind === 'preformatted' && MONOSPACE_STYLE]}
-    >
-      <TextSpans spans={spans} />
-    </Text>
-  );
+  const text =
+    kind === 'preformatted' ? (
+      <PreformattedText color={color}>
+        <TextSpans spans={spans} />
+      </PreformattedText>
+    ) : (
+      <Text variant={kind === 'heading' ? 'header' : 'body'} color={color} style={styles.text}>
+        <TextSpans spans={spans} />
+      </Text>
+    );
   if (listDepth === 0 && listMarker === null) return text;
   const paddingLeft = Math.min(Math.max(listDepth - 1, 0), MAX_INDENT_DEPTH) * LIST_INDENT;
   return (
@@ -74,6 +94,12 @@ export function ContentBlock({ block, previousBlock, imageProps }) {
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0 },
+  scroller: { flexGrow: 0, borderRadius: RADII.sm },
+  preformatted: {
+    ...MONOSPACE_STYLE,
+    maxWidth: PREFORMATTED_LINE_LENGTH * MONOSPACE_CHARACTER_WIDTH,
+    padding: SPACING.sm,
+  },
   listItem: { flexDirection: 'row' },
   marker: { flexShrink: 0, minWidth: LIST_INDENT, paddingRight: SPACING.xs },
   quote: { borderLeftWidth: 2, paddingLeft: SPACING.sm },
