@@ -1,6 +1,6 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { IconTile } from './IconTile';
@@ -8,11 +8,18 @@ import { Text } from './Text';
 import { SPACING } from './tokens';
 import { describeError } from '../i18n/describeError';
 
-/** `action` is `{label, onPress}`. */
-export function EmptyState({ icon, title, message, action }) {
+/**
+ * Starts with `icon` or the `illustration` element. `action` is `{label, onPress}`. It scrolls when it exceeds
+ * the height of its parent, as in landscape or with large text.
+ */
+export function EmptyState({ icon, illustration, title, message, action }) {
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} size={72} />
+    <ScrollView
+      contentContainerStyle={styles.container}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {illustration ?? <IconTile icon={icon} size={72} />}
       <View style={styles.texts}>
         <Text variant="dialogTitle" role="heading" aria-level={2} style={styles.centered}>
           {title}
@@ -22,7 +29,7 @@ export function EmptyState({ icon, title, message, action }) {
         </Text>
       </View>
       {action && <Button variant="secondary" {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { BackButton, Header, HeaderTitle, useHeaderHeight } from './Header';
@@ -7,11 +7,17 @@ import { SIZES, SPACING } from './tokens';
 
 // Leaves room above the keyboard for the focused field's error and the button below it.
 const KEYBOARD_CLEARANCE = 112;
+// In a lower window, such as a phone in landscape, KEYBOARD_CLEARANCE would push the field under the header.
+const MIN_WINDOW_HEIGHT_FOR_CLEARANCE = 480;
 
-/** A scrolling screen with a header. `actions` are the header's trailing controls. */
-export function Page({ title, onBack, actions, belowHeader, scrollViewRef, children }) {
+/**
+ * A scrolling screen with a header. `actions` are the header's trailing controls. `toolbarHeight` reserves
+ * space for a toolbar that floats above the bottom edge and the keyboard.
+ */
+export function Page({ title, onBack, actions, belowHeader, toolbarHeight = 0, scrollViewRef, children }) {
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
-  const paddingBottom = useBottomInset() + SPACING.xl;
+  const paddingBottom = useBottomInset() + SPACING.xl + toolbarHeight;
+  const isLowWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_CLEARANCE;
   return (
     <View style={styles.page}>
       <Header below={belowHeader} maxWidth={SIZES.pageWidth} onHeightChange={setHeaderHeight}>
@@ -21,7 +27,7 @@ export function Page({ title, onBack, actions, belowHeader, scrollViewRef, child
       </Header>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={isLowWindow ? SPACING.md + toolbarHeight : KEYBOARD_CLEARANCE}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >

@@ -3,7 +3,7 @@ import FloppyDiskIcon from '@hugeicons/core-free-icons/FloppyDiskIcon';
 import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BodyEditor } from './BodyEditor';
 import { ComposerToolbar } from './ComposerToolbar';
@@ -78,7 +78,12 @@ export function ComposerForm({ initialDraft, onBack }) {
 
   return (
     <>
-      <Page title={t(getTitleKey(initialDraft))} onBack={onBack} actions={actions}>
+      <Page
+        title={t(getTitleKey(initialDraft))}
+        onBack={onBack}
+        actions={actions}
+        toolbarHeight={SIZES.control + SPACING.md}
+      >
         <HeaderFields
           form={form}
           initialDraft={initialDraft}
@@ -100,7 +105,6 @@ export function ComposerForm({ initialDraft, onBack }) {
           </Text>
         )}
         {history && <HistoryPreview history={history} onRemove={removeQuote} />}
-        <View style={styles.toolbarSpace} />
       </Page>
       <ComposerToolbar formatting={formatting} onAttach={addAttachments} />
     </>
@@ -109,5 +113,4 @@ export function ComposerForm({ initialDraft, onBack }) {
 
 const styles = StyleSheet.create({
   signature: { paddingHorizontal: SPACING.lg },
-  toolbarSpace: { height: SIZES.control },
 });
