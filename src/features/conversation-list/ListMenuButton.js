@@ -20,10 +20,11 @@ export function ListMenuButton({ view, items = [] }) {
   const commandItems = [
     view.kind !== 'archive' && {
       label: t('markAllRead'),
+      group: 'commands',
       icon: TickDouble02Icon,
       onPress: () => markAllRead(view),
     },
-    { label: t('refresh'), icon: RefreshIcon, onPress: refreshMail },
+    { label: t('refresh'), group: 'commands', icon: RefreshIcon, onPress: refreshMail },
   ];
   return (
     <HeaderButton

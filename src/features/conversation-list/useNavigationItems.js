@@ -31,8 +31,8 @@ export function useNavigationItems(accountId) {
   }
 
   return [
-    createViewItem('unread', countUnread({ accountId })),
-    createViewItem('starred'),
+    { ...createViewItem('unread', countUnread({ accountId })), group: 'filters' },
+    { ...createViewItem('starred'), group: 'filters' },
     createScreenItem('Drafts', t('composer:drafts.title'), LicenseDraftIcon, drafts?.length),
     createScreenItem('Outbox', t('composer:outbox.title'), MailSend01Icon, outboxItems?.length),
     createViewItem('archive'),

@@ -11,6 +11,7 @@ import StarOffIcon from '@hugeicons/core-free-icons/StarOffIcon';
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSenderName } from './messageLabels';
 import { hasReplyAllRecipients } from '../../domain/replies';
 import { showMenu } from '../../ui/overlays/overlayStore';
 import { useCreateEventMenuItem } from '../calendar/useCreateEventMenuItem';
@@ -31,17 +32,20 @@ export function useMessageMenu(message, body, identityAddresses, outboxItem) {
   const items = [
     canReply && {
       label: t('menu.reply'),
+      group: 'respond',
       icon: ReplyIcon,
       onPress: () => actions.selectReply({ message, mode: 'sender' }),
     },
     canReply &&
       hasReplyAllRecipients(message, identityAddresses) && {
         label: t('menu.replyAll'),
+        group: 'respond',
         icon: ReplyAllIcon,
         onPress: () => actions.selectReply({ message, mode: 'all' }),
       },
     !isLocal && {
       label: t('menu.forward'),
+      group: 'respond',
       icon: CornerUpRightIcon,
       onPress: () => actions.openComposer({ forwardedMessageId: message.id }),
     },
@@ -61,8 +65,13 @@ export function useMessageMenu(message, body, identityAddresses, outboxItem) {
       onPress: () => actions.createTask(message),
     },
     canReply && createEventItem,
-    { label: t('menu.details'), icon: InformationCircleIcon, onPress: () => actions.showDetails(message) },
-    ...contentItems,
+    {
+      label: t('menu.details'),
+      group: 'content',
+      icon: InformationCircleIcon,
+      onPress: () => actions.showDetails(message),
+    },
+    ...contentItems.map((item) => ({ ...item, group: 'content' })),
     (!outboxItem || outboxItem.state === 'sent') && {
       label: t('general:delete'),
       icon: Delete02Icon,
@@ -73,7 +82,7 @@ export function useMessageMenu(message, body, identityAddresses, outboxItem) {
 
   return {
     items,
-    openMenu: (event) => showMenu({ items, event }),
+    openMenu: (event) => showMenu({ title: getSenderName(message), subtitle: message.snippet, items, event }),
     selectReply: canReply ? () => actions.selectReply({ message, mode: 'default' }) : undefined,
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { CONVERSATION_ACTIONS, listActionNames } from './conversationActions';
+import { CONVERSATION_ACTIONS, listActionNames, listFilingActionNames } from './conversationActions';
 import { getMailboxName, MAILBOX_ICONS } from './mailboxLabels';
 import { runDeleteMessage, runEmptyView, runMarkAllRead, runMove } from './triageCommands';
 import { listMailboxes } from '../../database/mailboxes';
@@ -56,9 +56,11 @@ function createConversationActions(database, navigation) {
 
   /** Returns items for `showMenu`, each with the `name` of its action. */
   function getMenuItems(conversations, view, onClose) {
+    const filingNames = ['move', ...listFilingActionNames(conversations, view)];
     return listActionNames(conversations, view).map((name) => ({
       name,
       label: t(`actions.${name}`),
+      group: filingNames.includes(name) ? 'filing' : undefined,
       icon: CONVERSATION_ACTIONS[name].icon,
       isDestructive: CONVERSATION_ACTIONS[name].isDestructive,
       onPress: () => runAction(name, conversations, view, onClose),

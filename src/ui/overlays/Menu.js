@@ -1,4 +1,5 @@
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
+import { Fragment } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,9 @@ import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '../tokens';
 import { Touchable } from '../Touchable';
 
 const POPOVER_WIDTH = 288;
+const SEPARATOR_HEIGHT = 2 * SPACING.xs + 1;
+
+const startsGroup = (item, index, items) => index > 0 && item.group !== items[index - 1].group;
 
 function MenuItem({ item, onPress }) {
   const styles = useStyles();
@@ -44,17 +48,18 @@ function MenuItem({ item, onPress }) {
 }
 
 /** Opens the popover from `anchor` toward the larger part of the window, shifted so that all items fit. */
-function computePopoverPosition({ x, y }, itemCount, { width, height }, insets) {
+function computePopoverPosition({ x, y }, items, { width, height }, insets) {
   const left = Math.min(x, width - insets.right - POPOVER_WIDTH - SIZES.gutter);
   const [edge, oppositeEdge, anchorOffset] =
     y < height / 2 ? ['top', 'bottom', y] : ['bottom', 'top', height - y];
   const endOffset = height - insets[oppositeEdge] - SIZES.gutter;
-  const menuHeight = itemCount * SIZES.control + SPACING.xl;
+  const menuHeight =
+    items.length * SIZES.control + items.filter(startsGroup).length * SEPARATOR_HEIGHT + SPACING.xl;
   const offset = Math.max(insets[edge] + SIZES.gutter, Math.min(anchorOffset, endOffset - menuHeight));
   return { left, [edge]: offset, maxHeight: endOffset - offset };
 }
 
-export function Menu({ title, items, anchor, onFinish }) {
+export function Menu({ title, subtitle, items, anchor, onFinish }) {
   const styles = useStyles();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -63,14 +68,17 @@ export function Menu({ title, items, anchor, onFinish }) {
   const list = (
     <View role="menu">
       {items.map((item, index) => (
-        <MenuItem key={index} item={item} onPress={() => chooseValue(item)} />
+        <Fragment key={index}>
+          {startsGroup(item, index, items) && <View style={styles.separator} />}
+          <MenuItem item={item} onPress={() => chooseValue(item)} />
+        </Fragment>
       ))}
     </View>
   );
 
   if (!isWideLayout || !anchor) {
     return (
-      <Sheet title={title} {...layerProps}>
+      <Sheet title={title} subtitle={subtitle} {...layerProps}>
         {list}
       </Sheet>
     );
@@ -78,7 +86,7 @@ export function Menu({ title, items, anchor, onFinish }) {
   return (
     <ModalLayer label={title} isDimmed={false} {...layerProps}>
       <ScrollView
-        style={[styles.popover, computePopoverPosition(anchor, items.length, windowSize, insets)]}
+        style={[styles.popover, computePopoverPosition(anchor, items, windowSize, insets)]}
         contentContainerStyle={styles.popoverContent}
       >
         {list}
@@ -106,6 +114,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADII.lg,
+  },
+  separator: {
+    height: 1,
+    marginVertical: SPACING.xs,
+    marginHorizontal: SPACING.md,
+    backgroundColor: colors.border,
   },
   selectedItem: { backgroundColor: colors.selected },
   texts: { flex: 1 },

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from './ModalLayer';
@@ -8,22 +8,35 @@ import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
 import { FLOATING_SHADOW, RADII, SIZES, SPACING } from '../tokens';
 
+// A browser scrolls a container with hidden overflow to a field that is focused while the sheet slides in.
+const CONTAINER_STYLE = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } });
+
 /** A bottom sheet, or a centered dialog in a wide layout. See ModalLayer for the props. */
-export function Sheet({ title, dialogWidth = 420, children, ...layerProps }) {
+export function Sheet({ title, subtitle, dialogWidth = 420, children, ...layerProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   const heading = Boolean(title) && (
-    <Text variant="dialogTitle" role="heading" aria-level={2} style={styles.title}>
-      {title}
-    </Text>
+    <View style={styles.heading}>
+      <Text variant="dialogTitle" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {Boolean(subtitle) && (
+        <Text variant="preview" color="secondaryText" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
   );
 
   return (
     <ModalLayer label={title} {...layerProps}>
       {isWideLayout ? (
         <ScrollView
-          style={[styles.dialog, { width: dialogWidth }]}
+          style={[
+            styles.dialog,
+            { width: dialogWidth, marginVertical: Math.max(insets.top, insets.bottom) + SPACING.lg },
+          ]}
           contentContainerStyle={styles.dialogContent}
           keyboardShouldPersistTaps="handled"
         >
@@ -36,6 +49,7 @@ export function Sheet({ title, dialogWidth = 420, children, ...layerProps }) {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          containerStyle={CONTAINER_STYLE}
           enablePanDownToClose
           topInset={insets.top + SPACING.xl}
           onClose={layerProps.onClose}
@@ -69,12 +83,11 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  title: { paddingHorizontal: SPACING.md },
+  heading: { gap: 2, paddingHorizontal: SPACING.md },
   dialog: {
     flexGrow: 0,
     alignSelf: 'center',
     maxWidth: '94%',
-    marginVertical: SPACING.xl,
     borderRadius: RADII.xl,
     borderWidth: 1,
     borderColor: colors.border,

@@ -8,16 +8,17 @@ export const useOverlayStore = create(() => ({ menu: null, dialog: null, toast: 
 
 /**
  * Opens a menu: at the position of `event` in a wide layout, else in a sheet. Falsy items are skipped.
- * @param {{title?: string, event?: object, items: {label: string, description?: string, icon?: object,
- *   leading?: React.ReactNode, count?: number, isSelected?: boolean, isDestructive?: boolean,
- *   onPress: () => void}[]}} menu
+ * A separator precedes each item whose `group` differs from that of the previous item.
+ * @param {{title?: string, subtitle?: string, event?: object, items: {label: string, description?: string,
+ *   group?: string, icon?: object, leading?: React.ReactNode, count?: number, isSelected?: boolean,
+ *   isDestructive?: boolean, onPress: () => void}[]}} menu
  */
-export function showMenu({ title, items, event }) {
+export function showMenu({ title, subtitle, items, event }) {
   // A menu whose items loaded late must not replace a question.
   if (useOverlayStore.getState().dialog) return;
   const { pageX, pageY } = event?.nativeEvent ?? {};
   const anchor = pageX ? { x: pageX, y: pageY } : null;
-  useOverlayStore.setState({ menu: { title, items: items.filter(Boolean), anchor } });
+  useOverlayStore.setState({ menu: { title, subtitle, items: items.filter(Boolean), anchor } });
 }
 
 /**
