@@ -1,5 +1,3 @@
-import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
-import Key01Icon from '@hugeicons/core-free-icons/Key01Icon';
 import Mail01Icon from '@hugeicons/core-free-icons/Mail01Icon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -10,6 +8,7 @@ import { EmailField } from './fields';
 import { FormIntroduction } from './FormPage';
 import { GatewayNotice } from './GatewayNotice';
 import { LoginError, LoginSubmission } from './LoginSubmission';
+import { ProviderNotice } from './ProviderNotice';
 import { ServerSettings } from './ServerSettings';
 import { useLoginMutation } from './useLoginMutation';
 import { useSettingsDiscovery } from './useSettingsDiscovery';
@@ -22,18 +21,6 @@ import { FormTextField } from '../../ui/TextField';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 const DEFAULT_VALUES = { email: '', displayName: '', password: '', ...buildServerFieldValues('') };
-
-function ProviderNotice({ provider: { name, requirement } }) {
-  const { t } = useTranslation('accounts', { keyPrefix: `providers.${requirement}` });
-  return (
-    <Banner
-      tone="warning"
-      icon={requirement === 'oauth' ? Alert02Icon : Key01Icon}
-      title={t('title', { provider: name })}
-      message={t('message', { provider: name })}
-    />
-  );
-}
 
 function LoginStep({ form, login, settings }) {
   const { t } = useTranslation('accounts');

@@ -104,6 +104,14 @@ describe('automatic setup', () => {
     expect(screen.getByLabelText('App password')).toBeOnTheScreen();
   });
 
+  test('opens the page on which the provider creates app passwords', async () => {
+    const { services } = await startImapSetup({ provider: { name: 'Gmail', requirement: 'app_password' } });
+
+    await pressButton('Create an app password');
+
+    expect(services.openedUrls).toEqual(['https://myaccount.google.com/apppasswords']);
+  });
+
   test('asks for the Kithmail server first when the build has none', async () => {
     await openWelcome({ defaultServerUrl: '' });
     await pressButton('Add IMAP/SMTP account');
