@@ -27,6 +27,10 @@ body,
   scrollbar-width: thin;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 /*
  * The ring is inside the control, because capsules and cards clip their content. Its inner line keeps it visible on
  * an accent fill. :where() has no specificity, so a control's own radius wins. A text field's frame shows its focus.

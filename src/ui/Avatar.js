@@ -24,8 +24,14 @@ function pickGradient(seed) {
   return GRADIENTS[hash % GRADIENTS.length];
 }
 
+/** Skips leading academic titles, which many people share. */
 function getInitial(name) {
-  return name.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase() ?? '@';
+  return (
+    name
+      .replace(/^(?:(?:dr|prof)\.?\s+)+/i, '')
+      .match(/[\p{L}\p{N}]/u)?.[0]
+      .toUpperCase() ?? '@'
+  );
 }
 
 /** Shows `photoUri`, else `icon`, else the initial of `name`. The same `seed` always has the same gradient. */

@@ -33,7 +33,13 @@ export function Banner({ icon, title, message, tone = 'info', action, progress }
           {title}
         </Text>
         {Boolean(message) && (
-          <Text variant="preview" color={tone === 'info' ? content : 'text'}>
+          <Text
+            variant="preview"
+            color={tone === 'info' ? content : 'text'}
+            // A message without a space is an address, which must not break inside a word.
+            numberOfLines={/\s/.test(message) ? undefined : 1}
+            ellipsizeMode="middle"
+          >
             {message}
           </Text>
         )}

@@ -11,6 +11,7 @@ const BUTTON_VARIANTS = {
   secondary: { fill: 'selected', content: 'accentText' },
   danger: { fill: 'dangerFill', content: 'onAccent' },
   dangerSecondary: { fill: 'dangerSurface', content: 'dangerText' },
+  dangerPlain: { fill: null, content: 'dangerText' },
   plain: { fill: null, content: 'accentText' },
 };
 

@@ -38,7 +38,7 @@ export function Card({ title, footnote, children }) {
 
 const useStyles = createThemedStyles((colors) => ({
   section: { gap: SPACING.sm },
-  caption: { paddingHorizontal: 14 },
+  caption: { paddingHorizontal: SPACING.lg },
   card: { borderRadius: RADII.xl, backgroundColor: colors.surface, overflow: 'hidden' },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -2,10 +2,11 @@ import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { useHasLargeText } from './layout';
 import { Text } from './Text';
-import { SPACING } from './tokens';
+import { SIZES, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 
 const DESTRUCTIVE_TILE = { color: 'dangerText', fill: 'dangerSurface' };
@@ -55,6 +56,11 @@ export function CardRow({
   );
 }
 
+/** The `trailing` button of a CardRow. Its icon aligns with the chevrons of other rows. */
+export function CardRowButton(buttonProps) {
+  return <IconButton size={SIZES.touchTarget} iconSize={20} style={styles.button} {...buttonProps} />;
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -64,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },
+  button: { marginVertical: -SPACING.xs, marginRight: -13 },
   texts: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

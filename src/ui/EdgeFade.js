@@ -1,23 +1,28 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from './theme';
+import { SPACING } from './tokens';
 
-/** Fills its parent with a gradient that fades scrolling content out toward the 'top' or 'bottom' edge. */
+/** Fills its parent, and fades scrolling content out toward the 'top' or 'bottom' edge. */
 export function EdgeFade({ edge }) {
   const { background } = useColors();
-  const isTop = edge === 'top';
+  const transparent = `${background}00`;
+  if (edge === 'bottom') {
+    const colors = [transparent, `${background}EB`, background];
+    return <LinearGradient colors={colors} locations={[0, 0.55, 1]} style={styles.fill} />;
+  }
+  // The gradient has a fixed height, so it starts below the last control of a header of any height.
   return (
-    <LinearGradient
-      colors={[background, `${background}EB`, `${background}00`]}
-      locations={[0, isTop ? 0.8 : 0.45, 1]}
-      start={{ x: 0, y: isTop ? 0 : 1 }}
-      end={{ x: 0, y: isTop ? 1 : 0 }}
-      style={styles.gradient}
-    />
+    <View style={styles.fill}>
+      <View style={[styles.cover, { backgroundColor: background }]} />
+      <LinearGradient colors={[background, transparent]} style={styles.topGradient} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  cover: { flex: 1 },
+  topGradient: { height: SPACING.sm },
 });

@@ -37,8 +37,8 @@ export const PALETTES = {
     dangerSurface: '#FDE4E4',
     warningText: '#7A5200',
     warningSurface: '#FFEFC2',
-    pressed: 'rgba(14, 24, 38, 0.10)',
-    hovered: 'rgba(14, 24, 38, 0.05)',
+    pressed: 'rgba(6, 48, 128, 0.12)',
+    hovered: 'rgba(6, 48, 128, 0.06)',
     backdrop: 'rgba(14, 24, 38, 0.40)',
   },
 };

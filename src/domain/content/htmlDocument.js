@@ -5,6 +5,7 @@ import {
   buildFitStyles,
   DEFAULT_STYLES,
   PADDING_STYLES,
+  PREVIEW_STYLES,
   WRAPPER_STYLES,
 } from './htmlStyles';
 
@@ -34,12 +35,13 @@ function selectLightRules(styleSheet) {
 /**
  * Returns the document for the `html` of a designed message. While images are blocked, it contains no remote image
  * URL, and its Content-Security-Policy forbids every request.
- * @param {{areImagesAllowed: boolean, partUris?: Record<string, string>, darkBackground?: string}} options
- *   `partUris` has the `data:` URI of each loaded inline attachment. `darkBackground` is set in dark mode.
+ * @param {{areImagesAllowed: boolean, partUris?: Record<string, string>, darkBackground?: string,
+ *   isPreview?: boolean}} options `partUris` has the `data:` URI of each loaded inline attachment.
+ *   `darkBackground` is set in dark mode.
  */
 export function buildHtmlDocument(
   { html, remoteImageUrls },
-  { areImagesAllowed, partUris = {}, darkBackground },
+  { areImagesAllowed, partUris = {}, darkBackground, isPreview },
 ) {
   const content = html
     .replace(STYLE_SHEET, selectLightRules)
@@ -53,6 +55,7 @@ export function buildHtmlDocument(
     // Logos and text over pictures are drawn for the sender's colors, so mail with images keeps them.
     darkBackground && !IMAGE_SOURCE.test(html) ? buildDarkStyles(darkBackground) : '',
     buildFitStyles(html),
+    isPreview ? PREVIEW_STYLES : '',
   ];
   return `<!doctype html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${buildContentSecurityPolicy(areImagesAllowed)}">

@@ -8,14 +8,14 @@ import { AliasCards } from './AliasCards';
 import { SyncBanner } from './SyncBanner';
 import { useAccountActions } from './useAccountActions';
 import { useAccount } from './useAccounts';
-import { setDisplayName } from '../../database/accounts';
+import { getLastSyncTime, setDisplayName } from '../../database/accounts';
 import { displayNameSchema, MAX_LINE_LENGTH } from '../../domain/accountForms';
 import { formatDateTime } from '../../i18n/formats';
 import { AutosavingTextField } from '../../ui/AutosavingTextField';
 import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { Page } from '../../ui/Page';
-import { useDatabaseMutation } from '../runtime/queries';
+import { useDatabaseMutation, useDatabaseQuery } from '../runtime/queries';
 
 function DisplayNameField({ account }) {
   const { t } = useTranslation('accounts');
@@ -56,6 +56,9 @@ export function AccountPage({ accountId, onBack }) {
   const { t } = useTranslation('accounts');
   const account = useAccount(accountId);
   const { requestSignOut, requestRemoval } = useAccountActions(account, onBack);
+  const { data: lastSyncTime } = useDatabaseQuery(['lastSyncTime', accountId], (connection) =>
+    getLastSyncTime(connection, accountId),
+  );
   if (!account) return null;
 
   return (
@@ -64,7 +67,7 @@ export function AccountPage({ accountId, onBack }) {
       <AliasCards account={account} />
       <Card
         title={t('page.connection')}
-        footnote={account.lastSyncAt && t('page.lastSync', { time: formatDateTime(account.lastSyncAt) })}
+        footnote={lastSyncTime && t('page.lastSync', { time: formatDateTime(lastSyncTime) })}
       >
         <ServerRow account={account} />
         {account.state !== 'needsLogin' && (

@@ -12,16 +12,10 @@ import { useAddAlias, useRemoveAlias } from './useAliases';
 import { listAliasSuggestions } from '../../database/identities';
 import { emailSchema } from '../../domain/accountForms';
 import { Card } from '../../ui/Card';
-import { CardRow } from '../../ui/CardRow';
+import { CardRow, CardRowButton } from '../../ui/CardRow';
 import { IconButton } from '../../ui/IconButton';
 import { SIZES } from '../../ui/tokens';
 import { useDatabaseQuery } from '../runtime/queries';
-
-function AliasButton(buttonProps) {
-  return (
-    <IconButton icon={Add01Icon} color="accentText" size={SIZES.touchTarget} iconSize={20} {...buttonProps} />
-  );
-}
 
 function NewAliasField({ accountId, addresses }) {
   const { t } = useTranslation('accounts');
@@ -47,7 +41,16 @@ function NewAliasField({ accountId, addresses }) {
       autoComplete="email"
       enterKeyHint="done"
       onSubmitEditing={submit}
-      trailing={<AliasButton label={t('aliases.add')} onPress={submit} />}
+      trailing={
+        <IconButton
+          icon={Add01Icon}
+          color="accentText"
+          size={SIZES.touchTarget}
+          iconSize={20}
+          label={t('aliases.add')}
+          onPress={submit}
+        />
+      }
       testID="alias-field"
     />
   );
@@ -69,7 +72,9 @@ function SuggestionCard({ accountId }) {
           title={address}
           subtitle={t('aliases.deliveredCount', { count: messageCount })}
           trailing={
-            <AliasButton
+            <CardRowButton
+              icon={Add01Icon}
+              color="accentText"
               label={t('aliases.addAddress', { address })}
               onPress={() => addAlias({ accountId, address })}
             />
@@ -100,7 +105,7 @@ export function AliasCards({ account }) {
               icon={AtIcon}
               title={address}
               trailing={
-                <AliasButton
+                <CardRowButton
                   icon={MinusSignCircleIcon}
                   color="dangerText"
                   label={t('aliases.removeAddress', { address })}

@@ -39,10 +39,11 @@ export function AutoScrollSection({ children }) {
   );
 }
 
-export function FormIntroduction({ icon, title, message }) {
+/** Starts with `icon` or the `illustration` element. */
+export function FormIntroduction({ icon, illustration, title, message }) {
   return (
     <View style={styles.introduction}>
-      <IconTile icon={icon} size={56} />
+      <View style={styles.illustration}>{illustration ?? <IconTile icon={icon} size={56} />}</View>
       <Text variant="dialogTitle" role="heading" aria-level={2} style={styles.text}>
         {title}
       </Text>
@@ -57,5 +58,6 @@ const styles = StyleSheet.create({
   form: { alignSelf: 'center', width: '100%', maxWidth: 480, gap: SPACING.lg },
   section: { gap: SPACING.lg },
   introduction: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  illustration: { marginBottom: SPACING.sm },
   text: { alignSelf: 'stretch', textAlign: 'center' },
 });

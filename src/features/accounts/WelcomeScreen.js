@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ACCOUNT_KIND_ICONS } from './accountKinds';
 import { WelcomeBackground, WelcomeIllustration } from './WelcomeIllustration';
+import { AppLogo } from '../../ui/AppLogo';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { useBottomInset, useTopInset } from '../../ui/layout';
@@ -19,9 +20,12 @@ export function WelcomeScreen({ navigation }) {
       <WelcomeBackground />
       <ScrollView contentContainerStyle={[styles.content, insets]} alwaysBounceVertical={false}>
         <WelcomeIllustration />
-        <Text variant="welcome" role="heading" maxFontSizeMultiplier={1.5}>
-          Kithmail
-        </Text>
+        <View style={styles.brand}>
+          <AppLogo size={48} />
+          <Text variant="welcome" role="heading">
+            Kithmail
+          </Text>
+        </View>
         <Text color="secondaryText" style={styles.tagline}>
           {t('welcome.tagline')}
         </Text>
@@ -62,7 +66,8 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     paddingHorizontal: SPACING.xl,
   },
-  tagline: { marginTop: SPACING.sm, fontSize: 17, lineHeight: 24 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  tagline: { marginTop: SPACING.md, fontSize: 17, lineHeight: 24 },
   actions: { gap: SPACING.md, marginTop: 30, marginBottom: 20 },
   privacy: { marginBottom: SPACING.lg, textAlign: 'center' },
   gatewayButton: { position: 'absolute', right: SIZES.gutter },

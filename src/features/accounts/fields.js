@@ -13,6 +13,7 @@ export function EmailField(fieldProps) {
     <LiteralField
       name="email"
       label={t('fields.email')}
+      placeholder="name@example.org"
       inputMode="email"
       autoComplete="username"
       testID="email-field"

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_ATTACHMENT_BYTES, sumAttachmentSizes } from '../../domain/composing/drafts';
 import { formatByteCount } from '../../i18n/formats';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { RADII, SPACING } from '../../ui/tokens';
 import { AttachmentTile } from '../attachments/AttachmentTile';
 
 /** The files of a draft and their total size. With `isCompact` they form one scrolling row. */
@@ -20,7 +20,7 @@ export function DraftAttachments({ attachments, isCompact, onRemove }) {
       messageId={attachment.source?.messageId}
       fill="surface"
       onRemove={() => onRemove(attachment)}
-      style={isCompact && styles.compactTile}
+      style={[styles.tile, isCompact && styles.compactTile]}
     />
   ));
 
@@ -51,6 +51,7 @@ export function DraftAttachments({ attachments, isCompact, onRemove }) {
 const styles = StyleSheet.create({
   list: { gap: 6 },
   compactList: { paddingTop: SPACING.sm },
+  tile: { borderRadius: RADII.lg },
   compactTile: { width: 240 },
-  total: { paddingHorizontal: SPACING.md },
+  total: { paddingHorizontal: SPACING.lg },
 });

@@ -1,5 +1,5 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
-import NoteEditIcon from '@hugeicons/core-free-icons/NoteEditIcon';
+import LicenseDraftIcon from '@hugeicons/core-free-icons/LicenseDraftIcon';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -67,7 +67,7 @@ export function DraftsScreen() {
     <UnsentMessageList
       title={t('drafts.title')}
       query={useDraftList()}
-      emptyState={{ icon: NoteEditIcon, ...t('drafts.empty', { returnObjects: true }) }}
+      emptyState={{ icon: LicenseDraftIcon, ...t('drafts.empty', { returnObjects: true }) }}
       keyExtractor={({ draftId, messageId }) => draftId ?? String(messageId)}
       renderItem={({ item }) => <DraftRow draft={item} />}
     />

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { getFieldRecipients } from './composerValues';
 import { FieldError, FieldRow } from './FieldRow';
@@ -21,6 +21,8 @@ import { SIZES, SPACING } from '../../ui/tokens';
 import { useDatabaseQuery } from '../runtime/queries';
 
 const MAX_SEARCH_LENGTH = 100;
+const CHIP_GAP = SPACING.xs;
+const EMPTY_INPUT_WIDTH = 4;
 
 const containsAddress = (text) => parseRecipients(text).some(({ email }) => isValidAddress(email));
 
@@ -79,7 +81,12 @@ export function RecipientField({ control, name, autoFocus, trailing, onSubmitEmp
   return (
     <View>
       <FieldRow label={t(`fields.${name}`)}>
-        <View style={styles.chips}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => inputRef.current?.focus()}
+          style={styles.chips}
+        >
           {recipients.map((recipient) => (
             <RecipientChip
               key={recipient.email}
@@ -116,7 +123,7 @@ export function RecipientField({ control, name, autoFocus, trailing, onSubmitEmp
             onBlur={() => text !== '' && suggestions.length === 0 && commitText(text)}
             style={[styles.input, text !== '' && styles.filledInput]}
           />
-        </View>
+        </Pressable>
         {trailing}
       </FieldRow>
       <FieldError message={error?.message} />
@@ -137,7 +144,21 @@ export function RecipientField({ control, name, autoFocus, trailing, onSubmitEmp
 }
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-  input: { flexGrow: 1, width: SIZES.touchTarget, minHeight: SIZES.touchTarget, padding: 0 },
-  filledInput: { width: 160 },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: CHIP_GAP,
+    paddingRight: EMPTY_INPUT_WIDTH + CHIP_GAP,
+    cursor: 'auto',
+  },
+  // The negative margin keeps the empty input on the line of the last chip, even when that fills the line.
+  input: {
+    flexGrow: 1,
+    width: EMPTY_INPUT_WIDTH,
+    marginRight: -(EMPTY_INPUT_WIDTH + CHIP_GAP),
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+  },
+  filledInput: { width: 160, marginRight: 0 },
 });

@@ -1,11 +1,11 @@
 import Attachment01Icon from '@hugeicons/core-free-icons/Attachment01Icon';
-import NoteEditIcon from '@hugeicons/core-free-icons/NoteEditIcon';
+import LicenseDraftIcon from '@hugeicons/core-free-icons/LicenseDraftIcon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { listRecipients } from '../../domain/composing/recipients';
 import { i18n } from '../../i18n';
-import { getDisplayName } from '../../i18n/names';
+import { getDisplayName, getShortName } from '../../i18n/names';
 import { Avatar } from '../../ui/Avatar';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -13,7 +13,11 @@ import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 export function formatRecipientTitle(fields) {
-  return listRecipients(fields).map(getDisplayName).join(', ') || i18n.t('composer:noRecipients');
+  const recipients = listRecipients(fields);
+  return (
+    recipients.map(recipients.length > 1 ? getShortName : getDisplayName).join(', ') ||
+    i18n.t('composer:noRecipients')
+  );
 }
 
 /** A draft or an Outbox message in a list. `fields` has its recipients and subject; `status` ends the title. */
@@ -23,7 +27,11 @@ export function UnsentMessageRow({ fields, snippet, hasAttachments, status, onPr
   const title = formatRecipientTitle(fields);
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Avatar name={title} seed={firstRecipient?.email} icon={firstRecipient ? undefined : NoteEditIcon} />
+      <Avatar
+        name={title}
+        seed={firstRecipient?.email}
+        icon={firstRecipient ? undefined : LicenseDraftIcon}
+      />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="title" numberOfLines={1} style={styles.texts}>

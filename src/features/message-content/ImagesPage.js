@@ -7,13 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useImagePermissions } from './useImageAccess';
 import { setImagePermission } from '../../database/imagePermissions';
 import { Card } from '../../ui/Card';
-import { CardRow } from '../../ui/CardRow';
+import { CardRow, CardRowButton } from '../../ui/CardRow';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
 import { showToast } from '../../ui/overlays/overlayStore';
 import { Page } from '../../ui/Page';
 import { SelectRow } from '../../ui/SelectRow';
-import { SIZES } from '../../ui/tokens';
 import { useDatabaseMutation } from '../runtime/queries';
 import { useSetting } from '../runtime/RuntimeContext';
 
@@ -46,11 +44,9 @@ function SenderCard({ policy, permissions, onRevoke }) {
           title={permission.senderEmail}
           titleLineCount={1}
           trailing={
-            <IconButton
+            <CardRowButton
               icon={Cancel01Icon}
               label={t('settings.revoke', permission)}
-              size={SIZES.touchTarget}
-              iconSize={18}
               color="secondaryText"
               onPress={() => onRevoke(permission)}
             />

@@ -17,8 +17,8 @@ export function MessageHtml({ message, body, areImagesAllowed, isPreview }) {
   const darkBackground = useColorSchemeName() === 'dark' ? background : undefined;
   const partUris = useInlineDataUris(message.id, body);
   const html = useMemo(
-    () => buildHtmlDocument(body, { areImagesAllowed, partUris, darkBackground }),
-    [body, areImagesAllowed, partUris, darkBackground],
+    () => buildHtmlDocument(body, { areImagesAllowed, partUris, darkBackground, isPreview }),
+    [body, areImagesAllowed, partUris, darkBackground, isPreview],
   );
   return (
     <HtmlView

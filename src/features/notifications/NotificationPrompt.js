@@ -27,7 +27,12 @@ export function NotificationPrompt() {
       <CardRow icon={Notification01Icon} title={t('permission.title')} subtitle={t('permission.message')} />
       <View style={styles.buttons}>
         <Button variant="plain" isCompact label={t('permission.later')} onPress={() => setIsAnswered(true)} />
-        <Button isCompact label={t('permission.allow')} onPress={allowNotifications} />
+        <Button
+          isCompact
+          label={t('permission.allow')}
+          onPress={allowNotifications}
+          style={styles.allowButton}
+        />
       </View>
     </View>
   );
@@ -41,6 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.xl,
     backgroundColor: colors.surface,
   },
+  allowButton: { paddingHorizontal: SPACING.xl },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,6 +9,8 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useIsOnline } from '../runtime/RuntimeContext';
 
+const ACTION_VARIANTS = { retry: 'secondary', discard: 'dangerPlain' };
+
 function describeItem(t, { state, lastError, refusedRecipients, nextAttemptAt, isSignedIn }, isOnline) {
   if (state === 'sending') return null;
   if (state === 'deliveryUnknown') return t('outbox.notes.deliveryUnknown');
@@ -38,8 +40,14 @@ export function OutboxActions({ item, noteStyle }) {
         </Text>
       )}
       <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button key={action.label} variant="plain" isCompact style={styles.action} {...action} />
+        {actions.map(({ name, ...action }) => (
+          <Button
+            key={name}
+            variant={ACTION_VARIANTS[name] ?? 'plain'}
+            isCompact
+            style={name !== 'retry' && styles.action}
+            {...action}
+          />
         ))}
       </View>
     </View>
@@ -48,7 +56,13 @@ export function OutboxActions({ item, noteStyle }) {
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', alignItems: 'flex-end' },
-  note: { maxWidth: 420, paddingTop: 6, paddingHorizontal: SPACING.md, textAlign: 'right' },
+  note: {
+    maxWidth: 420,
+    paddingTop: 6,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    textAlign: 'right',
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: { paddingHorizontal: SPACING.md },
 });

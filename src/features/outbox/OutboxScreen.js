@@ -23,7 +23,12 @@ function OutboxRow({ item }) {
         fields={message}
         snippet={snippet}
         hasAttachments={message.attachments.length > 0}
-        status={<OutboxStatus item={item} color="secondaryText" />}
+        status={
+          <OutboxStatus
+            item={item}
+            color={['queued', 'sending'].includes(item.state) ? 'secondaryText' : 'dangerText'}
+          />
+        }
         onPress={() => openConversation({ conversationId, messageId })}
       />
       <OutboxActions item={item} noteStyle={styles.note} />

@@ -21,7 +21,7 @@ function useIsBefore(time) {
   return now < time;
 }
 
-/** Returns the `{label, onPress}` of each action that the item's state allows. */
+/** Returns the `{name, label, onPress}` of each action that the item's state allows. */
 export function useOutboxItemActions(item) {
   const { t } = useTranslation('composer');
   const runtime = useRuntime();
@@ -56,6 +56,7 @@ export function useOutboxItemActions(item) {
   };
 
   return listItemActionNames(item, { isOnline, isInUndoPeriod }).map((name) => ({
+    name,
     label: t(`outbox.actions.${name}`),
     onPress: () => runAction(actions[name]),
   }));

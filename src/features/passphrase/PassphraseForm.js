@@ -40,7 +40,7 @@ export function PassphraseForm({ schema, submitLabel, onSubmit, children }) {
           key={name}
           control={control}
           name={name}
-          label={t(`fields.${name}`)}
+          label={t(name === 'passphrase' && names.length > 1 ? 'fields.currentPassphrase' : `fields.${name}`)}
           hint={name === 'newPassphrase' ? t('hint') : undefined}
           autoFocus={index === 0}
           autoComplete={name === 'passphrase' ? 'current-password' : 'new-password'}

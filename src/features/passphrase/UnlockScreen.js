@@ -1,9 +1,9 @@
-import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PassphraseForm } from './PassphraseForm';
 import { unlockSchema } from '../../domain/passphraseForms';
+import { AppLogo } from '../../ui/AppLogo';
 import { Button } from '../../ui/Button';
 import { requestConfirmation } from '../../ui/overlays/overlayStore';
 import { SPACING } from '../../ui/tokens';
@@ -20,7 +20,11 @@ export function UnlockScreen({ passphraseLock }) {
   return (
     <ScrollView contentContainerStyle={styles.screen}>
       <View style={styles.content}>
-        <FormIntroduction icon={SquareLock02Icon} title={t('unlock.title')} message={t('unlock.message')} />
+        <FormIntroduction
+          illustration={<AppLogo size={72} />}
+          title={t('unlock.title')}
+          message={t('unlock.message')}
+        />
         <PassphraseForm
           schema={unlockSchema}
           submitLabel={t('unlock.submit')}

@@ -1,4 +1,3 @@
-import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import Key01Icon from '@hugeicons/core-free-icons/Key01Icon';
 import SecurityCheckIcon from '@hugeicons/core-free-icons/SecurityCheckIcon';
@@ -6,6 +5,7 @@ import ServerStack01Icon from '@hugeicons/core-free-icons/ServerStack01Icon';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
+import { AppLogo } from '../../ui/AppLogo';
 import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,7 +23,7 @@ export function AboutPage({ onBack }) {
   return (
     <Page title={t('title')} onBack={onBack}>
       <EmptyState
-        icon={BubbleChatIcon}
+        illustration={<AppLogo size={88} />}
         title="Kithmail"
         message={t('version', { version: Constants.expoConfig?.version })}
       />
