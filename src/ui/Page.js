@@ -14,13 +14,22 @@ const MIN_WINDOW_HEIGHT_FOR_CLEARANCE = 480;
  * A scrolling screen with a header. `actions` are the header's trailing controls. `toolbarHeight` reserves
  * space for a toolbar that floats above the bottom edge and the keyboard.
  */
-export function Page({ title, onBack, actions, belowHeader, toolbarHeight = 0, scrollViewRef, children }) {
+export function Page({
+  title,
+  onBack,
+  actions,
+  belowHeader,
+  maxWidth = SIZES.pageWidth,
+  toolbarHeight = 0,
+  scrollViewRef,
+  children,
+}) {
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
   const paddingBottom = useBottomInset() + SPACING.xl + toolbarHeight;
   const isLowWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_CLEARANCE;
   return (
     <View style={styles.page}>
-      <Header below={belowHeader} maxWidth={SIZES.pageWidth} onHeightChange={setHeaderHeight}>
+      <Header below={belowHeader} maxWidth={maxWidth} onHeightChange={setHeaderHeight}>
         {onBack && <BackButton onPress={onBack} />}
         <HeaderTitle title={title} />
         {actions}
@@ -31,7 +40,7 @@ export function Page({ title, onBack, actions, belowHeader, toolbarHeight = 0, s
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
-        <View style={[styles.content, { paddingTop: headerHeight + SPACING.sm, paddingBottom }]}>
+        <View style={[styles.content, { maxWidth, paddingTop: headerHeight + SPACING.sm, paddingBottom }]}>
           {children}
         </View>
       </KeyboardAwareScrollView>
@@ -44,7 +53,6 @@ const styles = StyleSheet.create({
   content: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: SIZES.pageWidth,
     gap: SPACING.lg,
     paddingHorizontal: SIZES.gutter,
   },

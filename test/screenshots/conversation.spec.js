@@ -60,5 +60,6 @@ test('conversation', async ({ page, demoAccount, capture }) => {
   await expect(getConversationRow(page, 'Tidelines')).toBeHidden();
   await getConversationRows(page).first().click();
   await expect(getBubbles(page).first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await capture('conversation-spam');
 });

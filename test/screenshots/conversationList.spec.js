@@ -4,7 +4,6 @@ import { addImapAccount } from '../e2e/pages/accounts';
 import {
   chooseMenuItem,
   getConversationRow,
-  getConversationRows,
   importRuleFile,
   startSwipe,
   swipeRow,
@@ -102,7 +101,7 @@ test('triage', async ({ page, demoAccount, capture, controls }) => {
   await controls.getButton('general:cancel').or(controls.getButton('general:undo')).last().click();
 
   await getConversationRow(page, PERSON).click({ modifiers: ['ControlOrMeta'] });
-  await getConversationRows(page).nth(3).click();
+  await getConversationRow(page, 'Rosa Delgado').click();
   await capture('list-selection');
   await controls.pressButton('list:selection.cancel');
 

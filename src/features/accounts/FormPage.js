@@ -7,6 +7,7 @@ import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 
+const MAX_FORM_WIDTH = 520;
 const ScrollViewRefContext = createContext(null);
 
 /** A stack screen whose fields keep a readable width on a tablet. */
@@ -14,8 +15,8 @@ export function FormPage({ title, children }) {
   const navigation = useNavigation();
   const scrollViewRef = useRef(null);
   return (
-    <Page title={title} onBack={navigation.goBack} scrollViewRef={scrollViewRef}>
-      <View style={styles.form}>
+    <Page title={title} onBack={navigation.goBack} maxWidth={MAX_FORM_WIDTH} scrollViewRef={scrollViewRef}>
+      <View style={styles.section}>
         <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
       </View>
     </Page>
@@ -55,7 +56,6 @@ export function FormIntroduction({ icon, illustration, title, message }) {
 }
 
 const styles = StyleSheet.create({
-  form: { alignSelf: 'center', width: '100%', maxWidth: 480, gap: SPACING.lg },
   section: { gap: SPACING.lg },
   introduction: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   illustration: { marginBottom: SPACING.sm },

@@ -2,7 +2,7 @@ import File02Icon from '@hugeicons/core-free-icons/File02Icon';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FILE_QUERY_KEY } from './useAttachmentFile';
 import { decodeTextSections } from '../../domain/content/textSections';
@@ -11,7 +11,8 @@ import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { TextSkeleton } from '../../ui/TextSkeleton';
 import { MONOSPACE_STYLE } from '../../ui/monospace';
-import { SPACING } from '../../ui/tokens';
+import { useColors } from '../../ui/theme';
+import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 const MAX_BYTE_COUNT = 1024 * 1024;
@@ -27,6 +28,7 @@ function renderSection({ item }) {
 /** Shows the start of a file as plain text, whatever markup it contains. */
 export function TextPreview({ path }) {
   const { t } = useTranslation('content');
+  const colors = useColors();
   const { files } = useRuntime().services;
   const { data, error, refetch } = useQuery({
     queryKey: [FILE_QUERY_KEY, 'text', path],
@@ -49,18 +51,21 @@ export function TextPreview({ path }) {
     </Text>
   );
   return (
-    <FlashList
-      data={data.sections}
-      renderItem={renderSection}
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-      ListFooterComponent={data.isTruncated ? truncationNote : null}
-    />
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <FlashList
+        data={data.sections}
+        renderItem={renderSection}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={data.isTruncated ? truncationNote : null}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: SPACING.sm },
+  card: { flex: 1, margin: SIZES.gutter, marginTop: 0, borderRadius: RADII.xl, overflow: 'hidden' },
+  content: { paddingVertical: SPACING.lg },
   section: { paddingHorizontal: SPACING.lg },
   note: { padding: SPACING.lg },
 });

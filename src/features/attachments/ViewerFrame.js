@@ -9,12 +9,12 @@ import { showErrorToast } from '../../ui/overlays/overlayStore';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 /** A screen whose content fills the space below the header and scrolls or zooms by itself. */
-export function ViewerFrame({ title, actions, children }) {
+export function ViewerFrame({ title, actions, maxWidth, children }) {
   const navigation = useNavigation();
   const [paddingTop, setHeaderHeight] = useHeaderHeight();
   const paddingBottom = useBottomInset();
   return (
-    <View style={[styles.frame, { paddingTop, paddingBottom }]}>
+    <View style={[styles.frame, { maxWidth, paddingTop, paddingBottom }]}>
       <Header onHeightChange={setHeaderHeight}>
         <BackButton onPress={() => navigation.goBack()} />
         <HeaderTitle title={title} />
@@ -33,5 +33,5 @@ export function ShareButton({ path, mime }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, alignSelf: 'center', width: '100%' },
 });

@@ -1,4 +1,3 @@
-import BubbleChatIcon from '@hugeicons/core-free-icons/BubbleChatIcon';
 import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import {
   navigateToOpenConversation,
   useOpenConversationStore,
 } from './useOpenConversation';
+import { AppLogo } from '../../ui/AppLogo';
 import { EmptyState } from '../../ui/EmptyState';
 import { SIZES } from '../../ui/tokens';
 
@@ -46,10 +46,10 @@ export function ConversationPane({ isListEmpty }) {
   usePaneRegistration(route.key);
 
   if (conversationId === null || paneKey !== route.key) {
-    if (isListEmpty) return null;
-    return (
-      <EmptyState icon={BubbleChatIcon} title={t('noSelection.title')} message={t('noSelection.message')} />
-    );
+    const texts = isListEmpty
+      ? { title: 'Kithmail', message: t('accounts:welcome.tagline') }
+      : t('noSelection', { returnObjects: true });
+    return <EmptyState illustration={<AppLogo size={72} />} {...texts} />;
   }
   return (
     <ConversationView

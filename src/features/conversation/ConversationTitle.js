@@ -24,7 +24,10 @@ export function ConversationTitle({ conversation, visibility }) {
   if (!conversation) return <FloatingSurface style={styles.surface} />;
 
   const mailboxName = visibility !== 'feed' && t(`header.${visibility}`);
-  const subtitle = [mailboxName, describeParticipants(conversation, t)].filter(Boolean).join(' · ');
+  const title = getConversationTitle(conversation);
+  const subtitle = [mailboxName, describeParticipants(conversation, t)]
+    .filter((text) => text && text !== title)
+    .join(' · ');
   return (
     <FloatingSurface style={styles.surface}>
       <Touchable
@@ -38,11 +41,13 @@ export function ConversationTitle({ conversation, visibility }) {
         <ConversationAvatar conversation={conversation} size={42} />
         <View style={styles.texts}>
           <Text variant="header" role="heading" {...LINE_PROPS}>
-            {getConversationTitle(conversation)}
+            {title}
           </Text>
-          <Text variant="metadata" color="secondaryText" {...LINE_PROPS}>
-            {subtitle}
-          </Text>
+          {subtitle !== '' && (
+            <Text variant="metadata" color="secondaryText" {...LINE_PROPS}>
+              {subtitle}
+            </Text>
+          )}
         </View>
       </Touchable>
     </FloatingSurface>

@@ -17,7 +17,7 @@ const MONOSPACE_CHARACTER_WIDTH = 7.3;
 
 /** Scrolls horizontally, so that code and text tables keep their columns. */
 function PreformattedText({ color, children }) {
-  const backgroundColor = `${useColors()[color]}12`;
+  const backgroundColor = useColors()[useBubbleColors().insetFill];
   return (
     <ScrollView
       horizontal

@@ -31,7 +31,11 @@ function FullMessage({ message, body }) {
     />
   );
   return (
-    <ViewerFrame title={message.headers.subject || t('fullMessage')} actions={menuButton}>
+    <ViewerFrame
+      title={message.headers.subject || t('fullMessage')}
+      actions={menuButton}
+      maxWidth={SIZES.pageWidth}
+    >
       <View style={styles.column}>
         {access === 'ask' && (
           <ImagesHiddenBanner
@@ -69,7 +73,7 @@ export function FullMessageScreen({ route }) {
   );
   if (data?.body?.html) return <FullMessage {...data} />;
   return (
-    <ViewerFrame title={t('fullMessage')}>
+    <ViewerFrame title={t('fullMessage')} maxWidth={SIZES.pageWidth}>
       {isPending && <TextSkeleton style={styles.column} />}
       {error && <ErrorState error={error} onRetry={refetch} />}
       {data && <EmptyState icon={Mail01Icon} title={t('missing.title')} message={t('missing.message')} />}
@@ -80,9 +84,6 @@ export function FullMessageScreen({ route }) {
 const useStyles = createThemedStyles((colors) => ({
   column: {
     flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.pageWidth,
     gap: SPACING.sm,
     paddingHorizontal: SIZES.gutter,
     paddingBottom: SIZES.gutter,

@@ -2,8 +2,20 @@ import { createContext, useContext } from 'react';
 
 /** Each value is a key of the palette. */
 export const BUBBLE_COLORS = {
-  incoming: { text: 'text', secondaryText: 'secondaryText', accent: 'accentText' },
-  outgoing: { text: 'onAccent', secondaryText: 'onAccent', accent: 'onAccent' },
+  incoming: {
+    fill: 'surface',
+    insetFill: 'background',
+    text: 'text',
+    secondaryText: 'secondaryText',
+    accent: 'accentText',
+  },
+  outgoing: {
+    fill: 'accentFill',
+    insetFill: 'backdrop',
+    text: 'onAccent',
+    secondaryText: 'onAccent',
+    accent: 'onAccent',
+  },
 };
 
 export const BubbleColorsContext = createContext(BUBBLE_COLORS.incoming);

@@ -9,8 +9,6 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useIsOnline } from '../runtime/RuntimeContext';
 
-const ACTION_VARIANTS = { retry: 'secondary', discard: 'dangerPlain' };
-
 function describeItem(t, { state, lastError, refusedRecipients, nextAttemptAt, isSignedIn }, isOnline) {
   if (state === 'sending') return null;
   if (state === 'deliveryUnknown') return t('outbox.notes.deliveryUnknown');
@@ -43,9 +41,9 @@ export function OutboxActions({ item, noteStyle }) {
         {actions.map(({ name, ...action }) => (
           <Button
             key={name}
-            variant={ACTION_VARIANTS[name] ?? 'plain'}
+            variant={name === 'discard' ? 'dangerPlain' : 'plain'}
             isCompact
-            style={name !== 'retry' && styles.action}
+            style={styles.action}
             {...action}
           />
         ))}
@@ -59,7 +57,6 @@ const styles = StyleSheet.create({
   note: {
     maxWidth: 420,
     paddingTop: 6,
-    paddingBottom: SPACING.xs,
     paddingHorizontal: SPACING.md,
     textAlign: 'right',
   },

@@ -38,16 +38,17 @@ function OutboxRow({ item }) {
 
 export function OutboxScreen() {
   const { t } = useTranslation('composer');
+  const query = useOutboxItems();
   const list = (
     <UnsentMessageList
       title={t('outbox.title')}
-      query={useOutboxItems()}
+      query={query}
       emptyState={{ icon: SentIcon, ...t('outbox.empty', { returnObjects: true }) }}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <OutboxRow item={item} />}
     />
   );
-  return <SplitView list={list} detail={<ConversationPane />} />;
+  return <SplitView list={list} detail={<ConversationPane isListEmpty={query.data?.length === 0} />} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -4,7 +4,8 @@ import { Platform, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useSetting } from './RuntimeContext';
-import { TabBarOverlapContext, useIsWideLayout } from '../../ui/layout';
+import { EdgeFade } from '../../ui/EdgeFade';
+import { TabBarOverlapContext, useBottomInset, useIsWideLayout } from '../../ui/layout';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII } from '../../ui/tokens';
 
@@ -33,6 +34,7 @@ export function SplitView({ list, detail }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
+  const bottomInset = useBottomInset();
   const [, setStoredWidth] = useSetting('listPaneWidth');
   const [dragOffset, setDragOffset] = useState(0);
   const width = useListPaneWidth(dragOffset);
@@ -49,7 +51,14 @@ export function SplitView({ list, detail }) {
 
   return (
     <View style={styles.container}>
-      <View style={isWideLayout ? { width } : styles.pane}>{list}</View>
+      <View style={isWideLayout ? { width } : styles.pane}>
+        {list}
+        {isWideLayout && (
+          <View style={[styles.bottomFade, { height: bottomInset }]}>
+            <EdgeFade edge="bottom" />
+          </View>
+        )}
+      </View>
       {isWideLayout && (
         <>
           <View style={styles.pane}>
@@ -86,6 +95,8 @@ export function SplitView({ list, detail }) {
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
+  // In a narrow layout the tab bar draws this fade.
+  bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   handle: {
     position: 'absolute',
     top: 0,

@@ -7,6 +7,7 @@ import { ModalLayer } from './ModalLayer';
 import { Sheet } from './Sheet';
 import { useModalChoice } from './useModalChoice';
 import { CountBadge } from '../CountBadge';
+import { useHeaderHeight } from '../Header';
 import { Icon } from '../Icon';
 import { useIsWideLayout } from '../layout';
 import { Text } from '../Text';
@@ -47,9 +48,15 @@ function MenuItem({ item, onPress }) {
   );
 }
 
+/** Centers the menu of a header's control below that control, which it would otherwise cover. */
+function moveAnchorBelowHeader({ x, y }, headerHeight) {
+  return y < headerHeight ? { x: x - POPOVER_WIDTH / 2, y: headerHeight } : { x, y };
+}
+
 /** Opens the popover from `anchor` toward the larger part of the window, shifted so that all items fit. */
 function computePopoverPosition({ x, y }, items, { width, height }, insets) {
-  const left = Math.min(x, width - insets.right - POPOVER_WIDTH - SIZES.gutter);
+  const maxLeft = width - insets.right - POPOVER_WIDTH - SIZES.gutter;
+  const left = Math.max(insets.left + SIZES.gutter, Math.min(x, maxLeft));
   const [edge, oppositeEdge, anchorOffset] =
     y < height / 2 ? ['top', 'bottom', y] : ['bottom', 'top', height - y];
   const endOffset = height - insets[oppositeEdge] - SIZES.gutter;
@@ -64,6 +71,7 @@ export function Menu({ title, subtitle, items, anchor, onFinish }) {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  const [headerHeight] = useHeaderHeight();
   const { layerProps, chooseValue } = useModalChoice(onFinish);
   const list = (
     <View role="menu">
@@ -83,12 +91,15 @@ export function Menu({ title, subtitle, items, anchor, onFinish }) {
       </Sheet>
     );
   }
+  const position = computePopoverPosition(
+    moveAnchorBelowHeader(anchor, headerHeight),
+    items,
+    windowSize,
+    insets,
+  );
   return (
     <ModalLayer label={title} isDimmed={false} {...layerProps}>
-      <ScrollView
-        style={[styles.popover, computePopoverPosition(anchor, items, windowSize, insets)]}
-        contentContainerStyle={styles.popoverContent}
-      >
+      <ScrollView style={[styles.popover, position]} contentContainerStyle={styles.popoverContent}>
         {list}
       </ScrollView>
     </ModalLayer>
