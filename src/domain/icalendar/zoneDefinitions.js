@@ -1,11 +1,10 @@
 /** Reads and writes VTIMEZONE components (RFC 5545 section 3.6.5). Offsets are milliseconds east of UTC. */
-import moment from 'moment-timezone';
-
 import { createComponent } from './components';
 import { getProperties, getText } from './properties';
 import { getRules } from './recurrenceRules';
 import { expandRule, findLastInstance } from './ruleExpansion';
 import { DAY_MS, floorToUnit, formatWallTime, HOUR_MS, MINUTE_MS, parseWallTime } from './wallTime';
+import { tz } from './zoneTables';
 import { groupBy } from '../arrays';
 
 // Longer than the time between two instances of a yearly rule.
@@ -73,12 +72,12 @@ export function getObservedOffset(observances, instant) {
 /** Builds the VTIMEZONE of the IANA zone `name` for an event that starts at `instant`. */
 export function createZoneDefinition(name, instant) {
   const firstInstant = floorToUnit(instant - WINDOW_MS, DAY_MS);
-  const changes = moment.tz
+  const changes = tz
     .zone(name)
     .untils.filter((time) => time > firstInstant && time < instant + WRITTEN_PERIOD_MS);
   const transitions = [firstInstant, ...changes].map((time) => {
-    const before = moment.tz(time - 1, name);
-    const after = moment.tz(time, name);
+    const before = tz(time - 1, name);
+    const after = tz(time, name);
     return {
       kind: after.isDST() ? 'DAYLIGHT' : 'STANDARD',
       onset: formatWallTime(time + before.utcOffset() * MINUTE_MS),

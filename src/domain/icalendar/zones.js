@@ -1,11 +1,11 @@
 /** Time zones as plain data. Offsets come from moment-timezone's tables, so they do not depend on Intl. */
-import moment from 'moment-timezone';
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
 
 import { getChildren } from './components';
 import { getText } from './properties';
 import { DAY_MS, MINUTE_MS } from './wallTime';
 import { getObservedOffset, parseOffset, readObservances } from './zoneDefinitions';
+import { tz } from './zoneTables';
 
 /**
  * @typedef {object | null} Zone Null is the zone of dates and floating times: that of the device.
@@ -24,14 +24,14 @@ const IANA_NAMES_BY_WINDOWS_NAME = new Map(
   ),
 );
 const IANA_NAMES_BY_CITY = new Map(
-  moment.tz
+  tz
     .names()
     .filter((name) => name.includes('/') && !name.startsWith('Etc/'))
     .map((name) => [name.split('/').at(-1).replaceAll('_', ' ').toLowerCase(), name]),
 );
 
 export function getDeviceZone() {
-  const name = moment.tz.guess(true);
+  const name = tz.guess(true);
   return { id: name, name };
 }
 
@@ -51,7 +51,7 @@ function findNameByCity(id) {
 /** Resolves a TZID. A known name wins over the VTIMEZONE of `calendar`, which is often partial or outdated. */
 export function resolveZone(id, calendar) {
   const knownName = IANA_NAMES_BY_WINDOWS_NAME.get(id.toLowerCase()) ?? id;
-  if (moment.tz.zone(knownName)) return { id, name: knownName };
+  if (tz.zone(knownName)) return { id, name: knownName };
   const definition = findZoneDefinition(calendar, id);
   const observances = definition ? readObservances(definition) : [];
   if (observances.length > 0) return { id, observances };
@@ -61,11 +61,11 @@ export function resolveZone(id, calendar) {
   return offset === null ? null : { id, offset };
 }
 
-// moment.tz.zone normalizes the name on every call, which takes longer than finding the offset.
+// tz.zone normalizes the name on every call, which takes longer than finding the offset.
 const ianaZonesByName = new Map();
 
 function getIanaZone(name) {
-  if (!ianaZonesByName.has(name)) ianaZonesByName.set(name, moment.tz.zone(name));
+  if (!ianaZonesByName.has(name)) ianaZonesByName.set(name, tz.zone(name));
   return ianaZonesByName.get(name);
 }
 
