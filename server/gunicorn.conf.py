@@ -42,6 +42,8 @@ def post_worker_init(worker: Worker) -> None:
     from kithmail.cooperative import make_psycopg2_cooperative
 
     make_psycopg2_cooperative()
+    # This debugging aid stores a call stack for each of the five greenlets of a connected account.
+    gevent.config.track_greenlet_tree = False
     # A large response would otherwise trigger collections that traverse every imported module.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -1,8 +1,9 @@
 """Relays the changes of an account to the app as the Socket.IO event "changed"."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from dataclasses import asdict
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import gevent
 from flask import Flask, request
@@ -53,6 +54,16 @@ def _get_session_id() -> str:
     return session_id
 
 
+def _decline_websocket_compression(application: WSGIApplication) -> WSGIApplication:
+    """A notice has about 30 bytes, whereas the zlib state of each connection has over 100 kB."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return application(environ, start_response)
+
+    return handle_request
+
+
 def init_live_updates(app: Flask) -> None:
     server = SocketIO(  # type: ignore[call-arg]
         app,
@@ -63,6 +74,7 @@ def init_live_updates(app: Flask) -> None:
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_PACKET_BYTES,
     )
+    app.wsgi_app = _decline_websocket_compression(app.wsgi_app)  # type: ignore[method-assign,assignment]
     relay = ChangeRelay(server)
     server.on_event("connect", relay.start_watcher)
     server.on_event("disconnect", relay.stop_watcher)

@@ -2,10 +2,11 @@
 
 import json
 import queue
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 
 import pytest
 import socketio
+import websocket
 
 from dev.servers.ports import LOOPBACK_HOST, wait_until
 from tests.contract.mail.factories import build_raw_message
@@ -52,6 +53,13 @@ def connect_socket(api_server, auth):
 def test_refuses_an_invalid_token(api_server, auth):
     with connect_socket(api_server, auth) as receive_event:
         assert receive_event() == ("connect_error", {"message": "invalid_token"})
+
+
+def test_declines_websocket_compression(api_server):
+    url = f"ws://{LOOPBACK_HOST}:{api_server.port}/socket.io/?EIO=4&transport=websocket"
+    header = {"Sec-WebSocket-Extensions": "permessage-deflate"}
+    with closing(websocket.create_connection(url, TIMEOUT_SECONDS, header=header)) as connection:
+        assert "sec-websocket-extensions" not in connection.getheaders()
 
 
 def test_reports_new_mail_after_the_initial_event(api_server, account):
