@@ -24,8 +24,9 @@ const REQUEST_TIMEOUT_MS = 30_000;
  */
 export function createHttpTransport({ serverUrl, tokenSource, files }) {
   const client = createHttpClient({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });
-  // Without a JIT compiler, the compiled schema is 8 times as fast. Where CSP forbids eval, it is the original.
+  // Without a JIT compiler, a compiled schema is 8 times as fast. Where CSP forbids eval, it is the original.
   const summaryPageSchema = z.compile(schemas.zFetchSummariesResponse);
+  const bodyListSchema = z.compile(schemas.zFetchBodiesResponse);
 
   async function sendRequest(config, responseSchema) {
     try {
@@ -90,7 +91,7 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
     ensureMailbox: (role) => postJson('/mailboxes', { role }, schemas.zEnsureMailboxResponse),
     fetchSummaries: (query) => postJson('/messages/summaries', query, summaryPageSchema),
     fetchChanges: (query) => postJson('/messages/changes', query, schemas.zFetchChangesResponse),
-    fetchBodies: (query) => postJson('/messages/bodies', query, schemas.zFetchBodiesResponse),
+    fetchBodies: (query) => postJson('/messages/bodies', query, bodyListSchema),
     searchMessages: (query) => postJson('/messages/search', query, schemas.zSearchMessagesResponse),
     downloadAttachment: (reference, destination) =>
       downloadFile('/messages/attachment', reference, destination),

@@ -17,8 +17,9 @@ export async function getBodies(connection, messageIds) {
 export async function storeBodies(connection, entries) {
   await connection.run(
     `INSERT OR REPLACE INTO message_bodies (message_id, body_json)
-     SELECT messages.id, value ->> 'body' FROM json_each(?) CROSS JOIN messages ON messages.id = value ->> 'messageId'`,
-    [entries],
+     SELECT messages.id, value FROM json_each(?) CROSS JOIN messages ON messages.id = CAST(key AS INTEGER)`,
+    // With the id as its key, SQLite parses each body once.
+    [Object.fromEntries(entries.map(({ messageId, body }) => [messageId, body]))],
   );
   const previews = entries.map(({ messageId, body }) => ({
     messageId,

@@ -79,8 +79,9 @@ class Part(Message):
             # The `email` package fails on a parameter that occurs both with and without a section number.
             return failobj
 
-    @property
+    @cached_property
     def mime_type(self) -> str:
+        """The parser reads this only after it has added every field."""
         return decode_raw_field(super().get_content_type()).partition(" ")[0]
 
     @cached_property
@@ -91,6 +92,8 @@ class Part(Message):
         return decode_raw_field(self.get(name, ""), self._field_charset)
 
     def get_parameter(self, name: str, field_name: str = "content-type") -> str:
+        if name not in self.get(field_name, "").lower():
+            return ""
         value = self.get_param(name, "", field_name)
         if isinstance(value, tuple):
             # RFC 2231 section 4. The `email` package maps each percent-encoded byte to one character.

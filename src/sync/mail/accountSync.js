@@ -10,7 +10,8 @@ import { logFailures } from '../logFailures';
 import { createSerialTask } from '../serialTask';
 
 const NEWEST_BODY_COUNT = 50;
-const PREFETCH_BODY_COUNT = 150;
+// The server parses the next batches while the device stores one.
+const CONCURRENT_PREFETCH_COUNT = 3;
 
 /**
  * Syncs one account with two independent tasks, so that new mail and the user's changes never wait for
@@ -95,19 +96,21 @@ export function createAccountSync({ database, events, transports, bodyLoader }, 
     return requestReplay();
   }
 
+  async function prefetchBodies() {
+    let hasMoreBodies = true;
+    while (hasMoreBodies && !signal.aborted) hasMoreBodies = await bodyLoader.prefetchNextBodies(accountId);
+  }
+
   async function fetchOlderMail(session) {
     const [, hasBackfilled] = await waitForAll([
-      bodyLoader.prefetchNextBodies(accountId, NEWEST_BODY_COUNT),
+      bodyLoader.prefetchNextBodies(accountId),
       backfillAccount(session, {
         onProgress: (progress) => updateStatus({ progress }),
         onSentMailStored: regroupMessages,
       }).finally(() => updateStatus({ progress: null })),
     ]);
     if (hasBackfilled) await requestRefresh();
-    let hasMoreBodies = true;
-    while (hasMoreBodies && !signal.aborted) {
-      hasMoreBodies = await bodyLoader.prefetchNextBodies(accountId, PREFETCH_BODY_COUNT);
-    }
+    await waitForAll(Array.from({ length: CONCURRENT_PREFETCH_COUNT }, prefetchBodies));
   }
 
   const requestOlderMail = createSerialTask(() => runWithSession(fetchOlderMail));

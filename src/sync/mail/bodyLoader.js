@@ -14,6 +14,7 @@ const PREFETCH_RETRY_DELAY_MS = 15 * 60_000;
 export function createBodyLoader({ database, transports }) {
   const requestedIds = new Set();
   const pendingLoadsByMessageId = new Map();
+  const prefetchingIds = new Set();
   const prefetchRetryTimesByMessageId = new Map();
 
   async function storeFetchedBodies(locations, bodies) {
@@ -88,23 +89,29 @@ export function createBodyLoader({ database, transports }) {
     if (error) throw error;
   }
 
-  /**
-   * Loads the next bodies of the last 90 days, newest first, and defers those that the server does not return.
-   * Returns false when there was none to load.
-   */
-  async function prefetchNextBodies(accountId, limit) {
+  /** Runs as one database task, so that concurrent prefetches get different ids. */
+  async function claimIdsToPrefetch(connection, accountId) {
     for (const [messageId, retryTime] of prefetchRetryTimesByMessageId) {
       if (retryTime <= Date.now()) prefetchRetryTimesByMessageId.delete(messageId);
     }
-    const query = {
+    const messageIds = await findMessageIdsWithoutBody(connection, accountId, {
       minDate: Date.now() - PREFETCH_PERIOD_MS,
-      excludedIds: [...prefetchRetryTimesByMessageId.keys()],
-      limit,
-    };
-    const messageIds = await database.read((connection) =>
-      findMessageIdsWithoutBody(connection, accountId, query),
+      excludedIds: [...prefetchingIds, ...prefetchRetryTimesByMessageId.keys()],
+      limit: BATCH_SIZE,
+    });
+    messageIds.forEach((id) => prefetchingIds.add(id));
+    return messageIds;
+  }
+
+  /**
+   * Loads the next batch of the last 90 days, newest first, and defers the bodies that the server does not
+   * return. Returns false when there was none to load.
+   */
+  async function prefetchNextBodies(accountId) {
+    const messageIds = await database.read((connection) => claimIdsToPrefetch(connection, accountId));
+    await loadAvailableBodies(messageIds).finally(() =>
+      messageIds.forEach((id) => prefetchingIds.delete(id)),
     );
-    await loadAvailableBodies(messageIds);
     const remainingIds = await database.read((connection) =>
       filterMessageIdsWithoutBody(connection, messageIds),
     );
