@@ -1,6 +1,9 @@
 import { createStackRuntime } from './support/createStackRuntime';
 import { expectConsistentSync } from './support/expectConsistentSync';
-import { listConversationRows } from '../../src/database/conversation-list/conversationRows';
+import {
+  listConversationRows,
+  listUnreadConversationIds,
+} from '../../src/database/conversation-list/conversationRows';
 import { listMailboxes } from '../../src/database/mailboxes';
 import { listAllViewMessages, listViewMessages } from '../../src/database/triage/copies';
 import {
@@ -12,11 +15,7 @@ import {
   restoreFromTrash,
   unarchiveConversations,
 } from '../../src/database/triage/filing';
-import {
-  markConversationsRead,
-  markConversationsUnread,
-  markViewRead,
-} from '../../src/database/triage/readState';
+import { markConversationsRead, markConversationsUnread } from '../../src/database/triage/readState';
 import { applyReversal } from '../../src/database/triage/reversal';
 import { markNotSpam, markSpam } from '../../src/database/triage/spam';
 
@@ -62,7 +61,13 @@ const ACTIONS = [
   ['restore', restoreFromTrash, null, { Deleted: 'INBOX' }],
   ['mark read', markConversationsRead, MAIN_VIEW, { Unread: 'INBOX' }],
   ['mark unread', markConversationsUnread, MAIN_VIEW, { Read: 'INBOX unread' }],
-  ['mark all read', (connection) => markViewRead(connection, MAIN_VIEW), null, { Unread: 'INBOX' }],
+  [
+    'mark all read',
+    async (connection) =>
+      markConversationsRead(connection, await listUnreadConversationIds(connection, MAIN_VIEW), MAIN_VIEW),
+    null,
+    { Unread: 'INBOX' },
+  ],
 ];
 
 let context;

@@ -1,6 +1,7 @@
+import { listUnreadConversationIds } from '../conversation-list/conversationRows';
 import { listConversationCopies } from './copies';
 import { deleteConversations, moveInboxMail, restoreFromTrash, unarchiveConversations } from './filing';
-import { markViewRead } from './readState';
+import { markConversationsRead } from './readState';
 import { applyReversal } from './reversal';
 import { createListTestRuntime } from '../../../test/createListTestRuntime';
 import { ADA, SAM } from '../../../test/factories';
@@ -112,7 +113,9 @@ test('restoring mail that another client deleted moves it to the Inbox or to Sen
 test('"Mark all read" in the main list leaves filed mail unread', async () => {
   const messages = await receiveMessages({}, { mailbox: 'Receipts' });
 
-  await context.database.write((connection) => markViewRead(connection, MAIN_VIEW));
+  await context.database.write(async (connection) =>
+    markConversationsRead(connection, await listUnreadConversationIds(connection, MAIN_VIEW), MAIN_VIEW),
+  );
   await context.syncMail();
 
   expect(messages.map(({ isSeen }) => isSeen)).toEqual([true, false]);

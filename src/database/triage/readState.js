@@ -2,7 +2,6 @@
 import { listViewMessages } from './copies';
 import { groupBy } from '../../domain/arrays';
 import { isInboxView } from '../../domain/triage';
-import { listUnreadConversationIds } from '../conversation-list/conversationRows';
 import { INBOX_SCOPE } from '../conversation-list/listViews';
 import { enqueueFlagChange } from '../messageStates';
 
@@ -30,8 +29,4 @@ export async function markConversationsUnread(connection, conversationIds, view)
     groups.map((group) => group.at(-1)),
     false,
   );
-}
-
-export async function markViewRead(connection, view) {
-  return markConversationsRead(connection, await listUnreadConversationIds(connection, view), view);
 }

@@ -3,6 +3,8 @@
  * takes `{database, conversationIds, view}` and resolves to true when it changed something.
  */
 import { getMailboxName } from './mailboxLabels';
+import { listUnreadConversationIds } from '../../database/conversation-list/conversationRows';
+import { reverseBulkAction, runBulkAction } from '../../database/triage/bulkActions';
 import { listAllViewMessages, listConversationCopies, listViewMessages } from '../../database/triage/copies';
 import {
   deleteConversations,
@@ -14,12 +16,7 @@ import {
   restoreFromTrash,
   unarchiveConversations,
 } from '../../database/triage/filing';
-import {
-  markConversationsRead,
-  markConversationsUnread,
-  markViewRead,
-} from '../../database/triage/readState';
-import { applyReversal } from '../../database/triage/reversal';
+import { markConversationsRead, markConversationsUnread } from '../../database/triage/readState';
 import { markNotSpam, markSpam } from '../../database/triage/spam';
 import { summarizeRemoval } from '../../domain/triage';
 import { i18n } from '../../i18n';
@@ -32,24 +29,22 @@ import {
 
 const t = i18n.getFixedT(null, 'list');
 
-async function writeWithUndo(database, message, write) {
-  const reversal = await database.write(write);
-  if (reversal.operations.length === 0 && !reversal.settings) {
+/** `write(connection, conversationIds, view)` returns a Reversal. */
+async function writeWithUndo({ database, conversationIds, view }, message, write) {
+  const reversals = await runBulkAction(database, conversationIds, (connection, batchIds) =>
+    write(connection, batchIds, view),
+  );
+  if (reversals.every(({ operations, settings }) => operations.length === 0 && !settings)) {
     showToast({ message: t('results.unchanged') });
     return false;
   }
-  const undoAction = () =>
-    database.write((connection) => applyReversal(connection, reversal)).catch(showErrorToast);
+  const undoAction = () => reverseBulkAction(database, reversals).catch(showErrorToast);
   showToast({ message, action: { label: t('general:undo'), onPress: undoAction } });
   return true;
 }
 
-/** `write(connection, conversationIds, view)` returns a Reversal. */
 function createCommand(resultKey, write) {
-  return ({ database, conversationIds, view }) =>
-    writeWithUndo(database, t(resultKey, { count: conversationIds.length }), (connection) =>
-      write(connection, conversationIds, view),
-    );
+  return (target) => writeWithUndo(target, t(resultKey, { count: target.conversationIds.length }), write);
 }
 
 export const runArchive = createCommand('results.archived', (connection, conversationIds) =>
@@ -67,12 +62,14 @@ const runDeleteInboxMail = createCommand('results.inboxDeleted', (connection, co
   moveInboxMail(connection, conversationIds, 'trash'),
 );
 
-export function runMarkAllRead({ database, view }) {
-  return writeWithUndo(database, t('results.read'), (connection) => markViewRead(connection, view));
+export async function runMarkAllRead({ database, view }) {
+  const conversationIds = await database.read((connection) => listUnreadConversationIds(connection, view));
+  return runMarkRead({ database, conversationIds, view });
 }
 
-export function runMove({ database, conversationIds, view }, mailbox) {
-  return writeWithUndo(database, t('results.moved', { mailbox: getMailboxName(mailbox) }), (connection) =>
+export function runMove(target, mailbox) {
+  const message = t('results.moved', { mailbox: getMailboxName(mailbox) });
+  return writeWithUndo(target, message, (connection, conversationIds, view) =>
     moveConversations(connection, conversationIds, view, mailbox),
   );
 }
