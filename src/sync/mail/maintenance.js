@@ -1,25 +1,41 @@
 /** Local work that runs in batches, so that the UI's queries get their turn in between. */
+import { createBatchWriter } from './batchWriter';
 import { listIdentitiesToRegroup, markIdentityRegrouped } from '../../database/identities';
 import { listIncompleteMailboxes } from '../../database/mailboxes';
 import { groupMessages } from '../../database/messageGrouping';
-import { findMessageIdsByAddress, findOrphanedMessageIds, getMessages } from '../../database/messages';
+import {
+  findMessageIdsByAddress,
+  findOrphanedMessageIds,
+  getMessages,
+  getNextMessageId,
+} from '../../database/messages';
 import { deleteMessages } from '../../database/messageStorage';
-import { splitIntoBatches } from '../../domain/arrays';
 
-const BATCH_SIZE = 300;
+const SCANNED_ROW_COUNT = 5000;
+
+async function scanForAddress(database, accountId, address) {
+  const nextMessageId = await database.read(getNextMessageId);
+  const messageIds = [];
+  for (let first = 1; first < nextMessageId; first += SCANNED_ROW_COUNT) {
+    const idRange = { first, last: first + SCANNED_ROW_COUNT - 1 };
+    await database.waitUntilIdle();
+    messageIds.push(
+      ...(await database.read((connection) =>
+        findMessageIdsByAddress(connection, accountId, address, idRange),
+      )),
+    );
+  }
+  return messageIds;
+}
 
 /** Regroups the messages that name an identity that was added or removed. */
 export async function regroupForIdentities(database, accountId) {
   const identities = await database.read((connection) => listIdentitiesToRegroup(connection, accountId));
   for (const identity of identities) {
-    const messageIds = await database.read((connection) =>
-      findMessageIdsByAddress(connection, accountId, identity.address),
+    const messageIds = await scanForAddress(database, accountId, identity.address);
+    await createBatchWriter(database)(messageIds, async (connection, batch) =>
+      groupMessages(connection, accountId, await getMessages(connection, batch)),
     );
-    for (const batch of splitIntoBatches(messageIds, BATCH_SIZE)) {
-      await database.write(async (connection) =>
-        groupMessages(connection, accountId, await getMessages(connection, batch)),
-      );
-    }
     await database.write((connection) => markIdentityRegrouped(connection, identity));
   }
 }
@@ -40,7 +56,7 @@ export async function deleteOrphanedMessages(database, accountId, refreshAllMail
   if (candidateIds.size === 0) return;
   await refreshAllMailboxes();
   const messageIds = (await listIds()).filter((id) => candidateIds.has(id));
-  for (const batch of splitIntoBatches(messageIds, BATCH_SIZE)) {
-    await database.write((connection) => deleteMessages(connection, accountId, batch));
-  }
+  await createBatchWriter(database)(messageIds, (connection, batch) =>
+    deleteMessages(connection, accountId, batch),
+  );
 }

@@ -1,12 +1,10 @@
+import { createBatchWriter } from './batchWriter';
 import { fetchIsolatingFailures, UNUSED_UID } from './failureIsolation';
 import { getMailboxReference } from './mailboxReference';
 import { storeSummaries } from '../../database/messageStorage';
-import { splitIntoBatches } from '../../domain/arrays';
 import { splitIntoPages } from '../../domain/uidRanges';
 
 const PAGE_SIZE = 500;
-// Keeps a transaction under 50 ms of JavaScript without a JIT compiler, as on Hermes.
-const STORAGE_BATCH_SIZE = 250;
 const CONCURRENT_PAGE_COUNT = 3;
 
 /** Like `transport.fetchSummaries`, but omits a message on which the server fails. A later comparison retries it. */
@@ -28,19 +26,6 @@ export async function fetchSummaryPage(transport, mailbox, { minUid, maxUid, lim
   return page;
 }
 
-/** `summaries` are those of the UIDs down to `minUid`, in descending order. */
-async function storePage(database, mailbox, { summaries, minUid }, onBatchStored) {
-  const batches = summaries.length > 0 ? splitIntoBatches(summaries, STORAGE_BATCH_SIZE) : [[]];
-  for (const batch of batches) {
-    const batchMinUid = batch === batches.at(-1) ? minUid : batch.at(-1).uid;
-    await database.waitUntilIdle();
-    await database.write(async (connection) => {
-      await storeSummaries(connection, mailbox, batch);
-      await onBatchStored?.(connection, { minUid: batchMinUid, summaryCount: batch.length });
-    });
-  }
-}
-
 /**
  * Fetches and stores the summaries of `uidRanges`, newest first. Later pages load while one is stored.
  * @param {{first: number, last: number}[]} uidRanges No other UID exists between these ranges.
@@ -53,14 +38,18 @@ export async function fetchUidRanges({ database, transport, signal }, mailbox, u
   // allSettled keeps a page that fails before its turn from becoming an unhandled rejection.
   const startFetch = (page) => Promise.allSettled([fetchPage(page)]);
   const pendingFetches = pages.slice(0, CONCURRENT_PAGE_COUNT).map(startFetch);
+  const writeInBatches = createBatchWriter(database);
 
-  for (const [index, { minUid }] of pages.entries()) {
+  for (const index of pages.keys()) {
     const [result] = await pendingFetches.shift();
     if (signal.aborted) return;
     if (result.status === 'rejected') throw result.reason;
     const nextPage = pages[index + CONCURRENT_PAGE_COUNT];
     if (nextPage) pendingFetches.push(startFetch(nextPage));
 
-    await storePage(database, mailbox, { summaries: result.value.summaries, minUid }, onBatchStored);
+    await writeInBatches(result.value.summaries, async (connection, batch) => {
+      await storeSummaries(connection, mailbox, batch);
+      await onBatchStored?.(connection, { minUid: batch.at(-1).uid, summaryCount: batch.length });
+    });
   }
 }

@@ -1,0 +1,32 @@
+const MIN_BATCH_SIZE = 50;
+const INITIAL_BATCH_SIZE = 125;
+// Keeps a transaction under 50 ms of JavaScript without a JIT compiler, as on Hermes.
+const MAX_BATCH_SIZE = 250;
+const SHORT_TRANSACTION_MS = 30;
+const LONG_TRANSACTION_MS = 50;
+
+export function adjustBatchSize(batchSize, transactionMs) {
+  if (transactionMs < SHORT_TRANSACTION_MS) return Math.min(batchSize * 1.5, MAX_BATCH_SIZE);
+  if (transactionMs > LONG_TRANSACTION_MS) return Math.max(batchSize * 0.75, MIN_BATCH_SIZE);
+  return batchSize;
+}
+
+/**
+ * Returns `writeInBatches(items, writeBatch)`, which calls `writeBatch(connection, batch)` in one transaction per
+ * batch. The UI's queries wait for a running transaction, so the batch size follows the speed of the device.
+ */
+export function createBatchWriter(database) {
+  let batchSize = INITIAL_BATCH_SIZE;
+
+  return async function writeInBatches(items, writeBatch) {
+    const remainingItems = [...items];
+    while (remainingItems.length > 0) {
+      const batchCount = Math.ceil(remainingItems.length / batchSize);
+      const batch = remainingItems.splice(0, Math.ceil(remainingItems.length / batchCount));
+      await database.waitUntilIdle();
+      const startTime = Date.now();
+      await database.write((connection) => writeBatch(connection, batch));
+      batchSize = adjustBatchSize(batchSize, Date.now() - startTime);
+    }
+  };
+}
