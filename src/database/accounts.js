@@ -1,7 +1,7 @@
 import { addIdentities } from './identities';
 
 const ACCOUNT_COLUMNS = `id, kind, email, display_name, server_url, imap_json, smtp_json, credential_ref, state,
-  created_at, last_sync_at, last_sync_at IS NOT NULL AS has_synced`;
+  created_at, has_synced`;
 
 export function listAccounts(connection) {
   return connection.getAll(`SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE NOT is_removed ORDER BY id`);
@@ -36,18 +36,25 @@ export function setAccountState(connection, accountId, state) {
 }
 
 /** A sync that ends after a sign-out leaves the account signed out. */
-export function markAccountSynced(connection, accountId) {
-  return connection.run(
-    "UPDATE accounts SET state = 'active', last_sync_at = ? WHERE id = ? AND state <> 'needsLogin'",
+export async function markAccountSynced(connection, accountId) {
+  await connection.run(
+    `UPDATE accounts SET state = 'active', has_synced = 1
+     WHERE id = ? AND state <> 'needsLogin' AND (state <> 'active' OR NOT has_synced)`,
+    [accountId],
+  );
+  await connection.run(
+    `INSERT OR REPLACE INTO account_sync_times (account_id, last_sync_at)
+     SELECT id, ? FROM accounts WHERE id = ? AND state <> 'needsLogin'`,
     [Date.now(), accountId],
   );
 }
 
 /** Returns the time of the account's last successful refresh, or null. */
 export async function getLastSyncTime(connection, accountId) {
-  const [time = null] = await connection.getColumn('SELECT last_sync_at FROM accounts WHERE id = ?', [
-    accountId,
-  ]);
+  const [time = null] = await connection.getColumn(
+    'SELECT last_sync_at FROM account_sync_times WHERE account_id = ?',
+    [accountId],
+  );
   return time;
 }
 

@@ -13,7 +13,7 @@ export function listIdentities(connection) {
   );
 }
 
-/** Does not read `accounts`, which every mail refresh updates. A removed account counts until it is purged. */
+/** A removed account counts until it is purged. */
 export async function getAllIdentityAddresses(connection) {
   return new Set(await connection.getColumn('SELECT address FROM identities WHERE NOT is_removed'));
 }

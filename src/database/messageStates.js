@@ -7,6 +7,9 @@ import { insertOperations, listMessageOperations } from './operations';
 import { groupBy } from '../domain/arrays';
 import { applyOperations, deriveMessageState } from '../domain/messageState';
 
+const STATE_COLUMNS = '(visibility, is_in_inbox, is_seen, is_flagged)';
+const NEW_STATE = '(value ->> 1, value ->> 2, value ->> 3, value ->> 4)';
+
 /** Returns, by message id, the locations that each message has once the queue is replayed. */
 export async function getEffectiveLocations(connection, messageIds) {
   const locations = groupBy(await listLocations(connection, messageIds), ({ messageId }) => messageId);
@@ -26,11 +29,14 @@ export async function getEffectiveLocations(connection, messageIds) {
 export async function refreshMessageStates(connection, messageIds) {
   if (messageIds.length === 0) return;
   const locationsById = await getEffectiveLocations(connection, messageIds);
-  const states = [...locationsById].map(([id, locations]) => ({ id, ...deriveMessageState(locations) }));
+  const states = [...locationsById].map(([id, locations]) => {
+    const { visibility, isInInbox, isSeen, isFlagged } = deriveMessageState(locations);
+    return [id, visibility, isInInbox, isSeen, isFlagged];
+  });
+  // A replayed operation leaves the state as it is, and must not make the UI's queries run again.
   const conversationIds = await connection.getColumn(
-    `UPDATE messages SET visibility = value ->> 'visibility', is_in_inbox = value ->> 'isInInbox',
-       is_seen = value ->> 'isSeen', is_flagged = value ->> 'isFlagged'
-     FROM json_each(?) WHERE messages.id = value ->> 'id'
+    `UPDATE messages SET ${STATE_COLUMNS} = ${NEW_STATE} FROM json_each(?)
+     WHERE messages.id = value ->> 0 AND ${STATE_COLUMNS} <> ${NEW_STATE}
        AND (NOT is_local OR messages.id IN (SELECT message_id FROM outbox_items WHERE state = 'sent'))
      RETURNING conversation_id`,
     [states],

@@ -32,13 +32,14 @@ export function findDescendants(connection, accountId, lookupKeys) {
   );
 }
 
-/** Returns the ids of the messages whose headers may contain `address`, also with a "+tag". */
-export function findMessageIdsByAddress(connection, accountId, address) {
+/** Returns the ids from `first` to `last` whose headers may contain `address`, also with a "+tag". */
+export function findMessageIdsByAddress(connection, accountId, address, { first, last }) {
   const taggedPrefix = `"${address.slice(0, address.lastIndexOf('@'))}+`;
   return connection.getColumn(
     // The unary plus keeps SQLite from visiting the rows in the random order of an index.
-    'SELECT id FROM messages WHERE +account_id = ? AND (instr(headers_json, ?) OR instr(headers_json, ?))',
-    [accountId, JSON.stringify(address), taggedPrefix],
+    `SELECT id FROM messages
+     WHERE id BETWEEN ? AND ? AND +account_id = ? AND (instr(headers_json, ?) OR instr(headers_json, ?))`,
+    [first, last, accountId, JSON.stringify(address), taggedPrefix],
   );
 }
 

@@ -15,7 +15,11 @@ CREATE TABLE accounts (
   -- Set while the account's data is being deleted.
   is_removed INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
-  last_sync_at INTEGER
+  has_synced INTEGER NOT NULL DEFAULT 0
+) STRICT;
+CREATE TABLE account_sync_times (
+  account_id INTEGER PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
+  last_sync_at INTEGER NOT NULL
 ) STRICT;
 CREATE TABLE identities (
   id INTEGER PRIMARY KEY,
@@ -344,14 +348,16 @@ CREATE TABLE backup_state (
   -- False until this database has read the snapshot of an earlier installation, or found none.
   is_restored INTEGER NOT NULL DEFAULT 0
 ) STRICT;
+DELETE FROM account_sync_times;
+INSERT INTO account_sync_times VALUES (1, 1799517363291);
 DELETE FROM accounts;
-INSERT INTO accounts VALUES (1, 'imap', 'sam@work.example', 'Sam Rivera', 'https://kithmail.example', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":993}', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":465}', 'account.sam_work.example', 'active', 0, 1799516031501, 1799516031573);
+INSERT INTO accounts VALUES (1, 'imap', 'sam@work.example', 'Sam Rivera', 'https://kithmail.example', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":993}', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":465}', 'account.sam_work.example', 'active', 0, 1799517363208, 1);
 DELETE FROM backup_state;
 INSERT INTO backup_state VALUES (3, 0, 0);
 DELETE FROM collection_deletions;
-INSERT INTO collection_deletions VALUES (6, 'b41795cddeea8a1a18b5a07ecafbb082.vcf', '"2"', NULL);
+INSERT INTO collection_deletions VALUES (6, 'ab1719ddc0f68691ed4a21fbcef940a6.vcf', '"2"', NULL);
 DELETE FROM collection_objects;
-INSERT INTO collection_objects VALUES (1, 6, '34b7ae8d304d31a9205826780d0433ea.vcf', 'contact', 'Ada', '"1"', 0, 0, NULL, NULL, 'BEGIN:VCARD
+INSERT INTO collection_objects VALUES (1, 6, '82302fb0e67ae15587bb61e746969bd8.vcf', 'contact', 'Ada', '"1"', 0, 0, NULL, NULL, 'BEGIN:VCARD
 VERSION:3.0
 UID:Ada
 FN:Ada Byrne
@@ -360,7 +366,7 @@ EMAIL:ada@studio.example
 PHOTO;ENCODING=b;TYPE=PNG:iVBORw0KGgo=
 END:VCARD
 ');
-INSERT INTO collection_objects VALUES (3, 1, 'c1022b7f56aae741075e144acfd28ee1.ics', 'event', 'event-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
+INSERT INTO collection_objects VALUES (3, 1, '2d411b43114a3d548153c25e687d7c3b.ics', 'event', 'event-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
 VERSION:2.0
 PRODID:-//Test//EN
 BEGIN:VEVENT
@@ -375,7 +381,7 @@ END:VALARM
 END:VEVENT
 END:VCALENDAR
 ');
-INSERT INTO collection_objects VALUES (4, 2, '3e8f31f165ec161384e0ee49fd63062b.ics', 'task', 'todo-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
+INSERT INTO collection_objects VALUES (4, 2, '01f15eb210ac10dcfa2cbb104ec75e02.ics', 'task', 'todo-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
 VERSION:2.0
 PRODID:-//Test//EN
 BEGIN:VTODO
@@ -387,7 +393,7 @@ END:VTODO
 END:VCALENDAR
 ');
 DELETE FROM collection_sources;
-INSERT INTO collection_sources VALUES (1, NULL, '{"type":"carddav","url":"dav.work.example","username":"sam","certificateFingerprint":null}', 'source.1c6c8320-7cb3-4cdc-a48a-fab06827f8c3', 'dav.work.example', 1799516031609, NULL);
+INSERT INTO collection_sources VALUES (1, NULL, '{"type":"carddav","url":"dav.work.example","username":"sam","certificateFingerprint":null}', 'source.ba3bc14e-1d7a-4389-b538-9f4548fafcdb', 'dav.work.example', 1799517363342, NULL);
 DELETE FROM collections;
 INSERT INTO collections VALUES (1, NULL, NULL, '', '#3D8BFF', '["event"]', 0, 0, 0, NULL);
 INSERT INTO collections VALUES (2, NULL, NULL, '', '#3D8BFF', '["task"]', 0, 0, 0, NULL);
@@ -398,24 +404,24 @@ INSERT INTO collections VALUES (6, 1, 'contacts', 'Team', '#A47BFF', '["contact"
 DELETE FROM contact_emails;
 INSERT INTO contact_emails VALUES ('ada@studio.example', 1, 'Ada Byrne', ' ada byrne ada studio example');
 DELETE FROM contact_photos;
-INSERT INTO contact_photos VALUES (1, '8C24E24DA9E301E4', 'data:image/png;base64,iVBORw0KGgo=');
+INSERT INTO contact_photos VALUES (1, '5B624706FA455447', 'data:image/png;base64,iVBORw0KGgo=');
 DELETE FROM contacts;
-INSERT INTO contacts VALUES (1, 'Ada Byrne', 'ada@studio.example', 'ada@studio.example', 'A', 'ada byrne', '8C24E24DA9E301E4', ' ada byrne ada studio example');
+INSERT INTO contacts VALUES (1, 'Ada Byrne', 'ada@studio.example', 'ada@studio.example', 'A', 'ada byrne', '5B624706FA455447', ' ada byrne ada studio example');
 DELETE FROM conversations;
-INSERT INTO conversations VALUES (1, 1, 'ada@studio.example', NULL, 1799516031585, 1, 0, 0, NULL, 'archived', 'sam@work.example', 7, 1799516031576, 0);
-INSERT INTO conversations VALUES (3, 1, 'list:choir.club.example', NULL, 1798306431501, 0, 0, 0, NULL, 'active', 'sam@work.example', 4, 1799429635371, 1);
+INSERT INTO conversations VALUES (1, 1, 'ada@studio.example', NULL, 1799517363308, 1, 0, 0, NULL, 'archived', 'sam@work.example', 7, 1799517363296, 0);
+INSERT INTO conversations VALUES (3, 1, 'list:choir.club.example', NULL, 1798307763208, 0, 0, 0, NULL, 'active', 'sam@work.example', 4, 1799430967118, 1);
 DELETE FROM correspondents;
-INSERT INTO correspondents VALUES ('ada@studio.example', 1, 'Ada Byrne', 1799429634371, 1799516031576, 2, ' ada byrne ada studio example');
-INSERT INTO correspondents VALUES ('ben@shop.example', 1, 'Ben Okafor', 1799429635371, 1799429635371, 0, ' ben okafor ben shop example');
-INSERT INTO correspondents VALUES ('choir@club.example', 1, '', 0, 1799429635371, 0, ' choir club example');
-INSERT INTO correspondents VALUES ('sam@work.example', 1, 'Sam Rivera', 1799516031576, 1799516031576, 0, ' sam rivera sam work example');
+INSERT INTO correspondents VALUES ('ada@studio.example', 1, 'Ada Byrne', 1799430966118, 1799517363296, 2, ' ada byrne ada studio example');
+INSERT INTO correspondents VALUES ('ben@shop.example', 1, 'Ben Okafor', 1799430967118, 1799430967118, 0, ' ben okafor ben shop example');
+INSERT INTO correspondents VALUES ('choir@club.example', 1, '', 0, 1799430967118, 0, ' choir club example');
+INSERT INTO correspondents VALUES ('sam@work.example', 1, 'Sam Rivera', 1799517363296, 1799517363296, 0, ' sam rivera sam work example');
 DELETE FROM dialogue_folders;
 INSERT INTO dialogue_folders VALUES (1, 'Work', 0, '[{"type":"domain","value":"studio.example"}]');
 DELETE FROM discussion_lists;
 INSERT INTO discussion_lists VALUES (1, 'choir.club.example', NULL, 'choir@club.example');
 DELETE FROM drafts;
-INSERT INTO drafts VALUES ('e84a97d0-2ac5-40ab-9d2d-13d2d199ac75', 1, NULL, 0, 1799516031505, '359eafec-0e97-45d7-96a5-d347fdc31a5d@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":1,"timestamp":1799516031}]', 0, 'Kept', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Kept","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"e84a97d0-2ac5-40ab-9d2d-13d2d199ac75","accountId":1,"senderAddress":"sam@work.example"}');
-INSERT INTO drafts VALUES ('95bc1aeb-9426-45ed-8eee-d507c068540d', 1, NULL, 0, 1799516031576, NULL, '[]', NULL, 'Unsent', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Unsent","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"95bc1aeb-9426-45ed-8eee-d507c068540d","accountId":1,"senderAddress":"sam@work.example"}');
+INSERT INTO drafts VALUES ('292dff38-47e1-4a25-bd45-d7e8a2980219', 1, NULL, 0, 1799517363212, '16508236-7660-4467-8098-8d60284c2b4e@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":1,"timestamp":1799517363}]', 0, 'Kept', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Kept","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"292dff38-47e1-4a25-bd45-d7e8a2980219","accountId":1,"senderAddress":"sam@work.example"}');
+INSERT INTO drafts VALUES ('23405a5c-c320-4209-8975-2bed7222cf80', 1, NULL, 0, 1799517363296, NULL, '[]', NULL, 'Unsent', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Unsent","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"23405a5c-c320-4209-8975-2bed7222cf80","accountId":1,"senderAddress":"sam@work.example"}');
 DELETE FROM event_series;
 INSERT INTO event_series VALUES (3, 1803891600000, 253402300799000, 600000, NULL, '[]', '{"master":{"title":"Review","location":"","start":{"wallTime":1803891600000,"isDate":false,"zone":{"offset":0}},"duration":{"wallMs":0,"exactMs":0},"alarms":[{"minutes":10}],"declinedBy":[],"isCancelled":false,"isTransparent":false},"rules":[{"text":"FREQ=WEEKLY","freq":"WEEKLY","interval":1,"weekStart":1,"count":null,"until":null,"end":253402300799000}],"addedInstances":[],"excludedIds":[],"overrides":[]}');
 DELETE FROM folder_sorting;
@@ -451,24 +457,24 @@ INSERT INTO message_search_config VALUES ('version', 4);
 DELETE FROM message_search_data;
 INSERT INTO message_search_data VALUES (1, X'0C8101');
 INSERT INTO message_search_data VALUES (10, X'00000000FF00000101070C00070101010101010101020101020201030303010103030000010401010404000003050101050500000206010106060101010701010707000001');
-INSERT INTO message_search_data VALUES (137438953473, X'000000A50430616461E597EE8FFBFFFFFFFE04090401056279726E65E597EE8FFBFFFFFFFE020A01076578616D706C65E597EE8FFBFFFFFFFE0408070105706C616E73E597EE8FFBFFFFFFFE02030106726976657261E597EE8FFBFFFFFFFE0205010373616DE597EE8FFBFFFFFFFE0404040205747564696FE597EE8FFBFFFFFFFE020C0104776F726BE597EE8FFBFFFFFFFE02070103C2A731E597EE8FFBFFFFFFFE0202041112151213111211');
-INSERT INTO message_search_data VALUES (274877906945, X'000001060430616461E597EE8FF7FFFFFFFC0404049080808001040404010362656EE597EE8FF3FFFFFFFB040404020479726E65E597EE8FF7FFFFFFFC020590808080010205010563686F6972E597EE8FF3FFFFFFFB020902036C7562E597EE8FF3FFFFFFFB020A01076578616D706C65E597EE8FF3FFFFFFFB040805888080800102089080808001020801066F6B61666F72E597EE8FF3FFFFFFFB02050105706C616E73E597EE8FF3FFFFFFFB02038880808001020390808080010203010473686F70E597EE8FF3FFFFFFFB02070205747564696FE597EE8FF7FFFFFFFC0207908080800102070103C2A731E597EE8FF3FFFFFFFB020288808080010202908080800102020419111812102313201119');
-INSERT INTO message_search_data VALUES (412316860417, X'000000B70430616461E597EE8FFBFFFFFFFE04090401056279726E65E597EE8FFBFFFFFFFE020A01076578616D706C65E597EE8FFBFFFFFFFE040807010568656C6C6FE597EE8FFBFFFFFFFE020E0105706C616E73E597EE8FFBFFFFFFFE02030106726976657261E597EE8FFBFFFFFFFE0205010373616DE597EE8FFBFFFFFFFE0404040205747564696FE597EE8FFBFFFFFFFE020C0104776F726BE597EE8FFBFFFFFFFE02070103C2A731E597EE8FFBFFFFFFFE020204111215121213111211');
-INSERT INTO message_search_data VALUES (549755813889, X'0000017A0430616461E597EE8FF7FFFFFFFC0404049080808001040404010362656EE597EE8FF3FFFFFFFB040404020479726E65E597EE8FF7FFFFFFFC020590808080010205010563686F6972E597EE8FF3FFFFFFFB020902036C7562E597EE8FF3FFFFFFFB020A01076578616D706C65E597EE8FF3FFFFFFFB04080588808080010208908080800102080106677275737365E597EE8FFFFFFFFFFD0209010568656C6C6FE597EE8FF3FFFFFFFB020C8880808001020901026974E597EE8FFFFFFFFFFD020B01066F6B61666F72E597EE8FF3FFFFFFFB02050105706C616E73E597EE8FF3FFFFFFFB02038880808001020390808080010203010671756F746564E597EE8FFFFFFFFFFD020D010173E597EE8FFFFFFFFFFD020C0203686F70E597EE8FF3FFFFFFFB02070205747564696FE597EE8FF7FFFFFFFC0207908080800102070103C2A731E597EE8FF3FFFFFFFB02028880808001020290808080010202010CD0BFD180D0B8D0B2D0B5D182E597EE8FFFFFFFFFFD020A0419111812102313190F1320130E10191E');
-INSERT INTO message_search_data VALUES (687194767361, X'000000C30430616461E597D98483FFFFFFF90409040104090401056279726E65E597D98483FFFFFFF9020A01020A01076578616D706C65E597D98483FFFFFFF90408070104080701056C756E6368E597D98483FFFFFFF902030102030106726976657261E597D98483FFFFFFF90205010205010373616DE597D98483FFFFFFF9040404010404040205747564696FE597D98483FFFFFFF9020C01020C0104776F726BE597D98483FFFFFFF902070102070103C2A731E597D98483FFFFFFF90202010202041515191516151514');
-INSERT INTO message_search_data VALUES (824633720833, X'000000A50430616461E597D98483FFFFFFF804090401056279726E65E597D98483FFFFFFF8020A01076578616D706C65E597D98483FFFFFFF804080701056C756E6368E597D98483FFFFFFF802030106726976657261E597D98483FFFFFFF80205010373616DE597D98483FFFFFFF80404040205747564696FE597D98483FFFFFFF8020C0104776F726BE597D98483FFFFFFF802070103C2A731E597D98483FFFFFFF80202041112151213111211');
-INSERT INTO message_search_data VALUES (962072674305, X'000000B80430616461E597D98483FFFFFFF804090401056279726E65E597D98483FFFFFFF8020A01076578616D706C65E597D98483FFFFFFF804080701056C756E6368E597D98483FFFFFFF802030106726976657261E597D98483FFFFFFF80205010373616DE597D98483FFFFFFF80404040205747564696FE597D98483FFFFFFF8020C0106756E73656E74E597D98483FFFFFFF8020E0104776F726BE597D98483FFFFFFF802070103C2A731E597D98483FFFFFFF8020204111215121311121311');
-INSERT INTO message_search_data VALUES (9007336693694464, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F70FF7FFFFFFE0000000000000000');
-INSERT INTO message_search_data VALUES (9007474132647936, X'0800000000000003000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F70FE7FFFFFFBCA5F70FEFFFFFFFCCA5F70FFFFFFFFFD00000000000000000000000000000000');
-INSERT INTO message_search_data VALUES (9008023888461824, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5EC8407FFFFFF80000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
+INSERT INTO message_search_data VALUES (137438953473, X'000000A50430616461E597EDE6ABFFFFFFFE04090401056279726E65E597EDE6ABFFFFFFFE020A01076578616D706C65E597EDE6ABFFFFFFFE0408070105706C616E73E597EDE6ABFFFFFFFE02030106726976657261E597EDE6ABFFFFFFFE0205010373616DE597EDE6ABFFFFFFFE0404040205747564696FE597EDE6ABFFFFFFFE020C0104776F726BE597EDE6ABFFFFFFFE02070103C2A731E597EDE6ABFFFFFFFE0202041112151213111211');
+INSERT INTO message_search_data VALUES (274877906945, X'000001060430616461E597EDE6A7FFFFFFFC0404049080808001040404010362656EE597EDE6A3FFFFFFFB040404020479726E65E597EDE6A7FFFFFFFC020590808080010205010563686F6972E597EDE6A3FFFFFFFB020902036C7562E597EDE6A3FFFFFFFB020A01076578616D706C65E597EDE6A3FFFFFFFB040805888080800102089080808001020801066F6B61666F72E597EDE6A3FFFFFFFB02050105706C616E73E597EDE6A3FFFFFFFB02038880808001020390808080010203010473686F70E597EDE6A3FFFFFFFB02070205747564696FE597EDE6A7FFFFFFFC0207908080800102070103C2A731E597EDE6A3FFFFFFFB020288808080010202908080800102020419111812102313201119');
+INSERT INTO message_search_data VALUES (412316860417, X'000000B70430616461E597EDE6ABFFFFFFFE04090401056279726E65E597EDE6ABFFFFFFFE020A01076578616D706C65E597EDE6ABFFFFFFFE040807010568656C6C6FE597EDE6ABFFFFFFFE020E0105706C616E73E597EDE6ABFFFFFFFE02030106726976657261E597EDE6ABFFFFFFFE0205010373616DE597EDE6ABFFFFFFFE0404040205747564696FE597EDE6ABFFFFFFFE020C0104776F726BE597EDE6ABFFFFFFFE02070103C2A731E597EDE6ABFFFFFFFE020204111215121213111211');
+INSERT INTO message_search_data VALUES (549755813889, X'0000017A0430616461E597EDE6A7FFFFFFFC0404049080808001040404010362656EE597EDE6A3FFFFFFFB040404020479726E65E597EDE6A7FFFFFFFC020590808080010205010563686F6972E597EDE6A3FFFFFFFB020902036C7562E597EDE6A3FFFFFFFB020A01076578616D706C65E597EDE6A3FFFFFFFB04080588808080010208908080800102080106677275737365E597EDE6AFFFFFFFFD0209010568656C6C6FE597EDE6A3FFFFFFFB020C8880808001020901026974E597EDE6AFFFFFFFFD020B01066F6B61666F72E597EDE6A3FFFFFFFB02050105706C616E73E597EDE6A3FFFFFFFB02038880808001020390808080010203010671756F746564E597EDE6AFFFFFFFFD020D010173E597EDE6AFFFFFFFFD020C0203686F70E597EDE6A3FFFFFFFB02070205747564696FE597EDE6A7FFFFFFFC0207908080800102070103C2A731E597EDE6A3FFFFFFFB02028880808001020290808080010202010CD0BFD180D0B8D0B2D0B5D182E597EDE6AFFFFFFFFD020A0419111812102313190F1320130E10191E');
+INSERT INTO message_search_data VALUES (687194767361, X'000000C30430616461E597D8DAB3FFFFFFF90409040104090401056279726E65E597D8DAB3FFFFFFF9020A01020A01076578616D706C65E597D8DAB3FFFFFFF90408070104080701056C756E6368E597D8DAB3FFFFFFF902030102030106726976657261E597D8DAB3FFFFFFF90205010205010373616DE597D8DAB3FFFFFFF9040404010404040205747564696FE597D8DAB3FFFFFFF9020C01020C0104776F726BE597D8DAB3FFFFFFF902070102070103C2A731E597D8DAB3FFFFFFF90202010202041515191516151514');
+INSERT INTO message_search_data VALUES (824633720833, X'000000A50430616461E597D8DAB3FFFFFFF804090401056279726E65E597D8DAB3FFFFFFF8020A01076578616D706C65E597D8DAB3FFFFFFF804080701056C756E6368E597D8DAB3FFFFFFF802030106726976657261E597D8DAB3FFFFFFF80205010373616DE597D8DAB3FFFFFFF80404040205747564696FE597D8DAB3FFFFFFF8020C0104776F726BE597D8DAB3FFFFFFF802070103C2A731E597D8DAB3FFFFFFF80202041112151213111211');
+INSERT INTO message_search_data VALUES (962072674305, X'000000B80430616461E597D8DAB3FFFFFFF804090401056279726E65E597D8DAB3FFFFFFF8020A01076578616D706C65E597D8DAB3FFFFFFF804080701056C756E6368E597D8DAB3FFFFFFF802030106726976657261E597D8DAB3FFFFFFF80205010373616DE597D8DAB3FFFFFFF80404040205747564696FE597D8DAB3FFFFFFF8020C0106756E73656E74E597D8DAB3FFFFFFF8020E0104776F726BE597D8DAB3FFFFFFF802070103C2A731E597D8DAB3FFFFFFF8020204111215121311121311');
+INSERT INTO message_search_data VALUES (9007336693694464, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6E657FFFFFFE0000000000000000');
+INSERT INTO message_search_data VALUES (9007474132647936, X'0800000000000003000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6E647FFFFFFBCA5F6E64FFFFFFFCCA5F6E65FFFFFFFD00000000000000000000000000000000');
+INSERT INTO message_search_data VALUES (9008023888461824, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5EC5A67FFFFFF80000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
 DELETE FROM message_search_docsize;
-INSERT INTO message_search_docsize VALUES (-3864431250886361096, X'0D', 7);
-INSERT INTO message_search_docsize VALUES (-3864431250886361095, X'0C', 5);
-INSERT INTO message_search_docsize VALUES (-3864431250886361094, X'0C', 5);
-INSERT INTO message_search_docsize VALUES (-3864245716889108485, X'0B', 4);
-INSERT INTO message_search_docsize VALUES (-3864245714741624836, X'08', 4);
-INSERT INTO message_search_docsize VALUES (-3864245712594141186, X'0D', 3);
-INSERT INTO message_search_docsize VALUES (-3864245710446657539, X'0C', 4);
+INSERT INTO message_search_docsize VALUES (-3864434111334580232, X'0D', 7);
+INSERT INTO message_search_docsize VALUES (-3864434111334580231, X'0C', 5);
+INSERT INTO message_search_docsize VALUES (-3864434111334580230, X'0C', 5);
+INSERT INTO message_search_docsize VALUES (-3864248577337327621, X'0B', 4);
+INSERT INTO message_search_docsize VALUES (-3864248575189843972, X'08', 4);
+INSERT INTO message_search_docsize VALUES (-3864248573042360322, X'0D', 3);
+INSERT INTO message_search_docsize VALUES (-3864248570894876675, X'0C', 4);
 DELETE FROM message_search_idx;
 INSERT INTO message_search_idx VALUES (1, X'', 2);
 INSERT INTO message_search_idx VALUES (2, X'', 2);
@@ -478,23 +484,23 @@ INSERT INTO message_search_idx VALUES (5, X'', 2);
 INSERT INTO message_search_idx VALUES (6, X'', 2);
 INSERT INTO message_search_idx VALUES (7, X'', 2);
 DELETE FROM messages;
-INSERT INTO messages VALUES (1, 1, 'message-2@mail.example', 1799429633371, 5, 1, 0, 0, 1, 'sam@work.example', 'ada@studio.example', 2, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-2@mail.example","inReplyTo":"message-1@mail.example","references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:33:53.371Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (2, 1, 'message-1@mail.example', 1799429632371, 28, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 1, 0, 1, 'Grüße, привет: it''s ''quoted''', '{"messageId":"message-1@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:33:52.371Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (3, 1, 'message-3@mail.example', 1799429634371, 5, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-3@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:33:54.371Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (4, 1, 'message-4@mail.example', 1799429635371, 5, 0, 1, 0, 0, 'sam@work.example', 'list:choir.club.example', NULL, 3, 'feed', 1, 0, 0, 0, 1, 'Hello', '{"messageId":"message-4@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ben Okafor","email":"ben@shop.example"},"replyTo":[],"to":[{"name":"","email":"choir@club.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:33:55.371Z","listId":"choir.club.example","listName":null,"listPost":"choir@club.example","isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (5, 1, '359eafec-0e97-45d7-96a5-d347fdc31a5d@work.example', 1799516031000, 4, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"359eafec-0e97-45d7-96a5-d347fdc31a5d@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T17:33:51.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (6, 1, 'cfc96607-782d-4fcf-8dfb-608a5d65fe52@work.example', 1799516031000, 9, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"cfc96607-782d-4fcf-8dfb-608a5d65fe52@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T17:33:51.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (7, 1, 'f836d7a5-7c49-4c2e-8c74-ac2673932212@work.example', 1799516031576, 0, 1, 0, 1, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 1, 0, 0, 0, 'Unsent', '{"messageId":"f836d7a5-7c49-4c2e-8c74-ac2673932212@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","inReplyTo":null,"references":[],"date":"2027-01-09T17:33:51.576Z","replyTo":[],"deliveredTo":[],"listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (1, 1, 'message-2@mail.example', 1799430965118, 5, 1, 0, 0, 1, 'sam@work.example', 'ada@studio.example', 2, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-2@mail.example","inReplyTo":"message-1@mail.example","references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:56:05.118Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (2, 1, 'message-1@mail.example', 1799430964118, 28, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 1, 0, 1, 'Grüße, привет: it''s ''quoted''', '{"messageId":"message-1@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:56:04.118Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (3, 1, 'message-3@mail.example', 1799430966118, 5, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-3@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:56:06.118Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (4, 1, 'message-4@mail.example', 1799430967118, 5, 0, 1, 0, 0, 'sam@work.example', 'list:choir.club.example', NULL, 3, 'feed', 1, 0, 0, 0, 1, 'Hello', '{"messageId":"message-4@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ben Okafor","email":"ben@shop.example"},"replyTo":[],"to":[{"name":"","email":"choir@club.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T17:56:07.118Z","listId":"choir.club.example","listName":null,"listPost":"choir@club.example","isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (5, 1, '16508236-7660-4467-8098-8d60284c2b4e@work.example', 1799517363000, 4, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"16508236-7660-4467-8098-8d60284c2b4e@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T17:56:03.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (6, 1, '97cc5d6f-b810-406f-8f56-7156e5550f82@work.example', 1799517363000, 9, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"97cc5d6f-b810-406f-8f56-7156e5550f82@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T17:56:03.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (7, 1, '0ce2aa57-b1a3-401a-a3c6-006629d3407b@work.example', 1799517363296, 0, 1, 0, 1, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 1, 0, 0, 0, 'Unsent', '{"messageId":"0ce2aa57-b1a3-401a-a3c6-006629d3407b@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","inReplyTo":null,"references":[],"date":"2027-01-09T17:56:03.296Z","replyTo":[],"deliveredTo":[],"listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
 DELETE FROM move_sources;
 INSERT INTO move_sources VALUES (2, 6, '[1]');
 INSERT INTO move_sources VALUES (3, 6, '[1]');
 DELETE FROM obsolete_server_drafts;
-INSERT INTO obsolete_server_drafts VALUES (1, 1, 'cfc96607-782d-4fcf-8dfb-608a5d65fe52@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":2,"timestamp":1799516031}]');
+INSERT INTO obsolete_server_drafts VALUES (1, 1, '97cc5d6f-b810-406f-8f56-7156e5550f82@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":2,"timestamp":1799517363}]');
 DELETE FROM operations;
 INSERT INTO operations VALUES (1, 1, 2, 'move', NULL, 1, 6);
 INSERT INTO operations VALUES (2, 1, 3, 'move', NULL, 1, 6);
 DELETE FROM outbox_items;
-INSERT INTO outbox_items VALUES (1, 1, '95bc1aeb-9426-45ed-8eee-d507c068540d', 7, '1bedd27a-9b90-42f7-9ec0-04dc2da7b111', 'queued', 1799516036579, 1799516036579, 0, 0, 0, NULL, '[]', '{"messageId":"f836d7a5-7c49-4c2e-8c74-ac2673932212@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","html":"<div dir=\"auto\">Unsent</div>","inReplyTo":null,"references":[],"attachments":[]}');
+INSERT INTO outbox_items VALUES (1, 1, '23405a5c-c320-4209-8975-2bed7222cf80', 7, 'd2bb1bb5-43e5-42ba-a284-ac506fecfde7', 'queued', 1799517368301, 1799517368301, 0, 0, 0, NULL, '[]', '{"messageId":"0ce2aa57-b1a3-401a-a3c6-006629d3407b@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","html":"<div dir=\"auto\">Unsent</div>","inReplyTo":null,"references":[],"attachments":[]}');
 DELETE FROM sqlite_sequence;
 INSERT INTO sqlite_sequence VALUES ('collections', 12);
 INSERT INTO sqlite_sequence VALUES ('accounts', 1);

@@ -14,7 +14,13 @@ CREATE TABLE accounts (
   -- Set while the account's data is being deleted.
   is_removed INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
-  last_sync_at INTEGER
+  has_synced INTEGER NOT NULL DEFAULT 0
+) STRICT;
+
+-- Each refresh writes this time. In accounts, it would make every query on that table run again.
+CREATE TABLE account_sync_times (
+  account_id INTEGER PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
+  last_sync_at INTEGER NOT NULL
 ) STRICT;
 
 CREATE TABLE identities (

@@ -10,7 +10,7 @@ import { useOpenComposer } from '../composer/useOpenComposer';
 function useIsFirstSync(accountId) {
   return useAccountStatuses().some(
     ({ account, status }) =>
-      account.id === (accountId ?? account.id) && account.lastSyncAt === null && status === 'refreshing',
+      account.id === (accountId ?? account.id) && !account.hasSynced && status === 'refreshing',
   );
 }
 

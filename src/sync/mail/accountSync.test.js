@@ -48,3 +48,38 @@ test('a first sync never creates a conversation with an alias as a participant',
     { participantKey: ADA.email },
   ]);
 });
+
+async function listChangedTables(task) {
+  const changedTables = new Set();
+  context.database.subscribe((tables) => tables.forEach((table) => changedTables.add(table)));
+  await task();
+  return [...changedTables];
+}
+
+test('a replay changes no message or conversation row', async () => {
+  const { database, runtime, account } = context;
+  context.mailStore.addMessage();
+  await context.syncMail();
+  await database.write((connection) => enqueueFlagChange(connection, [1], 'flagged', true));
+
+  const changedTables = await listChangedTables(() => runtime.mailSync.replayOperations(account.id));
+
+  expect(changedTables).toEqual(['locations', 'operations']);
+});
+
+test('a refresh that finds nothing changes only the time of the last sync', async () => {
+  context.mailStore.addMessage();
+  await context.syncMail();
+  await context.syncMail();
+
+  expect(await listChangedTables(context.syncMail)).toEqual(['account_sync_times']);
+});
+
+test('concurrent prefetches request different bodies', async () => {
+  for (let index = 0; index < 160; index += 1) context.mailStore.addMessage();
+
+  await context.syncMail();
+
+  const requests = context.server.calls.filter(({ method }) => method === 'fetchBodies');
+  expect(requests.map(({ parameters: [{ uids }] }) => uids.length)).toEqual([50, 50, 50, 10]);
+});

@@ -38,16 +38,15 @@ async function fetchMissingMessages(session, mailbox, existingUids, highestUid) 
   for (const range of missingUids) await fetchUidRanges(session, mailbox, [range]);
 }
 
-function hasChanged(syncedStatus, status) {
+function hasCounterChanged(syncedStatus, status) {
   const counters = ['highestModseq', 'uidNext', 'messageCount', 'unseenCount'];
-  return (
-    status.highestModseq === null || counters.some((counter) => syncedStatus[counter] !== status[counter])
-  );
+  return counters.some((counter) => syncedStatus[counter] !== status[counter]);
 }
 
 /** Applies the flag changes and removals that happened on the server since the last comparison. */
 export async function syncMailboxChanges(session, mailbox, status) {
-  if (!hasChanged(mailbox.syncedStatus, status)) return;
+  const hasNewStatus = hasCounterChanged(mailbox.syncedStatus, status);
+  if (!hasNewStatus && status.highestModseq !== null) return;
   const { database, transport } = session;
   const sinceModseq = mailbox.syncedStatus.highestModseq;
   const changes = await transport.fetchChanges({ ...getMailboxReference(mailbox), sinceModseq });
@@ -56,5 +55,6 @@ export async function syncMailboxChanges(session, mailbox, status) {
   // A backfill page that is in flight can predate these changes, so the cursor waits for the backfill.
   if (mailbox.backfillUid > 0) return;
   await fetchMissingMessages(session, mailbox, changes.existingUids, status.uidNext - 1);
-  await database.write((connection) => updateSyncCursors(connection, mailbox.id, { syncedStatus: status }));
+  if (hasNewStatus)
+    await database.write((connection) => updateSyncCursors(connection, mailbox.id, { syncedStatus: status }));
 }

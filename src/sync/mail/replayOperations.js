@@ -13,7 +13,8 @@ import { deleteOperations, listQueuedOperations } from '../../database/operation
 import { groupBy } from '../../domain/arrays';
 import { convertUidsToRanges } from '../../domain/uidRanges';
 
-const BATCH_SIZE = 400;
+// As many UIDs as the gateway sends in one command. In a large mailbox, the time of a MOVE is mostly constant.
+const BATCH_SIZE = 700;
 // Another client has moved the message, or has renumbered, renamed or deleted a mailbox. A refresh shows which.
 const STALE_REFERENCE_CODES = ['uid_validity_changed', 'not_found'];
 const MAX_RESYNC_COUNT = 3;
