@@ -9,7 +9,7 @@ const IGNORED_PATHS = [
 ];
 
 // Jest loads CommonJS, so Babel must transform a package that ships only ES modules.
-const exemptEsModulePackages = (pattern) => `^(?!.*/@exodus/bytes/).*${pattern}`;
+const exemptEsModulePackages = (pattern) => `^(?!.*/(@exodus/bytes|@shopify/flash-list)/).*${pattern}`;
 
 function createPlatformProject(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
