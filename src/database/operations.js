@@ -1,7 +1,7 @@
 /** The queue of flag changes, moves and deletions that have not reached the server. */
 
 const SELECT_OPERATIONS = `SELECT operations.id, message_id, kind, is_set, source_mailbox_id, destination_mailbox_id,
-    destination.role AS destination_role
+    copy_count, remaining_count, destination.role AS destination_role
   FROM operations LEFT JOIN mailboxes AS destination ON destination.id = destination_mailbox_id`;
 
 // The operations of a message without a copy wait until sync finds one, or deletes them with the message.
@@ -24,11 +24,19 @@ export function listMessageOperations(connection, messageIds) {
 /** Appends the operations in order. One whose message no longer exists is skipped. */
 export function insertOperations(connection, operations) {
   return connection.run(
-    `INSERT INTO operations (account_id, message_id, kind, is_set, source_mailbox_id, destination_mailbox_id)
+    `INSERT INTO operations (account_id, message_id, kind, is_set, source_mailbox_id, destination_mailbox_id, copy_count)
      SELECT account_id, messages.id, value ->> 'kind', value ->> 'isSet', value ->> 'sourceMailboxId',
-       value ->> 'destinationMailboxId'
+       value ->> 'destinationMailboxId', (SELECT count(*) FROM locations WHERE message_id = messages.id)
      FROM json_each(?) CROSS JOIN messages ON messages.id = value ->> 'messageId'`,
     [operations],
+  );
+}
+
+/** @param {{id: number, remainingCount: number}[]} moves */
+export function setRemainingCounts(connection, moves) {
+  return connection.run(
+    `UPDATE operations SET remaining_count = value ->> 1 FROM json_each(?) WHERE operations.id = value ->> 0`,
+    [moves.map(({ id, remainingCount }) => [id, remainingCount])],
   );
 }
 

@@ -15,7 +15,13 @@
  * @property {number | null} sourceMailboxId
  * @property {number | null} destinationMailboxId
  * @property {string | null} destinationRole
+ * @property {number | null} remainingCount The copies that a move leaves in its source. Null until it is requested.
  */
+
+/** The response to a move can be lost, so only the copies in its source show whether it has happened. */
+export function isMoveComplete({ remainingCount }, sourceLocations) {
+  return sourceLocations.length <= (remainingCount ?? 0);
+}
 
 function applyOperation(locations, operation) {
   const isInSource = (location) => location.mailboxId === operation.sourceMailboxId;
@@ -25,6 +31,7 @@ function applyOperation(locations, operation) {
     case 'flagged':
       return locations.map((location) => ({ ...location, isFlagged: operation.isSet }));
     case 'move': {
+      if (isMoveComplete(operation, locations.filter(isInSource))) return locations;
       const destination = { mailboxId: operation.destinationMailboxId, role: operation.destinationRole };
       const movedLocation = locations.find(isInSource);
       return locations.map((location) =>

@@ -119,7 +119,11 @@ CREATE TABLE operations (
   kind TEXT NOT NULL CHECK (kind IN ('seen', 'flagged', 'move', 'expunge')),
   is_set INTEGER,
   source_mailbox_id INTEGER REFERENCES mailboxes ON DELETE CASCADE,
-  destination_mailbox_id INTEGER REFERENCES mailboxes ON DELETE CASCADE
+  destination_mailbox_id INTEGER REFERENCES mailboxes ON DELETE CASCADE,
+  -- The copies that the message had when the operation was queued.
+  copy_count INTEGER NOT NULL,
+  -- The copies that a move leaves in its source. Set before the first request, so that a repetition moves no other.
+  remaining_count INTEGER
 ) STRICT;
 CREATE INDEX operations_by_message ON operations (message_id);
 

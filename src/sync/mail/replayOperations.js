@@ -9,8 +9,9 @@ import {
 } from '../../database/locations';
 import { getMailbox, listIncompleteMailboxes } from '../../database/mailboxes';
 import { refreshMessageStates } from '../../database/messageStates';
-import { deleteOperations, listQueuedOperations } from '../../database/operations';
+import { deleteOperations, listQueuedOperations, setRemainingCounts } from '../../database/operations';
 import { groupBy } from '../../domain/arrays';
+import { isMoveComplete } from '../../domain/messageState';
 import { convertUidsToRanges } from '../../domain/uidRanges';
 
 // As many UIDs as the gateway sends in one command. In a large mailbox, the time of a MOVE is mostly constant.
@@ -34,17 +35,22 @@ async function readNextBatch(connection, accountId) {
 
   const { sourceMailboxId } = operations[0];
   const isSource = (mailboxId) => sourceMailboxId === null || mailboxId === sourceMailboxId;
-  const messageIds = operations.map(({ messageId }) => messageId);
-  const locations = (await listLocations(connection, messageIds)).filter(({ mailboxId }) =>
-    isSource(mailboxId),
+  const allLocations = await listLocations(
+    connection,
+    operations.map(({ messageId }) => messageId),
   );
-  // After a UIDVALIDITY change, a message has no location until the resync reaches it.
-  const locatedIds = new Set(locations.map(({ messageId }) => messageId));
-  const isSourceIncomplete = (await listIncompleteMailboxes(connection, accountId)).some(({ id }) =>
-    isSource(id),
+  const locationsByMessageId = groupBy(allLocations, ({ messageId }) => messageId);
+  const hasMissingCopy = operations.some(
+    ({ messageId, copyCount }) => locationsByMessageId.get(messageId).length < copyCount,
   );
-  if (isSourceIncomplete && !messageIds.every((id) => locatedIds.has(id))) return null;
-  return { operations, locations };
+  // After a UIDVALIDITY change, a copy has no location until the resync reaches it.
+  if (hasMissingCopy && (await listIncompleteMailboxes(connection, accountId)).some(({ id }) => isSource(id)))
+    return null;
+  return {
+    operations,
+    hasMissingCopy,
+    locations: allLocations.filter(({ mailboxId }) => isSource(mailboxId)),
+  };
 }
 
 function finishOperations(database, operations, recordServerState) {
@@ -96,14 +102,31 @@ async function getRemoteDestination(session, mailboxId) {
   return created.mailbox;
 }
 
-function takeCopyPerOperation({ operations, locations }) {
+/** Returns the operations that have not happened yet, each with the `location` of the copy that it moves. */
+function planMoves({ operations, locations }) {
   const copiesByMessageId = groupBy(locations, ({ messageId }) => messageId);
-  return operations.flatMap(({ messageId }) => copiesByMessageId.get(messageId)?.shift() ?? []);
+  return operations.flatMap((operation) => {
+    const copies = copiesByMessageId.get(operation.messageId) ?? [];
+    if (isMoveComplete(operation, copies)) return [];
+    const location = copies.shift();
+    return {
+      id: operation.id,
+      location,
+      remainingCount: copies.length,
+      isFirstAttempt: operation.remainingCount === null,
+    };
+  });
 }
 
 async function replayMove(session, batch, refreshAllMailboxes) {
   const { operations } = batch;
-  const locations = takeCopyPerOperation(batch);
+  const moves = planMoves(batch);
+  if (moves.length === 0) return finishOperations(session.database, operations);
+  const locations = moves.map(({ location }) => location);
+  // Each write to the queue requests another refresh, so a repeated attempt must not write.
+  const newMoves = moves.filter(({ isFirstAttempt }) => isFirstAttempt);
+  if (newMoves.length > 0)
+    await session.database.write((connection) => setRemainingCounts(connection, newMoves));
   const destination = await getRemoteDestination(session, operations[0].destinationMailboxId);
   const result = await session.transport.moveMessages({
     ...selectMessages(locations),
@@ -142,10 +165,17 @@ const REPLAY_FUNCTIONS = {
 export async function replayOperations(session, refreshAllMailboxes) {
   const { database, events, accountId } = session;
   let resyncCount = 0;
+  let recheckedOperationId = null;
   for (;;) {
     const batch = await database.read((connection) => readNextBatch(connection, accountId));
     if (!batch) return;
     const { operations, locations } = batch;
+    // A copy that another client moves during a refresh turns up only in the next one.
+    if (batch.hasMissingCopy && recheckedOperationId !== operations[0].id) {
+      recheckedOperationId = operations[0].id;
+      await refreshAllMailboxes();
+      continue;
+    }
     try {
       if (locations.length === 0) await finishOperations(database, operations);
       else await REPLAY_FUNCTIONS[operations[0].kind](session, batch, refreshAllMailboxes);

@@ -42,6 +42,13 @@ function listServerSubjects(mailbox, predicate = () => true) {
     .map(({ headers }) => headers.subject);
 }
 
+function loseNextMoveResponse() {
+  jest.spyOn(context.mailStore, 'moveMessages').mockImplementationOnce((request) => {
+    context.mailStore.moveMessages(request);
+    throw new ApiError('server_unreachable', 'The response was lost.');
+  });
+}
+
 test('an operation takes effect locally before it is replayed', async () => {
   await queueMove('inbox', 'archive');
 
@@ -118,12 +125,7 @@ test('an operation does not touch the message that took its UID', async () => {
 });
 
 test('an operation follows a move whose response was lost', async () => {
-  const moveMessages = context.mailStore.moveMessages.bind(context.mailStore);
-  context.mailStore.moveMessages = (request) => {
-    context.mailStore.moveMessages = moveMessages;
-    moveMessages(request);
-    throw new ApiError('server_unreachable', 'The response was lost.');
-  };
+  loseNextMoveResponse();
   await queueMove('inbox', 'archive');
   await queueMove('archive', 'trash');
 
@@ -223,5 +225,35 @@ describe('after another client changed the mailbox list', () => {
     await context.syncMail();
 
     expect(reportedCodes).toEqual(['not_found']);
+  });
+});
+
+describe('a message with copies in the Inbox and in Archive', () => {
+  beforeEach(async () => {
+    const [{ headers }] = context.mailStore.getMailbox('INBOX').messages;
+    context.mailStore.addMessage({ ...headers, mailbox: 'Archive' });
+    await context.syncMail();
+  });
+
+  test('moves only one copy when the response to that move is lost', async () => {
+    await queueMove('inbox', 'archive');
+    await context.syncMail();
+    loseNextMoveResponse();
+    await queueMove('archive', 'inbox');
+
+    await context.syncMail();
+    await context.syncMail();
+
+    expect(listServerSubjects('Archive')).toEqual(['Target']);
+  });
+
+  test('gets a flag also on the copy that a resync reaches late', async () => {
+    await queueFlag('seen');
+    for (let index = 0; index < 600; index += 1) context.mailStore.addMessage();
+    context.mailStore.getMailbox('INBOX').uidValidity += 1;
+
+    await context.syncMail();
+
+    expect(listServerSubjects('INBOX', ({ isSeen }) => isSeen)).toEqual(['Target']);
   });
 });
