@@ -5,16 +5,18 @@ import { createDevice } from './device';
 import { createDeviceFaults } from './deviceFaults';
 import { createRandom } from './random';
 import { SimulatedServer } from './server/SimulatedServer';
-import { createContactWorkload } from './workloads/contactWorkload';
-import { createMailWorkload } from './workloads/mailWorkload';
+import { createMailWorkload, drawExtraInboxCount } from './workloads/mailWorkload';
+import { createObjectWorkload } from './workloads/objectWorkload';
 import { createWritingWorkload } from './workloads/writingWorkload';
-import { DAV_LOGIN, openAddressBook } from '../addressBook';
+import { addDavSources } from '../../src/sync/collections/davSources';
+import { DAV_LOGIN } from '../addressBook';
 import { addTestAccount } from '../createTestRuntime';
 
 const START_TIME = Date.parse('2027-01-04T09:00:00Z');
 const FAKED_GLOBALS = ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'];
 const USER_ACTION_COUNT = 50;
-const WORKLOAD_WEIGHTS = { mail: 4, writing: 3, contacts: 1 };
+const WORKLOAD_WEIGHTS = { firstAccount: 5, secondAccount: 3, writing: 6, objects: 3 };
+const EMAILS = ['sam@work.example', 'sam@home.example'];
 // Exceeds the app's longest retry delay. The app is not restarted, so work that is stuck stays stuck.
 const RECOVERY_PERIOD_MS = 18 * 60_000;
 const RETRY_PERIOD_MS = 3 * 60_000;
@@ -32,19 +34,20 @@ async function advanceClockUntil(clock, promise) {
 }
 
 async function signIn(device) {
-  const login = {};
+  const accounts = [];
   await device.startApp();
   await device.runUserAction(async (runtime) => {
-    login.collectionId = (await openAddressBook(runtime, DAV_LOGIN)).collectionId;
-    login.account = await addTestAccount(runtime);
+    await addDavSources(runtime, { ...DAV_LOGIN, types: ['caldav'] });
+    await runtime.collectionSync.syncAllSources();
+    for (const email of EMAILS) accounts.push(await addTestAccount(runtime, { email }));
   });
   device.killApp();
-  return login;
+  return accounts;
 }
 
 /** Runs the user, the other client and the device's faults concurrently, starting before the first sync. */
 async function runActors(simulation, workloads) {
-  const { random, recordEvent, conditions, device, server } = simulation;
+  const { random, recordEvent, conditions, device } = simulation;
   const pickWorkload = () => workloads[random.pickKey(WORKLOAD_WEIGHTS)];
 
   function pickAction(actions) {
@@ -63,9 +66,9 @@ async function runActors(simulation, workloads) {
 
   async function runOtherClient() {
     while (conditions.hasFaults) {
-      const { remoteActions, scope } = pickWorkload();
+      const { remoteActions, notifyChange } = pickWorkload();
       pickAction(remoteActions)();
-      if (random.drawBoolean()) server.mailStore.notifyChange(scope);
+      if (random.drawBoolean()) notifyChange();
       await random.waitUpTo(30_000);
     }
   }
@@ -100,19 +103,20 @@ export async function runSimulation(seed, trace) {
       networkFaultProbability: random.pickItem([0.02, 0.08, 0.25]),
     },
   };
-  const server = new SimulatedServer(environment);
+  const server = new SimulatedServer(environment, EMAILS);
   const device = createDevice(environment, server);
   try {
     const simulation = {
       ...environment,
       server,
       device,
-      ...(await advanceClockUntil(clock, signIn(device))),
+      accounts: await advanceClockUntil(clock, signIn(device)),
     };
     const workloads = {
-      mail: createMailWorkload(simulation),
+      firstAccount: createMailWorkload(simulation, simulation.accounts[0], drawExtraInboxCount(random)),
+      secondAccount: createMailWorkload(simulation, simulation.accounts[1], 0),
       writing: createWritingWorkload(simulation),
-      contacts: createContactWorkload(simulation),
+      objects: createObjectWorkload(simulation),
     };
     await advanceClockUntil(clock, runActors(simulation, workloads));
 

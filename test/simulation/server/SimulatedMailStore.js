@@ -48,6 +48,12 @@ export class SimulatedMailStore extends FakeMailStore {
     return message;
   }
 
+  /** Appends `copy`, a result of `listCopies`, to `destination`. */
+  copyMessage({ mailbox, role, ...message }, destination) {
+    destination.messages.push({ ...message, uid: destination.uidNext });
+    destination.uidNext += 1;
+  }
+
   ensureMailbox(role) {
     return this.listMailboxes().find((mailbox) => mailbox.role === role) ?? super.ensureMailbox(role);
   }

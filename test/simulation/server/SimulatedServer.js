@@ -1,27 +1,33 @@
 import { SimulatedCollectionStore } from './SimulatedCollectionStore';
 import { SimulatedMailStore } from './SimulatedMailStore';
-import { createSubmissions } from './submissions';
-import { SAM } from '../../factories';
+import { createSubmissionHandler } from './submissions';
 import { FakeServer } from '../../fakes/FakeServer';
 
-/** Serves one account. The seed selects the capabilities of its IMAP and DAV servers. */
+/** The seed selects the capabilities of the DAV server and of each account's IMAP server. */
 export class SimulatedServer extends FakeServer {
-  constructor(environment) {
+  /** Each message that an SMTP server accepted, whatever the app was told, with its `accountEmail`. */
+  deliveries = [];
+
+  constructor(environment, emails) {
     super();
     const { random, recordEvent } = environment;
-    const capabilities = {
-      hasModseq: random.drawBoolean(0.6),
-      reportsMovedUids: random.drawBoolean(0.6),
-      hasSyncTokens: random.drawBoolean(),
-    };
-    recordEvent('capabilities', capabilities);
-    if (capabilities.hasSyncTokens) this.collectionStore = new SimulatedCollectionStore();
-    this.mailStore = new SimulatedMailStore(SAM.email, capabilities);
-    this.submissions = createSubmissions(environment, this.mailStore.sendMessage.bind(this.mailStore));
-    this.mailStore.sendMessage = this.submissions.sendMessage;
+    if (random.drawBoolean()) this.collectionStore = new SimulatedCollectionStore();
+    const { collections } = this.collectionStore;
+    collections.push({ ...collections[0], id: 'second-calendar', name: 'Home' });
+
+    this.mailStores = emails.map((email) => {
+      const capabilities = { hasModseq: random.drawBoolean(0.6), reportsMovedUids: random.drawBoolean(0.6) };
+      recordEvent('capabilities', { email, ...capabilities });
+      const mailStore = new SimulatedMailStore(email, capabilities);
+      mailStore.sendMessage = createSubmissionHandler(environment, {
+        recordDelivery: (message) => this.deliveries.push({ ...message, accountEmail: email }),
+        saveSentCopy: mailStore.sendMessage.bind(mailStore),
+      });
+      return mailStore;
+    });
   }
 
-  getMailStore() {
-    return this.mailStore;
+  getMailStore(email) {
+    return this.mailStores.find((mailStore) => mailStore.email === email);
   }
 }

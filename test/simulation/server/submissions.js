@@ -11,13 +11,8 @@ const SMTP_DETAILS = { protocol: 'smtp' };
 
 const buildResult = (status) => ({ status, refusedRecipients: [], isSentCopySaved: false });
 
-/**
- * Follows the states of the gateway's send attempts. `deliveries` has each message that the SMTP server
- * accepted, whatever the app was told.
- * @param {(idempotencyKey: string, message: object) => object} saveSentCopy Idempotent.
- */
-export function createSubmissions({ random, conditions }, saveSentCopy) {
-  const deliveries = [];
+/** Returns a `sendMessage` that follows the states of the gateway's send attempts. `saveSentCopy` is idempotent. */
+export function createSubmissionHandler({ random, conditions }, { recordDelivery, saveSentCopy }) {
   const outcomesByKey = new Map();
   const drawFault = () => conditions.hasFaults && random.drawBoolean(0.2);
 
@@ -25,16 +20,14 @@ export function createSubmissions({ random, conditions }, saveSentCopy) {
     const outcome = conditions.hasFaults ? random.pickKey(OUTCOME_WEIGHTS) : 'accepted';
     if (outcome === 'deferred') throw new ApiError('server_unreachable', 'SMTP reply 451.', SMTP_DETAILS);
     if (outcome === 'refused') throw new ApiError('message_refused', 'SMTP reply 554.', SMTP_DETAILS);
-    if (outcome !== 'lostBeforeAcceptance') deliveries.push(message);
+    if (outcome !== 'lostBeforeAcceptance') recordDelivery(message);
     return outcome;
   }
 
-  function sendMessage(idempotencyKey, message) {
+  return function sendMessage(idempotencyKey, message) {
     if (!outcomesByKey.has(idempotencyKey)) outcomesByKey.set(idempotencyKey, submitMessage(message));
     else if (drawFault()) return buildResult('in_progress');
     if (outcomesByKey.get(idempotencyKey) !== 'accepted') return buildResult('delivery_unknown');
     return drawFault() ? buildResult('sent') : saveSentCopy(idempotencyKey, message);
-  }
-
-  return { deliveries, sendMessage };
+  };
 }

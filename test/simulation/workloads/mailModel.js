@@ -1,110 +1,119 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 
 import { groupBy } from '../../../src/domain/arrays';
 
 const FLAG_PROPERTIES = { seen: 'isSeen', flagged: 'isFlagged' };
 
+const listRoles = (copies) => copies.map(({ role }) => role).sort();
+
 /**
- * Computes each message's expected final state from the actions of the user and of the other client.
+ * Computes the expected final state of each message of `account` from the actions of the user and of the other
+ * client.
  *
- * IMAP has no conditional move, so either outcome is valid when both change a message concurrently. Such a
- * message must still exist exactly once, unless one of them deleted it permanently.
+ * IMAP has no conditional move, so either mailbox is valid when both move a message concurrently. It must still have
+ * every copy that nobody deleted permanently, and the flags of the last action.
  */
-export function createMailModel({ device: { storage }, server: { mailStore } }) {
+export function createMailModel({ device: { storage } }, account, mailStore) {
   const statesByKey = new Map();
   const spamSenders = new Set();
 
+  function ensureState(key, role, flags, sender) {
+    if (!statesByKey.has(key)) statesByKey.set(key, { roles: [role], copyCount: 1, flags, sender });
+    return statesByKey.get(key);
+  }
+
   mailStore.onMessageAdded = ({ headers, isSeen, isFlagged }, role) => {
-    if (role === 'drafts' || statesByKey.has(headers.messageId)) return;
-    statesByKey.set(headers.messageId, {
-      expected: { role, isSeen, isFlagged },
-      sender: headers.sender.email,
-    });
+    if (role !== 'drafts') ensureState(headers.messageId, role, { isSeen, isFlagged }, headers.sender.email);
   };
 
-  const listQueuedKinds = (key) =>
-    storage
-      .queryRows(
-        'SELECT kind FROM operations JOIN messages ON messages.id = message_id WHERE lookup_key = ?',
-        key,
-      )
-      .map(({ kind }) => kind);
-
-  /** Returns true while the device has not stored the result of the other client's last move. */
-  function hasStaleLocation(messageId, { remoteLocation }) {
-    if (!remoteLocation) return false;
-    const locations = storage.queryRows(
-      'SELECT uid, uid_validity FROM locations JOIN mailboxes ON mailboxes.id = mailbox_id WHERE message_id = ?',
-      messageId,
+  const listCopies = (key) => mailStore.listCopies().filter(({ headers }) => headers.messageId === key);
+  const queryMessageRows = (selection, key) =>
+    storage.queryRows(
+      `SELECT ${selection} JOIN messages ON messages.id = message_id WHERE messages.account_id = ? AND lookup_key = ?`,
+      account.id,
+      key,
     );
-    const isCurrent = (location) =>
-      location.uid === remoteLocation.uid && location.uid_validity === remoteLocation.uidValidity;
-    return locations.length === 0 || !locations.every(isCurrent);
+  const listQueuedKinds = (key) => queryMessageRows('kind FROM operations', key).map(({ kind }) => kind);
+
+  function hasStaleLocations(key) {
+    const locations = queryMessageRows(
+      'uid, role FROM locations JOIN mailboxes ON mailboxes.id = mailbox_id',
+      key,
+    );
+    const formatLocations = (items) => items.map(({ role, uid }) => `${role} ${uid}`).sort();
+    return !isDeepStrictEqual(formatLocations(locations), formatLocations(listCopies(key)));
   }
 
-  function recordUserOperation({ key, messageId, kind, isSet, sourceRole, destinationRole }) {
-    // A sent message has no server copy yet.
-    if (!statesByKey.has(key)) statesByKey.set(key, { expected: { role: 'sent' } });
-    const state = statesByKey.get(key);
-    state.hasConflict ||= hasStaleLocation(messageId, state);
-    state.remoteLocation = null;
-    if (kind === 'expunge') state.isDeleted = true;
-    else if (kind !== 'move') state.expected[FLAG_PROPERTIES[kind]] = Boolean(isSet);
-    else if (listValidRoles(state).includes(sourceRole)) {
-      state.expected.role = destinationRole;
-      state.isMovedByUser = true;
-    } else state.hasConflict = true;
+  function recordUserOperation({ key, kind, isSet, sourceRole, destinationRole }) {
+    // Only a sent message can be on the device before it is on the server.
+    const state = ensureState(key, 'sent', {});
+    if (kind in FLAG_PROPERTIES) {
+      state.flags[FLAG_PROPERTIES[kind]] = Boolean(isSet);
+      return;
+    }
+    const isDiverted = sourceRole === 'spam' && !state.roles.includes('spam') && canBeDiverted(state);
+    const index = state.roles.indexOf(isDiverted ? 'inbox' : sourceRole);
+    state.hasConflict ||= index === -1 || (state.isRelocatedRemotely && hasStaleLocations(key));
+    state.isRelocatedRemotely = false;
+    state.isMovedByUser = true;
+    state.isExpungedByUser ||= kind === 'expunge';
+    if (kind === 'expunge') state.roles = state.roles.filter((role) => role !== sourceRole);
+    else if (index !== -1) state.roles[index] = destinationRole;
   }
 
+  /** The other client changes one copy, after which the copies can differ. */
   function recordRemoteFlag(key, flag, value) {
-    const { expected } = statesByKey.get(key);
-    if (listQueuedKinds(key).includes(flag)) delete expected[FLAG_PROPERTIES[flag]];
-    else expected[FLAG_PROPERTIES[flag]] = value;
+    const { flags, copyCount } = statesByKey.get(key);
+    if (copyCount > 1 || listQueuedKinds(key).includes(flag)) delete flags[FLAG_PROPERTIES[flag]];
+    else flags[FLAG_PROPERTIES[flag]] = value;
   }
 
-  /** The message has the highest UID of `destination`. */
-  function recordRemoteMove(key, { role, uidValidity, uidNext }) {
+  /** Call after the other client has moved, added or expunged a copy. */
+  function recordRemoteRelocation(key, copyCountChange) {
     const state = statesByKey.get(key);
-    state.hasConflict ||= listQueuedKinds(key).length > 0;
-    state.expected.role = role;
-    state.isMovedByUser = false;
-    state.remoteLocation = { uidValidity, uid: uidNext - 1 };
+    state.hasConflict ||= listQueuedKinds(key).some((kind) => !(kind in FLAG_PROPERTIES));
+    state.roles = listRoles(listCopies(key));
+    state.copyCount += copyCountChange;
+    state.hasHadSeveralCopies ||= state.copyCount > 1;
+    state.isRelocatedRemotely = true;
   }
 
-  /** The app moves new Inbox mail of a sender whom the user has marked as spam. */
-  function listValidRoles({ expected: { role }, sender, isMovedByUser }) {
-    return role === 'inbox' && !isMovedByUser && spamSenders.has(sender) ? ['inbox', 'spam'] : [role];
+  /** The app moves the known copies of new Inbox mail of a sender whom the user has marked as spam. */
+  function canBeDiverted({ sender, isMovedByUser, hasHadSeveralCopies }) {
+    return spamSenders.has(sender) && (!isMovedByUser || hasHadSeveralCopies);
   }
 
   function isValidOutcome(state, copies) {
-    if (state.isDeleted) return copies.length <= (state.hasConflict ? 1 : 0);
-    if (copies.length !== 1) return false;
-    const { role, ...flags } = state.expected;
-    const hasExpectedFlags = Object.entries(flags).every(([name, value]) => copies[0][name] === value);
-    return state.hasConflict || (hasExpectedFlags && listValidRoles(state).includes(copies[0].role));
+    const isCountValid =
+      copies.length === state.copyCount || (state.isExpungedByUser && copies.length < state.copyCount);
+    const hasExpectedFlags = Object.entries(state.flags).every(([name, value]) =>
+      copies.every((copy) => copy[name] === value),
+    );
+    const roles = listRoles(copies);
+    const isDiverted =
+      canBeDiverted(state) && (state.hasHadSeveralCopies || `${state.roles} ${roles}` === 'inbox spam');
+    const hasExpectedRoles = isDeepStrictEqual(roles, [...state.roles].sort());
+    return isCountValid && hasExpectedFlags && (hasExpectedRoles || isDiverted || state.hasConflict);
   }
 
   function checkMessages() {
     const copiesByKey = groupBy(mailStore.listCopies(), ({ headers }) => headers.messageId);
-    const invalidMessages = [...statesByKey]
-      .map(([key, state]) => ({
-        key,
-        state,
-        copies: (copiesByKey.get(key) ?? []).map(({ role, isSeen, isFlagged }) => ({
-          role,
-          isSeen,
-          isFlagged,
-        })),
-      }))
-      .filter(({ state, copies }) => !isValidOutcome(state, copies));
-    assert.ok(invalidMessages.length === 0, `Unexpected final state: ${JSON.stringify(invalidMessages[0])}`);
+    for (const [key, state] of statesByKey) {
+      const copies = (copiesByKey.get(key) ?? []).map(({ role, isSeen, isFlagged }) => ({
+        role,
+        isSeen,
+        isFlagged,
+      }));
+      if (!isValidOutcome(state, copies))
+        assert.fail(`Unexpected final state in ${account.email}: ${JSON.stringify({ key, state, copies })}`);
+    }
   }
 
   return {
     recordUserOperation,
     recordRemoteFlag,
-    recordRemoteMove,
-    recordRemoteDeletion: (key) => void (statesByKey.get(key).isDeleted = true),
+    recordRemoteRelocation,
     recordSpamSender: (email) => spamSenders.add(email),
     checkMessages,
   };

@@ -2,17 +2,23 @@ import { createMailModel } from './mailModel';
 import { createTriageActions } from './triageActions';
 
 const ROLE_WEIGHTS = { inbox: 5, archive: 2, other: 2, trash: 1 };
+const INITIAL_MESSAGE_COUNT = 12;
+const SECOND_COPY_PROBABILITY = 0.25;
 // More than 200 messages in a mailbox need a backfill, and more than 700 need concurrent pages.
 const EXTRA_INBOX_COUNT_WEIGHTS = { 0: 90, 260: 9, 750: 1 };
 
 const selectCopy = ({ mailbox, uid }) => ({ mailbox, uids: [uid] });
 
-/** The user's triage, against arriving mail and another IMAP client. */
-export function createMailWorkload(simulation) {
+export const drawExtraInboxCount = (random) => Number(random.pickKey(EXTRA_INBOX_COUNT_WEIGHTS));
+
+/**
+ * The user's triage in `account`, against arriving mail and another IMAP client. All accounts have the same senders,
+ * Message-IDs, mailbox names and UIDs, so that a query that omits the account finds the wrong mail.
+ */
+export function createMailWorkload(simulation, account, extraInboxCount) {
   const { random, recordEvent, server } = simulation;
-  const { mailStore } = server;
-  const model = createMailModel(simulation);
-  const extraInboxCount = Number(random.pickKey(EXTRA_INBOX_COUNT_WEIGHTS));
+  const mailStore = server.getMailStore(account.email);
+  const model = createMailModel(simulation, account, mailStore);
   const senderCount = 4 + Math.floor(extraInboxCount / 20);
   const lastKeysBySender = new Map();
   // A mailbox without a role that is both renamed and renumbered cannot be told from a deleted one.
@@ -24,20 +30,28 @@ export function createMailWorkload(simulation) {
     return mailStore.findMailbox(role) ?? mailStore.getMailbox('Projects');
   }
 
+  const pickOtherMailbox = (role) => ensureMailbox(random.pickKey({ ...ROLE_WEIGHTS, [role]: 0 }));
+
   function addMessage(role) {
     messageCount += 1;
     const email = `sender-${random.drawInteger(1, senderCount)}@mail.example`;
     const messageId = `message-${messageCount}@mail.example`;
-    mailStore.addMessage({
+    const message = mailStore.addMessage({
       mailbox: ensureMailbox(role).name,
       messageId,
       inReplyTo: random.pickItem([null, lastKeysBySender.get(email) ?? null]),
       sender: { name: '', email },
+      to: [{ name: '', email: account.email }],
       date: new Date().toISOString(),
       text: `Text ${messageCount}`,
       isSeen: random.drawBoolean(0.3),
     });
     lastKeysBySender.set(email, messageId);
+    // A server-side filter or a Gmail label stores a second copy.
+    if (random.drawBoolean(SECOND_COPY_PROBABILITY)) {
+      mailStore.copyMessage(message, pickOtherMailbox(role));
+      model.recordRemoteRelocation(messageId, 1);
+    }
   }
 
   const createCopyAction = (action) => () => {
@@ -54,11 +68,11 @@ export function createMailWorkload(simulation) {
   };
 
   for (let index = 0; index < extraInboxCount; index += 1) addMessage('inbox');
-  for (let index = 0; index < 20; index += 1) addMessage(random.pickKey(ROLE_WEIGHTS));
+  for (let index = 0; index < INITIAL_MESSAGE_COUNT; index += 1) addMessage(random.pickKey(ROLE_WEIGHTS));
 
   return {
-    scope: 'mail',
-    userActions: createTriageActions(simulation, model),
+    notifyChange: () => mailStore.notifyChange('mail'),
+    userActions: createTriageActions(simulation, account, model),
     remoteActions: {
       deliverMessages() {
         for (let count = random.drawInteger(1, 4); count > 0; count -= 1) addMessage('inbox');
@@ -69,13 +83,13 @@ export function createMailWorkload(simulation) {
         model.recordRemoteFlag(key, flag, value);
       }),
       moveCopy: createCopyAction((copy, key) => {
-        const destination = ensureMailbox(random.pickKey({ ...ROLE_WEIGHTS, [copy.role]: 0 }));
+        const destination = pickOtherMailbox(copy.role);
         mailStore.moveMessages({ ...selectCopy(copy), destination: destination.name });
-        model.recordRemoteMove(key, destination);
+        model.recordRemoteRelocation(key, 0);
       }),
       expungeCopy: createCopyAction((copy, key) => {
         mailStore.expungeMessages(selectCopy(copy));
-        model.recordRemoteDeletion(key);
+        model.recordRemoteRelocation(key, -1);
       }),
       changeUidValidity: createMailboxAction(
         ['inbox', 'inbox', 'sent', 'drafts', 'archive', 'trash', ...renumberedRoles],

@@ -28,7 +28,7 @@ function invertOperation({ isSet, sourceRole, destinationRole, ...operation }) {
 }
 
 /** Returns the user's actions on stored mail. They call the functions that the triage commands call. */
-export function createTriageActions({ random, recordEvent }, model) {
+export function createTriageActions({ random, recordEvent }, account, model) {
   function recordOperations(operations) {
     recordEvent('operations', operations);
     operations.forEach(model.recordUserOperation);
@@ -38,7 +38,10 @@ export function createTriageActions({ random, recordEvent }, model) {
   function createAction(condition, write) {
     return async ({ database }) => {
       const { reversal, operations } = await database.write(async (connection) => {
-        const messageIds = await connection.getColumn(`SELECT id FROM messages WHERE ${condition}`);
+        const messageIds = await connection.getColumn(
+          `SELECT id FROM messages WHERE account_id = ? AND ${condition}`,
+          [account.id],
+        );
         const [message] = await getMessages(connection, [random.pickItem(messageIds)]);
         const [lastId] = await connection.getColumn('SELECT coalesce(max(id), 0) FROM operations');
         return {
@@ -85,7 +88,11 @@ export function createTriageActions({ random, recordEvent }, model) {
     ),
     restoreConversation: createAction("visibility = 'trash'", filing.restoreFromTrash),
     emptyTrash: createAction("visibility = 'trash'", async (connection) =>
-      filing.expungeMessages(connection, await listAllViewMessages(connection, { kind: 'trash' }), 'trash'),
+      filing.expungeMessages(
+        connection,
+        await listAllViewMessages(connection, { kind: 'trash', accountId: account.id }),
+        'trash',
+      ),
     ),
     markSpam: createAction('is_in_inbox', async (connection, ids) => {
       const { participants } = await getConversation(connection, ids[0]);

@@ -9,28 +9,32 @@ import { resendItem, retryItem, withdrawItem } from '../../../src/sync/outbox/it
 import { queueDraft, UNDO_PERIOD_MS } from '../../../src/sync/outbox/queueMessage';
 import { buildDraft } from '../../drafts';
 
+const REMOTE_CLOCK_OFFSET_MS = 24 * 60 * 60_000;
+
 /**
  * @typedef {object} Intent What the user last did with a draft, whose id is also its subject.
  * @property {'editing' | 'sent' | 'discarded'} state
  * @property {string} text
+ * @property {string} email The account that it belongs to.
  * @property {number} acceptedRiskCount How often the user confirmed that the message may already be sent.
  * @property {string} [remotelyDeletedText] The version that another client deleted.
  */
 
 /** Drafts and the Outbox. */
-export function createWritingWorkload({ random, recordEvent, server, account }) {
-  const { mailStore, submissions } = server;
+export function createWritingWorkload({ random, recordEvent, server, accounts }) {
+  const remoteTexts = new Set();
   const intentsByDraftId = new Map();
   const drawText = () => `Text ${random.drawBytes(4).toString('hex')}`;
 
   async function createDraft({ database, services }) {
     const [id, text] = [`draft-${random.drawBytes(4).toString('hex')}`, drawText()];
+    const account = random.pickItem(accounts);
     const path = createAttachmentPath(account.id, id, 'notes.txt');
     await services.files.writeText(path, id);
     const attachments = [{ filename: 'notes.txt', mime: 'text/plain', size: id.length, path }];
     const draft = buildDraft(account, { id, subject: id, text, attachments });
     await database.write((connection) => saveDraft(connection, draft));
-    intentsByDraftId.set(id, { state: 'editing', text, acceptedRiskCount: 0 });
+    intentsByDraftId.set(id, { state: 'editing', text, email: account.email, acceptedRiskCount: 0 });
   }
 
   async function replaceText({ database }, draft, intent) {
@@ -73,29 +77,60 @@ export function createWritingWorkload({ random, recordEvent, server, account }) 
     }
   }
 
-  function checkDeliveries(id, { state, text, acceptedRiskCount }) {
-    const deliveries = submissions.deliveries.filter(({ subject }) => subject === id);
-    const maxDeliveryCount = acceptedRiskCount + (state === 'sent' ? 1 : 0);
-    assert.ok(deliveries.length <= maxDeliveryCount, `${id} was delivered ${deliveries.length} times.`);
-    if (state === 'sent') assert.ok(deliveries.at(-1)?.html.includes(text), `${id} was not delivered.`);
+  function listServerDrafts() {
+    return server.mailStores.flatMap((mailStore) =>
+      (mailStore.findMailbox('drafts')?.messages ?? []).map((message) => ({ ...message, mailStore })),
+    );
   }
 
-  async function checkDraft({ database, services }, id, { state, text, remotelyDeletedText }) {
-    const serverTexts = mailStore
-      .listCopies()
-      .filter(({ role, headers }) => role === 'drafts' && headers.subject === id)
-      .map(({ body }) => body.visibleText);
+  /** Returns the deleted copy. Most calls delete none, so that most drafts are checked at the end. */
+  function deleteServerDraft() {
+    const copy = random.pickItem(listServerDrafts());
+    if (!copy || random.drawBoolean(0.75)) return null;
+    const { mailStore, uid, headers, body } = copy;
+    recordEvent('serverDraft', { id: headers.subject, uid });
+    mailStore.expungeMessages({ mailbox: 'Drafts', uids: [uid] });
+    if (!remoteTexts.delete(body.visibleText))
+      intentsByDraftId.get(headers.subject).remotelyDeletedText = body.visibleText;
+    return copy;
+  }
+
+  /** Keeps the Message-ID, as several clients do. */
+  function editServerDraft() {
+    const copy = deleteServerDraft();
+    if (!copy) return;
+    const [text, date] = [drawText(), new Date(Date.now() + REMOTE_CLOCK_OFFSET_MS).toISOString()];
+    copy.mailStore.addMessage({ ...copy.headers, mailbox: 'Drafts', isDraft: true, text, date });
+    remoteTexts.add(text);
+  }
+
+  function checkDeliveries(id, { state, text, email, acceptedRiskCount }) {
+    const deliveries = server.deliveries.filter(({ subject }) => subject === id);
+    const maxDeliveryCount = acceptedRiskCount + (state === 'sent' ? 1 : 0);
+    assert.ok(deliveries.length <= maxDeliveryCount, `${id} was delivered ${deliveries.length} times.`);
+    if (state !== 'sent') return;
+    assert.ok(deliveries.at(-1)?.html.includes(text), `${id} was not delivered.`);
+    assert.equal(deliveries.at(-1).accountEmail, email);
+  }
+
+  async function checkDraft({ database, services }, id, { state, text, email, remotelyDeletedText }) {
+    const serverTexts = listServerDrafts()
+      .filter(({ headers, body }) => headers.subject === id && !remoteTexts.has(body.visibleText))
+      .map(({ mailStore, body }) => `${mailStore.email}: ${body.visibleText}`);
     if (state !== 'editing') return assert.deepEqual({ id, serverTexts }, { id, serverTexts: [] });
     if (remotelyDeletedText === text) return;
 
     const draft = await database.read((connection) => getDraft(connection, id));
     const deviceText = draft && convertLinesToText(draft.lines);
-    assert.deepEqual({ id, deviceText, serverTexts }, { id, deviceText: text, serverTexts: [text] });
+    assert.deepEqual(
+      { id, deviceText, serverTexts },
+      { id, deviceText: text, serverTexts: [`${email}: ${text}`] },
+    );
     assert.equal(await services.files.readText(draft.attachments[0].path), id);
   }
 
   return {
-    scope: 'mail',
+    notifyChange: () => server.mailStores.forEach((mailStore) => mailStore.notifyChange('mail')),
     userActions: {
       createDraft,
       retryUnsentItems,
@@ -105,6 +140,13 @@ export function createWritingWorkload({ random, recordEvent, server, account }) 
         runtime.draftSync.syncDrafts();
         await new Promise((resolve) => setTimeout(resolve, random.drawInteger(0, 4000)));
         await replaceText(runtime, revisedDraft, intent);
+      }),
+      changeSender: createEditorAction(async ({ database }, draft, intent) => {
+        const { id: accountId, email } = random.pickItem(accounts);
+        await database.write((connection) =>
+          saveDraft(connection, reviseDraft(draft, { accountId, senderAddress: email })),
+        );
+        intent.email = email;
       }),
       discardDraft: createEditorAction(async (runtime, draft, intent) => {
         await discardDraft(runtime, draft.id);
@@ -122,17 +164,13 @@ export function createWritingWorkload({ random, recordEvent, server, account }) 
         if (item) await withdrawMessage(runtime, item);
       },
     },
-    remoteActions: {
-      deleteServerDraft() {
-        const copy = random.pickItem(mailStore.listCopies().filter(({ role }) => role === 'drafts'));
-        if (!copy || random.drawBoolean(0.8)) return;
-        mailStore.expungeMessages({ mailbox: copy.mailbox, uids: [copy.uid] });
-        intentsByDraftId.get(copy.headers.subject).remotelyDeletedText = copy.body.visibleText;
-      },
-    },
+    remoteActions: { deleteServerDraft, editServerDraft },
 
     async checkOutcome(runtime) {
       assert.deepEqual(await runtime.database.read(listVisibleOutboxItems), []);
+      const serverTexts = listServerDrafts().map(({ body }) => body.visibleText);
+      const lostRemoteTexts = [...remoteTexts].filter((text) => !serverTexts.includes(text));
+      assert.deepEqual({ lostRemoteTexts }, { lostRemoteTexts: [] });
       for (const [id, intent] of intentsByDraftId) {
         checkDeliveries(id, intent);
         await checkDraft(runtime, id, intent);
