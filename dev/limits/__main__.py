@@ -1,43 +1,51 @@
-"""Runs each case in a process of its own, under a memory and a CPU time cap, and prints a table."""
+"""Exceeds each limit and each deadline, and checks that the cost of accepted input grows linearly."""
 
-import multiprocessing
-import resource
 import sys
-import time
 
-from dev.limits.case import Case
-from dev.limits.messages import MESSAGE_CASES
-from dev.limits.network import NETWORK_CASES
+from dev.limits.api_requests import REQUEST_CASES, REQUEST_GROWTH_CASES
+from dev.limits.case import GrowthCase
+from dev.limits.deadlines import DEADLINE_CASES
+from dev.limits.measurement import start_case
+from dev.limits.messages import MESSAGE_CASES, MESSAGE_GROWTH_CASES
+from dev.limits.responses import RESPONSE_CASES, RESPONSE_GROWTH_CASES
 
-MEMORY_CAP_BYTES = 1024**3
-CPU_CAP_SECONDS = 10
+GROWTH_FACTOR = 10
+# Quadratic growth would give a ratio of 100.
+MAX_COST_RATIO = 20
+# Smaller values are within the resolution of the measurement.
+MIN_MILLISECONDS = 2
+MIN_MEBIBYTES = 2
+DEADLINE_TOLERANCE_SECONDS = 3
 
 
-def get_peak_mebibytes() -> float:
-    return resource.getrusage(resource.RUSAGE_SELF).ru_maxrss / 1024
+def has_linear_growth(case: GrowthCase) -> bool:
+    usual, large = (start_case(case.build_case(factor))() for factor in (1, GROWTH_FACTOR))
+    return (
+        usual is not None
+        and large is not None
+        and large.cpu_milliseconds <= MAX_COST_RATIO * max(usual.cpu_milliseconds, MIN_MILLISECONDS)
+        and large.mebibytes <= MAX_COST_RATIO * max(usual.mebibytes, MIN_MEBIBYTES)
+    )
 
 
-def measure_case(case: Case) -> None:
-    resource.setrlimit(resource.RLIMIT_AS, (MEMORY_CAP_BYTES, MEMORY_CAP_BYTES))
-    resource.setrlimit(resource.RLIMIT_CPU, (CPU_CAP_SECONDS, CPU_CAP_SECONDS))
-    case_input = case.build_input()
-    start_mebibytes, start_time = get_peak_mebibytes(), time.process_time()
-    outcome = case.get_outcome(case_input)
-    milliseconds = (time.process_time() - start_time) * 1000
-    mebibytes = get_peak_mebibytes() - start_mebibytes
-    print(f"{case.name:40} {outcome:20} {milliseconds:6.0f} ms {mebibytes:5.0f} MiB", flush=True)
-    if outcome != case.expected_outcome:
-        sys.exit(f"Expected the outcome {case.expected_outcome}.")
+def list_missed_deadlines() -> list[str]:
+    """These cases only wait, so they run concurrently."""
+    runs = [(seconds, case, start_case(case)) for seconds, case in DEADLINE_CASES]
+    return [
+        case.name
+        for seconds, case, finish_case in runs
+        if not (result := finish_case())
+        or not -0.5 < result.wall_seconds - seconds < DEADLINE_TOLERANCE_SECONDS
+    ]
 
 
 def main() -> str | None:
-    failed_names = []
-    for case in MESSAGE_CASES + NETWORK_CASES:
-        process = multiprocessing.get_context("fork").Process(target=measure_case, args=[case])
-        process.start()
-        process.join()
-        if process.exitcode:
-            failed_names.append(case.name)
+    growth_cases = MESSAGE_GROWTH_CASES + REQUEST_GROWTH_CASES + RESPONSE_GROWTH_CASES
+    failed_names = [
+        *(case.name for case in MESSAGE_CASES + REQUEST_CASES + RESPONSE_CASES if not start_case(case)()),
+        *(case.name for case in growth_cases if not has_linear_growth(case)),
+        *list_missed_deadlines(),
+    ]
     return f"Failed: {'; '.join(failed_names)}" if failed_names else None
 
 

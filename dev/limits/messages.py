@@ -1,10 +1,12 @@
 """Messages just past each parser limit, ordinary ones of two sizes, and costly ones within the limits."""
 
-from dev.limits.case import Case
+from dev.limits.case import Case, GrowthCase
 from kithmail.mime import limits, parse_body, parse_headers
+from kithmail.mime.addresses import MAX_COMMA_COUNT
 
 HTML = b"Content-Type: text/html\n\n<table><tr><td>"
 MULTIPART = b"Content-Type: multipart/mixed; boundary=%d\n\n--%d\n"
+ATTACHMENT = b"Content-Type: application/pdf\nContent-Transfer-Encoding: base64\n\n"
 PARAGRAPH = b"The boathouse opens early on weekdays, and the crew meets there before\nthe ferry leaves.\n\n"
 ROW = b'<tr><td style="padding:8px"><a href="https://example.org/">Oars</a> are in stock again now.</td></tr>'
 MEGABYTE = 1_000_000
@@ -15,19 +17,25 @@ def parse_message(raw: bytes) -> str:
     return parse_body(raw).status
 
 
-def repeat_unit(name: str, expected_outcome: str, prefix: bytes, unit: bytes, count: int) -> Case:
+def build_repetitions(unit: bytes, count: int) -> bytes:
     """Each "%d" of `unit` becomes the index of the repetition."""
-
-    def build_message() -> bytes:
-        if b"%d" not in unit:
-            return prefix + unit * count
-        return prefix + b"".join(unit.replace(b"%d", b"%d" % index) for index in range(count))
-
-    return Case(name, expected_outcome, parse_message, build_message)
+    if b"%d" not in unit:
+        return unit * count
+    return b"".join(unit.replace(b"%d", b"%d" % index) for index in range(count))
 
 
-def fill_message(name: str, prefix: bytes, unit: bytes, byte_count: int = MEGABYTE) -> Case:
-    return repeat_unit(f"{name}, {byte_count // 1000} kB", "ok", prefix, unit, byte_count // len(unit))
+def repeat_unit(name: str, expected_outcome: str, prefix: bytes, unit: bytes, count: int) -> Case:
+    return Case(name, expected_outcome, parse_message, lambda: prefix + build_repetitions(unit, count))
+
+
+def scale_unit(name: str, usual_size: int, prefix: bytes, unit: bytes, unit_size: int = 1) -> GrowthCase:
+    return GrowthCase(
+        name, usual_size, parse_message, lambda size: prefix + build_repetitions(unit, size // unit_size)
+    )
+
+
+def fill_message(name: str, prefix: bytes, unit: bytes) -> Case:
+    return repeat_unit(f"{name}, 1 MB", "ok", prefix, unit, MEGABYTE // len(unit))
 
 
 MESSAGE_CASES = [
@@ -65,14 +73,21 @@ MESSAGE_CASES = [
         b"<br>",
         limits.MAX_REPEATED_MARKUP_LENGTH // 1000,
     ),
-    fill_message("Plain text", b"\n\n", PARAGRAPH, MEGABYTE // 10),
-    fill_message("Plain text", b"\n\n", PARAGRAPH),
-    fill_message("Designed HTML", HTML, ROW, MEGABYTE // 10),
-    fill_message("Designed HTML", HTML, ROW),
+    repeat_unit("Address field past its comma limit", "ok", b"To: ", b"a%d@b.cc,", 2 * MAX_COMMA_COUNT),
     fill_message("Only attributions", b"\n\n", b"On 1 2027 1:11 " * 25 + b"a@b.c:\n"),
     fill_message("Only list items", b"\n\n", b"- a b c d e\n"),
     fill_message("Only links", b"\n\n", b"a@b.cc "),
     fill_message("Only distinct styles", HTML, b'<p style="%bc:%%d">x' % (b"a:b;" * 20)),
     fill_message("Only style rules", HTML + b"x<style>", b"a{b:c}"),
     fill_message("Only self-closing tags", HTML + b"x", b"<div/>"),
+]
+
+MESSAGE_GROWTH_CASES = [
+    scale_unit("Bytes of plain text", 100_000, b"\n\n", PARAGRAPH, len(PARAGRAPH)),
+    scale_unit("Bytes of designed HTML", 100_000, HTML, ROW, len(ROW)),
+    scale_unit("Bytes of a received attachment", 2_500_000, ATTACHMENT, b"A" * 76 + b"\n", 57),
+    scale_unit("Inline answers", 100, b"\n\n", b"> Question %d?\n\nAnswer %d.\n\n"),
+    scale_unit("MIME parts", 50, MULTIPART % (0, 0), ATTACHMENT + b"AAAA\n--0\n"),
+    scale_unit("MIME levels", 3, b"", MULTIPART),
+    scale_unit("Received recipients", 100, b"To: ", b"Person %d <a%d@example.org>,\n "),
 ]

@@ -22,6 +22,8 @@ FAILURES_PER_CLIENT = parse("100 per 15 minutes")
 FAILURES_PER_ACCOUNT = parse("100 per hour")
 # Counts failures of any kind, because each makes the gateway connect to a host that the client names.
 FAILED_GATEWAY_SESSIONS_PER_CLIENT = parse("120 per minute")
+DISCOVERIES_PER_CLIENT = parse("30 per minute")
+UNSUBSCRIPTIONS_PER_CLIENT = parse("60 per minute")
 RELAYED_RECIPIENTS_PER_USER = parse("2000 per hour")
 LOGIN_LIMIT_MESSAGE = "Too many failed sign-in attempts. Try again later."
 

@@ -7,7 +7,7 @@ from kithmail.api.schemas import derive_schema
 from kithmail.authentication import open_mail_store
 from kithmail.gateway.network import get_outbound_network
 from kithmail.gateway.unsubscribe import send_unsubscribe_request
-from kithmail.rate_limits import limiter
+from kithmail.rate_limits import UNSUBSCRIPTIONS_PER_CLIENT, limiter
 from kithmail.records.fields import SINGLE_LINE
 
 blueprint = ApiBlueprint("unsubscribe", __name__, url_prefix="/unsubscribe")
@@ -20,7 +20,7 @@ class UnsubscribeRequest:
 
 
 @blueprint.post("")
-@limiter.limit("60/minute")
+@limiter.limit(str(UNSUBSCRIPTIONS_PER_CLIENT))
 @blueprint.arguments(derive_schema(UnsubscribeRequest))
 @blueprint.response(204)
 def post_unsubscribe(request: UnsubscribeRequest) -> None:
