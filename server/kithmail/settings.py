@@ -1,10 +1,12 @@
 import logging
 from datetime import timedelta
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import Field, FilePath, IPvAnyNetwork, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+
+SecretKey = Annotated[SecretStr, Field(min_length=32)]
 
 logger = logging.getLogger(__name__)
 
@@ -54,9 +56,9 @@ class Settings(DatabaseSettings, OutboundSettings, VendorServerSettings):
     redis_prefix: str = "kithmail"
     # The number of reverse proxies in front of the server that append to X-Forwarded-For.
     trusted_proxy_count: int = Field(default=0, ge=0)
-    secret_key: SecretStr = Field(min_length=32)
+    secret_key: SecretKey
     # Tokens issued with these keys stay valid until they expire, so that `secret_key` can be rotated.
-    previous_secret_keys: list[SecretStr] = []
+    previous_secret_keys: list[SecretKey] = []
     gateway_token_lifetime: timedelta = timedelta(minutes=25)
     cors_origins: list[str] = []
 
