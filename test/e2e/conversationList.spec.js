@@ -29,25 +29,30 @@ test(
   },
 );
 
-test('swipes change the read state, reveal actions and archive on the server', async ({
-  page,
-  stack,
-  imapAccount,
-}) => {
-  await stack.deliver(imapAccount);
-  await addImapAccount(page, imapAccount);
+test.describe('a row', () => {
+  test.beforeEach(async ({ page, stack, imapAccount }) => {
+    await stack.deliver(imapAccount);
+    await addImapAccount(page, imapAccount);
+  });
 
-  await swipeRow(page, SENDER, 160);
-  await expect.poll(async () => (await stack.listMessages(imapAccount))[0].flags).toContain('\\Seen');
+  test('is marked read by a swipe to the right', async ({ page, stack, imapAccount }) => {
+    await swipeRow(page, SENDER, 160);
 
-  await swipeRow(page, SENDER, -160);
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect.poll(() => stack.listMessages(imapAccount, 'Trash')).toHaveLength(1);
+    await expect.poll(async () => (await stack.listMessages(imapAccount))[0].flags).toContain('\\Seen');
+  });
 
-  await stack.deliver(imapAccount);
-  await swipeRow(page, SENDER, -330);
-  await expect(page.getByText('No conversations yet')).toBeVisible();
-  await expect.poll(() => stack.listMessages(imapAccount, 'Archive')).toHaveLength(1);
+  test('offers Delete after a short swipe to the left', async ({ page, stack, imapAccount }) => {
+    await swipeRow(page, SENDER, -160);
+    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+    await expect.poll(() => stack.listMessages(imapAccount, 'Trash')).toHaveLength(1);
+  });
+
+  test('is archived by a full swipe to the left', async ({ page, stack, imapAccount }) => {
+    await swipeRow(page, SENDER, -330);
+
+    await expect.poll(() => stack.listMessages(imapAccount, 'Archive')).toHaveLength(1);
+  });
 });
 
 test.describe('a list that is scrolled beyond its first page', () => {

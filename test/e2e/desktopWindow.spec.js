@@ -18,6 +18,7 @@ import { ROOT_DIRECTORY } from '../../dev/spawnStack';
 const ICON_DIRECTORY = path.join(ROOT_DIRECTORY, 'public/icons');
 const ICON_PATH = path.join(ICON_DIRECTORY, 'icon-192.png');
 
+const getPaneHandle = (page) => page.getByRole('slider', { name: 'List width' });
 const getDraftAttachment = (page, filename) => page.getByRole('button', { name: `Remove ${filename}` });
 
 /** Playwright keeps every page focused. */
@@ -49,36 +50,45 @@ test.beforeEach(async ({ page, stack, imapAccount }) => {
   await getMessageInput(page).waitFor();
 });
 
-test('an unfocused window announces mail in the open conversation and counts it in the title', async ({
-  page,
-  stack,
-  imapAccount,
-}) => {
-  await expect(getConversationRow(page, 'Alex')).not.toHaveAccessibleName(/unread/);
-  await setWindowFocus(page, false);
-  await stack.deliver(imapAccount, { text: 'At noon?' });
-  await getBubble(page, 'At noon?').waitFor();
-  await expect.poll(() => getShownNotifications(page)).toHaveLength(1);
-  await expect(page).toHaveTitle('(1) Kithmail');
+test.describe('mail in the open conversation of an unfocused window', () => {
+  test.beforeEach(async ({ page, stack, imapAccount }) => {
+    await expect(getConversationRow(page, 'Alex')).not.toHaveAccessibleName(/unread/);
+    await setWindowFocus(page, false);
+    await stack.deliver(imapAccount, { text: 'At noon?' });
+    await getBubble(page, 'At noon?').waitFor();
+  });
 
-  await setWindowFocus(page, true);
+  test('raises a notification', async ({ page }) => {
+    await expect.poll(() => getShownNotifications(page)).toHaveLength(1);
+  });
 
-  await expect(page).toHaveTitle('Kithmail');
+  test('is counted in the title until the window has the focus', async ({ page }) => {
+    await expect(page).toHaveTitle('(1) Kithmail');
+
+    await setWindowFocus(page, true);
+
+    await expect(page).toHaveTitle('Kithmail');
+  });
 });
 
-test('the list pane is resized by mouse and keyboard, and keeps its width', async ({ page }) => {
-  const handle = page.getByRole('slider', { name: 'List width' });
-  await handle.hover();
+test('the list pane keeps a dragged width across a reload', async ({ page }) => {
+  await getPaneHandle(page).hover();
   await page.mouse.down();
   await page.mouse.move(1270, 400, { steps: 10 });
   await page.mouse.up();
-  await expect(handle).toHaveAttribute('aria-valuenow', '920');
-  await handle.press('ArrowLeft');
-  await expect(handle).toHaveAttribute('aria-valuenow', '880');
+  await expect(getPaneHandle(page)).toHaveAttribute('aria-valuenow', '920');
 
   await page.reload();
 
-  await expect(handle).toHaveAttribute('aria-valuenow', '880');
+  await expect(getPaneHandle(page)).toHaveAttribute('aria-valuenow', '920');
+});
+
+test('an arrow key resizes the list pane', async ({ page }) => {
+  const width = Number(await getPaneHandle(page).getAttribute('aria-valuenow'));
+
+  await getPaneHandle(page).press('ArrowRight');
+
+  await expect(getPaneHandle(page)).toHaveAttribute('aria-valuenow', String(width + 40));
 });
 
 test('a right click on an attachment opens the menu of its message', async ({ page }) => {

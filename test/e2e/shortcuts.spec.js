@@ -46,10 +46,16 @@ test('the list follows the cursor', async ({ page }) => {
   }).toPass({ timeout: 15_000 });
 });
 
-test('E archives and opens the next conversation, and Z undoes it', async ({ page }) => {
+test('E archives and opens the next conversation', async ({ page }) => {
   await pressKeys(page, 'j', 'e');
   await expectOpenConversation(page, 'Ben');
   await expect(getConversationRow(page, 'Ada')).toHaveCount(0);
+});
+
+test('Z undoes the last action', async ({ page }) => {
+  await pressKeys(page, 'j', 'e');
+  await expectOpenConversation(page, 'Ben');
+  await getConversationRow(page, 'Ada').waitFor({ state: 'detached' });
 
   await pressKeys(page, 'z');
 
@@ -103,7 +109,7 @@ test('C opens the Composer, and Ctrl+Enter sends from its editor', async ({ page
   await expect.poll(() => stack.listSubmissions(imapAccount)).toMatchObject([{ subject: 'Plan' }]);
 });
 
-test('G sequences switch sections, and each section has its own keys', async ({ page }) => {
+test('a key acts only in the section that a G sequence has selected', async ({ page }) => {
   await pressKeys(page, 'j', 'g', 'c');
   await expect(page.getByTestId('calendar-month')).toBeVisible();
   await pressKeys(page, 'e', 'w');
@@ -159,10 +165,16 @@ test('J steps through search results once Enter has left the field', async ({ pa
   await expectOpenConversation(page, 'Ben');
 });
 
-test('the help sheet lists the shortcuts and suspends them', async ({ page }) => {
+test('the help sheet lists the shortcuts', async ({ page }) => {
   await pressKeys(page, '?');
   const sheet = page.getByRole('dialog', { name: 'Keyboard shortcuts' });
   await expect(sheet.getByRole('listitem').filter({ hasText: 'Mark as spam' })).toContainText('!');
+});
+
+test('the help sheet suspends the shortcuts', async ({ page }) => {
+  await pressKeys(page, '?');
+  const sheet = page.getByRole('dialog', { name: 'Keyboard shortcuts' });
+  await sheet.waitFor();
 
   await pressKeys(page, 'c', 'Escape');
 

@@ -52,6 +52,21 @@ test('a forward has the whole original with its attachments', async () => {
   expect(readAttachments(message)).toEqual(ATTACHMENTS);
 });
 
+test('a forward displays the inline image of the original', async () => {
+  const forwardedMessageId = await storeServerMessage({
+    html: '<p>The route:</p><img src="cid:map@example.org">',
+    attachments: [{ filename: 'map.png', content: 'image bytes', cid: 'map@example.org' }],
+  });
+
+  const message = await sendDraft({
+    ...(await prepareDraft(context.runtime, { forwardedMessageId })),
+    to: [ADA],
+  });
+
+  expect(message.attachments).toMatchObject([{ filename: 'map.png', disposition: 'inline', related: true }]);
+  expect(message.html).toContain(`src="cid:${message.attachments[0].contentId.slice(1, -1)}"`);
+});
+
 test('encrypted mail is forwarded as an attached message', async () => {
   const text = '-----BEGIN PGP MESSAGE-----\n\nY2lwaGVydGV4dA\n-----END PGP MESSAGE-----';
   const forwardedMessageId = await storeServerMessage({ text });

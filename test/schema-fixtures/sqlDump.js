@@ -13,7 +13,7 @@ export function listTables(sqlite) {
     .all();
 }
 
-export function listColumns(sqlite, table) {
+function listColumns(sqlite, table) {
   return sqlite.prepare('SELECT name FROM pragma_table_info(?)').pluck().all(table);
 }
 

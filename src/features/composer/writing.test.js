@@ -102,17 +102,26 @@ describe('reply bar', () => {
     });
   });
 
-  test('refuses a file above 25 MB by name, and attaches the others', async () => {
-    context.services.files.setPickedFiles([
-      { filename: 'film.mov', mime: 'video/quicktime', size: MAX_ATTACHMENT_BYTES + 1 },
-      { filename: 'notes.txt', mime: 'text/plain', content: 'Notes' },
-    ]);
-    await openConversation(GROUP_MESSAGE);
+  describe('with a picked file above 25 MB', () => {
+    beforeEach(async () => {
+      context.services.files.setPickedFiles([
+        { filename: 'film.mov', mime: 'video/quicktime', size: MAX_ATTACHMENT_BYTES + 1 },
+        { filename: 'notes.txt', mime: 'text/plain', content: 'Notes' },
+      ]);
+      await openConversation(GROUP_MESSAGE);
 
-    await pressButton('Attach files');
+      await pressButton('Attach files');
+    });
 
-    expect(await screen.findByText(/25 MB at most. Not attached: film.mov/)).toBeOnTheScreen();
-    expect(screen.getByText('1 file · 5 B of 25 MB', { includeHiddenElements: true })).toBeOnTheScreen();
+    test('refuses that file by name', async () => {
+      expect(await screen.findByText(/25 MB at most. Not attached: film.mov/)).toBeOnTheScreen();
+    });
+
+    test('attaches the other files', async () => {
+      expect(
+        await screen.findByText('1 file · 5 B of 25 MB', { includeHiddenElements: true }),
+      ).toBeOnTheScreen();
+    });
   });
 });
 

@@ -124,13 +124,22 @@ describe('triage', () => {
     await expectServerTexts({ INBOX: ['A', 'B', 'C'] });
   });
 
-  test('a move that the server refuses is reported, and its row returns', async () => {
+  test('a move that the server refuses is reported', async () => {
     await renderList({});
     context.server.failCalls('moveMessages', 'operation_refused', 'Over quota.');
 
     await runRowAction(ADA, 'archive');
 
     expect(await screen.findByText(/Over quota/)).toBeOnTheScreen();
+  });
+
+  test('a row returns when the server refuses its move', async () => {
+    await renderList({});
+    context.server.failCalls('moveMessages', 'operation_refused', 'Over quota.');
+
+    await runRowAction(ADA, 'archive');
+    await screen.findByText(/Over quota/);
+
     expect(await findRow(ADA)).toBeOnTheScreen();
   });
 

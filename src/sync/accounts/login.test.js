@@ -127,17 +127,27 @@ describe('vendor account', () => {
     ]);
   });
 
-  test('refuses a duplicate behind an alias, and revokes its new session', async () => {
-    await addVendorAccount(runtime, VENDOR_LOGIN);
-    setVendorProfile(VENDOR_ALIAS);
+  describe('that is added again under an alias', () => {
+    let result;
 
-    await expect(addVendorAccount(runtime, { ...VENDOR_LOGIN, email: VENDOR_ALIAS })).rejects.toMatchObject({
-      code: 'duplicate_account',
+    beforeEach(async () => {
+      await addVendorAccount(runtime, VENDOR_LOGIN);
+      setVendorProfile(VENDOR_ALIAS);
+      [result] = await Promise.allSettled([
+        addVendorAccount(runtime, { ...VENDOR_LOGIN, email: VENDOR_ALIAS }),
+      ]);
     });
 
-    await runtime.sessionRevoker.revokeSessions();
-    expect(await listSecrets()).toHaveLength(1);
-    expect(listCalls('deleteSession')).toMatchObject([{ parameters: [VENDOR_ALIAS] }]);
+    test('is refused as a duplicate', () => {
+      expect(result.reason).toMatchObject({ code: 'duplicate_account' });
+    });
+
+    test('keeps no second session', async () => {
+      await runtime.sessionRevoker.revokeSessions();
+
+      expect(await listSecrets()).toHaveLength(1);
+      expect(listCalls('deleteSession')).toMatchObject([{ parameters: [VENDOR_ALIAS] }]);
+    });
   });
 
   test('signs out without waiting for the server to revoke the session', async () => {

@@ -88,7 +88,7 @@ test('sends without waiting for the Undo period when the app goes to the backgro
   expect(listSentSubjects()).toEqual(['Lunch']);
 });
 
-test('retries after 1, 5 and 15 minutes, and then fails', async () => {
+test('retries after 1, 5 and 15 minutes', async () => {
   context.server.failCalls('sendMessage', 'server_unreachable');
   await attemptSend();
 
@@ -97,7 +97,15 @@ test('retries after 1, 5 and 15 minutes, and then fails', async () => {
     expect(listRequests()).toHaveLength(index + 1);
     await advanceTime();
   }
-  await advanceTime(60 * MINUTE_MS);
+
+  expect(listRequests()).toHaveLength(4);
+});
+
+test('fails after the third retry', async () => {
+  context.server.failCalls('sendMessage', 'server_unreachable');
+  await attemptSend();
+
+  await advanceTime(90 * MINUTE_MS);
 
   expect(listRequests()).toHaveLength(4);
   expect(await listItems()).toMatchObject([{ state: 'failed' }]);
@@ -115,11 +123,17 @@ test('does not retry a refused message until the user asks, and then uses the sa
   expect(listKeys()).toEqual([item.idempotencyKey, item.idempotencyKey]);
 });
 
-test('uses no attempt while offline, and sends on reconnection', async () => {
+test('uses no attempt while offline', async () => {
   context.services.connectivity.setOnline(false);
   await queueTestDraft();
   await advanceTime(60 * MINUTE_MS);
+
   expect(await listItems()).toMatchObject([{ state: 'queued', attemptCount: 0 }]);
+});
+
+test('sends at once on reconnection', async () => {
+  context.services.connectivity.setOnline(false);
+  await attemptSend();
 
   context.services.connectivity.setOnline(true);
   await advanceTime();
