@@ -50,6 +50,9 @@ export function createMailModel({ device: { storage } }, account, mailStore) {
     const state = ensureState(key, 'sent', {});
     if (kind in FLAG_PROPERTIES) {
       state.flags[FLAG_PROPERTIES[kind]] = Boolean(isSet);
+      // A copy that the device has not stored yet can keep its own flags.
+      const storedCount = queryMessageRows('uid FROM locations', key).length;
+      if (storedCount > 0 && storedCount < state.copyCount) delete state.flags[FLAG_PROPERTIES[kind]];
       return;
     }
     const isDiverted = sourceRole === 'spam' && !state.roles.includes('spam') && canBeDiverted(state);
