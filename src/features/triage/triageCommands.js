@@ -147,7 +147,8 @@ export function runDeleteMessage({ database, message }) {
   if (message.visibility === 'trash') {
     return expungeWithConfirmation(database, [message], 'trash', t('actions.deleteForever'));
   }
-  return writeWithUndo(database, t('results.messageDeleted'), (connection) =>
+  const target = { database, conversationIds: [message.conversationId] };
+  return writeWithUndo(target, t('results.messageDeleted'), (connection) =>
     deleteMessage(connection, message),
   );
 }
