@@ -1,6 +1,7 @@
 """An in-memory IMAP server. It offers IDLE, MOVE and UIDPLUS, and neither CONDSTORE nor SPECIAL-USE."""
 
 import asyncio
+import logging
 import uuid
 from argparse import Namespace
 from collections.abc import Iterator
@@ -16,6 +17,9 @@ from dev.servers.certificates import Certificates
 from dev.servers.event_loop import run_coroutine, run_event_loop, start_listener
 from dev.servers.imap_server import ImapServer, create_missing_mailboxes
 from dev.servers.ports import LOOPBACK_HOST
+
+# asyncio warns about every write of pymap to a client that has disconnected.
+logging.getLogger("asyncio").setLevel(logging.ERROR)
 
 
 class PymapServer(ImapServer):
