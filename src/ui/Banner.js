@@ -28,26 +28,28 @@ export function Banner({ icon, title, message, tone = 'info', action, progress }
         <View style={[styles.progress, { width: `${100 * progress}%`, backgroundColor: colors.selected }]} />
       )}
       <Icon icon={icon} size={18} color={content} />
-      <View style={styles.texts}>
-        <Text variant="subtitle" color={tone === 'info' ? 'text' : content}>
-          {title}
-        </Text>
-        {Boolean(message) && (
-          <Text
-            variant="preview"
-            color={tone === 'info' ? content : 'text'}
-            // A message without a space is an address, which must not break inside a word.
-            numberOfLines={/\s/.test(message) ? undefined : 1}
-            ellipsizeMode="middle"
-          >
-            {message}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text variant="subtitle" color={tone === 'info' ? 'text' : content}>
+            {title}
           </Text>
-        )}
-        {action && isActionStacked && (
-          <Button variant="plain" isCompact style={styles.stackedAction} {...action} />
-        )}
+          {Boolean(message) && (
+            <Text
+              variant="preview"
+              color={tone === 'info' ? content : 'text'}
+              // A message without a space is an address, which must not break inside a word.
+              numberOfLines={/\s/.test(message) ? undefined : 1}
+              ellipsizeMode="middle"
+            >
+              {message}
+            </Text>
+          )}
+          {action && isActionStacked && (
+            <Button variant="plain" isCompact style={styles.stackedAction} {...action} />
+          )}
+        </View>
+        {action && !isActionStacked && <Button variant="plain" isCompact style={styles.action} {...action} />}
       </View>
-      {action && !isActionStacked && <Button variant="plain" isCompact style={styles.action} {...action} />}
     </View>
   );
 }
@@ -62,8 +64,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
-  texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  action: { maxWidth: '45%' },
+  // The action moves to a line of its own when it would leave the texts less than their basis.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 128, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  action: { paddingLeft: SPACING.md },
   stackedAction: {
     alignSelf: 'flex-start',
     paddingHorizontal: SPACING.md,

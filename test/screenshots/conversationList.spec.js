@@ -24,6 +24,7 @@ const RULE_FILE = JSON.stringify({
   ],
 });
 const SENT_SNIPPET = 'all yours from six tomorrow';
+const RECEIVED_SNIPPET = 'with the lights off';
 const PERSON = 'Inês Carvalho';
 
 const test = baseTest.extend({
@@ -51,6 +52,7 @@ async function addDemoAccount(page, account) {
   await recordNotifications(page);
   await addImapAccount(page, account);
   await page.getByText(SENT_SNIPPET).waitFor();
+  await page.getByText(RECEIVED_SNIPPET).waitFor();
   // This row gets its title from the regrouping that ends the first sync.
   await getConversationRow(page, 'Rosa Delgado').waitFor();
 }

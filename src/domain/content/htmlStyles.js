@@ -27,7 +27,7 @@ ${BLOCKED_IMAGE}${VISIBLE_SIZE}{border-radius:6px;
 background:rgba(128,128,128,.14) url("${IMAGE_ICON_URI}") center/min(28px,60%) min(28px,60%) no-repeat}`;
 
 /** In the feed's card, the placeholder of a large image would hide the first lines of text. */
-export const PREVIEW_STYLES = `${BLOCKED_IMAGE}{max-height:72px!important}`;
+export const PREVIEW_STYLES = `${BLOCKED_IMAGE}{max-height:84px!important}`;
 
 /** For mail that paints no background of its own, whose text would touch the edges. */
 export const PADDING_STYLES = 'body{padding:12px}';

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useBubbleColors } from './bubbleColors';
 import { MessageHtml } from './MessageHtml';
 import { TextAction } from './TextAction';
 import { useUnsubscribe } from './useUnsubscribe';
 import { getPreviewHeight } from '../../domain/content/htmlDocument';
-import { createThemedStyles, useColors } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
@@ -19,7 +17,6 @@ export const CARD_MARGIN_STYLE = { marginHorizontal: -4 };
 export function DesignedMailCard({ message, body, areImagesAllowed, onLongPress }) {
   const { t } = useTranslation('content');
   const styles = useStyles();
-  const bubbleColor = useColors()[useBubbleColors().fill];
   const navigation = useNavigation();
   const unsubscribe = useUnsubscribe(message, body);
   const openFullMessage = () => navigation.navigate('FullMessage', { messageId: message.id });
@@ -35,7 +32,6 @@ export function DesignedMailCard({ message, body, areImagesAllowed, onLongPress 
             isPreview
           />
         </View>
-        <LinearGradient colors={[`${bubbleColor}00`, bubbleColor]} style={styles.fade} />
         <Touchable
           aria-label={`${t('messagePreview')}: ${body.snippet}`}
           tabIndex={-1}
@@ -54,14 +50,8 @@ export function DesignedMailCard({ message, body, areImagesAllowed, onLongPress 
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 6 },
-  preview: {
-    borderTopLeftRadius: RADII.md,
-    borderTopRightRadius: RADII.md,
-    overflow: 'hidden',
-    backgroundColor: colors.background,
-  },
+  preview: { borderRadius: RADII.md, overflow: 'hidden', backgroundColor: colors.background },
   document: { flex: 1, pointerEvents: 'none' },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 32 },
   overlay: { position: 'absolute', inset: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.xl },
 }));

@@ -3,14 +3,12 @@ import { createContext, useContext } from 'react';
 /** Each value is a key of the palette. */
 export const BUBBLE_COLORS = {
   incoming: {
-    fill: 'surface',
     insetFill: 'background',
     text: 'text',
     secondaryText: 'secondaryText',
     accent: 'accentText',
   },
   outgoing: {
-    fill: 'accentFill',
     insetFill: 'backdrop',
     text: 'onAccent',
     secondaryText: 'onAccent',
