@@ -1,3 +1,4 @@
+import CloudOffIcon from '@hugeicons/core-free-icons/CloudOffIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +8,12 @@ import { ListSkeleton } from '../../ui/Skeleton';
 import { useAccountStatuses } from '../accounts/useAccountStatuses';
 import { useOpenComposer } from '../composer/useOpenComposer';
 
-function useIsFirstSync(accountId) {
-  return useAccountStatuses().some(
-    ({ account, status }) =>
-      account.id === (accountId ?? account.id) && !account.hasSynced && status === 'refreshing',
-  );
+function useFirstSync(accountId) {
+  const entries = useAccountStatuses().filter(({ account }) => account.id === (accountId ?? account.id));
+  return {
+    isRunning: entries.some(({ account, status }) => !account.hasSynced && status === 'refreshing'),
+    hasSyncedAccount: entries.some(({ account }) => account.hasSynced),
+  };
 }
 
 /** The loading, error and empty states of a ConversationList. */
@@ -19,9 +21,11 @@ export function ListPlaceholder({ list: { view, rows, error, refetch } }) {
   const { t } = useTranslation('list');
   const navigation = useNavigation();
   const openComposer = useOpenComposer();
-  const isFirstSync = useIsFirstSync(view.accountId);
+  const firstSync = useFirstSync(view.accountId);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!rows || isFirstSync) return <ListSkeleton />;
+  if (!rows || firstSync.isRunning) return <ListSkeleton />;
+  if (!firstSync.hasSyncedAccount)
+    return <EmptyState icon={CloudOffIcon} {...t('empty.unsynced', { returnObjects: true })} />;
 
   const name = view.folderId ? 'folder' : view.kind;
   const actions = {

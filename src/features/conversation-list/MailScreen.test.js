@@ -46,6 +46,14 @@ describe('list', () => {
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
   });
 
+  test('does not call a mailbox empty when its first sync has failed', async () => {
+    context.server.failCalls('listMailboxes', 'server_unreachable');
+
+    renderApp(context);
+
+    expect(await screen.findByText('Your mail isn’t here yet')).toBeOnTheScreen();
+  });
+
   test("a row with another client's draft leads to that draft", async () => {
     await renderList(
       { messageId: 'question@studio.example' },
