@@ -21,6 +21,7 @@ export function Button({
   variant = 'primary',
   isCompact,
   isBusy,
+  maxFontSizeMultiplier,
   onPress,
   style,
   ...touchableProps
@@ -37,7 +38,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isBusy && icon && <Icon icon={icon} size={isCompact ? 18 : 20} color={content} />}
-      <Text variant={isCompact ? 'subtitle' : 'title'} color={content} style={styles.label}>
+      <Text
+        variant={isCompact ? 'subtitle' : 'title'}
+        color={content}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

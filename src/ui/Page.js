@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { BackButton, Header, HeaderTitle, useHeaderHeight } from './Header';
-import { useBottomInset } from './layout';
+import { useBottomInset, useIsLowWindow } from './layout';
 import { SIZES, SPACING } from './tokens';
 
 // Leaves room above the keyboard for the focused field's error and the button below it.
 const KEYBOARD_CLEARANCE = 112;
-// In a lower window, such as a phone in landscape, KEYBOARD_CLEARANCE would push the field under the header.
-const MIN_WINDOW_HEIGHT_FOR_CLEARANCE = 480;
 
 /**
  * A scrolling screen with a header. `actions` are the header's trailing controls. `toolbarHeight` reserves
@@ -26,7 +24,8 @@ export function Page({
 }) {
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
   const paddingBottom = useBottomInset() + SPACING.xl + toolbarHeight;
-  const isLowWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_CLEARANCE;
+  // In a low window, KEYBOARD_CLEARANCE would push the field under the header.
+  const bottomOffset = useIsLowWindow() ? SPACING.md + toolbarHeight : KEYBOARD_CLEARANCE;
   return (
     <View style={styles.page}>
       <Header below={belowHeader} maxWidth={maxWidth} onHeightChange={setHeaderHeight}>
@@ -36,7 +35,7 @@ export function Page({
       </Header>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={isLowWindow ? SPACING.md + toolbarHeight : KEYBOARD_CLEARANCE}
+        bottomOffset={bottomOffset}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >

@@ -7,19 +7,24 @@ import { WelcomeBackground, WelcomeIllustration } from './WelcomeIllustration';
 import { AppLogo } from '../../ui/AppLogo';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { useBottomInset, useTopInset } from '../../ui/layout';
+import { useBottomInset, useHasLargeText, useIsLowWindow, useTopInset } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SIZES, SPACING } from '../../ui/tokens';
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('accounts');
   const top = useTopInset();
-  const insets = { paddingTop: top + SIZES.control, paddingBottom: useBottomInset() + SPACING.xl };
+  const hasLargeText = useHasLargeText();
+  const hasIllustration = !useIsLowWindow() && !hasLargeText;
+  const insets = {
+    paddingTop: hasIllustration ? top + SIZES.control : top,
+    paddingBottom: useBottomInset() + SPACING.xl,
+  };
   return (
     <View style={styles.screen}>
       <WelcomeBackground />
       <ScrollView contentContainerStyle={[styles.content, insets]} alwaysBounceVertical={false}>
-        <WelcomeIllustration />
+        {hasIllustration && <WelcomeIllustration />}
         <View style={styles.brand}>
           <AppLogo size={48} />
           <Text variant="welcome" role="heading">

@@ -11,6 +11,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { LinkInput } from './LinkInput';
+import { EdgeFade } from '../../ui/EdgeFade';
 import { FloatingSurface } from '../../ui/FloatingSurface';
 import { HeaderButton } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -49,8 +50,9 @@ export function ComposerToolbar({ formatting, onAttach }) {
   return (
     <KeyboardStickyView
       offset={{ opened: bottomInset }}
-      style={[styles.container, { bottom: bottomInset + SPACING.md }]}
+      style={[styles.container, { paddingBottom: bottomInset + SPACING.md }]}
     >
+      <EdgeFade edge="bottom" />
       <View style={styles.column}>
         {linkSelection ? (
           <LinkInput onSubmit={finishLink} onCancel={() => finishLink(null)} />
@@ -96,7 +98,15 @@ export function ComposerToolbar({ formatting, onAttach }) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: SPACING.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   column: {
     width: '100%',
     maxWidth: SIZES.pageWidth,

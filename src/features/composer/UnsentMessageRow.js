@@ -34,7 +34,7 @@ export function UnsentMessageRow({ fields, snippet, hasAttachments, status, onPr
       />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="title" numberOfLines={1} style={styles.texts}>
+          <Text variant="title" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
           {hasAttachments && <Icon icon={Attachment01Icon} size={14} color="secondaryText" />}
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.xl,
   },
   texts: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

@@ -7,7 +7,7 @@ import { useUnreadCounter } from './useUnreadCounter';
 import { Button } from '../../ui/Button';
 import { FloatingSurface } from '../../ui/FloatingSurface';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { SPACING } from '../../ui/tokens';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../ui/tokens';
 import { useShortcuts } from '../../ui/useShortcuts';
 
 /** The "All" tab has the folder id null. */
@@ -34,6 +34,7 @@ export function FolderTabs({ folders, view: { accountId, folderId }, onSelectFol
         <Button
           variant="plain"
           isCompact
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           icon={Add01Icon}
           label={t('sortIntoFolders')}
           onPress={() => navigation.navigate('FolderEditor')}
