@@ -8,6 +8,7 @@ import {
   closeScreen,
   getContactRow,
   openSection,
+  saveEditor,
 } from './pages/collections';
 import { getConversationRow, openConversation } from './pages/conversationList';
 import { expect, test } from './support/fixtures';
@@ -16,10 +17,20 @@ import { buildNamedVCard, buildVCard } from '../objectTexts';
 async function renameOpenContact(page, name) {
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByTestId('save-contact').waitFor({ state: 'detached' });
+  await saveEditor(page, 'contact');
   await closeScreen(page);
 }
+
+async function pickPhoto(page, name, file) {
+  await getContactRow(page, name).click();
+  await page.getByTestId('edit-contact').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await (await fileChooser).setFiles(file);
+}
+
+const readServerCards = async (stack, davAccount) =>
+  Object.values(await stack.listDavObjects(davAccount, 'contacts')).join();
 
 test.describe('with a CardDAV source', () => {
   test.beforeEach(async ({ page, stack, imapAccount, davAccount }) => {
@@ -52,6 +63,51 @@ test.describe('with a CardDAV source', () => {
     await expect(getContactRow(page, 'Ada Okafor')).not.toContainText('Conflict');
   });
 
+  test('a picked PNG reaches the server as a JPEG photo', async ({ page, stack, davAccount }) => {
+    await pickPhoto(page, 'Ada Byrne', 'assets/icon.png');
+    await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+
+    await saveEditor(page, 'contact');
+
+    await expect.poll(() => readServerCards(stack, davAccount)).toMatch(/PHOTO;.*JPEG.*:\/9j\//);
+  });
+
+  test('a picked file that is no image is refused', async ({ page }) => {
+    await pickPhoto(page, 'Ada Byrne', {
+      name: 'photo.png',
+      mimeType: 'image/png',
+      buffer: Buffer.from('text'),
+    });
+
+    await expect(page.getByText(/^Not a usable photo/)).toBeVisible();
+  });
+
+  test('a new postal address reaches the server', async ({ page, stack, davAccount }) => {
+    await getContactRow(page, 'Ada Byrne').click();
+    await page.getByTestId('edit-contact').click();
+    await page.getByRole('button', { name: 'Add address' }).click();
+    await page.getByRole('textbox', { name: 'Street' }).fill('1 Quay');
+    await page.getByRole('textbox', { name: 'City' }).fill('Bristol');
+
+    await saveEditor(page, 'contact');
+
+    await expect.poll(() => readServerCards(stack, davAccount)).toContain('ADR:;;1 Quay;Bristol;;;');
+  });
+
+  test('a birthday without a year reaches the server', async ({ page, stack, davAccount }) => {
+    await getContactRow(page, 'Ada Byrne').click();
+    await page.getByTestId('edit-contact').click();
+    await page.getByTestId('birthday').click();
+    await page.getByRole('dialog').getByText('15', { exact: true }).click();
+    await page.getByRole('switch', { name: 'Year unknown' }).click();
+
+    await saveEditor(page, 'contact');
+
+    await expect
+      .poll(() => readServerCards(stack, davAccount))
+      .toMatch(/BDAY;X-APPLE-OMIT-YEAR=1604:1604-\d\d-15/);
+  });
+
   test('an imported vCard 2.1 reaches the server', async ({ page, stack, davAccount }) => {
     const buffer = Buffer.from(
       buildVCard(['N;CHARSET=UTF-8;QUOTED-PRINTABLE:M=C3=BCller;Jo', 'TEL;CELL:555'], '2.1'),
@@ -63,9 +119,7 @@ test.describe('with a CardDAV source', () => {
     await page.getByRole('button', { name: new URL(davAccount.url).hostname }).click();
 
     await expect(getContactRow(page, 'Jo Müller')).toBeVisible();
-    await expect
-      .poll(async () => Object.values(await stack.listDavObjects(davAccount, 'contacts')).join())
-      .toContain('FN:Jo Müller');
+    await expect.poll(() => readServerCards(stack, davAccount)).toContain('FN:Jo Müller');
   });
 
   test('an address book is exported as one file', async ({ page }) => {

@@ -1,5 +1,12 @@
-import { addImapAccount } from './pages/accounts';
-import { addDavSource, closeScreen, getTaskRow, openSection } from './pages/collections';
+import { addImapAccount, addVendorAccount, openSettingsPage } from './pages/accounts';
+import {
+  addDavSource,
+  chooseSectionMenuItem,
+  closeScreen,
+  getTaskRow,
+  openSection,
+  saveEditor,
+} from './pages/collections';
 import { getBubble, openBubbleMenu } from './pages/conversation';
 import { openConversation } from './pages/conversationList';
 import { expect, test } from './support/fixtures';
@@ -25,6 +32,43 @@ test('a new task, its completion and the Undo reach the CalDAV server', async ({
 
   await expect(getTaskRow(page, 'Water the plants')).toBeVisible();
   await expect.poll(readServerTasks).toContain('STATUS:NEEDS-ACTION');
+});
+
+test('a list created in a vendor account appears on a second device', async ({
+  page,
+  secondDevicePage,
+  vendorAccount,
+}) => {
+  for (const devicePage of [page, secondDevicePage]) {
+    await addVendorAccount(devicePage, vendorAccount);
+    await openSettingsPage(devicePage, 'sources');
+    await devicePage.getByText(/^Last synced/).waitFor();
+  }
+  await closeScreen(page);
+  await openSection(page, 'Tasks');
+  await chooseSectionMenuItem(page, 'task', 'New list');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Garden');
+
+  await saveEditor(page, 'collection');
+
+  await expect(secondDevicePage.getByTestId('source-vendor')).toContainText('Garden');
+});
+
+test('a deleted list is gone from the CalDAV server', async ({ page, stack, imapAccount, davAccount }) => {
+  await addImapAccount(page, imapAccount);
+  await addDavSource(page, davAccount, 'caldav');
+  await openSettingsPage(page, 'sources');
+  await page
+    .getByTestId('source-caldav')
+    .getByRole('button', { name: /^Tasks/ })
+    .click();
+  await page.getByRole('menuitem', { name: 'Edit list' }).click();
+  await page.getByTestId('delete-collection').click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete list' }).click();
+
+  await page.getByTestId('delete-collection').waitFor({ state: 'detached' });
+  await expect(stack.listDavObjects(davAccount, 'tasks')).rejects.toThrow(/404/);
 });
 
 test('a task created from a bubble links back to it', async ({ page, stack, imapAccount }) => {

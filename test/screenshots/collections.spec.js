@@ -7,15 +7,11 @@ import {
   getContactRow,
   getTaskRow,
   openSection,
+  saveEditor,
 } from '../e2e/pages/collections';
 import { openConversation } from '../e2e/pages/conversationList';
 import { test } from '../e2e/support/fixtures';
 import { buildNamedVCard } from '../objectTexts';
-
-async function saveEditor(page, kind) {
-  await page.getByTestId(`save-${kind}`).click();
-  await page.getByTestId(`save-${kind}`).waitFor({ state: 'detached' });
-}
 
 test('empty sections, a new source and its problems', async ({
   page,
@@ -78,6 +74,8 @@ test.describe('with demo data', () => {
     await capture('contact');
     await page.getByTestId('edit-contact').click();
     await capture('contact-editor');
+    await page.getByTestId('birthday').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await capture('contact-editor-birthday');
     await saveEditor(page, 'contact');
     await closeScreen(page);
 
@@ -94,6 +92,7 @@ test.describe('with demo data', () => {
     await capture('task-editor');
     await saveEditor(page, 'task');
     await getTaskRow(page, 'Confirm the print run').waitFor();
+    await page.getByText('Deep Light opens').waitFor();
     await capture('conversation-details');
     await closeScreen(page);
     await closeScreen(page);

@@ -30,7 +30,7 @@ import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/tokens';
 import { useOpenLink } from '../message-content/useOpenLink';
-import { getCollectionName } from '../sources/collectionLabels';
+import { describeCollectionLocation, getCollectionName } from '../sources/collectionLabels';
 import { MessageLinkCard } from '../sources/MessageLinkCard';
 import { ObjectPlaceholderPage } from '../sources/ObjectPlaceholderPage';
 import { ObjectSyncNotice } from '../sources/ObjectSyncNotice';
@@ -105,7 +105,7 @@ function EventContent({ details, onDelete }) {
         <CardRow
           icon={Calendar03Icon}
           title={getCollectionName(collection, t)}
-          subtitle={collection.sourceName}
+          subtitle={describeCollectionLocation(collection, t)}
           value={collection.isReadOnly ? t('readOnly') : undefined}
         />
       </Card>

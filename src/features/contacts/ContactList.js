@@ -20,6 +20,7 @@ import { useDatabaseQuery } from '../runtime/queries';
 import { KIND_ICONS } from '../sources/collectionLabels';
 import { ObjectList } from '../sources/ObjectList';
 import { useFileImport } from '../sources/useObjectFiles';
+import { useIsFirstSyncRunning } from '../sources/useSources';
 
 const MIN_INDEXED_CONTACT_COUNT = 12;
 
@@ -30,7 +31,9 @@ const getItemType = (item) => typeof item;
 function ContactListPlaceholder({ query: { data, error, refetch }, isSearching }) {
   const { t } = useTranslation('contacts');
   const importFile = useFileImport();
-  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+  const isFirstSyncRunning = useIsFirstSyncRunning('contact');
+  if (!data || isFirstSyncRunning)
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
   if (isSearching)
     return <EmptyState icon={Search01Icon} title={t('noMatch.title')} message={t('noMatch.message')} />;
   return (

@@ -81,7 +81,11 @@ function CollectionForm({ kind, collection, sources, initialValues, ...pageProps
       {...pageProps}
       actions={<SaveButton isSaving={isSaving} onPress={submitForm} testID="save-collection" />}
     >
-      {saving.error && <Banner tone="danger" icon={Alert02Icon} {...describeError(saving.error)} />}
+      {saving.error && (
+        <View testID="collection-error">
+          <Banner tone="danger" icon={Alert02Icon} {...describeError(saving.error)} />
+        </View>
+      )}
       <FormTextField
         control={control}
         name="name"

@@ -4,7 +4,7 @@ import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected0
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useIsSourceSyncing, useSources } from './useSources';
+import { useIsFirstSyncRunning, useIsSourceSyncing, useSources } from './useSources';
 import { isLoginError } from '../../api/ApiError';
 import { acceptsKind } from '../../domain/collections/collectionForm';
 import { describeError } from '../../i18n/describeError';
@@ -40,6 +40,7 @@ export function SourceErrorBanner({ source: { id, accountId, error }, ...bannerP
 export function SourceBanner({ kind }) {
   const { t } = useTranslation('sources');
   const isOnline = useIsOnline();
+  const isFirstSyncRunning = useIsFirstSyncRunning(kind);
   const { data: allSources = [] } = useSources();
   const sources = allSources.filter((source) => acceptsKind(source, kind));
   const failedSources = sources.filter(({ error }) => error);
@@ -56,9 +57,5 @@ export function SourceBanner({ kind }) {
         message={t('offline.message')}
       />
     );
-  return (
-    sources.some(({ lastSyncAt }) => lastSyncAt === null) && (
-      <Banner icon={RefreshIcon} title={t('status.syncing')} />
-    )
-  );
+  return isFirstSyncRunning && <Banner icon={RefreshIcon} title={t('status.syncing')} />;
 }

@@ -2,12 +2,23 @@ import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { listSources } from '../../database/collections/sources';
+import { acceptsKind } from '../../domain/collections/collectionForm';
 import { showErrorToast } from '../../ui/overlays/overlayStore';
 import { useDatabaseQuery } from '../runtime/queries';
-import { useRuntime } from '../runtime/RuntimeContext';
+import { useIsOnline, useRuntime } from '../runtime/RuntimeContext';
 
 export function useSources() {
   return useDatabaseQuery(['sources'], listSources);
+}
+
+/** Returns true while a source of `kind` is in its first sync, when an empty view may still fill. */
+export function useIsFirstSyncRunning(kind) {
+  const isOnline = useIsOnline();
+  const { data: sources = [] } = useSources();
+  return (
+    isOnline &&
+    sources.some((source) => acceptsKind(source, kind) && source.lastSyncAt === null && !source.error)
+  );
 }
 
 export function useIsSourceSyncing(sourceId) {

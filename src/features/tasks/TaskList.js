@@ -16,6 +16,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { KIND_ICONS } from '../sources/collectionLabels';
 import { ObjectList } from '../sources/ObjectList';
+import { useIsFirstSyncRunning } from '../sources/useSources';
 
 const getItemKey = ({ group, task }) => String(task?.id ?? group);
 const getItemType = ({ task }) => (task ? 'task' : 'heading');
@@ -36,7 +37,9 @@ function buildListItems({ tasks, isDone }, today) {
 
 function TaskListPlaceholder({ list: { data, error, refetch } }) {
   const { t } = useTranslation('tasks');
-  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+  const isFirstSyncRunning = useIsFirstSyncRunning('task');
+  if (!data || isFirstSyncRunning)
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
   const state = (data.query && 'search') || (data.isDone ? 'done' : 'open');
   return (
     <EmptyState

@@ -49,3 +49,9 @@ export async function chooseSectionMenuItem(page, kind, name) {
   await page.getByTestId(`${kind}-menu`).click();
   await page.getByRole('menuitem', { name }).click();
 }
+
+/** `kind` is 'task', 'contact' or 'collection'. */
+export async function saveEditor(page, kind) {
+  await page.getByTestId(`save-${kind}`).click();
+  await page.getByTestId(`save-${kind}`).waitFor({ state: 'detached' });
+}

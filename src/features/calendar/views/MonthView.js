@@ -14,6 +14,7 @@ import { TextSkeleton } from '../../../ui/TextSkeleton';
 import { SIZES, SPACING } from '../../../ui/tokens';
 import { useListPaneWidth } from '../../runtime/SplitView';
 import { SyncRefreshControl } from '../../sources/SyncRefreshControl';
+import { useIsFirstSyncRunning } from '../../sources/useSources';
 import { EventRow } from '../EventRow';
 import { useMonthOccurrences } from '../useCalendarQueries';
 
@@ -25,11 +26,12 @@ function DayCard({ day, occurrences, query, onOpenEvent }) {
   const { t } = useTranslation('calendar');
   const isFirstRender = useIsFirstRender(query.isSuccess && day);
   const renderedOccurrences = isFirstRender ? occurrences.slice(0, FIRST_RENDER_ROW_COUNT) : occurrences;
+  const isLoading = useIsFirstSyncRunning('event') || query.isPending;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return (
     <Card title={formatWeekdayDate(day, 'long')}>
-      {query.isPending && <TextSkeleton style={styles.skeleton} />}
-      {query.isSuccess && occurrences.length === 0 && (
+      {occurrences.length === 0 && isLoading && <TextSkeleton style={styles.skeleton} />}
+      {occurrences.length === 0 && !isLoading && (
         <CardRow icon={Calendar03Icon} title={t('emptyDay.title')} subtitle={t('emptyDay.hint')} />
       )}
       {renderedOccurrences.map((occurrence, index) => (
