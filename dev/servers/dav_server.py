@@ -119,7 +119,11 @@ def run_dav_server(certificates: Certificates, port: int = 0) -> Iterator[DavSer
                     "failed_auth_delay_min": "0",
                     "failed_auth_delay_max": "0",
                 },
-                "storage": {"filesystem_folder": str(Path(directory, "collections"))},
+                # With fsync, the first sync report waits for the disk once per temporary object.
+                "storage": {
+                    "filesystem_folder": str(Path(directory, "collections")),
+                    "filesystem_fsync": "False",
+                },
                 "web": {"type": "none"},
             }
         )

@@ -7,6 +7,8 @@ import { subscribeToChanges } from './liveUpdates';
 import { uploadWithStallTimeout } from './stallTimeout';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+// The gateway waits up to 60 s for each DAV request, and can need two.
+const COLLECTION_SYNC_CONFIG = { timeout: 125_000 };
 
 /**
  * @typedef {object} TokenSource
@@ -52,8 +54,8 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
 
   const getJson = (url, schema) =>
     sendWithToken((headers) => sendRequest({ method: 'get', url, headers }, schema));
-  const postJson = (url, data, schema) =>
-    sendWithToken((headers) => sendRequest({ url, data, headers }, schema));
+  const postJson = (url, data, schema, config) =>
+    sendWithToken((headers) => sendRequest({ url, data, headers, ...config }, schema));
 
   /** @param {{path: string, onProgress?: (byteCount: number) => void, signal?: AbortSignal}} destination */
   function downloadFile(url, params, destination) {
@@ -110,8 +112,10 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
       postJson('/collections/create', creation, schemas.zCreateCollectionResponse),
     updateCollection: (update) => postJson('/collections/update', update),
     deleteCollection: (reference) => postJson('/collections/remove', reference),
-    syncCollection: (query) => postJson('/collections/changes', query, schemas.zSyncCollectionResponse),
-    fetchObjects: (query) => postJson('/collections/objects', query, schemas.zFetchObjectsResponse),
+    syncCollection: (query) =>
+      postJson('/collections/changes', query, schemas.zSyncCollectionResponse, COLLECTION_SYNC_CONFIG),
+    fetchObjects: (query) =>
+      postJson('/collections/objects', query, schemas.zFetchObjectsResponse, COLLECTION_SYNC_CONFIG),
     putObject: (write) => postJson('/collections/write', write, schemas.zPutObjectResponse),
     deleteObject: (deletion) => postJson('/collections/delete', deletion),
 

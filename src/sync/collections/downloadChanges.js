@@ -10,26 +10,36 @@ import { splitIntoBatches } from '../../domain/arrays';
 const CONTACT_BATCH_SIZE = 50;
 const CALENDAR_BATCH_SIZE = 200;
 
-/** Halves a batch that is too large, until the object that causes it is alone. */
-async function downloadBatch(context, versions) {
-  const { database, transport, collection } = context;
-  let objects;
-  try {
-    objects = await transport.fetchObjects({
-      collectionId: collection.remoteId,
-      names: versions.map(({ name }) => name),
-    });
-  } catch (error) {
-    if (error.code !== 'too_large') throw error;
-    if (versions.length > 1) {
-      for (const half of splitIntoBatches(versions, Math.ceil(versions.length / 2)))
-        await downloadBatch(context, half);
-      return;
-    }
-    // Empty text is reported as malformed, and is not requested again until its ETag changes.
-    objects = [{ ...versions[0], text: '' }];
+/** Halves a batch that is too large, until the object that causes it is alone. `result` is that of `startFetch`. */
+async function storeBatch(context, versions, result) {
+  const { database, collection } = context;
+  if (result.status === 'rejected') {
+    if (result.reason.code !== 'too_large') throw result.reason;
+    if (versions.length > 1) return downloadObjects(context, versions, Math.ceil(versions.length / 2));
   }
+  // Empty text is reported as malformed, and is not requested again until its ETag changes.
+  const objects = result.value ?? [{ ...versions[0], text: '' }];
+  await database.waitUntilIdle();
   await database.write((connection) => storeServerObjects(connection, collection.id, objects));
+}
+
+/** Never rejects, so that a batch that fails before its turn is no unhandled rejection. */
+async function startFetch({ transport, collection }, versions) {
+  const names = versions.map(({ name }) => name);
+  const [result] = await Promise.allSettled([
+    transport.fetchObjects({ collectionId: collection.remoteId, names }),
+  ]);
+  return result;
+}
+
+/** The next batch loads while one is stored. */
+async function downloadObjects(context, versions, batchSize) {
+  const batches = splitIntoBatches(versions, batchSize);
+  const pendingFetches = batches.slice(0, 1).map((batch) => startFetch(context, batch));
+  for (const [index, batch] of batches.entries()) {
+    if (index + 1 < batches.length) pendingFetches.push(startFetch(context, batches[index + 1]));
+    await storeBatch(context, batch, await pendingFetches.shift());
+  }
 }
 
 /** Stores the server's changes. The sync token is saved last, so an interrupted run resumes by ETag comparison. */
@@ -50,7 +60,7 @@ export async function downloadChanges(context) {
 
     const changedVersions = versions.filter(({ name, etag }) => storedEtags.get(name) !== etag);
     const batchSize = collection.kinds.includes('contact') ? CONTACT_BATCH_SIZE : CALENDAR_BATCH_SIZE;
-    for (const batch of splitIntoBatches(changedVersions, batchSize)) await downloadBatch(context, batch);
+    await downloadObjects(context, changedVersions, batchSize);
   }
   await database.write((connection) => setSyncToken(connection, collection.id, syncToken));
 }

@@ -12,7 +12,6 @@ from kithmail.gateway.dav.multistatus import (
     send_query,
 )
 from kithmail.gateway.dav.session import DavSession
-from kithmail.gateway.dav.urls import get_object_name
 from kithmail.records.collections import CollectionChanges, ObjectVersion
 
 CTAG = "{http://calendarserver.org/ns/}getctag"
@@ -26,11 +25,7 @@ REPORT_REFUSALS = (OperationRefusedError, NotFoundError, ConflictError)
 
 
 def read_versions(resources: list[Resource]) -> list[ObjectVersion]:
-    return [
-        ObjectVersion(get_object_name(resource.url), etag)
-        for resource in resources
-        if (etag := resource.get_text(ETAG))
-    ]
+    return [ObjectVersion(resource.name, etag) for resource in resources if (etag := resource.get_text(ETAG))]
 
 
 def report_changes(session: DavSession, url: str, sync_token: str | None) -> CollectionChanges:
@@ -42,7 +37,7 @@ def report_changes(session: DavSession, url: str, sync_token: str | None) -> Col
         page = send_query(session, url, build_query("{DAV:}sync-collection", [ETAG], parameters), depth=0)
         sync_token = page.sync_token
         objects = page.list_objects()
-        etags |= {get_object_name(resource.url): None for resource in objects if " 404" in resource.status}
+        etags |= {resource.name: None for resource in objects if " 404" in resource.status}
         etags |= {version.name: version.etag for version in read_versions(objects)}
         # RFC 6578 section 3.6: status 507 marks a truncated result, which the new token continues.
         if not any(" 507" in resource.status for resource in page.resources):

@@ -9,7 +9,7 @@ from caldav.davclient import DAVClient
 from kithmail.cooperative import run_in_native_thread
 from kithmail.errors import TooLargeError
 from kithmail.gateway.dav.session import DavSession
-from kithmail.gateway.dav.urls import get_decoded_path, resolve_reference
+from kithmail.gateway.dav.urls import get_decoded_path, get_object_name, resolve_reference
 
 ETAG = "{DAV:}getetag"
 RESOURCE_TYPE = "{DAV:}resourcetype"
@@ -22,11 +22,21 @@ MAX_RESOURCE_COUNT = 60_000
 
 @dataclass(frozen=True)
 class Resource:
-    url: str
+    base_url: str
+    href: str
     # The status line of the whole resource; empty when each property has its own.
     status: str
     # The properties that the server found, by tag.
     properties: dict[str, Element]
+
+    @property
+    def url(self) -> str:
+        """Resolved on demand, because that is slow and a listing of objects needs only `name`."""
+        return resolve_reference(self.base_url, self.href)
+
+    @property
+    def name(self) -> str:
+        return get_object_name(self.href)
 
     def get_text(self, tag: str) -> str:
         return (self.properties[tag].text or "").strip() if tag in self.properties else ""
@@ -51,10 +61,12 @@ class Multistatus:
     def list_objects(self) -> list[Resource]:
         """Return the resources other than the requested collection and its child collections."""
         collection_path = get_decoded_path(self.url)
+        collection_name = get_object_name(self.url.rstrip("/"))
         return [
             resource
             for resource in self.resources
-            if not resource.url.endswith("/") and get_decoded_path(resource.url) != collection_path
+            if resource.name not in ("", ".", "..")
+            and (resource.name != collection_name or get_decoded_path(resource.url) != collection_path)
         ]
 
 
@@ -75,8 +87,8 @@ def read_resource(response: Element, base_url: str) -> Resource:
         if " 200" in propstat.findtext("{DAV:}status", "")
         for element in propstat.iterfind("{DAV:}prop/*")
     }
-    url = resolve_reference(base_url, response.findtext("{DAV:}href", ""))
-    return Resource(url, response.findtext("{DAV:}status", ""), properties)
+    href = response.findtext("{DAV:}href", "").strip()
+    return Resource(base_url, href, response.findtext("{DAV:}status", ""), properties)
 
 
 def send_query(session: DavSession, url: str, query: Element, depth: int) -> Multistatus:
@@ -101,4 +113,4 @@ def fetch_properties(session: DavSession, url: str, property_tags: list[str], de
 
 def fetch_resource(session: DavSession, url: str, property_tags: list[str]) -> Resource:
     resources = fetch_properties(session, url, property_tags, depth=0).resources
-    return resources[0] if resources else Resource(url, "", {})
+    return resources[0] if resources else Resource(url, href="", status="", properties={})

@@ -8,7 +8,7 @@ from kithmail.errors import ConflictError, NotFoundError, OperationRefusedError,
 from kithmail.gateway.dav.dialects import Dialect
 from kithmail.gateway.dav.multistatus import ETAG, build_query, fetch_resource, send_query
 from kithmail.gateway.dav.session import DavSession
-from kithmail.gateway.dav.urls import build_object_url, get_object_name
+from kithmail.gateway.dav.urls import build_object_url
 from kithmail.records.collections import MAX_OBJECT_PAGE_BYTES, CollectionObject, ObjectDeletion, ObjectWrite
 
 
@@ -28,7 +28,7 @@ def fetch_with_multiget(
     for name in names:
         SubElement(query, "{DAV:}href").text = urlsplit(build_object_url(collection_url, name)).path
     return [
-        CollectionObject(get_object_name(resource.url), resource.get_text(ETAG), restore_line_endings(text))
+        CollectionObject(resource.name, resource.get_text(ETAG), restore_line_endings(text))
         for resource in send_query(session, collection_url, query, depth=0).list_objects()
         if (text := resource.get_text(dialect.data_tag))
     ]
