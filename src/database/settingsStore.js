@@ -23,6 +23,8 @@ const DEFAULT_SETTINGS = {
   selectedAccountId: null,
   /** The collection that the user last created an object in, by the kind of object. */
   lastCollectionIds: {},
+  /** The task list and the address book that their sections show, by the kind of object. */
+  shownCollectionIds: {},
 };
 
 /** Returns a zustand store of the small settings, loaded from and saved to `storage`. */

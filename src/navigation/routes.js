@@ -54,6 +54,7 @@ export const STACK_SCREENS = {
   CalendarDay: () => require('../features/calendar/DayScreen').DayScreen,
   Event: () => require('../features/calendar/EventScreen').EventScreen,
   EventEditor: () => require('../features/calendar/editor/EventEditorScreen').EventEditorScreen,
+  EventSearch: () => require('../features/calendar/EventSearchScreen').EventSearchScreen,
   AddAccount: () => require('../features/accounts/AddAccountScreen').AddAccountScreen,
   SignIn: () => require('../features/accounts/SignInScreen').SignInScreen,
   Gateway: () => require('../features/accounts/GatewayScreen').GatewayScreen,

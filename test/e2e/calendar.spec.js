@@ -71,6 +71,20 @@ test.describe('the week view', () => {
     await expect(page.getByRole('heading', { name: 'March 1–7' })).toBeVisible();
   });
 
+  test('renders an event outside the visible hours', async ({ page }) => {
+    await pressButton(page, 'New event');
+    await page.getByLabel('Title').fill('Night ferry');
+    await pressButton(page, /^Start, time/);
+    await page.getByRole('radio', { name: '3 AM' }).click();
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Save');
+
+    await pressButton(page, 'Next week');
+    await pressButton(page, 'Previous week');
+
+    await expect(page.getByTestId('calendar-week').getByText('Night ferry')).toBeAttached();
+  });
+
   test('starts an event at the pressed hour', async ({ page }) => {
     const { y } = await page.getByText('10 AM').boundingBox();
 
@@ -81,37 +95,49 @@ test.describe('the week view', () => {
   });
 });
 
-test('accepting an invitation mails the reply, and a cancellation applies', async ({
-  page,
-  stack,
-  imapAccount,
-}) => {
-  const start = Date.now();
-  const deliverInvitation = (method, sequence) =>
-    stack.deliver(imapAccount, {
-      from: ADA.email,
-      icalEvent: {
-        method,
-        content: buildInvitationText({ method, sequence, start, attendee: imapAccount.email }),
-      },
-    });
-  await deliverInvitation('REQUEST', 0);
-  await openOnlyConversation(page, imapAccount);
+function deliverInvitation(stack, account, fields) {
+  const content = buildInvitationText({ start: Date.now(), attendee: account.email, ...fields });
+  return stack.deliver(account, { from: ADA.email, icalEvent: { method: fields.method, content } });
+}
 
-  await pressButton(page, 'Accept');
+test.describe('an accepted invitation', () => {
+  test.beforeEach(async ({ page, stack, imapAccount }) => {
+    await deliverInvitation(stack, imapAccount, { method: 'REQUEST' });
+    await openOnlyConversation(page, imapAccount);
+    await pressButton(page, 'Accept');
+    await expect.poll(() => stack.listSubmissions(imapAccount)).toHaveLength(1);
+  });
 
-  await expect.poll(() => stack.listSubmissions(imapAccount)).toHaveLength(1);
-  const [{ to, attachments }] = await stack.listSubmissions(imapAccount);
-  expect(to).toMatchObject([{ address: ADA.email }]);
-  expect(attachments[0]).toMatchObject({ mimeType: 'text/calendar', method: 'REPLY' });
-  expect(new TextDecoder().decode(attachments[0].content)).toContain('PARTSTAT=ACCEPTED');
+  test('mails the reply to the organizer', async ({ stack, imapAccount }) => {
+    const [{ to, attachments }] = await stack.listSubmissions(imapAccount);
 
-  await deliverInvitation('CANCEL', 1);
-  await leaveConversation(page);
-  await openSection(page, 'Calendar');
-  await expect(page.getByTestId('calendar-month').getByRole('button', { name: 'Review' })).toContainText(
-    'Cancelled',
-  );
+    expect(to).toMatchObject([{ address: ADA.email }]);
+    expect(attachments[0]).toMatchObject({ mimeType: 'text/calendar', method: 'REPLY' });
+    expect(new TextDecoder().decode(attachments[0].content)).toContain('PARTSTAT=ACCEPTED');
+  });
+
+  test('shows as cancelled after the cancellation arrives', async ({ page, stack, imapAccount }) => {
+    await deliverInvitation(stack, imapAccount, { method: 'CANCEL', sequence: 1 });
+    await leaveConversation(page);
+    await openSection(page, 'Calendar');
+
+    await expect(page.getByTestId('calendar-month').getByRole('button', { name: 'Review' })).toContainText(
+      'Cancelled',
+    );
+  });
+
+  test('is found by the name of its organizer', async ({ page }) => {
+    await leaveConversation(page);
+    await openSection(page, 'Calendar');
+    await pressButton(page, 'Calendar menu');
+    await chooseMenuItem(page, 'Search events');
+
+    await page.getByRole('searchbox').fill(ADA.name);
+    await page.getByRole('heading', { name: 'Upcoming' }).waitFor();
+    await pressButton(page, /Review/);
+
+    await expect(page.getByRole('heading', { name: 'Review' })).toBeVisible();
+  });
 });
 
 test('an event made from a bubble links back to it', async ({ page, stack, imapAccount }) => {

@@ -335,6 +335,7 @@ CREATE TABLE event_series (
   -- [start, end, isFloating] of a single event that is neither cancelled nor declined, for the year view.
   plain_span_json TEXT,
   participants_json TEXT NOT NULL,
+  search_text TEXT NOT NULL,
   series_json TEXT NOT NULL
 ) STRICT;
 CREATE INDEX event_series_by_span ON event_series (last_end, first_start);
@@ -353,15 +354,15 @@ CREATE TABLE backup_state (
   is_restored INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 DELETE FROM account_sync_times;
-INSERT INTO account_sync_times VALUES (1, 1799517725640);
+INSERT INTO account_sync_times VALUES (1, 1799517921957);
 DELETE FROM accounts;
-INSERT INTO accounts VALUES (1, 'imap', 'sam@work.example', 'Sam Rivera', 'https://kithmail.example', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":993}', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":465}', 'account.sam_work.example', 'active', 0, 1799517725551, 1);
+INSERT INTO accounts VALUES (1, 'imap', 'sam@work.example', 'Sam Rivera', 'https://kithmail.example', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":993}', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":465}', 'account.sam_work.example', 'active', 0, 1799517921882, 1);
 DELETE FROM backup_state;
 INSERT INTO backup_state VALUES (3, 0, 0);
 DELETE FROM collection_deletions;
-INSERT INTO collection_deletions VALUES (6, 'dd89b887528d86efd2c31247e5701967.vcf', '"2"', NULL);
+INSERT INTO collection_deletions VALUES (6, '36e3cf539d6ea0aa440188a23dee1735.vcf', '"2"', NULL);
 DELETE FROM collection_objects;
-INSERT INTO collection_objects VALUES (1, 6, 'b0e5c7825e8cb17287b41472395519d4.vcf', 'contact', 'Ada', '"1"', 0, 0, NULL, NULL, 'BEGIN:VCARD
+INSERT INTO collection_objects VALUES (1, 6, 'c655c8c71fbacf7634f2822c97a48fa4.vcf', 'contact', 'Ada', '"1"', 0, 0, NULL, NULL, 'BEGIN:VCARD
 VERSION:3.0
 UID:Ada
 FN:Ada Byrne
@@ -370,7 +371,7 @@ EMAIL:ada@studio.example
 PHOTO;ENCODING=b;TYPE=PNG:iVBORw0KGgo=
 END:VCARD
 ');
-INSERT INTO collection_objects VALUES (3, 1, 'f9fd4b4c7e253ed92ceeffa4bdb4f108.ics', 'event', 'event-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
+INSERT INTO collection_objects VALUES (3, 1, 'd81e0da10fc968db3984ee26b362f5a7.ics', 'event', 'event-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
 VERSION:2.0
 PRODID:-//Test//EN
 BEGIN:VEVENT
@@ -385,7 +386,7 @@ END:VALARM
 END:VEVENT
 END:VCALENDAR
 ');
-INSERT INTO collection_objects VALUES (4, 2, 'ab4ca963103c838ff51a029115c6d73f.ics', 'task', 'todo-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
+INSERT INTO collection_objects VALUES (4, 2, '6c5dfb88669897bbb014ab3ff48ae015.ics', 'task', 'todo-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
 VERSION:2.0
 PRODID:-//Test//EN
 BEGIN:VTODO
@@ -397,7 +398,7 @@ END:VTODO
 END:VCALENDAR
 ');
 DELETE FROM collection_sources;
-INSERT INTO collection_sources VALUES (1, NULL, '{"type":"carddav","url":"dav.work.example","username":"sam","certificateFingerprint":null}', 'source.f2674f46-5d8a-48c9-aae4-cc061e059c14', 'dav.work.example', 1799517725699, NULL);
+INSERT INTO collection_sources VALUES (1, NULL, '{"type":"carddav","url":"dav.work.example","username":"sam","certificateFingerprint":null}', 'source.4613b380-05a1-4f46-b733-c5237605f577', 'dav.work.example', 1799517922008, NULL);
 DELETE FROM collections;
 INSERT INTO collections VALUES (1, NULL, NULL, '', '#3D8BFF', '["event"]', 0, 0, 0, NULL);
 INSERT INTO collections VALUES (2, NULL, NULL, '', '#3D8BFF', '["task"]', 0, 0, 0, NULL);
@@ -408,26 +409,26 @@ INSERT INTO collections VALUES (6, 1, 'contacts', 'Team', '#A47BFF', '["contact"
 DELETE FROM contact_emails;
 INSERT INTO contact_emails VALUES ('ada@studio.example', 1, 'Ada Byrne', ' ada byrne ada studio example');
 DELETE FROM contact_photos;
-INSERT INTO contact_photos VALUES (1, 'C374591888B49811', 'data:image/png;base64,iVBORw0KGgo=');
+INSERT INTO contact_photos VALUES (1, '873C47C6FC31FBC8', 'data:image/png;base64,iVBORw0KGgo=');
 DELETE FROM contacts;
-INSERT INTO contacts VALUES (1, 'Ada Byrne', 'ada@studio.example', 'ada@studio.example', 'A', 'ada byrne', 'C374591888B49811', ' ada byrne ada studio example');
+INSERT INTO contacts VALUES (1, 'Ada Byrne', 'ada@studio.example', 'ada@studio.example', 'A', 'ada byrne', '873C47C6FC31FBC8', ' ada byrne ada studio example');
 DELETE FROM conversations;
-INSERT INTO conversations VALUES (1, 1, 'ada@studio.example', NULL, 1799517725660, 1, 0, 0, NULL, 'archived', 'sam@work.example', 7, 1799517725644, 0);
-INSERT INTO conversations VALUES (3, 1, 'list:choir.club.example', NULL, 1798308125551, 0, 0, 0, NULL, 'active', 'sam@work.example', 4, 1799431329413, 1);
+INSERT INTO conversations VALUES (1, 1, 'ada@studio.example', NULL, 1799517921973, 1, 0, 0, NULL, 'archived', 'sam@work.example', 7, 1799517921962, 0);
+INSERT INTO conversations VALUES (3, 1, 'list:choir.club.example', NULL, 1798308321882, 0, 0, 0, NULL, 'active', 'sam@work.example', 4, 1799431525800, 1);
 DELETE FROM correspondents;
-INSERT INTO correspondents VALUES ('ada@studio.example', 1, 'Ada Byrne', 1799431328413, 1799517725644, 2, ' ada byrne ada studio example');
-INSERT INTO correspondents VALUES ('ben@shop.example', 1, 'Ben Okafor', 1799431329413, 1799431329413, 0, ' ben okafor ben shop example');
-INSERT INTO correspondents VALUES ('choir@club.example', 1, '', 0, 1799431329413, 0, ' choir club example');
-INSERT INTO correspondents VALUES ('sam@work.example', 1, 'Sam Rivera', 1799517725644, 1799517725644, 0, ' sam rivera sam work example');
+INSERT INTO correspondents VALUES ('ada@studio.example', 1, 'Ada Byrne', 1799431524800, 1799517921962, 2, ' ada byrne ada studio example');
+INSERT INTO correspondents VALUES ('ben@shop.example', 1, 'Ben Okafor', 1799431525800, 1799431525800, 0, ' ben okafor ben shop example');
+INSERT INTO correspondents VALUES ('choir@club.example', 1, '', 0, 1799431525800, 0, ' choir club example');
+INSERT INTO correspondents VALUES ('sam@work.example', 1, 'Sam Rivera', 1799517921962, 1799517921962, 0, ' sam rivera sam work example');
 DELETE FROM dialogue_folders;
 INSERT INTO dialogue_folders VALUES (1, 'Work', 0, '[{"type":"domain","value":"studio.example"}]');
 DELETE FROM discussion_lists;
 INSERT INTO discussion_lists VALUES (1, 'choir.club.example', NULL, 'choir@club.example');
 DELETE FROM drafts;
-INSERT INTO drafts VALUES ('05c1c196-8312-46af-a888-3176f4df556e', 1, NULL, 0, 1799517725558, '9263ac67-0108-449e-8d30-b4638c26ea08@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":1,"timestamp":1799517725}]', 0, 'Kept', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Kept","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"05c1c196-8312-46af-a888-3176f4df556e","accountId":1,"senderAddress":"sam@work.example"}');
-INSERT INTO drafts VALUES ('718800ae-bbc0-45f9-95b9-8193430da4f3', 1, NULL, 0, 1799517725644, NULL, '[]', NULL, 'Unsent', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Unsent","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"718800ae-bbc0-45f9-95b9-8193430da4f3","accountId":1,"senderAddress":"sam@work.example"}');
+INSERT INTO drafts VALUES ('71303b38-ac04-4e85-8367-2f9f3c59dc9d', 1, NULL, 0, 1799517921886, '0045db4b-4820-4ca4-ba93-6904dae5043d@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":1,"timestamp":1799517921}]', 0, 'Kept', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Kept","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"71303b38-ac04-4e85-8367-2f9f3c59dc9d","accountId":1,"senderAddress":"sam@work.example"}');
+INSERT INTO drafts VALUES ('a52e8b4f-c15e-4e41-9a62-bd2587aca15b', 1, NULL, 0, 1799517921961, NULL, '[]', NULL, 'Unsent', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Unsent","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"a52e8b4f-c15e-4e41-9a62-bd2587aca15b","accountId":1,"senderAddress":"sam@work.example"}');
 DELETE FROM event_series;
-INSERT INTO event_series VALUES (3, 1803891600000, 253402300799000, 600000, NULL, '[]', '{"master":{"title":"Review","location":"","start":{"wallTime":1803891600000,"isDate":false,"zone":{"offset":0}},"duration":{"wallMs":0,"exactMs":0},"alarms":[{"minutes":10}],"declinedBy":[],"isCancelled":false,"isTransparent":false},"rules":[{"text":"FREQ=WEEKLY","freq":"WEEKLY","interval":1,"weekStart":1,"count":null,"until":null,"end":253402300799000}],"addedInstances":[],"excludedIds":[],"overrides":[]}');
+INSERT INTO event_series VALUES (3, 1803891600000, 253402300799000, 600000, NULL, '[]', ' review', '{"master":{"title":"Review","location":"","start":{"wallTime":1803891600000,"isDate":false,"zone":{"offset":0}},"duration":{"wallMs":0,"exactMs":0},"alarms":[{"minutes":10}],"declinedBy":[],"isCancelled":false,"isTransparent":false},"rules":[{"text":"FREQ=WEEKLY","freq":"WEEKLY","interval":1,"weekStart":1,"count":null,"until":null,"end":253402300799000}],"addedInstances":[],"excludedIds":[],"overrides":[]}');
 DELETE FROM folder_sorting;
 INSERT INTO folder_sorting VALUES (0);
 DELETE FROM identities;
@@ -461,24 +462,24 @@ INSERT INTO message_search_config VALUES ('version', 4);
 DELETE FROM message_search_data;
 INSERT INTO message_search_data VALUES (1, X'0C8101');
 INSERT INTO message_search_data VALUES (10, X'00000000FF00000101070C00070101010101010101020101020201030303010103030000010401010404000003050101050500000206010106060101010701010707000001');
-INSERT INTO message_search_data VALUES (137438953473, X'000000A50430616461E597EDDB83FFFFFFFE04090401056279726E65E597EDDB83FFFFFFFE020A01076578616D706C65E597EDDB83FFFFFFFE0408070105706C616E73E597EDDB83FFFFFFFE02030106726976657261E597EDDB83FFFFFFFE0205010373616DE597EDDB83FFFFFFFE0404040205747564696FE597EDDB83FFFFFFFE020C0104776F726BE597EDDB83FFFFFFFE02070103C2A731E597EDDB83FFFFFFFE0202041112151213111211');
-INSERT INTO message_search_data VALUES (274877906945, X'000001060430616461E597EDDAFFFFFFFFFC0404049080808001040404010362656EE597EDDAFBFFFFFFFB040404020479726E65E597EDDAFFFFFFFFFC020590808080010205010563686F6972E597EDDAFBFFFFFFFB020902036C7562E597EDDAFBFFFFFFFB020A01076578616D706C65E597EDDAFBFFFFFFFB040805888080800102089080808001020801066F6B61666F72E597EDDAFBFFFFFFFB02050105706C616E73E597EDDAFBFFFFFFFB02038880808001020390808080010203010473686F70E597EDDAFBFFFFFFFB02070205747564696FE597EDDAFFFFFFFFFC0207908080800102070103C2A731E597EDDAFBFFFFFFFB020288808080010202908080800102020419111812102313201119');
-INSERT INTO message_search_data VALUES (412316860417, X'000000B70430616461E597EDDB83FFFFFFFE04090401056279726E65E597EDDB83FFFFFFFE020A01076578616D706C65E597EDDB83FFFFFFFE040807010568656C6C6FE597EDDB83FFFFFFFE020E0105706C616E73E597EDDB83FFFFFFFE02030106726976657261E597EDDB83FFFFFFFE0205010373616DE597EDDB83FFFFFFFE0404040205747564696FE597EDDB83FFFFFFFE020C0104776F726BE597EDDB83FFFFFFFE02070103C2A731E597EDDB83FFFFFFFE020204111215121213111211');
-INSERT INTO message_search_data VALUES (549755813889, X'0000017A0430616461E597EDDAFFFFFFFFFC0404049080808001040404010362656EE597EDDAFBFFFFFFFB040404020479726E65E597EDDAFFFFFFFFFC020590808080010205010563686F6972E597EDDAFBFFFFFFFB020902036C7562E597EDDAFBFFFFFFFB020A01076578616D706C65E597EDDAFBFFFFFFFB04080588808080010208908080800102080106677275737365E597EDDB87FFFFFFFD0209010568656C6C6FE597EDDAFBFFFFFFFB020C8880808001020901026974E597EDDB87FFFFFFFD020B01066F6B61666F72E597EDDAFBFFFFFFFB02050105706C616E73E597EDDAFBFFFFFFFB02038880808001020390808080010203010671756F746564E597EDDB87FFFFFFFD020D010173E597EDDB87FFFFFFFD020C0203686F70E597EDDAFBFFFFFFFB02070205747564696FE597EDDAFFFFFFFFFC0207908080800102070103C2A731E597EDDAFBFFFFFFFB02028880808001020290808080010202010CD0BFD180D0B8D0B2D0B5D182E597EDDB87FFFFFFFD020A0419111812102313190F1320130E10191E');
-INSERT INTO message_search_data VALUES (687194767361, X'000000C30430616461E597D8CF8BFFFFFFF90409040104090401056279726E65E597D8CF8BFFFFFFF9020A01020A01076578616D706C65E597D8CF8BFFFFFFF90408070104080701056C756E6368E597D8CF8BFFFFFFF902030102030106726976657261E597D8CF8BFFFFFFF90205010205010373616DE597D8CF8BFFFFFFF9040404010404040205747564696FE597D8CF8BFFFFFFF9020C01020C0104776F726BE597D8CF8BFFFFFFF902070102070103C2A731E597D8CF8BFFFFFFF90202010202041515191516151514');
-INSERT INTO message_search_data VALUES (824633720833, X'000000A50430616461E597D8CF8BFFFFFFF804090401056279726E65E597D8CF8BFFFFFFF8020A01076578616D706C65E597D8CF8BFFFFFFF804080701056C756E6368E597D8CF8BFFFFFFF802030106726976657261E597D8CF8BFFFFFFF80205010373616DE597D8CF8BFFFFFFF80404040205747564696FE597D8CF8BFFFFFFF8020C0104776F726BE597D8CF8BFFFFFFF802070103C2A731E597D8CF8BFFFFFFF80202041112151213111211');
-INSERT INTO message_search_data VALUES (962072674305, X'000000B80430616461E597D8CF8BFFFFFFF804090401056279726E65E597D8CF8BFFFFFFF8020A01076578616D706C65E597D8CF8BFFFFFFF804080701056C756E6368E597D8CF8BFFFFFFF802030106726976657261E597D8CF8BFFFFFFF80205010373616DE597D8CF8BFFFFFFF80404040205747564696FE597D8CF8BFFFFFFF8020C0106756E73656E74E597D8CF8BFFFFFFF8020E0104776F726BE597D8CF8BFFFFFFF802070103C2A731E597D8CF8BFFFFFFF8020204111215121311121311');
-INSERT INTO message_search_data VALUES (9007336693694464, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6DB07FFFFFFE0000000000000000');
-INSERT INTO message_search_data VALUES (9007474132647936, X'0800000000000003000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6DAF7FFFFFFBCA5F6DAFFFFFFFFCCA5F6DB0FFFFFFFD00000000000000000000000000000000');
-INSERT INTO message_search_data VALUES (9008023888461824, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5EC4F17FFFFFF80000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
+INSERT INTO message_search_data VALUES (137438953473, X'000000A50430616461E597EDD4F3FFFFFFFE04090401056279726E65E597EDD4F3FFFFFFFE020A01076578616D706C65E597EDD4F3FFFFFFFE0408070105706C616E73E597EDD4F3FFFFFFFE02030106726976657261E597EDD4F3FFFFFFFE0205010373616DE597EDD4F3FFFFFFFE0404040205747564696FE597EDD4F3FFFFFFFE020C0104776F726BE597EDD4F3FFFFFFFE02070103C2A731E597EDD4F3FFFFFFFE0202041112151213111211');
+INSERT INTO message_search_data VALUES (274877906945, X'000001060430616461E597EDD4EFFFFFFFFC0404049080808001040404010362656EE597EDD4EBFFFFFFFB040404020479726E65E597EDD4EFFFFFFFFC020590808080010205010563686F6972E597EDD4EBFFFFFFFB020902036C7562E597EDD4EBFFFFFFFB020A01076578616D706C65E597EDD4EBFFFFFFFB040805888080800102089080808001020801066F6B61666F72E597EDD4EBFFFFFFFB02050105706C616E73E597EDD4EBFFFFFFFB02038880808001020390808080010203010473686F70E597EDD4EBFFFFFFFB02070205747564696FE597EDD4EFFFFFFFFC0207908080800102070103C2A731E597EDD4EBFFFFFFFB020288808080010202908080800102020419111812102313201119');
+INSERT INTO message_search_data VALUES (412316860417, X'000000B70430616461E597EDD4F3FFFFFFFE04090401056279726E65E597EDD4F3FFFFFFFE020A01076578616D706C65E597EDD4F3FFFFFFFE040807010568656C6C6FE597EDD4F3FFFFFFFE020E0105706C616E73E597EDD4F3FFFFFFFE02030106726976657261E597EDD4F3FFFFFFFE0205010373616DE597EDD4F3FFFFFFFE0404040205747564696FE597EDD4F3FFFFFFFE020C0104776F726BE597EDD4F3FFFFFFFE02070103C2A731E597EDD4F3FFFFFFFE020204111215121213111211');
+INSERT INTO message_search_data VALUES (549755813889, X'0000017A0430616461E597EDD4EFFFFFFFFC0404049080808001040404010362656EE597EDD4EBFFFFFFFB040404020479726E65E597EDD4EFFFFFFFFC020590808080010205010563686F6972E597EDD4EBFFFFFFFB020902036C7562E597EDD4EBFFFFFFFB020A01076578616D706C65E597EDD4EBFFFFFFFB04080588808080010208908080800102080106677275737365E597EDD4F7FFFFFFFD0209010568656C6C6FE597EDD4EBFFFFFFFB020C8880808001020901026974E597EDD4F7FFFFFFFD020B01066F6B61666F72E597EDD4EBFFFFFFFB02050105706C616E73E597EDD4EBFFFFFFFB02038880808001020390808080010203010671756F746564E597EDD4F7FFFFFFFD020D010173E597EDD4F7FFFFFFFD020C0203686F70E597EDD4EBFFFFFFFB02070205747564696FE597EDD4EFFFFFFFFC0207908080800102070103C2A731E597EDD4EBFFFFFFFB02028880808001020290808080010202010CD0BFD180D0B8D0B2D0B5D182E597EDD4F7FFFFFFFD020A0419111812102313190F1320130E10191E');
+INSERT INTO message_search_data VALUES (687194767361, X'000000C30430616461E597D8C8FBFFFFFFF90409040104090401056279726E65E597D8C8FBFFFFFFF9020A01020A01076578616D706C65E597D8C8FBFFFFFFF90408070104080701056C756E6368E597D8C8FBFFFFFFF902030102030106726976657261E597D8C8FBFFFFFFF90205010205010373616DE597D8C8FBFFFFFFF9040404010404040205747564696FE597D8C8FBFFFFFFF9020C01020C0104776F726BE597D8C8FBFFFFFFF902070102070103C2A731E597D8C8FBFFFFFFF90202010202041515191516151514');
+INSERT INTO message_search_data VALUES (824633720833, X'000000A50430616461E597D8C8FBFFFFFFF804090401056279726E65E597D8C8FBFFFFFFF8020A01076578616D706C65E597D8C8FBFFFFFFF804080701056C756E6368E597D8C8FBFFFFFFF802030106726976657261E597D8C8FBFFFFFFF80205010373616DE597D8C8FBFFFFFFF80404040205747564696FE597D8C8FBFFFFFFF8020C0104776F726BE597D8C8FBFFFFFFF802070103C2A731E597D8C8FBFFFFFFF80202041112151213111211');
+INSERT INTO message_search_data VALUES (962072674305, X'000000B80430616461E597D8C8FBFFFFFFF804090401056279726E65E597D8C8FBFFFFFFF8020A01076578616D706C65E597D8C8FBFFFFFFF804080701056C756E6368E597D8C8FBFFFFFFF802030106726976657261E597D8C8FBFFFFFFF80205010373616DE597D8C8FBFFFFFFF80404040205747564696FE597D8C8FBFFFFFFF8020C0106756E73656E74E597D8C8FBFFFFFFF8020E0104776F726BE597D8C8FBFFFFFFF802070103C2A731E597D8C8FBFFFFFFF8020204111215121311121311');
+INSERT INTO message_search_data VALUES (9007336693694464, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6D4E7FFFFFFE0000000000000000');
+INSERT INTO message_search_data VALUES (9007474132647936, X'0800000000000003000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6D4D7FFFFFFBCA5F6D4DFFFFFFFCCA5F6D4EFFFFFFFD00000000000000000000000000000000');
+INSERT INTO message_search_data VALUES (9008023888461824, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5EC48F7FFFFFF80000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
 DELETE FROM message_search_docsize;
-INSERT INTO message_search_docsize VALUES (-3864434888723660808, X'0D', 7);
-INSERT INTO message_search_docsize VALUES (-3864434888723660807, X'0C', 5);
-INSERT INTO message_search_docsize VALUES (-3864434888723660806, X'0C', 5);
-INSERT INTO message_search_docsize VALUES (-3864249354726408197, X'0B', 4);
-INSERT INTO message_search_docsize VALUES (-3864249352578924548, X'08', 4);
-INSERT INTO message_search_docsize VALUES (-3864249350431440898, X'0D', 3);
-INSERT INTO message_search_docsize VALUES (-3864249348283957251, X'0C', 4);
+INSERT INTO message_search_docsize VALUES (-3864435309630455816, X'0D', 7);
+INSERT INTO message_search_docsize VALUES (-3864435309630455815, X'0C', 5);
+INSERT INTO message_search_docsize VALUES (-3864435309630455814, X'0C', 5);
+INSERT INTO message_search_docsize VALUES (-3864249775633203205, X'0B', 4);
+INSERT INTO message_search_docsize VALUES (-3864249773485719556, X'08', 4);
+INSERT INTO message_search_docsize VALUES (-3864249771338235906, X'0D', 3);
+INSERT INTO message_search_docsize VALUES (-3864249769190752259, X'0C', 4);
 DELETE FROM message_search_idx;
 INSERT INTO message_search_idx VALUES (1, X'', 2);
 INSERT INTO message_search_idx VALUES (2, X'', 2);
@@ -488,23 +489,23 @@ INSERT INTO message_search_idx VALUES (5, X'', 2);
 INSERT INTO message_search_idx VALUES (6, X'', 2);
 INSERT INTO message_search_idx VALUES (7, X'', 2);
 DELETE FROM messages;
-INSERT INTO messages VALUES (1, 1, 'message-2@mail.example', 1799431327413, 5, 1, 0, 0, 1, 'sam@work.example', 'ada@studio.example', 2, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-2@mail.example","inReplyTo":"message-1@mail.example","references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:02:07.413Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (2, 1, 'message-1@mail.example', 1799431326413, 28, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 1, 0, 1, 'Grüße, привет: it''s ''quoted''', '{"messageId":"message-1@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:02:06.413Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (3, 1, 'message-3@mail.example', 1799431328413, 5, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-3@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:02:08.413Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (4, 1, 'message-4@mail.example', 1799431329413, 5, 0, 1, 0, 0, 'sam@work.example', 'list:choir.club.example', NULL, 3, 'feed', 1, 0, 0, 0, 1, 'Hello', '{"messageId":"message-4@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ben Okafor","email":"ben@shop.example"},"replyTo":[],"to":[{"name":"","email":"choir@club.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:02:09.413Z","listId":"choir.club.example","listName":null,"listPost":"choir@club.example","isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (5, 1, '9263ac67-0108-449e-8d30-b4638c26ea08@work.example', 1799517725000, 4, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"9263ac67-0108-449e-8d30-b4638c26ea08@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:02:05.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (6, 1, 'c0f2c175-2e85-4862-9e7b-9cfae00deeab@work.example', 1799517725000, 9, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"c0f2c175-2e85-4862-9e7b-9cfae00deeab@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:02:05.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (7, 1, '0f6d3ae2-f406-40c2-9a51-5e4581910200@work.example', 1799517725644, 0, 1, 0, 1, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 1, 0, 0, 0, 'Unsent', '{"messageId":"0f6d3ae2-f406-40c2-9a51-5e4581910200@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","inReplyTo":null,"references":[],"date":"2027-01-09T18:02:05.644Z","replyTo":[],"deliveredTo":[],"listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (1, 1, 'message-2@mail.example', 1799431523800, 5, 1, 0, 0, 1, 'sam@work.example', 'ada@studio.example', 2, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-2@mail.example","inReplyTo":"message-1@mail.example","references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:23.800Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (2, 1, 'message-1@mail.example', 1799431522800, 28, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 1, 0, 1, 'Grüße, привет: it''s ''quoted''', '{"messageId":"message-1@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:22.800Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (3, 1, 'message-3@mail.example', 1799431524800, 5, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-3@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:24.800Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (4, 1, 'message-4@mail.example', 1799431525800, 5, 0, 1, 0, 0, 'sam@work.example', 'list:choir.club.example', NULL, 3, 'feed', 1, 0, 0, 0, 1, 'Hello', '{"messageId":"message-4@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ben Okafor","email":"ben@shop.example"},"replyTo":[],"to":[{"name":"","email":"choir@club.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:25.800Z","listId":"choir.club.example","listName":null,"listPost":"choir@club.example","isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (5, 1, '0045db4b-4820-4ca4-ba93-6904dae5043d@work.example', 1799517921000, 4, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"0045db4b-4820-4ca4-ba93-6904dae5043d@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:05:21.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (6, 1, 'b2be529c-593d-4dd3-b69e-15976014615d@work.example', 1799517921000, 9, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"b2be529c-593d-4dd3-b69e-15976014615d@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:05:21.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (7, 1, 'bd1456ee-0a95-4f80-92b0-163be76542f8@work.example', 1799517921962, 0, 1, 0, 1, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 1, 0, 0, 0, 'Unsent', '{"messageId":"bd1456ee-0a95-4f80-92b0-163be76542f8@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","inReplyTo":null,"references":[],"date":"2027-01-09T18:05:21.962Z","replyTo":[],"deliveredTo":[],"listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
 DELETE FROM move_sources;
 INSERT INTO move_sources VALUES (2, 6, '[1]');
 INSERT INTO move_sources VALUES (3, 6, '[1]');
 DELETE FROM obsolete_server_drafts;
-INSERT INTO obsolete_server_drafts VALUES (1, 1, 'c0f2c175-2e85-4862-9e7b-9cfae00deeab@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":2,"timestamp":1799517725}]');
+INSERT INTO obsolete_server_drafts VALUES (1, 1, 'b2be529c-593d-4dd3-b69e-15976014615d@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":2,"timestamp":1799517921}]');
 DELETE FROM operations;
 INSERT INTO operations VALUES (1, 1, 2, 'move', NULL, 1, 6, 1, NULL);
 INSERT INTO operations VALUES (2, 1, 3, 'move', NULL, 1, 6, 1, NULL);
 DELETE FROM outbox_items;
-INSERT INTO outbox_items VALUES (1, 1, '718800ae-bbc0-45f9-95b9-8193430da4f3', 7, '6872d3cc-57f6-47bf-af50-3c1b9f1eb3ad', 'queued', 1799517730649, 1799517730649, 0, 0, 0, NULL, '[]', '{"messageId":"0f6d3ae2-f406-40c2-9a51-5e4581910200@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","html":"<div dir=\"auto\">Unsent</div>","inReplyTo":null,"references":[],"attachments":[]}');
+INSERT INTO outbox_items VALUES (1, 1, 'a52e8b4f-c15e-4e41-9a62-bd2587aca15b', 7, 'e5e2d990-1c42-4f50-88bd-0eec94af6d46', 'queued', 1799517926966, 1799517926966, 0, 0, 0, NULL, '[]', '{"messageId":"bd1456ee-0a95-4f80-92b0-163be76542f8@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","html":"<div dir=\"auto\">Unsent</div>","inReplyTo":null,"references":[],"attachments":[]}');
 DELETE FROM sqlite_sequence;
 INSERT INTO sqlite_sequence VALUES ('collections', 12);
 INSERT INTO sqlite_sequence VALUES ('accounts', 1);

@@ -26,6 +26,8 @@ test('views and invitations', async ({ page, stack, imapAccount, demoDavAccount,
     from: `${ADA.name} <${ADA.email}>`,
     icalEvent: { method: 'REQUEST', content },
   });
+  // An invitation shows its clashes only until it ends.
+  await page.clock.setSystemTime(moment().hour(11).minute(20).toDate());
   await addImapAccount(page, imapAccount);
   await addDavSource(page, demoDavAccount, 'caldav');
   await openSection(page, 'Calendar');
@@ -55,6 +57,15 @@ test('views and invitations', async ({ page, stack, imapAccount, demoDavAccount,
   await pressMenuItem(page, /^(Calendars|Kalender)$/);
   await capture('calendar-calendars');
   await closeSheet(page);
+
+  await pressButton(page, /^(Calendar menu|Kalendermenü)$/);
+  await pressMenuItem(page, /^(Search events|Termine suchen)$/);
+  await capture('calendar-search-empty');
+  await page.getByRole('searchbox').fill('harbour');
+  await page.getByText('Deep Light opens').waitFor();
+  await capture('calendar-search');
+  await page.getByTestId('close-search').click();
+  await page.getByRole('searchbox').waitFor({ state: 'detached' });
 
   await pressButton(page, /^(Today|Heute),/);
   await page.getByText('Harbour Museum, lower gallery').waitFor();

@@ -1,9 +1,12 @@
 import { createOccurrence, getSeriesSpan } from '../../domain/calendar/occurrences';
 import { getAttendees, getOrganizer } from '../../domain/calendar/participants';
 import { isRecurring, listEvents, readSeries } from '../../domain/calendar/series';
+import { buildSearchText } from '../../domain/collections/searchText';
 import { getChildren, parseCalendar } from '../../domain/icalendar/components';
-import { getUid } from '../../domain/icalendar/properties';
+import { getText, getUid } from '../../domain/icalendar/properties';
 import { MINUTE_MS } from '../../domain/icalendar/wallTime';
+
+const SEARCHED_PROPERTIES = ['SUMMARY', 'LOCATION', 'DESCRIPTION'];
 
 function getPlainSpan(series) {
   const [event] = listEvents(series);
@@ -21,6 +24,10 @@ function parseText(text) {
   const participants = components.flatMap((component) =>
     [getOrganizer(component) ?? [], getAttendees(component)].flat(),
   );
+  const searchedTexts = [
+    ...components.flatMap((component) => SEARCHED_PROPERTIES.map((name) => getText(component, name))),
+    ...participants.flatMap(({ name, email }) => [name, email]),
+  ];
   const alarms = listEvents(series).flatMap((event) => event.alarms);
   return {
     uid: getUid(components[0]) || null,
@@ -31,6 +38,7 @@ function parseText(text) {
     ),
     plainSpan: getPlainSpan(series),
     participants: [...new Set(participants.map(({ email }) => email))],
+    searchText: buildSearchText([...new Set(searchedTexts)]),
     series,
   };
 }
@@ -38,9 +46,9 @@ function parseText(text) {
 function insertRows(connection, entries) {
   return connection.run(
     `INSERT INTO event_series (object_id, first_start, last_end, reminder_lead_ms, plain_span_json,
-       participants_json, series_json)
+       participants_json, search_text, series_json)
      SELECT value ->> 'objectId', value ->> 'firstStart', value ->> 'lastEnd', value ->> 'reminderLeadMs',
-       value ->> 'plainSpan', value ->> 'participants', value ->> 'series'
+       value ->> 'plainSpan', value ->> 'participants', value ->> 'searchText', value ->> 'series'
      FROM json_each(?)`,
     [entries],
   );

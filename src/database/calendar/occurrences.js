@@ -1,15 +1,17 @@
 /** Reads the calendars that are shown. Ranges are instants, and `to` is exclusive. */
 import { listAlarmTimes } from '../../domain/calendar/alarms';
-import { compareOccurrences, expandSeries } from '../../domain/calendar/occurrences';
+import { compareOccurrences, expandSeries, findNearestOccurrence } from '../../domain/calendar/occurrences';
 import { listCoveredDays } from '../../domain/calendar/periods';
 import { readRepeat } from '../../domain/calendar/repeat';
+import { listWordPrefixes } from '../../domain/collections/searchText';
 import { DAY_MS } from '../../domain/icalendar/wallTime';
 import { convertToInstant } from '../../domain/icalendar/zones';
 import { findIdentity } from '../../domain/identities';
+import { buildWordMatchSql } from '../collections/listingSql';
 import { getAllIdentityAddresses } from '../identities';
 
-const MEETING_LOOKAHEAD_MS = 366 * DAY_MS;
 const MAX_MEETING_COUNT = 5;
+const MAX_SEARCHED_SERIES_COUNT = 250;
 // Most calendars fill the limit of reminders from the first range, which is much cheaper to expand.
 const REMINDER_LOOKAHEADS_MS = [7, 60, 800].map((dayCount) => dayCount * DAY_MS);
 
@@ -48,6 +50,12 @@ function attachObject(occurrences, { objectId, uid, color, isConflict, series })
     ...objectFields,
     key: `${objectId}:${occurrence.recurrenceId}`,
   }));
+}
+
+function listNearestOccurrences(rows, now, expand) {
+  return rows
+    .flatMap((row) => attachObject([findNearestOccurrence(row.series, now, expand)].filter(Boolean), row))
+    .sort(compareOccurrences);
 }
 
 const isActive = ({ event }) => !event.isCancelled;
@@ -92,13 +100,34 @@ export async function listUpcomingMeetings(connection, emails, now) {
     'EXISTS (SELECT 1 FROM json_each(participants_json) WHERE value IN (SELECT value FROM json_each(?)))',
     [emails],
   );
-  return rows
-    .flatMap((row) => {
-      const occurrences = expand(row.series, now, now + MEETING_LOOKAHEAD_MS).filter(isActive);
-      return attachObject(occurrences.sort(compareOccurrences).slice(0, 1), row);
-    })
-    .sort(compareOccurrences)
+  return listNearestOccurrences(rows, now, (...parameters) => expand(...parameters).filter(isActive))
+    .filter(({ end }) => end > now)
     .slice(0, MAX_MEETING_COUNT);
+}
+
+/** Returns the `upcoming` and the `past` events that match `query`, nearest first, with one occurrence per series. */
+export async function searchEvents(connection, query, now, limit) {
+  const prefixes = listWordPrefixes(query);
+  if (prefixes.length === 0) return { upcoming: [], past: [] };
+  const listMatches = (from, condition, order) =>
+    listSeriesRows(
+      connection,
+      from,
+      `${condition} AND ${buildWordMatchSql(prefixes)} ORDER BY ${order} LIMIT ${MAX_SEARCHED_SERIES_COUNT}`,
+      [now, ...prefixes],
+    );
+  const rows = [
+    ...(await listMatches(now, 'last_end > ?', 'first_start')),
+    ...(await listMatches(Number.MIN_SAFE_INTEGER, 'last_end <= ?', 'last_end DESC')),
+  ];
+  const occurrences = listNearestOccurrences(rows, now, await createExpander(connection));
+  return {
+    upcoming: occurrences.filter(({ end }) => end > now).slice(0, limit),
+    past: occurrences
+      .filter(({ end }) => end <= now)
+      .reverse()
+      .slice(0, limit),
+  };
 }
 
 /** Returns the soonest `{objectId, time, occurrence}` after `now`, with one entry per object and time. */

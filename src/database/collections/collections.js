@@ -30,6 +30,14 @@ export function getCollection(connection, collectionId) {
   return connection.getFirst(`${SELECT_COLLECTIONS} WHERE collections.id = ?`, [collectionId]);
 }
 
+export async function findCollectionId(connection, sourceId, remoteId) {
+  const [collectionId] = await connection.getColumn(
+    'SELECT id FROM collections WHERE source_id = ? AND remote_id = ?',
+    [sourceId, remoteId],
+  );
+  return collectionId;
+}
+
 export function setCollectionHidden(connection, collectionId, isHidden) {
   return connection.run('UPDATE collections SET is_hidden = ? WHERE id = ?', [isHidden, collectionId]);
 }

@@ -10,6 +10,7 @@ CREATE TABLE event_series (
   -- [start, end, isFloating] of a single event that is neither cancelled nor declined, for the year view.
   plain_span_json TEXT,
   participants_json TEXT NOT NULL,
+  search_text TEXT NOT NULL,
   series_json TEXT NOT NULL
 ) STRICT;
 CREATE INDEX event_series_by_span ON event_series (last_end, first_start);

@@ -12,6 +12,9 @@ import { convertToInstant } from '../icalendar/zones';
  * @property {boolean} isAllDay
  */
 
+// The longest covers a series on 29 February.
+const SEARCH_DISTANCES_MS = [8, 62, 1500].map((dayCount) => dayCount * DAY_MS);
+
 const getLength = ({ wallMs, exactMs }) => wallMs + exactMs;
 
 /** @returns {Occurrence} */
@@ -92,6 +95,26 @@ export function expandSeries(series, from, to) {
     });
   }
   return occurrences.filter((occurrence) => overlapsRange(occurrence, from, to));
+}
+
+/**
+ * Returns the first occurrence that ends after `now`, or else the last one, or undefined. `expand` is a function
+ * like `expandSeries`. The range grows in steps, so that a daily series is not expanded for years.
+ */
+export function findNearestOccurrence(series, now, expand) {
+  const { firstStart, lastEnd } = getSeriesSpan(series);
+  const origin = Math.min(Math.max(now, firstStart - DAY_MS), lastEnd + DAY_MS);
+  for (const distanceMs of SEARCH_DISTANCES_MS) {
+    const [next] = expand(series, origin, origin + distanceMs).sort(compareOccurrences);
+    if (next) return next;
+  }
+  for (const distanceMs of SEARCH_DISTANCES_MS) {
+    const last = expand(series, origin - distanceMs, origin)
+      .sort(compareOccurrences)
+      .at(-1);
+    if (last) return last;
+  }
+  return undefined;
 }
 
 /** Returns the occurrence of `recurrenceId`, or null when the series no longer has it. */

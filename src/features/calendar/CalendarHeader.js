@@ -2,6 +2,7 @@ import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import ViewIcon from '@hugeicons/core-free-icons/ViewIcon';
 import moment from 'moment';
 import { useState } from 'react';
@@ -38,6 +39,7 @@ export function CalendarHeader({
   onChangeView,
   onSelectDay,
   onStep,
+  onSearch,
   onShowToday,
   onHeightChange,
 }) {
@@ -46,6 +48,7 @@ export function CalendarHeader({
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const menuItems = [
+    { label: t('search.title'), icon: Search01Icon, onPress: onSearch },
     { label: t('calendars'), icon: ViewIcon, onPress: () => setOpenSheet('calendars') },
     { label: t('goToDate'), icon: Calendar03Icon, onPress: () => setOpenSheet('date') },
     ...useCollectionMenuItems('event'),

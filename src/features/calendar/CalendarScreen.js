@@ -34,7 +34,7 @@ export function CalendarScreen() {
   // Null follows today, also across midnight.
   const [selectedDay, setSelectedDay] = useState(null);
   const day = getDay(selectedDay ?? today);
-  const { openDay, openEvent, createEvent } = useCalendarNavigation();
+  const { openSearch, openDay, openEvent, createEvent } = useCalendarNavigation();
   const newEventAction = useNewEventAction(day);
   const { gesture, animatedStyle, stepPeriod, guardPress } = usePeriodSwipe((direction) =>
     setSelectedDay((previousDay) => addPeriods(previousDay ?? today, view, direction)),
@@ -55,6 +55,7 @@ export function CalendarScreen() {
     nextPeriod: () => stepPeriod(1),
     previousPeriod: () => stepPeriod(-1),
     showToday,
+    search: openSearch,
     showWeek: () => setView('week'),
     showMonth: () => setView('month'),
     showYear: () => setView('year'),
@@ -74,6 +75,7 @@ export function CalendarScreen() {
         onChangeView={setView}
         onSelectDay={setSelectedDay}
         onStep={stepPeriod}
+        onSearch={openSearch}
         onShowToday={showToday}
         onHeightChange={setHeaderHeight}
       />

@@ -20,7 +20,11 @@ const formatShortDate = (time) => formatDate(time, { day: 'numeric', month: 'sho
 
 /** Returns the two lines of the time column. A time outside `day` is replaced by its date. */
 function getTimeLines({ start, end, isAllDay }, day, t) {
-  if (day === undefined) return [formatShortDate(start), isAllDay ? t('allDay') : formatTime(start)];
+  if (day === undefined) {
+    const year = new Date(start).getFullYear();
+    if (year !== new Date().getFullYear()) return [formatShortDate(start), String(year)];
+    return [formatShortDate(start), isAllDay ? t('allDay') : formatTime(start)];
+  }
   const endsLater = end > getNextDay(day);
   if (isAllDay || (start < day && endsLater)) return [t('allDay')];
   if (start === end) return [formatTime(start)];

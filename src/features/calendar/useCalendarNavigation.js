@@ -5,6 +5,7 @@ export function useCalendarNavigation() {
   const navigation = useNavigation();
   return useMemo(
     () => ({
+      openSearch: () => navigation.navigate('EventSearch'),
       openDay: (day) => navigation.navigate('CalendarDay', { day }),
       openEvent: ({ objectId, recurrenceId }) => navigation.navigate('Event', { objectId, recurrenceId }),
       /** @param {{start: number, title?: string, notes?: string, url?: string}} draft */

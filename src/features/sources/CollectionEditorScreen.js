@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCollectionName } from './collectionLabels';
 import { DeleteCollectionCard } from './DeleteCollectionCard';
 import { ObjectPlaceholderPage } from './ObjectPlaceholderPage';
+import { useShownCollectionId } from './useCollectionFilter';
 import { prepareCollectionEditor } from '../../database/collections/collectionEditor';
 import { collectionSchema, MAX_COLLECTION_NAME_LENGTH } from '../../domain/collections/collectionForm';
 import { describeError } from '../../i18n/describeError';
@@ -46,6 +47,7 @@ function LocationRow({ control, sources, isFixed }) {
 function CollectionForm({ kind, collection, sources, initialValues, ...pageProps }) {
   const { t } = useTranslation('sources');
   const runtime = useRuntime();
+  const [, showTaskList] = useShownCollectionId('task');
   const [key] = useState(() => runtime.services.createUuid());
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(collectionSchema),
@@ -57,7 +59,8 @@ function CollectionForm({ kind, collection, sources, initialValues, ...pageProps
 
   async function saveValues(values) {
     if (!collection) {
-      await createCollection(runtime, { ...values, kind, key });
+      const collectionId = await createCollection(runtime, { ...values, kind, key });
+      if (kind === 'task') showTaskList(collectionId);
       showToast({ message: t('editor.created', { name: values.name }) });
     } else if (isDirty) {
       await updateCollection(runtime, collection, {

@@ -34,6 +34,16 @@ test('a new list reaches the server with its name and color', async () => {
   });
 });
 
+test('Tasks shows a list once it is created', async () => {
+  const { user, pressControl } = await openTasksMenu();
+  await pressControl('menuitem', 'New list');
+  await user.paste(await screen.findByLabelText('Name'), 'Garden');
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByRole('button', { name: 'Garden, choose a list' })).toBeOnTheScreen();
+});
+
 test('a list without a name gets an inline error', async () => {
   const { pressControl } = await openTasksMenu();
   await pressControl('menuitem', 'New list');

@@ -7,11 +7,11 @@ import { TaskRow } from './TaskRow';
 import { useTaskActions } from './useTaskActions';
 import { useToday } from './useToday';
 import { groupTasksByDueDate } from '../../domain/tasks/dueGroups';
-import { SectionTitle } from '../../ui/Card';
+import { Card, SectionTitle } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
-import { ListSkeleton } from '../../ui/Skeleton';
+import { TextSkeleton } from '../../ui/TextSkeleton';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../ui/tokens';
 import { KIND_ICONS } from '../sources/collectionLabels';
@@ -35,11 +35,24 @@ function buildListItems({ tasks, isDone }, today) {
   ]);
 }
 
+function TaskListSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <Card>
+        <TextSkeleton style={styles.skeletonRow} />
+        <TextSkeleton style={styles.skeletonRow} />
+        <TextSkeleton style={styles.skeletonRow} />
+      </Card>
+    </View>
+  );
+}
+
 function TaskListPlaceholder({ list: { data, error, refetch } }) {
   const { t } = useTranslation('tasks');
   const isFirstSyncRunning = useIsFirstSyncRunning('task');
   if (!data || isFirstSyncRunning)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <TaskListSkeleton />;
   const state = (data.query && 'search') || (data.isDone ? 'done' : 'open');
   return (
     <EmptyState
@@ -83,6 +96,7 @@ export function TaskList({ list, header, topInset }) {
           task={task}
           today={today}
           isDayImplied={group === 'today' || group === 'tomorrow'}
+          isListImplied={data.collectionId !== null}
           actions={actions}
         />
       </View>
@@ -109,6 +123,7 @@ export function TaskList({ list, header, topInset }) {
 const useStyles = createThemedStyles((colors) => ({
   heading: { paddingHorizontal: SIZES.gutter, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   row: { marginHorizontal: SIZES.gutter, backgroundColor: colors.surface },
+  skeletonRow: { padding: SPACING.lg },
   firstRow: { borderTopLeftRadius: RADII.xl, borderTopRightRadius: RADII.xl },
   lastRow: { borderBottomLeftRadius: RADII.xl, borderBottomRightRadius: RADII.xl },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },

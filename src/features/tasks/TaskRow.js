@@ -32,14 +32,14 @@ function TaskCheckbox({ task: { isDone, isReadOnly, color }, label, onPress }) {
   );
 }
 
-/** `actions` is the result of `useTaskActions`. `isDayImplied` leaves out a due date that the heading states. */
-export const TaskRow = memo(function TaskRow({ task, today, isDayImplied, actions }) {
+/** `actions` is the result of `useTaskActions`. `isDayImplied` and `isListImplied` leave out what a heading states. */
+export const TaskRow = memo(function TaskRow({ task, today, isDayImplied, isListImplied, actions }) {
   const { t } = useTranslation('tasks');
   const { due, isDone, listName, sender, syncProblem } = task;
   const title = task.title || t('untitled');
   const dueText = due && (!isDayImplied || hasDueTime(due)) ? formatDue(due) : '';
   const isOverdue = due !== null && !isDone && getDueDate(due) < today;
-  const origin = [listName, sender && t('fromSender', { name: getShortName(sender) })]
+  const origin = [!isListImplied && listName, sender && t('fromSender', { name: getShortName(sender) })]
     .filter(Boolean)
     .join(' · ');
 

@@ -18,6 +18,7 @@ import { markNotSpam } from '../../database/triage/spam';
 import { DAY_MS, HOUR_MS, WEEK_MS } from '../../domain/icalendar/wallTime';
 
 const START = moment().add(3, 'days').startOf('hour').valueOf();
+const ANSWERS = ['ACCEPTED', 'TENTATIVE', 'DECLINED'];
 
 async function createContext() {
   const context = await createTestRuntime();
@@ -57,8 +58,24 @@ describe('answering', () => {
     ['ACCEPTED', 1],
     ['TENTATIVE', 1],
     ['DECLINED', 0],
-  ])('%s shows %i events and queues the reply', async (answer, eventCount) => {
-    const { receiveInvitation, listEvents, listReplies, services } = await createContext();
+  ])('%s shows %i events', async (answer, eventCount) => {
+    const { receiveInvitation, listEvents } = await createContext();
+
+    await (await receiveInvitation()).sendAnswer(answer);
+
+    expect(await listEvents()).toHaveLength(eventCount);
+  });
+
+  test.each(ANSWERS)('the card shows the answer %s', async (answer) => {
+    const invitation = await (await createContext()).receiveInvitation();
+
+    await invitation.sendAnswer(answer);
+
+    expect(await invitation.getCard()).toMatchObject({ state: 'open', answer });
+  });
+
+  test.each(ANSWERS)('%s queues the reply to the organizer', async (answer) => {
+    const { receiveInvitation, listReplies, services } = await createContext();
     const invitation = await receiveInvitation({ sequence: 2 });
 
     await invitation.sendAnswer(answer);
@@ -72,8 +89,6 @@ describe('answering', () => {
       'SEQUENCE:2',
       `ATTENDEE;PARTSTAT=${answer}:MAILTO:sam@work.example`,
     ]);
-    expect(await listEvents()).toHaveLength(eventCount);
-    expect(await invitation.getCard()).toMatchObject({ state: 'open', answer });
   });
 
   test('a reply in a long thread stays within the 100 References that the server accepts', async () => {
@@ -167,16 +182,32 @@ describe('answering', () => {
 });
 
 describe('mailed changes', () => {
-  test('a new time moves the event, keeps its reminder and asks again', async () => {
+  test('a new time moves the event with its reminder', async () => {
     const { acceptInvitation, receiveInvitation, listEvents } = await createContext();
-    const original = await acceptInvitation();
+    await acceptInvitation();
 
-    const update = await receiveInvitation({ sequence: 1, start: START + HOUR_MS });
+    await receiveInvitation({ sequence: 1, start: START + HOUR_MS });
 
     expect(await listEvents()).toMatchObject([
       { start: START + HOUR_MS, event: { alarms: [{ minutes: 10 }] } },
     ]);
+  });
+
+  test('a new time asks for the answer again', async () => {
+    const { acceptInvitation, receiveInvitation } = await createContext();
+    await acceptInvitation();
+
+    const update = await receiveInvitation({ sequence: 1, start: START + HOUR_MS });
+
     expect(await update.getCard()).toMatchObject({ state: 'open', answer: 'NEEDS-ACTION' });
+  });
+
+  test('an update makes the first invitation outdated', async () => {
+    const { acceptInvitation, receiveInvitation } = await createContext();
+    const original = await acceptInvitation();
+
+    await receiveInvitation({ sequence: 1, start: START + HOUR_MS });
+
     expect(await original.getCard()).toMatchObject({ state: 'outdated' });
   });
 

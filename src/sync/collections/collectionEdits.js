@@ -1,6 +1,7 @@
 /** Creates, changes and deletes calendars and task lists. One that belongs to a source changes on its server first. */
 import {
   deleteCollectionRow,
+  findCollectionId,
   insertLocalCollection,
   setCollectionProperties,
 } from '../../database/collections/collections';
@@ -10,14 +11,19 @@ async function getTransport({ database, collectionSync }, sourceId) {
   return collectionSync.getTransport(await database.read((connection) => getSource(connection, sourceId)));
 }
 
-/** `sourceId` is null for the device. Repeating a call with the same `key` creates no second collection on a server. */
+/**
+ * Resolves with the id of the new collection. `sourceId` is null for the device. Repeating a failed call with the
+ * same `key` creates no second collection on a server.
+ */
 export async function createCollection(runtime, { sourceId, key, ...properties }) {
-  if (sourceId === null) {
-    await runtime.database.write((connection) => insertLocalCollection(connection, properties));
-    return;
-  }
-  await (await getTransport(runtime, sourceId)).createCollection({ key, ...properties });
-  await runtime.collectionSync.syncSource(sourceId);
+  const { database, collectionSync } = runtime;
+  if (sourceId === null) return database.write((connection) => insertLocalCollection(connection, properties));
+  const transport = await getTransport(runtime, sourceId);
+  const { collectionId: remoteId } = await transport.createCollection({ key, ...properties });
+  const syncError = await collectionSync.syncSource(sourceId);
+  const collectionId = await database.read((connection) => findCollectionId(connection, sourceId, remoteId));
+  if (!collectionId && syncError) throw syncError;
+  return collectionId;
 }
 
 async function applyChange(runtime, { sourceId }, sendChange, storeChange) {
