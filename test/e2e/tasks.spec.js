@@ -63,7 +63,11 @@ test('a list created in a vendor account appears on a second device', async ({
   await expect(secondDevicePage.getByTestId('source-vendor')).toContainText('Garden');
 });
 
-test('a deleted CalDAV list does not return with the next sync', async ({ page, imapAccount, davAccount }) => {
+test('a deleted CalDAV list does not return with the next sync', async ({
+  page,
+  imapAccount,
+  davAccount,
+}) => {
   await addImapAccount(page, imapAccount);
   await addDavSource(page, davAccount, 'caldav');
   await openSettingsPage(page, 'sources');

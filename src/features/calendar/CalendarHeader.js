@@ -48,9 +48,9 @@ export function CalendarHeader({
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const menuItems = [
-    { label: t('search.title'), icon: Search01Icon, onPress: onSearch },
-    { label: t('calendars'), icon: ViewIcon, onPress: () => setOpenSheet('calendars') },
-    { label: t('goToDate'), icon: Calendar03Icon, onPress: () => setOpenSheet('date') },
+    { label: t('search.title'), group: 'view', icon: Search01Icon, onPress: onSearch },
+    { label: t('calendars'), group: 'view', icon: ViewIcon, onPress: () => setOpenSheet('calendars') },
+    { label: t('goToDate'), group: 'view', icon: Calendar03Icon, onPress: () => setOpenSheet('date') },
     ...useCollectionMenuItems('event'),
   ];
   const viewControls = (

@@ -24,7 +24,12 @@ export function useListMenuItems({ collections, collection }) {
   }
 
   return {
-    newListItem: { label: t('editor.new.task'), icon: Add01Icon, onPress: () => openEditor() },
-    editListItem: { label: editLabel, icon: PencilEdit01Icon, onPress: editList },
+    newListItem: {
+      label: t('editor.new.task'),
+      group: 'lists',
+      icon: Add01Icon,
+      onPress: () => openEditor(),
+    },
+    editListItem: { label: editLabel, group: 'lists', icon: PencilEdit01Icon, onPress: editList },
   };
 }

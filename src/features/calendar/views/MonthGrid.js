@@ -14,7 +14,18 @@ import { WeekdayRow } from '../../../ui/WeekdayRow';
 import { CANCELLED_STYLE } from '../EventRow';
 
 const MAX_DOT_COUNT = 3;
+const MIN_LINE_COUNT = 2;
 const MAX_LINE_COUNT = 4;
+const LINE_HEIGHT = 19;
+// The day number and the padding of a cell with titles.
+const CELL_BASE_HEIGHT = 38;
+const WEEKDAY_ROW_HEIGHT = 34;
+
+function countFittingLines(gridHeight, weekCount) {
+  const cellHeight = (gridHeight - WEEKDAY_ROW_HEIGHT) / weekCount - SPACING.xs;
+  const lineCount = Math.floor((cellHeight - CELL_BASE_HEIGHT) / LINE_HEIGHT);
+  return Math.min(Math.max(lineCount, MIN_LINE_COUNT), MAX_LINE_COUNT);
+}
 
 function EventDots({ occurrences }) {
   const styles = useStyles();
@@ -27,10 +38,10 @@ function EventDots({ occurrences }) {
   );
 }
 
-function EventTitles({ occurrences }) {
+function EventTitles({ occurrences, lineCount }) {
   const { t } = useTranslation('calendar');
   const styles = useStyles();
-  const shownCount = occurrences.length > MAX_LINE_COUNT ? MAX_LINE_COUNT - 1 : occurrences.length;
+  const shownCount = occurrences.length > lineCount ? lineCount - 1 : occurrences.length;
   return (
     <>
       {occurrences.slice(0, shownCount).map(({ event, color }, index) => (
@@ -56,10 +67,25 @@ function EventTitles({ occurrences }) {
   );
 }
 
-/** `occurrencesByDay` is a Map of the days of full weeks. A grid that `hasTitles` names events instead of showing dots. */
-export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onSelectDay }) {
+/**
+ * `occurrencesByDay` is a Map of the days of full weeks. A grid that `hasTitles` names events instead of showing
+ * dots, as many as fit in `maxHeight`.
+ */
+export function MonthGrid({
+  occurrencesByDay,
+  selectedDay,
+  today,
+  hasTitles,
+  maxHeight = Infinity,
+  onSelectDay,
+}) {
   const styles = useStyles();
   const month = moment(selectedDay).month();
+  const lineCount = countFittingLines(maxHeight, occurrencesByDay.size / 7);
+  const largeCellStyle = hasTitles && [
+    styles.largeCell,
+    { minHeight: CELL_BASE_HEIGHT + lineCount * LINE_HEIGHT },
+  ];
   const EventMarks = hasTitles ? EventTitles : EventDots;
   return (
     <View style={hasTitles && styles.largeGrid}>
@@ -75,7 +101,7 @@ export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onS
               onPress={() => onSelectDay(day)}
               style={[
                 styles.cell,
-                hasTitles && styles.largeCell,
+                largeCellStyle,
                 hasTitles && new Date(day).getMonth() === month && styles.filledCell,
               ]}
             >
@@ -86,7 +112,7 @@ export function MonthGrid({ occurrencesByDay, selectedDay, today, hasTitles, onS
                 isOutlined={day === today}
                 isDimmed={new Date(day).getMonth() !== month}
               />
-              <EventMarks occurrences={occurrences} />
+              <EventMarks occurrences={occurrences} lineCount={lineCount} />
             </Touchable>
           ))}
         </View>
@@ -99,7 +125,7 @@ const useStyles = createThemedStyles((colors) => ({
   largeGrid: { flexGrow: 1, gap: SPACING.xs },
   week: { flexDirection: 'row' },
   cell: { flex: 1, gap: 2, minHeight: 52, paddingTop: 2, borderRadius: RADII.lg },
-  largeCell: { minHeight: 114, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  largeCell: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   filledCell: { backgroundColor: colors.capsule },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, paddingTop: 2 },
   dot: { width: 5, height: 5, borderRadius: RADII.full },

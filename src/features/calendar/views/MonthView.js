@@ -44,9 +44,12 @@ function DayCard({ day, occurrences, query, onOpenEvent }) {
 export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
   const isWideLayout = useIsWideLayout();
   const listPaneWidth = useListPaneWidth();
-  const hasSidePane = useWindowDimensions().width - listPaneWidth >= MIN_TITLED_GRID_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const hasSidePane = width - listPaneWidth >= MIN_TITLED_GRID_WIDTH;
   const bottomInset = useBottomInset();
   const { query, occurrencesByDay } = useMonthOccurrences(day);
+  // The tab bar covers only the side pane.
+  const gridBottomInset = bottomInset - SIZES.tabBar;
   const contentStyle = [
     styles.content,
     { paddingTop: topInset, paddingBottom: bottomInset + FLOATING_ACTION_CLEARANCE },
@@ -57,6 +60,7 @@ export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
       selectedDay={day}
       today={today}
       hasTitles={isWideLayout}
+      maxHeight={hasSidePane ? height - topInset - gridBottomInset : undefined}
       onSelectDay={onSelectDay}
     />
   );
@@ -75,7 +79,6 @@ export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
       </ScrollView>
     );
   }
-  // The tab bar covers only the side pane.
   return (
     <View style={styles.panes}>
       <View style={{ width: listPaneWidth }}>
@@ -85,11 +88,7 @@ export function MonthView({ day, today, topInset, onSelectDay, onOpenEvent }) {
       </View>
       <ScrollView
         style={styles.gridPane}
-        contentContainerStyle={[
-          contentStyle,
-          styles.gridContent,
-          { paddingBottom: bottomInset - SIZES.tabBar },
-        ]}
+        contentContainerStyle={[contentStyle, styles.gridContent, { paddingBottom: gridBottomInset }]}
       >
         {grid}
       </ScrollView>
