@@ -199,6 +199,19 @@ test('warns before editing a message of unknown delivery', async () => {
   expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Lunch');
 });
 
+test('deletes a sent message of which the server has no copy', async () => {
+  const result = { status: 'sent', refusedRecipients: [], isSentCopySaved: false };
+  jest.spyOn(context.mailStore, 'sendMessage').mockReturnValue(result);
+  await queueDraft(context.runtime, buildDraft(context.account, { text: 'At noon.' }), 0);
+  await context.runtime.outbox.sendDueItems();
+  await openConversation({});
+
+  await fireEventAsync(await screen.findByText(/^You to/), 'longPress');
+  await chooseMenuItem('Delete');
+
+  await waitFor(() => expect(screen.queryByText(/^You to/)).toBeNull());
+});
+
 test('leads from an untrusted SMTP certificate to the server settings', async () => {
   context.server.failCalls('sendMessage', 'certificate_invalid');
   await queueDraft(context.runtime, buildDraft(context.account), 0);
