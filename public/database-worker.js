@@ -7,6 +7,7 @@ const RELEASE_POLL_INTERVAL_MS = 20;
 
 const sqlite = await initSqlite();
 let database;
+const statementsBySql = new Map();
 
 async function waitUntilFileIsReleased(handle, deadline) {
   try {
@@ -26,6 +27,21 @@ async function waitUntilFilesAreReleased(directory, deadline) {
   }
 }
 
+/** Values are always bound, so the app has a limited number of distinct statements to keep prepared. */
+function runStatement(sql, parameters) {
+  if (!statementsBySql.has(sql)) statementsBySql.set(sql, database.prepare(sql));
+  const statement = statementsBySql.get(sql);
+  try {
+    if (parameters.length > 0) statement.bind(parameters);
+    const rows = [];
+    while (statement.step()) rows.push(statement.get([]));
+    const columnNames = rows.length > 0 ? statement.getColumnNames() : [];
+    return rows.map((values) => Object.fromEntries(columnNames.map((name, index) => [name, values[index]])));
+  } finally {
+    statement.reset(true);
+  }
+}
+
 const methods = {
   async open() {
     const root = await navigator.storage.getDirectory();
@@ -39,8 +55,11 @@ const methods = {
   execute(script) {
     database.exec(script);
   },
-  run: (sql, bind) => database.exec({ sql, bind }).changes(),
-  getAll: (sql, bind) => database.exec({ sql, bind, rowMode: 'object', returnValue: 'resultRows' }),
+  run(sql, parameters) {
+    runStatement(sql, parameters);
+    return database.changes();
+  },
+  getAll: runStatement,
   close: () => database.close(),
 };
 
