@@ -71,7 +71,7 @@ export function createDatabase(driver, dependentTables = {}) {
     return result;
   }
 
-  async function runTransaction(callback) {
+  async function runTransaction(callback, { isBulk = false } = {}) {
     const connection = createConnection(driver, dependentTables);
     let result;
     await driver.execute('BEGIN IMMEDIATE');
@@ -84,13 +84,14 @@ export function createDatabase(driver, dependentTables = {}) {
       throw error;
     }
     if (connection.changedTables.size > 0)
-      listeners.forEach((listener) => listener(connection.changedTables));
+      listeners.forEach((listener) => listener(connection.changedTables, { isBulk }));
     return result;
   }
 
   return {
     read: (callback) => enqueueTask(() => callback(createConnection(driver, dependentTables))),
-    write: (callback) => enqueueTask(() => runTransaction(callback)),
+    /** `options.isBulk` tells the listeners that this is one transaction of a long series. */
+    write: (callback, options) => enqueueTask(() => runTransaction(callback, options)),
     close: () => enqueueTask(driver.close),
 
     /** Resolves when no task is queued. Bulk work awaits it between transactions, so that the UI's tasks run first. */
@@ -102,7 +103,7 @@ export function createDatabase(driver, dependentTables = {}) {
       }
     },
 
-    /** Calls `listener` with the set of changed tables after each commit. Returns the unsubscribe function. */
+    /** Calls `listener(changedTables, {isBulk})` after each commit. Returns the unsubscribe function. */
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

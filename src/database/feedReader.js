@@ -1,5 +1,6 @@
 import { getBodies } from './bodies';
 import { getContactNames } from './contacts/contacts';
+import { applySenderName } from './conversation-list/conversationRows';
 import { getConversation } from './conversations';
 import { findTrailingUnreadRun, getLatestMessage, listMessagesBefore, listMessagesFrom } from './feed';
 import { getIdentityAddresses } from './identities';
@@ -20,16 +21,17 @@ async function findStart(connection, filter, { messageId, startsAtEnd }, latestM
   return { cursor: { date, id }, unreadCount: unreadRun?.count ?? 0, isHighlighted: Boolean(message) };
 }
 
-/** Adds the nullable `contactName` of the sender. The headers stay as they are, because a reply copies them. */
+function listHeaderEmails({ headers: { sender, replyTo, to, cc, bcc } }) {
+  return [sender ?? [], replyTo, to, cc, bcc].flat().map(({ email }) => email);
+}
+
+/** Adds `contactNames`, by address. The headers stay as they are, because a reply copies them. */
 async function attachContactNames(connection, messages) {
-  const names = await getContactNames(
-    connection,
-    messages.flatMap(({ headers }) => headers.sender?.email ?? []),
-  );
-  return messages.map((message) => ({
-    ...message,
-    contactName: names.get(message.headers.sender?.email) ?? null,
-  }));
+  const names = await getContactNames(connection, messages.flatMap(listHeaderEmails));
+  return messages.map((message) => {
+    const entries = listHeaderEmails(message).map((email) => [email, names.get(email)]);
+    return { ...message, contactNames: Object.fromEntries(entries) };
+  });
 }
 
 /** `messagesById` also has the parents of the window's messages, and the message that precedes the window. */
@@ -84,7 +86,7 @@ export function createFeedReader(target) {
       ...feedWindow,
       bodiesById: await readBodies(connection, feedWindow),
       identityAddresses: [...(await getIdentityAddresses(connection, conversation.accountId))],
-      conversation,
+      conversation: applySenderName(conversation, latestMessage.headers.sender),
       filter,
       latestMessage,
       start,

@@ -1,10 +1,8 @@
-import { LOCAL_COLLECTION_IDS } from './collections/collections';
-import { saveObject } from './collections/objects';
 import { markFeedRead } from './feed';
 import { createFeedReader } from './feedReader';
 import { createTestRuntime } from '../../test/createTestRuntime';
 import { ADA, BEN, SAM } from '../../test/factories';
-import { buildNamedVCard } from '../../test/objectTexts';
+import { saveNamedContact } from '../../test/saveNamedContact';
 import { addNewerPage, addOlderPage, FEED_PAGE_SIZE, INITIAL_FEED_RANGE } from '../domain/feedRanges';
 
 /** Syncs one message per entry of `messageOptions`. The subject of each is its index. */
@@ -131,12 +129,11 @@ test('returns null for a conversation without messages', async () => {
 
 test("a message has its sender's contact name outside its headers", async () => {
   const { database, openFeed } = await createConversation([{}]);
-  const text = buildNamedVCard('Landlady', [`EMAIL:${ADA.email}`]);
-  await database.write((connection) =>
-    saveObject(connection, { kind: 'contact', collectionId: LOCAL_COLLECTION_IDS.contact, text }),
-  );
+  await saveNamedContact(database, 'Landlady', ADA.email);
 
   const { messagesById } = await openFeed()();
 
-  expect(Object.values(messagesById)).toMatchObject([{ contactName: 'Landlady', headers: { sender: ADA } }]);
+  expect(Object.values(messagesById)).toMatchObject([
+    { contactNames: { [ADA.email]: 'Landlady' }, headers: { sender: ADA } },
+  ]);
 });

@@ -12,7 +12,8 @@ export function getShortName({ name, email }) {
 }
 
 /** Returns the short name of `sender` as in the conversation's title. A list's participant is not a person. */
-export function getParticipantShortName({ kind, participants, sender }) {
+export function getParticipantShortName({ kind, participants, sender, senderContactName }) {
+  if (senderContactName) return getShortName({ ...sender, name: senderContactName });
   const participant = participants.find(({ email, name }) => name && email === sender.email);
   return getShortName(kind === 'list' ? sender : (participant ?? sender));
 }

@@ -1,15 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ONBOARDING_SCREENS, SECTIONS, STACK_SCREENS } from './routes';
-import { SectionLayout } from './SectionLayout';
+import { ScreenLayout } from './ScreenLayout';
 import { SectionTabBar } from './SectionTabBar';
 import { useAccounts } from '../features/accounts/useAccounts';
 import { useMailtoLinks } from '../features/composer/useMailtoLinks';
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
+import { refetchFocusedQueries } from '../features/runtime/queries';
 import { useRuntime } from '../features/runtime/RuntimeContext';
 import { ScreenShortcuts } from '../features/shortcuts/ScreenShortcuts';
 import { ErrorState } from '../ui/EmptyState';
@@ -19,8 +22,13 @@ import { useColors } from '../ui/theme';
 const Stack = createStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-// On the web a card grows with its content unless it has `flex: 1`, and a list would render every row.
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const STACK_OPTIONS = {
+  headerShown: false,
+  // On the web a card grows with its content unless it has `flex: 1`, and a list would render every row.
+  cardStyle: { flex: 1 },
+  // On the web, ScreenLayout hides a covered screen.
+  detachPreviousScreen: Platform.OS !== 'web',
+};
 // Unlike the option `animation: 'fade'`, this keeps the direction of the iOS back gesture.
 const REDUCED_MOTION_OPTIONS = {
   ...STACK_OPTIONS,
@@ -29,8 +37,12 @@ const REDUCED_MOTION_OPTIONS = {
 // The page's title has the unread count, which the notifications service maintains.
 const DOCUMENT_TITLE = { enabled: false };
 
-const renderScreenLayout = (props) => <ScreenShortcuts {...props} />;
-const renderSectionLayout = (props) => <SectionLayout {...props} />;
+const renderScreenLayout = (props) => (
+  <ScreenLayout>
+    <ScreenShortcuts {...props} />
+  </ScreenLayout>
+);
+const renderSectionLayout = (props) => <ScreenLayout {...props} />;
 
 function SectionTabs() {
   useMailtoLinks();
@@ -57,6 +69,7 @@ export function RootNavigator() {
     [background],
   );
   const { data: accounts, error, isPending, refetch } = useAccounts();
+  const queryClient = useQueryClient();
   const isMotionReduced = useReducedMotion();
   const { hideSplashScreen } = useRuntime().services;
   useEffect(() => {
@@ -67,7 +80,11 @@ export function RootNavigator() {
   const screens =
     accounts.length === 0 ? ONBOARDING_SCREENS : { Sections: () => SectionTabs, ...STACK_SCREENS };
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onStateChange={() => refetchFocusedQueries(queryClient)}
+    >
       <Stack.Navigator
         screenLayout={renderScreenLayout}
         screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : STACK_OPTIONS}

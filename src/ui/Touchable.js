@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useColors } from './theme';
-
-const DISABLED_STYLE = { opacity: 0.45 };
 
 /** Returns the props that call `onOpenMenu` with the event of a long press or a right click. */
 export function createMenuTriggerProps(onOpenMenu) {
@@ -17,39 +15,36 @@ export function createMenuTriggerProps(onOpenMenu) {
   };
 }
 
+function Tint({ isPressed, controlStyle }) {
+  const colors = useColors();
+  const { borderRadius } = StyleSheet.flatten(controlStyle) ?? {};
+  const backgroundColor = isPressed ? colors.pressed : colors.hovered;
+  return <View style={[StyleSheet.absoluteFill, styles.tint, { borderRadius, backgroundColor }]} />;
+}
+
 /** A Pressable that tints itself while it is pressed or hovered. */
 export function Touchable({ style, children, disabled, role = 'button', ...pressableProps }) {
-  const colors = useColors();
   const [isHovered, setIsHovered] = useState(false);
-  // Pressable misses the end of a hover while PausedWhileCovered has removed its listeners.
-  useEffect(() => () => setIsHovered(false), []);
-  const { borderRadius } = StyleSheet.flatten(style) ?? {};
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      style={[style, disabled && DISABLED_STYLE]}
+      style={[style, disabled && styles.disabled]}
       {...pressableProps}
     >
       {({ pressed }) => (
         <>
           {children}
-          {(pressed || isHovered) && (
-            <View
-              style={[
-                StyleSheet.absoluteFill,
-                {
-                  borderRadius,
-                  backgroundColor: pressed ? colors.pressed : colors.hovered,
-                  pointerEvents: 'none',
-                },
-              ]}
-            />
-          )}
+          {(pressed || isHovered) && <Tint isPressed={pressed} controlStyle={style} />}
         </>
       )}
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  tint: { pointerEvents: 'none' },
+  disabled: { opacity: 0.45 },
+});

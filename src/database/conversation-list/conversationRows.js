@@ -1,4 +1,5 @@
 import { buildMessageFilter } from './listViews';
+import { CONTACT_NAME_SQL } from '../contacts/contacts';
 import { attachParticipants } from '../conversations';
 
 /** Returns the filter of a view that the conversation summaries can answer, or null. */
@@ -41,12 +42,12 @@ async function buildEntryQuery(connection, view) {
   };
 }
 
-/** Spam contributes no correspondent names, so an unknown sender is named by the row's own message. */
-export function applySenderName(row) {
-  const participants = row.participants.map((person) =>
-    person.name === '' && person.email === row.sender?.email ? { ...person, name: row.sender.name } : person,
+/** Spam contributes no correspondent names, so an unknown sender is named by the `sender` header of a message. */
+export function applySenderName(conversation, sender) {
+  const participants = conversation.participants.map((person) =>
+    person.name === '' && person.email === sender?.email ? { ...person, name: sender.name } : person,
   );
-  return { ...row, participants };
+  return { ...conversation, participants };
 }
 
 /**
@@ -59,7 +60,8 @@ export async function listConversationRows(connection, view, limit) {
     `SELECT conversations.id, conversations.account_id, conversations.participant_key, state, is_pinned, is_muted,
        conversations.receiving_address, color, entry.unread_count, message_id, date, is_outgoing,
        has_attachments, has_body, snippet, headers_json -> 'sender' AS sender_json,
-       headers_json ->> 'subject' AS subject, headers_json ->> 'isBulk' AS is_bulk
+       headers_json ->> 'subject' AS subject, headers_json ->> 'isBulk' AS is_bulk,
+       (SELECT ${CONTACT_NAME_SQL} FROM json_each(headers_json, '$.sender.email')) AS sender_contact_name
      FROM (${sql} LIMIT ?) AS entry
        CROSS JOIN conversations ON conversations.id = entry.conversation_id
        CROSS JOIN messages ON messages.id = message_id
@@ -68,7 +70,7 @@ export async function listConversationRows(connection, view, limit) {
      ORDER BY pin_rank DESC, date DESC, message_id DESC`,
     [...parameters, limit],
   );
-  return (await attachParticipants(connection, rows)).map(applySenderName);
+  return (await attachParticipants(connection, rows)).map((row) => applySenderName(row, row.sender));
 }
 
 export async function listUnreadConversationIds(connection, view) {

@@ -56,7 +56,7 @@ async function getSearchResults(connection, messageIds, visibility = 'feed') {
      ORDER BY date DESC, messages.id DESC`,
     [messageIds, visibility],
   );
-  return (await attachParticipants(connection, rows)).map(applySenderName);
+  return (await attachParticipants(connection, rows)).map((row) => applySenderName(row, row.sender));
 }
 
 /**

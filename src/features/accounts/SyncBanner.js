@@ -11,14 +11,20 @@ import { findMostUrgentEntry } from '../../domain/accountStatus';
 import { Banner } from '../../ui/Banner';
 import { useRuntime } from '../runtime/RuntimeContext';
 
-/** Shows the most urgent status of the account, or of all accounts when `accountId` is absent. */
-export function SyncBanner({ accountId }) {
+const SIGN_IN_STATUSES = ['signedOut', 'certificateInvalid'];
+
+/**
+ * Shows the most urgent status of the account, or of all accounts when `accountId` is absent. `urgentBanner`, while
+ * it is an element, replaces every status except those that the sign-in screen resolves.
+ */
+export function SyncBanner({ accountId, urgentBanner }) {
   const { t } = useTranslation('accounts');
   const navigation = useNavigation();
   const { mailSync } = useRuntime();
   const entry = findMostUrgentEntry(
     useAccountStatuses().filter(({ account }) => !accountId || account.id === accountId),
   );
+  if (urgentBanner && !SIGN_IN_STATUSES.includes(entry?.status)) return urgentBanner;
   if (!entry) return null;
 
   const { account, status, label, progress, isRefreshing } = entry;

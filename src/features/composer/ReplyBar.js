@@ -1,6 +1,5 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
-import SentIcon from '@hugeicons/core-free-icons/SentIcon';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,13 +7,13 @@ import { AnsweredMessagePreview } from './AnsweredMessagePreview';
 import { DraftAttachments } from './DraftAttachments';
 import { ReplyInput } from './ReplyInput';
 import { ReplyRecipientLine } from './ReplyRecipientLine';
+import { SendButton } from './SendButton';
 import { ServerDraftBanner } from './ServerDraftBanner';
 import { useAttachmentEditor } from './useAttachmentEditor';
 import { useOpenComposer } from './useOpenComposer';
 import { useReplyEditor } from './useReplyEditor';
 import { findSendProblem, hasSendableBody, NEW_SUBJECT_FIELDS } from '../../domain/composing/drafts';
 import { HeaderButton } from '../../ui/Header';
-import { IconButton } from '../../ui/IconButton';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { SHORTCUT_PRIORITIES, useShortcuts } from '../../ui/useShortcuts';
 
@@ -69,23 +68,17 @@ function ReplyControls({ editor, conversation, latestMessage, selectedReply }) {
           onExpand={() => expandDraft()}
           onSend={requestSend}
         />
-        <IconButton
-          icon={SentIcon}
-          fill="accentFill"
-          color="onAccent"
-          label={t('send')}
-          onPress={requestSend}
-        />
+        <SendButton onPress={requestSend} />
       </View>
     </View>
   );
 }
 
 /** `selectedReply` is the bubble that the user chose to answer, as `{message, mode}`, or null. */
-export function ReplyBar({ onClearSelectedReply, ...props }) {
+export const ReplyBar = memo(function ReplyBar({ onClearSelectedReply, ...props }) {
   const editor = useReplyEditor({ ...props, onClearSelectedReply });
   return editor ? <ReplyControls editor={editor} {...props} /> : <View style={styles.placeholder} />;
-}
+});
 
 const styles = StyleSheet.create({
   placeholder: { height: SIZES.touchTarget + SIZES.control },

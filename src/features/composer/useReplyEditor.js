@@ -20,8 +20,10 @@ export function useReplyEditor({ conversation, latestMessage, selectedReply, onC
     getGroupingScope(connection, accountId),
   );
   const answeredId = storedDraft?.answeredMessage?.id ?? null;
-  const { data: [answeredMessage] = [] } = useDatabaseQuery(['answeredMessage', answeredId], (connection) =>
-    getMessages(connection, [answeredId]),
+  const { data: [answeredMessage] = [] } = useDatabaseQuery(
+    ['answeredMessage', answeredId],
+    (connection) => getMessages(connection, [answeredId]),
+    { enabled: answeredId !== null },
   );
   // A choice in the recipient line's menu lasts until the user selects another bubble.
   const [menuChoice, setMenuChoice] = useState(null);

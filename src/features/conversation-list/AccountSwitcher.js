@@ -2,6 +2,7 @@ import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import InboxIcon from '@hugeicons/core-free-icons/InboxIcon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +29,7 @@ function IdentityDots({ identities, style }) {
   );
 }
 
-export function AccountSwitcher() {
+export const AccountSwitcher = memo(function AccountSwitcher() {
   const { t } = useTranslation('list');
   const navigation = useNavigation();
   const { data: accounts = [] } = useAccounts();
@@ -81,7 +82,7 @@ export function AccountSwitcher() {
       </Touchable>
     </FloatingSurface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   surface: { flex: 1 },

@@ -1,7 +1,6 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { ConversationRow } from './ConversationRow';
 import { ListPlaceholder } from './ListPlaceholder';
@@ -11,8 +10,7 @@ import { useSnippetLoading } from './useSnippetLoading';
 import { useUnsentState } from './useUnsentState';
 import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
-import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
-import { useColors } from '../../ui/theme';
+import { RefreshControl } from '../../ui/RefreshControl';
 import { LIST_DRAW_DISTANCE } from '../../ui/tokens';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { useListShortcuts } from '../shortcuts/useListShortcuts';
@@ -25,8 +23,6 @@ const getRowKey = ({ id }) => String(id);
 /** `list` is the result of `useConversationList`. */
 export function ConversationList({ list, headerHeight }) {
   const { view, rows, isSelecting, checkedIds, toggleRow } = list;
-  const colors = useColors();
-  const navigation = useNavigation();
   const listRef = useRef(null);
   const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
   const [swipedId, setSwipedId] = useState(null);
@@ -55,34 +51,24 @@ export function ConversationList({ list, headerHeight }) {
   }
 
   return (
-    <PausedWhileCovered>
-      <FlashList
-        ref={listRef}
-        drawDistance={LIST_DRAW_DISTANCE}
-        testID="conversation-list"
-        data={rows}
-        keyExtractor={getRowKey}
-        renderItem={renderRow}
-        ListHeaderComponent={view.kind === 'main' && rows?.length > 0 ? NotificationPrompt : null}
-        ListEmptyComponent={<ListPlaceholder list={list} />}
-        // In a browser the rows of a covered screen measure 0, so every page would reach the end.
-        onEndReached={() => navigation.isFocused() && list.loadNextPage()}
-        onEndReachedThreshold={2}
-        onScrollBeginDrag={() => setSwipedId(null)}
-        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
-        contentContainerStyle={{ flexGrow: 1, paddingTop: headerHeight, paddingBottom }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshMail}
-            progressViewOffset={headerHeight}
-            tintColor={colors.accentText}
-            colors={[colors.accentText]}
-            progressBackgroundColor={colors.overlay}
-          />
-        }
-        {...viewabilityProps}
-      />
-    </PausedWhileCovered>
+    <FlashList
+      ref={listRef}
+      drawDistance={LIST_DRAW_DISTANCE}
+      testID="conversation-list"
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListHeaderComponent={view.kind === 'main' && rows?.length > 0 ? NotificationPrompt : null}
+      ListEmptyComponent={<ListPlaceholder list={list} />}
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={2}
+      onScrollBeginDrag={() => setSwipedId(null)}
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      contentContainerStyle={{ flexGrow: 1, paddingTop: headerHeight, paddingBottom }}
+      refreshControl={
+        <RefreshControl refreshing={isRefreshing} onRefresh={refreshMail} progressViewOffset={headerHeight} />
+      }
+      {...viewabilityProps}
+    />
   );
 }

@@ -21,10 +21,6 @@ export const ConversationRow = memo(function ConversationRow({ row, isOpen, isCh
   const items = isSelecting ? [] : handlers.getMenuItems(row);
   const findItem = (name) => items.find((item) => item.name === name);
 
-  function findSwipeAction(name) {
-    return findItem(name) && { ...findItem(name), shortLabel: t(`swipe.${name}`) };
-  }
-
   return (
     <SwipeableRow
       testID="conversation-row"
@@ -35,8 +31,8 @@ export const ConversationRow = memo(function ConversationRow({ row, isOpen, isCh
       accessibilityState={{ selected: isOpen }}
       accessibilityActions={items.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) => findItem(nativeEvent.actionName)?.onPress()}
-      leadingAction={findSwipeAction(getReadActionName([row]))}
-      trailingActions={listFilingActionNames([row], handlers.view).map(findSwipeAction).filter(Boolean)}
+      leadingAction={findItem(getReadActionName([row]))}
+      trailingActions={listFilingActionNames([row], handlers.view).map(findItem).filter(Boolean)}
       isSwiped={isSwiped && !isSelecting}
       onSwipeChange={(isNowSwiped) => handlers.setRowSwiped(row, isNowSwiped)}
       onPress={(event) => (isSelecting ? handlers.toggleRow(row) : handlers.pressRow(row, event))}

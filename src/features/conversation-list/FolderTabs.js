@@ -1,5 +1,6 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,11 @@ import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../ui/tokens';
 import { useShortcuts } from '../../ui/useShortcuts';
 
 /** The "All" tab has the folder id null. */
-export function FolderTabs({ folders, view: { accountId, folderId }, onSelectFolder }) {
+export const FolderTabs = memo(function FolderTabs({
+  folders,
+  view: { accountId, folderId },
+  onSelectFolder,
+}) {
   const { t } = useTranslation('folders');
   const navigation = useNavigation();
   const countUnread = useUnreadCounter();
@@ -43,7 +48,7 @@ export function FolderTabs({ folders, view: { accountId, folderId }, onSelectFol
       </FloatingSurface>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

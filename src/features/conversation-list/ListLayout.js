@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConversationList } from './ConversationList';
@@ -9,7 +10,18 @@ import { SyncBanner } from '../accounts/SyncBanner';
 import { ConversationPane } from '../conversation/ConversationPane';
 import { UpdateBanner } from '../desktop/UpdateBanner';
 import { OutboxBanner } from '../outbox/OutboxBanner';
+import { useFailedOutboxItems } from '../outbox/useOutboxItems';
 import { SplitView } from '../runtime/SplitView';
+
+const StatusBanner = memo(function StatusBanner({ accountId }) {
+  const failedCount = useFailedOutboxItems().length;
+  return (
+    <SyncBanner
+      accountId={accountId}
+      urgentBanner={failedCount > 0 && <OutboxBanner count={failedCount} />}
+    />
+  );
+});
 
 /**
  * A conversation list beside the open conversation. `children` are the header's controls. `search`, while it
@@ -26,8 +38,7 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
           <>
             {belowHeader}
             <UpdateBanner />
-            <OutboxBanner />
-            <SyncBanner accountId={list.view.accountId} />
+            <StatusBanner accountId={list.view.accountId} />
           </>
         }
         onHeightChange={setHeaderHeight}

@@ -1,5 +1,5 @@
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSwitcher } from './AccountSwitcher';
@@ -15,9 +15,24 @@ import { useOpenComposer } from '../composer/useOpenComposer';
 import { useFolders } from '../dialogue-folders/useFolders';
 import { useRefusalToasts } from '../triage/useRefusalToasts';
 
-export function MailScreen() {
+const MainMenuButton = memo(function MainMenuButton({ view }) {
+  return <ListMenuButton view={view} items={useNavigationItems(view.accountId)} />;
+});
+
+const NewMessageButton = memo(function NewMessageButton() {
   const { t } = useTranslation('list');
   const openComposer = useOpenComposer();
+  return (
+    <FloatingActionButton
+      icon={PencilEdit02Icon}
+      label={t('newMessage')}
+      testID="new-message"
+      onPress={() => openComposer()}
+    />
+  );
+});
+
+export function MailScreen() {
   const accountId = useSelectedAccountId();
   const { data: folders } = useFolders();
   const [selectedFolderId, setSelectedFolderId] = useState(null);
@@ -25,28 +40,20 @@ export function MailScreen() {
   const view = useMemo(() => ({ kind: 'main', accountId, folderId }), [accountId, folderId]);
   const list = useConversationList(view);
   const { searchButton, search } = useListSearch(view);
-  const navigationItems = useNavigationItems(accountId);
   useRefusalToasts();
 
   return (
     <ListLayout
       list={list}
       search={search}
-      floatingAction={
-        <FloatingActionButton
-          icon={PencilEdit02Icon}
-          label={t('newMessage')}
-          testID="new-message"
-          onPress={() => openComposer()}
-        />
-      }
+      floatingAction={<NewMessageButton />}
       belowHeader={
         folders && <FolderTabs folders={folders} view={view} onSelectFolder={setSelectedFolderId} />
       }
     >
       {searchButton}
       <AccountSwitcher />
-      <ListMenuButton view={view} items={navigationItems} />
+      <MainMenuButton view={view} />
     </ListLayout>
   );
 }

@@ -2,9 +2,12 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { createListTestRuntime } from '../../../test/createListTestRuntime';
 import { addTestAccount } from '../../../test/createTestRuntime';
+import { buildDraft } from '../../../test/drafts';
 import { ADA, BEN, CLEO, SAM } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
+import { saveNamedContact } from '../../../test/saveNamedContact';
 import { listFolders, updateFolders } from '../../database/dialogue-folders/folders';
+import { queueDraft } from '../../sync/outbox/queueMessage';
 
 let context;
 let user;
@@ -80,6 +83,27 @@ describe('list', () => {
 
     expect(await screen.findByText('Cleo: Noon works')).toBeOnTheScreen();
     expect(screen.getByText('You: On my way')).toBeOnTheScreen();
+  });
+
+  test("prefixes the snippet of a mailing list with the sender's contact name", async () => {
+    await saveNamedContact(context.database, 'Landlady', ADA.email);
+
+    await renderList({ listId: 'tenants.example', listPost: 'tenants@lists.example', text: 'Noon works' });
+
+    expect(await screen.findByText('Landlady: Noon works')).toBeOnTheScreen();
+  });
+
+  test('the banner of a failed message replaces the offline banner', async () => {
+    await queueDraft(context.runtime, buildDraft(context.account));
+    await context.database.write((connection) =>
+      connection.run("UPDATE outbox_items SET state = 'failed', next_attempt_at = NULL"),
+    );
+    context.services.connectivity.setOnline(false);
+
+    renderApp(context);
+
+    await screen.findByText('1 message needs your attention');
+    expect(screen.queryByText(/offline/)).toBeNull();
   });
 
   test('a new message renders only its own row again', async () => {

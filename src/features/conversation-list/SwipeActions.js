@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
@@ -20,6 +21,7 @@ function getTone({ isDestructive }, isPrimary) {
 
 /** Past the threshold, the primary button takes the width of the others. */
 function SwipeButton({ action, isPrimary, isPastThreshold, onPress }) {
+  const { t } = useTranslation('list');
   const colors = useColors();
   const { fill, content } = getTone(action, isPrimary);
   const weight = useDerivedValue(() =>
@@ -41,7 +43,7 @@ function SwipeButton({ action, isPrimary, isPastThreshold, onPress }) {
           allowFontScaling={false}
           style={styles.label}
         >
-          {action.shortLabel}
+          {t(`swipe.${action.name}`)}
         </Text>
       </Touchable>
     </Animated.View>

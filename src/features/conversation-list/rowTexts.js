@@ -1,11 +1,12 @@
 import { formatListTimestamp } from '../../i18n/formats';
 import { getConversationTitle, getParticipantShortName } from '../../i18n/names';
 
-function getSenderPrefix({ kind, isOutgoing, sender, participants }, t) {
+function getSenderPrefix(row, t) {
+  const { kind, isOutgoing, sender, participants } = row;
   if (kind === 'self' || !sender) return null;
   if (isOutgoing) return t('row.youPrefix');
   const isNamedInTitle = kind === 'direct' && sender.email === participants[0].email;
-  return isNamedInTitle ? null : `${getParticipantShortName({ kind, participants, sender })}:`;
+  return isNamedInTitle ? null : `${getParticipantShortName(row)}:`;
 }
 
 /** The subject substitutes for a missing snippet, and for a newsletter's, which is mostly its masthead. */

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { HeaderActions } from './ConversationActions';
 import { ConversationTitle } from './ConversationTitle';
 import { BackButton, Header } from '../../ui/Header';
@@ -5,7 +7,13 @@ import { useIsWideLayout } from '../../ui/layout';
 import { SyncBanner } from '../accounts/SyncBanner';
 
 /** `conversation` is undefined while it loads. In a wide layout, the list pane has the banner. */
-export function ConversationHeader({ conversation, visibility, menuItems, onBack, onHeightChange }) {
+export const ConversationHeader = memo(function ConversationHeader({
+  conversation,
+  visibility,
+  menuItems,
+  onBack,
+  onHeightChange,
+}) {
   const isWideLayout = useIsWideLayout();
   const banner = !isWideLayout && conversation && <SyncBanner accountId={conversation.accountId} />;
   return (
@@ -15,4 +23,4 @@ export function ConversationHeader({ conversation, visibility, menuItems, onBack
       <HeaderActions items={menuItems} />
     </Header>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { ConversationView } from './ConversationView';
 import {
@@ -29,9 +29,9 @@ export function ConversationScreen({ navigation, route }) {
   }, [navigation, isWideLayout, isFocused]);
 
   // Deleting a conversation requests this twice: the action does, and so does the emptied feed.
-  function closeScreen() {
+  const closeScreen = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();
-  }
+  }, [navigation]);
 
   if (isWideLayout) return null;
   return <ConversationView key={requestId} target={target} onClose={closeScreen} />;

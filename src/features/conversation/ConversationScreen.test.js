@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { ADA, BEN, CLEO, SAM } from '../../../test/factories';
 import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from '../../../test/renderApp';
+import { saveNamedContact } from '../../../test/saveNamedContact';
 
 /** Syncs the messages, which must form one conversation whose title starts with "Ada", and opens it. */
 async function openConversation(messageOptions, windowSize = PHONE_WINDOW) {
@@ -85,6 +86,27 @@ test('shows an added recipient and a private reply in a group', async () => {
   expect(screen.getByText('Only to you')).toBeOnTheScreen();
 });
 
+test('names an added recipient as in Contacts', async () => {
+  const { database } = await openConversation([
+    { messageId: 'first@x.example', cc: [BEN] },
+    { inReplyTo: 'first@x.example', sender: BEN, cc: [ADA, CLEO] },
+  ]);
+
+  await act(() => saveNamedContact(database, 'Landlady', CLEO.email));
+
+  expect(await screen.findByText('Ben added Landlady')).toBeOnTheScreen();
+});
+
+test('the details of a message name a recipient as in Contacts', async () => {
+  const { database, user } = await openConversation([{ cc: [BEN] }]);
+  await act(() => saveNamedContact(database, 'Plumber', BEN.email));
+  await screen.findByRole('heading', { name: 'Ada, Plumber' });
+
+  await chooseMessageAction(user, 'Details');
+
+  expect(await screen.findByText('Plumber')).toBeOnTheScreen();
+});
+
 test('stars a message through an accessibility action', async () => {
   await openConversation([{}]);
 
@@ -115,17 +137,26 @@ test('returns to the list after the user deletes its last message', async () => 
   expect(await screen.findByRole('tab', { name: /^Mail/ })).toBeOnTheScreen();
 });
 
-test('offers "Not spam" instead of the reply bar in Spam', async () => {
+async function openSpamConversation() {
   const context = await createTestRuntime();
   context.mailStore.addMessage({ mailbox: 'Junk' });
   await context.syncMail();
   const user = renderApp(context);
   await user.press(await screen.findByRole('button', { name: 'List menu' }));
   await user.press(await screen.findByRole('menuitem', { name: /^Spam/ }));
+  await user.press(await screen.findByRole('button', { name: /^Ada/ }));
+  await screen.findByRole('button', { name: /^From Ada/ });
+}
 
-  await user.press(await screen.findByRole('button', { name: /^ada/i }));
+test('the header names a sender who has only written to Spam', async () => {
+  await openSpamConversation();
 
-  expect(await screen.findByRole('button', { name: /^From Ada/ })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: ADA.name })).toBeOnTheScreen();
+});
+
+test('offers "Not spam" instead of the reply bar in Spam', async () => {
+  await openSpamConversation();
+
   expect(screen.getByRole('button', { name: 'Not spam' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FooterActions } from './ConversationActions';
@@ -41,16 +41,20 @@ export function ConversationView({ target, onClose }) {
   const hasReplyBar = target.visibility === 'feed';
   const [footerHeight, setFooterHeight] = useFooterHeight(hasReplyBar);
   const [selectedReply, selectReply] = useState(null);
+  const clearSelectedReply = useCallback(() => selectReply(null), []);
   const [detailedMessage, showDetails] = useState(null);
   const { feed, error, refetch, loadOlderPage, loadNewerPage, jumpToMessage } = useFeed(target);
   const messageActions = useMessageActions({ selectReply, showDetails });
   const { getFeedMenuItems } = useConversationActions();
   const search = useConversationSearch();
-  const menuItems = feed
-    ? [search.menuItem, ...getFeedMenuItems(feed.conversation, target.visibility, onClose)]
-    : [];
+  const conversation = feed?.conversation;
+  const menuItems = useMemo(
+    () =>
+      conversation ? [search.menuItem, ...getFeedMenuItems(conversation, target.visibility, onClose)] : [],
+    [conversation, getFeedMenuItems, onClose, search.menuItem, target.visibility],
+  );
   useReadMarking(feed);
-  useNotificationSuppression(hasReplyBar ? feed?.conversation.id : null);
+  useNotificationSuppression(hasReplyBar ? conversation?.id : null);
   useConversationTracking(feed, onClose);
   useConversationShortcuts({ latestMessage: feed?.latestMessage, menuItems, messageActions, onClose });
 
@@ -65,7 +69,7 @@ export function ConversationView({ target, onClose }) {
         />
       ) : (
         <ConversationHeader
-          conversation={feed?.conversation}
+          conversation={conversation}
           visibility={target.visibility}
           menuItems={menuItems}
           onBack={onClose}
@@ -97,10 +101,10 @@ export function ConversationView({ target, onClose }) {
         <ConversationFooter onHeightChange={setFooterHeight}>
           {hasReplyBar && !search.isOpen && (
             <ReplyBar
-              conversation={feed.conversation}
+              conversation={conversation}
               latestMessage={feed.latestMessage}
               selectedReply={selectedReply}
-              onClearSelectedReply={() => selectReply(null)}
+              onClearSelectedReply={clearSelectedReply}
             />
           )}
           {!hasReplyBar && <FooterActions items={menuItems} />}

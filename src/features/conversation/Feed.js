@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FeedRow } from './FeedRow';
@@ -9,6 +9,8 @@ import { useFeedScroll } from './useFeedScroll';
 import { LIST_DRAW_DISTANCE } from '../../ui/tokens';
 import { isWideContent } from '../message-content/MessageContent';
 import { useScrollShortcuts } from '../shortcuts/useConversationShortcuts';
+
+const OPENING_DURATION_MS = 400;
 
 const renderScrollView = (scrollViewProps) => <FeedScrollView {...scrollViewProps} />;
 
@@ -22,10 +24,21 @@ function useChangeEffect(value, onChange) {
   }, [value]);
 }
 
+/** The rows outside the viewport wait until the feed has opened. */
+function useDrawDistance() {
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawDistance(LIST_DRAW_DISTANCE), OPENING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return drawDistance;
+}
+
 /** The scrolling messages. `topInset` and `bottomInset` are the heights of the controls that float above them. */
 export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached, onJumpToEnd }) {
   const { conversation, messageIds, messagesById, bodiesById, start, latestMessage, hasNewerMessages } = feed;
   const listRef = useRef(null);
+  const drawDistance = useDrawDistance();
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
   const initialScrollIndex = startIndex >= 0 ? startIndex : messageIds.length - 1;
@@ -70,7 +83,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
       <View style={styles.feed} onStartShouldSetResponderCapture={releasePin} onWheel={onWheel}>
         <FlashList
           ref={listRef}
-          drawDistance={LIST_DRAW_DISTANCE}
+          drawDistance={drawDistance}
           testID="feed"
           data={messageIds}
           keyExtractor={String}

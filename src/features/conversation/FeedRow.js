@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateSeparator, RecipientChangeLine, UnreadSeparator } from './FeedSeparators';
 import { MessageBubble } from './MessageBubble';
+import { applyContactName } from './messageLabels';
 import {
   findRecipientChange,
   getChangedSubject,
@@ -32,8 +33,20 @@ export const FeedRow = memo(function FeedRow({
     <View style={styles.row}>
       {startsDay && <DateSeparator date={message.date} />}
       {unreadCount > 0 && <UnreadSeparator count={unreadCount} />}
-      {added.length > 0 && <RecipientChangeLine message={message} kind="added" addresses={added} />}
-      {removed.length > 0 && <RecipientChangeLine message={message} kind="removed" addresses={removed} />}
+      {added.length > 0 && (
+        <RecipientChangeLine
+          message={message}
+          kind="added"
+          addresses={added.map((address) => applyContactName(message, address))}
+        />
+      )}
+      {removed.length > 0 && (
+        <RecipientChangeLine
+          message={message}
+          kind="removed"
+          addresses={removed.map((address) => applyContactName(parent, address))}
+        />
+      )}
       <MessageBubble
         message={message}
         body={body}

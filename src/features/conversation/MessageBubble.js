@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useContext, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { BubbleHeading } from './BubbleHeading';
 import { BubbleMetadata } from './BubbleMetadata';
-import { getSenderName } from './messageLabels';
+import { MessageMenuButton } from './MessageMenuButton';
 import { SwipeToReply } from './SwipeToReply';
-import { useMessageMenu } from './useMessageMenu';
-import { formatTime } from '../../i18n/formats';
+import { MessageActionsContext } from './useMessageMenu';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { createMenuTriggerProps } from '../../ui/Touchable';
@@ -17,31 +16,9 @@ import { useOutboxItem } from '../outbox/useOutboxItems';
 
 const MAX_BUBBLE_WIDTH = 640;
 
-/**
- * Gives screen readers and keyboards the bubble's menu. It lies behind the content, because an accessible
- * ancestor would hide the links and tiles inside the bubble.
- */
-function AccessibleMenuButton({ message, items, onOpenMenu }) {
-  const { t } = useTranslation('conversation');
-  const styles = useStyles();
-  const label = t(message.isOutgoing ? 'bubble.outgoingLabel' : 'bubble.incomingLabel', {
-    sender: getSenderName(message),
-    time: formatTime(message.date),
-  });
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-haspopup="menu"
-      accessibilityActions={items.map((item) => ({ name: item.label, label: item.label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        items.find((item) => item.label === nativeEvent.actionName)?.onPress()
-      }
-      onPress={onOpenMenu}
-      onAccessibilityTap={onOpenMenu}
-      style={styles.menuButton}
-    />
-  );
+function useMenuButtonRef() {
+  const menuRef = useRef(null);
+  return [menuRef, (event) => menuRef.current?.openMenu(event)];
 }
 
 export function MessageBubble({
@@ -57,9 +34,12 @@ export function MessageBubble({
   const { isOutgoing } = message;
   const outboxItem = useOutboxItem(message.id);
   const widthStyle = isWideContent(body) && styles.fullWidth;
-  const { items, openMenu, selectReply } = useMessageMenu(message, body, identityAddresses, outboxItem);
+  const { selectReply } = useContext(MessageActionsContext);
+  const [menuRef, openMenu] = useMenuButtonRef();
   return (
-    <SwipeToReply onReply={selectReply}>
+    <SwipeToReply
+      onReply={message.visibility === 'feed' && (() => selectReply({ message, mode: 'default' }))}
+    >
       <View style={[styles.column, isOutgoing && styles.outgoingColumn, widthStyle]}>
         <Pressable
           role="article"
@@ -73,7 +53,13 @@ export function MessageBubble({
             isHighlighted && styles.highlightedBubble,
           ]}
         >
-          <AccessibleMenuButton message={message} items={items} onOpenMenu={openMenu} />
+          <MessageMenuButton
+            ref={menuRef}
+            message={message}
+            body={body}
+            identityAddresses={identityAddresses}
+            outboxItem={outboxItem}
+          />
           <BubbleHeading
             message={message}
             subject={subject}
@@ -110,5 +96,4 @@ const useStyles = createThemedStyles((colors) => ({
   incomingBubble: { borderBottomLeftRadius: RADII.xs, backgroundColor: colors.surface },
   outgoingBubble: { borderBottomRightRadius: RADII.xs, backgroundColor: colors.accentFill },
   highlightedBubble: { boxShadow: `0 0 0 2px ${colors.background}, 0 0 0 4px ${colors.accentText}` },
-  menuButton: { position: 'absolute', inset: 0, borderRadius: RADII.lg, pointerEvents: 'none' },
 }));

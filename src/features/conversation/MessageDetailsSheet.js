@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { applyContactName } from './messageLabels';
 import { useAddressMenu } from './useAddressMenu';
 import { formatByteCount, formatDateTime } from '../../i18n/formats';
 import { getDisplayName } from '../../i18n/names';
@@ -17,6 +18,17 @@ function listAddressFields({ sender, replyTo, to, cc, bcc, deliveredTo }) {
     .map((email) => ({ name: '', email }));
   const fields = { from: sender ? [sender] : [], replyTo, to, cc, bcc, deliveredTo: deliveryAddresses };
   return Object.entries(fields).filter(([, addresses]) => addresses.length > 0);
+}
+
+function AddressRow({ person, onPress }) {
+  return (
+    <CardRow
+      leading={<PersonAvatar person={person} size={36} />}
+      title={getDisplayName(person)}
+      subtitle={person.name && person.email}
+      onPress={onPress}
+    />
+  );
 }
 
 export function MessageDetailsSheet({ message, identityAddresses, onClose }) {
@@ -38,11 +50,9 @@ export function MessageDetailsSheet({ message, identityAddresses, onClose }) {
       {listAddressFields(headers).map(([field, addresses]) => (
         <Card key={field} title={t(`details.${field}`)}>
           {addresses.map((address, index) => (
-            <CardRow
+            <AddressRow
               key={index}
-              leading={<PersonAvatar person={address} size={36} />}
-              title={getDisplayName(address)}
-              subtitle={address.name && address.email}
+              person={applyContactName(message, address)}
               onPress={() => chooseValue(address)}
             />
           ))}

@@ -2,8 +2,13 @@ import { summarizeRecipients } from '../../domain/feedAnnotations';
 import { i18n } from '../../i18n';
 import { getDisplayName, getShortName } from '../../i18n/names';
 
-function getNamedSender({ headers: { sender }, contactName }) {
-  return sender && { ...sender, name: contactName ?? sender.name };
+/** Returns an `address` of `message` with the name of its contact, if it has one. */
+export function applyContactName({ contactNames }, address) {
+  return { ...address, name: contactNames[address.email] ?? address.name };
+}
+
+function getNamedSender(message) {
+  return message.headers.sender && applyContactName(message, message.headers.sender);
 }
 
 export function getSenderName(message) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
@@ -28,19 +27,17 @@ export function useFeed(target) {
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
   const { data: feed, isPlaceholderData, error, refetch } = query;
-  // On the web, the rows of a covered screen measure 0, so its list reports both ends after every page.
-  const canLoadPage = useIsFocused() && !isPlaceholderData;
 
   // A page is loaded a screen ahead of the viewport, so most bodies arrive before their bubbles show.
   useBodyLoading(feed?.messageIds.filter((id) => feed.bodiesById[id] === null) ?? []);
 
   function loadOlderPage() {
-    if (!canLoadPage || feed.precedingMessageId === null) return;
+    if (isPlaceholderData || feed.precedingMessageId === null) return;
     setPosition({ ...position, range: addOlderPage(range, feed.messagesById[feed.messageIds[0]]) });
   }
 
   function loadNewerPage() {
-    if (canLoadPage && feed.hasNewerMessages) setPosition({ ...position, range: addNewerPage(range) });
+    if (!isPlaceholderData && feed.hasNewerMessages) setPosition({ ...position, range: addNewerPage(range) });
   }
 
   /** Jumps to the latest message when `messageId` is null. */

@@ -2,15 +2,12 @@ import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFailedOutboxItems } from './useOutboxItems';
 import { Banner } from '../../ui/Banner';
 
-/** Reports the messages that will not reach a recipient unless the user acts. */
-export function OutboxBanner() {
+/** Reports `count` messages that will not reach a recipient unless the user acts. */
+export function OutboxBanner({ count }) {
   const { t } = useTranslation('composer');
   const navigation = useNavigation();
-  const count = useFailedOutboxItems().length;
-  if (count === 0) return null;
   return (
     <Banner
       icon={AlertCircleIcon}

@@ -1,14 +1,15 @@
 import { listVisibleOutboxItems } from '../../database/composing/outboxItems';
 import { useDatabaseQuery } from '../runtime/queries';
 
+const selectFailedItems = (items) => items.filter(({ state }) => state !== 'queued' && state !== 'sending');
+
 export function useOutboxItems(options) {
   return useDatabaseQuery(['outboxItems'], listVisibleOutboxItems, options);
 }
 
 /** Returns the items that will not reach every recipient unless the user acts. */
 export function useFailedOutboxItems() {
-  const { data: items = [] } = useOutboxItems();
-  return items.filter(({ state }) => state !== 'queued' && state !== 'sending');
+  return useOutboxItems({ select: selectFailedItems }).data ?? [];
 }
 
 /** Returns the Outbox item of a message, or null. */

@@ -1,14 +1,21 @@
 /** react-query over the local database. A query runs again after a commit changes a table that it read. */
+import { NavigationContext } from '@react-navigation/native';
 import { MutationCache, QueryClient, useMutation, useQuery } from '@tanstack/react-query';
+import { useContext } from 'react';
 
 import { useRuntime } from './RuntimeContext';
 import { createSerialTask } from '../../sync/serialTask';
 import { showErrorToast } from '../../ui/overlays/overlayStore';
 
-// A backfill commits many times a second, and rendering after each commit would slow it down.
+// A sync commits many times a second, and rendering after each commit would slow it down.
 const MIN_REFETCH_INTERVAL_MS = 40;
+export const MIN_BULK_REFETCH_INTERVAL_MS = 400;
+// The iOS back gesture reveals a screen before it has the focus, so its queries cannot wait for that.
+export const UNFOCUSED_REFETCH_DELAY_MS = 500;
 
 const selectResult = ({ result }) => result;
+const hasFocusedObserver = ({ observers }) =>
+  observers.some(({ options }) => options.meta.navigation?.isFocused() ?? true);
 
 /** A failed mutation shows a toast, unless it sets `meta.hasInlineError`. */
 export function createQueryClient() {
@@ -26,24 +33,53 @@ export function createQueryClient() {
   });
 }
 
-/** Invalidates the database queries that a commit affects. Returns the unsubscribe function. */
+function refetchInvalidatedQueries(queryClient, predicate = () => true) {
+  return queryClient.refetchQueries(
+    {
+      queryKey: ['database'],
+      type: 'active',
+      predicate: (query) => query.state.isInvalidated && predicate(query),
+    },
+    // The database runs one task at a time, so an unfinished read sees every commit that has been reported.
+    { cancelRefetch: false },
+  );
+}
+
+export function refetchFocusedQueries(queryClient) {
+  return refetchInvalidatedQueries(queryClient, hasFocusedObserver);
+}
+
+function createThrottledRefetch(queryClient, intervalMs) {
+  return createSerialTask(() =>
+    Promise.all([
+      refetchFocusedQueries(queryClient),
+      new Promise((resolve) => setTimeout(resolve, intervalMs)),
+    ]),
+  );
+}
+
+/**
+ * Runs the queries that a commit affects again: those of the focused screen at once, and the others when
+ * the commits pause. Returns the unsubscribe function.
+ */
 export function subscribeQueriesToDatabase(queryClient, database) {
-  let pendingTables = new Set();
+  let unfocusedTimer;
+  const requestRefetch = createThrottledRefetch(queryClient, MIN_REFETCH_INTERVAL_MS);
+  const requestBulkRefetch = createThrottledRefetch(queryClient, MIN_BULK_REFETCH_INTERVAL_MS);
 
-  const invalidateQueries = createSerialTask(async () => {
-    const tables = pendingTables;
-    pendingTables = new Set();
-    const isAffected = ({ state: { data } }) => !data || data.tables.some((table) => tables.has(table));
-    await Promise.all([
-      queryClient.invalidateQueries({ queryKey: ['database'], predicate: isAffected }),
-      new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS)),
-    ]);
+  const unsubscribe = database.subscribe((changedTables, { isBulk }) => {
+    const isAffected = ({ state: { data } }) =>
+      !data || data.tables.some((table) => changedTables.has(table));
+    queryClient.invalidateQueries({ queryKey: ['database'], predicate: isAffected, refetchType: 'none' });
+    if (isBulk) requestBulkRefetch();
+    else requestRefetch();
+    clearTimeout(unfocusedTimer);
+    unfocusedTimer = setTimeout(() => refetchInvalidatedQueries(queryClient), UNFOCUSED_REFETCH_DELAY_MS);
   });
-
-  return database.subscribe((changedTables) => {
-    changedTables.forEach((table) => pendingTables.add(table));
-    invalidateQueries();
-  });
+  return () => {
+    unsubscribe();
+    clearTimeout(unfocusedTimer);
+  };
 }
 
 /**
@@ -53,6 +89,7 @@ export function subscribeQueriesToDatabase(queryClient, database) {
  */
 export function useDatabaseQuery(queryKey, read, { select, ...options } = {}) {
   const { database } = useRuntime();
+  const navigation = useContext(NavigationContext);
   return useQuery({
     queryKey: ['database', ...queryKey],
     queryFn: () =>
@@ -61,6 +98,7 @@ export function useDatabaseQuery(queryKey, read, { select, ...options } = {}) {
         tables: [...connection.readTables],
       })),
     select: select ? ({ result }) => select(result) : selectResult,
+    meta: { navigation },
     ...options,
   });
 }

@@ -9,7 +9,6 @@ import { MessageResultRow, PersonResultRow } from './ResultRows';
 import { ServerSearchFooter } from './ServerSearchFooter';
 import { SectionTitle } from '../../ui/Card';
 import { useBottomInset } from '../../ui/layout';
-import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { LIST_DRAW_DISTANCE, SIZES, SPACING } from '../../ui/tokens';
 import { ContactResults } from '../contacts/ContactResults';
 import { useOpenConversation } from '../conversation/useOpenConversation';
@@ -56,25 +55,23 @@ export function ResultList({ search: { results, loadNextPage, serverSearch }, vi
   );
   return (
     <SearchPhrasesContext value={phrases}>
-      <PausedWhileCovered>
-        <FlashList
-          ref={listRef}
-          drawDistance={LIST_DRAW_DISTANCE}
-          data={messages}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) => <MessageResultRow result={item} onOpen={openResult} />}
-          ListHeaderComponent={header}
-          ListFooterComponent={
-            <ServerSearchFooter serverSearch={serverSearch} hasResults={peopleCount + messages.length > 0} />
-          }
-          onEndReached={loadNextPage}
-          onEndReachedThreshold={1}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={() => Keyboard.dismiss()}
-          contentContainerStyle={{ paddingTop: topInset, paddingBottom }}
-        />
-      </PausedWhileCovered>
+      <FlashList
+        ref={listRef}
+        drawDistance={LIST_DRAW_DISTANCE}
+        data={messages}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => <MessageResultRow result={item} onOpen={openResult} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <ServerSearchFooter serverSearch={serverSearch} hasResults={peopleCount + messages.length > 0} />
+        }
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        contentContainerStyle={{ paddingTop: topInset, paddingBottom }}
+      />
     </SearchPhrasesContext>
   );
 }

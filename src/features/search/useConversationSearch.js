@@ -1,5 +1,5 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearchInput } from './useSearchInput';
@@ -18,11 +18,14 @@ export function useConversationSearch() {
     setIsOpen(false);
   }
 
-  const menuItem = {
-    name: 'search',
-    icon: Search01Icon,
-    label: t('labels.conversation'),
-    onPress: () => setIsOpen(true),
-  };
+  const menuItem = useMemo(
+    () => ({
+      name: 'search',
+      icon: Search01Icon,
+      label: t('labels.conversation'),
+      onPress: () => setIsOpen(true),
+    }),
+    [t],
+  );
   return { isOpen, input, menuItem, closeSearch };
 }

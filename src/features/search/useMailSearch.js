@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -21,7 +20,6 @@ const PEOPLE_LIMIT = 4;
  */
 export function useMailSearch(query) {
   const runtime = useRuntime();
-  const isFocused = useIsFocused();
   const [paging, setPaging] = useState(null);
   const limit = paging?.text === query.text ? paging.limit : PAGE_SIZE;
 
@@ -57,8 +55,7 @@ export function useMailSearch(query) {
   );
 
   function loadNextPage() {
-    // On the web, the rows of a covered screen have no height, so the list always reports its end.
-    if (isFocused && messages.length === limit) setPaging({ text: query.text, limit: limit + PAGE_SIZE });
+    if (messages.length === limit) setPaging({ text: query.text, limit: limit + PAGE_SIZE });
   }
 
   return { results, error, refetch, loadNextPage, serverSearch };

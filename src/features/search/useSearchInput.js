@@ -10,13 +10,14 @@ const FINAL_LETTER_DELAY_MS = 500;
 export function useSearchInput(delayMs) {
   const [text, setText] = useState('');
   const [queryText, setQueryText] = useState('');
+  const nextQueryText = normalizeQueryText(text);
+  const nextDelayMs = FINAL_LETTER_PATTERN.test(text) ? FINAL_LETTER_DELAY_MS : delayMs;
+  if (nextDelayMs === 0 && queryText !== nextQueryText) setQueryText(nextQueryText);
   useEffect(() => {
-    const timer = setTimeout(
-      () => setQueryText(normalizeQueryText(text)),
-      FINAL_LETTER_PATTERN.test(text) ? FINAL_LETTER_DELAY_MS : delayMs,
-    );
+    if (queryText === nextQueryText) return undefined;
+    const timer = setTimeout(() => setQueryText(nextQueryText), nextDelayMs);
     return () => clearTimeout(timer);
-  }, [text, delayMs]);
+  }, [queryText, nextQueryText, nextDelayMs]);
   const phrases = useMemo(() => parseQuery(queryText), [queryText]);
   return { text, setText, queryText, phrases };
 }

@@ -3,22 +3,19 @@ import { FlashList } from '@shopify/flash-list';
 import { Keyboard } from 'react-native';
 
 import { SyncRefreshControl } from './SyncRefreshControl';
-import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 
 /** The list of Tasks and of Contacts. `ref` is required, and other props go to the FlashList. */
 export function ObjectList({ ref, topInset, bottomInset, ...listProps }) {
   useScrollToTop(ref);
   return (
-    <PausedWhileCovered>
-      <FlashList
-        ref={ref}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={() => Keyboard.dismiss()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
-        contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom: bottomInset }}
-        {...listProps}
-      />
-    </PausedWhileCovered>
+    <FlashList
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<SyncRefreshControl progressViewOffset={topInset} />}
+      contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom: bottomInset }}
+      {...listProps}
+    />
   );
 }

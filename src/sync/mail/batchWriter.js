@@ -25,7 +25,7 @@ export function createBatchWriter(database) {
       const batch = remainingItems.splice(0, Math.ceil(remainingItems.length / batchCount));
       await database.waitUntilIdle();
       const startTime = Date.now();
-      await database.write((connection) => writeBatch(connection, batch));
+      await database.write((connection) => writeBatch(connection, batch), { isBulk: true });
       batchSize = adjustBatchSize(batchSize, Date.now() - startTime);
     }
   };
