@@ -13,10 +13,8 @@ export async function attachParticipants(connection, rows) {
     connection,
     keys.flatMap(({ emails }) => emails),
   );
-  const lists = await getDiscussionLists(
-    connection,
-    keys.map(({ listId }) => listId),
-  );
+  const listIds = keys.flatMap(({ listId }) => listId ?? []);
+  const lists = listIds.length > 0 ? await getDiscussionLists(connection, listIds) : [];
 
   return rows.map((row, index) => {
     const { kind, emails, listId } = keys[index];

@@ -65,8 +65,8 @@ export async function findTrailingUnreadRun(connection, filter) {
 /** Marks the unread messages whose id is at least `minMessageId` as read. */
 export async function markFeedRead(connection, { conversationId, visibility }, minMessageId) {
   const messageIds = await connection.getColumn(
-    // The unary plus keeps SQLite from scanning the primary key instead of the conversation's index.
-    `SELECT id FROM ${FEED_MESSAGES} AND +id >= ? AND NOT is_seen`,
+    `SELECT id FROM messages INDEXED BY messages_unread
+     WHERE conversation_id = ? AND visibility = ? AND id >= ? AND NOT is_seen`,
     [conversationId, visibility, minMessageId],
   );
   await enqueueFlagChange(connection, messageIds, 'seen', true);

@@ -41,7 +41,7 @@ async function readWindow(connection, filter, { cursor, olderCount, newerCount }
   const messages = [...older.slice(-olderCount), ...newer.slice(0, newerCount)];
   const messageIds = messages.map(({ id }) => id);
   const parentIds = messages.map(({ parentId }) => parentId).filter((id) => id && !messageIds.includes(id));
-  const parents = await getMessages(connection, parentIds);
+  const parents = parentIds.length > 0 ? await getMessages(connection, parentIds) : [];
   const namedMessages = await attachContactNames(connection, [...parents, ...older, ...newer]);
   return {
     messageIds,

@@ -115,6 +115,7 @@ CREATE INDEX messages_in_inbox ON messages (conversation_id, is_seen) WHERE is_i
 CREATE INDEX messages_outgoing ON messages (conversation_id, visibility, date) WHERE is_outgoing;
 CREATE INDEX messages_outside_feed ON messages (visibility, date) WHERE visibility <> 'feed';
 CREATE INDEX messages_flagged ON messages (date) WHERE is_flagged;
+CREATE INDEX messages_unread ON messages (conversation_id) WHERE NOT is_seen;
 CREATE INDEX messages_filed_unread ON messages (visibility, account_id) WHERE NOT is_seen AND NOT is_in_inbox;
 CREATE INDEX messages_without_body ON messages (account_id, date) WHERE NOT has_body;
 CREATE TABLE message_ancestors (
@@ -354,15 +355,15 @@ CREATE TABLE backup_state (
   is_restored INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 DELETE FROM account_sync_times;
-INSERT INTO account_sync_times VALUES (1, 1799517921957);
+INSERT INTO account_sync_times VALUES (1, 1799518711299);
 DELETE FROM accounts;
-INSERT INTO accounts VALUES (1, 'imap', 'sam@work.example', 'Sam Rivera', 'https://kithmail.example', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":993}', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":465}', 'account.sam_work.example', 'active', 0, 1799517921882, 1);
+INSERT INTO accounts VALUES (1, 'imap', 'sam@work.example', 'Sam Rivera', 'https://kithmail.example', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":993}', '{"host":"mail.work.example","username":"sam@work.example","security":"ssl","certificateFingerprint":null,"port":465}', 'account.sam_work.example', 'active', 0, 1799518711250, 1);
 DELETE FROM backup_state;
 INSERT INTO backup_state VALUES (3, 0, 0);
 DELETE FROM collection_deletions;
-INSERT INTO collection_deletions VALUES (6, '36e3cf539d6ea0aa440188a23dee1735.vcf', '"2"', NULL);
+INSERT INTO collection_deletions VALUES (6, '9c98845c72a6e63cd4edc3e391a7af66.vcf', '"2"', NULL);
 DELETE FROM collection_objects;
-INSERT INTO collection_objects VALUES (1, 6, 'c655c8c71fbacf7634f2822c97a48fa4.vcf', 'contact', 'Ada', '"1"', 0, 0, NULL, NULL, 'BEGIN:VCARD
+INSERT INTO collection_objects VALUES (1, 6, 'f0728c02c313585db9204f7c31fb90c4.vcf', 'contact', 'Ada', '"1"', 0, 0, NULL, NULL, 'BEGIN:VCARD
 VERSION:3.0
 UID:Ada
 FN:Ada Byrne
@@ -371,7 +372,7 @@ EMAIL:ada@studio.example
 PHOTO;ENCODING=b;TYPE=PNG:iVBORw0KGgo=
 END:VCARD
 ');
-INSERT INTO collection_objects VALUES (3, 1, 'd81e0da10fc968db3984ee26b362f5a7.ics', 'event', 'event-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
+INSERT INTO collection_objects VALUES (3, 1, 'c312a824e1a3459d0dbf1c0bcc7a8fa7.ics', 'event', 'event-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
 VERSION:2.0
 PRODID:-//Test//EN
 BEGIN:VEVENT
@@ -386,7 +387,7 @@ END:VALARM
 END:VEVENT
 END:VCALENDAR
 ');
-INSERT INTO collection_objects VALUES (4, 2, '6c5dfb88669897bbb014ab3ff48ae015.ics', 'task', 'todo-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
+INSERT INTO collection_objects VALUES (4, 2, '0b86cb1e3fef2834084e85c894d437b4.ics', 'task', 'todo-1', NULL, 0, 0, NULL, NULL, 'BEGIN:VCALENDAR
 VERSION:2.0
 PRODID:-//Test//EN
 BEGIN:VTODO
@@ -398,7 +399,7 @@ END:VTODO
 END:VCALENDAR
 ');
 DELETE FROM collection_sources;
-INSERT INTO collection_sources VALUES (1, NULL, '{"type":"carddav","url":"dav.work.example","username":"sam","certificateFingerprint":null}', 'source.4613b380-05a1-4f46-b733-c5237605f577', 'dav.work.example', 1799517922008, NULL);
+INSERT INTO collection_sources VALUES (1, NULL, '{"type":"carddav","url":"dav.work.example","username":"sam","certificateFingerprint":null}', 'source.b9ab7403-75de-4ba2-959d-aad1ff76a9df', 'dav.work.example', 1799518711336, NULL);
 DELETE FROM collections;
 INSERT INTO collections VALUES (1, NULL, NULL, '', '#3D8BFF', '["event"]', 0, 0, 0, NULL);
 INSERT INTO collections VALUES (2, NULL, NULL, '', '#3D8BFF', '["task"]', 0, 0, 0, NULL);
@@ -409,24 +410,24 @@ INSERT INTO collections VALUES (6, 1, 'contacts', 'Team', '#A47BFF', '["contact"
 DELETE FROM contact_emails;
 INSERT INTO contact_emails VALUES ('ada@studio.example', 1, 'Ada Byrne', ' ada byrne ada studio example');
 DELETE FROM contact_photos;
-INSERT INTO contact_photos VALUES (1, '873C47C6FC31FBC8', 'data:image/png;base64,iVBORw0KGgo=');
+INSERT INTO contact_photos VALUES (1, 'C01594462377DD0D', 'data:image/png;base64,iVBORw0KGgo=');
 DELETE FROM contacts;
-INSERT INTO contacts VALUES (1, 'Ada Byrne', 'ada@studio.example', 'ada@studio.example', 'A', 'ada byrne', '873C47C6FC31FBC8', ' ada byrne ada studio example');
+INSERT INTO contacts VALUES (1, 'Ada Byrne', 'ada@studio.example', 'ada@studio.example', 'A', 'ada byrne', 'C01594462377DD0D', ' ada byrne ada studio example');
 DELETE FROM conversations;
-INSERT INTO conversations VALUES (1, 1, 'ada@studio.example', NULL, 1799517921973, 1, 0, 0, NULL, 'archived', 'sam@work.example', 7, 1799517921962, 0);
-INSERT INTO conversations VALUES (3, 1, 'list:choir.club.example', NULL, 1798308321882, 0, 0, 0, NULL, 'active', 'sam@work.example', 4, 1799431525800, 1);
+INSERT INTO conversations VALUES (1, 1, 'ada@studio.example', NULL, 1799518711314, 1, 0, 0, NULL, 'archived', 'sam@work.example', 7, 1799518711302, 0);
+INSERT INTO conversations VALUES (3, 1, 'list:choir.club.example', NULL, 1798309111250, 0, 0, 0, NULL, 'active', 'sam@work.example', 4, 1799432315144, 1);
 DELETE FROM correspondents;
-INSERT INTO correspondents VALUES ('ada@studio.example', 1, 'Ada Byrne', 1799431524800, 1799517921962, 2, ' ada byrne ada studio example');
-INSERT INTO correspondents VALUES ('ben@shop.example', 1, 'Ben Okafor', 1799431525800, 1799431525800, 0, ' ben okafor ben shop example');
-INSERT INTO correspondents VALUES ('choir@club.example', 1, '', 0, 1799431525800, 0, ' choir club example');
-INSERT INTO correspondents VALUES ('sam@work.example', 1, 'Sam Rivera', 1799517921962, 1799517921962, 0, ' sam rivera sam work example');
+INSERT INTO correspondents VALUES ('ada@studio.example', 1, 'Ada Byrne', 1799432314144, 1799518711302, 2, ' ada byrne ada studio example');
+INSERT INTO correspondents VALUES ('ben@shop.example', 1, 'Ben Okafor', 1799432315144, 1799432315144, 0, ' ben okafor ben shop example');
+INSERT INTO correspondents VALUES ('choir@club.example', 1, '', 0, 1799432315144, 0, ' choir club example');
+INSERT INTO correspondents VALUES ('sam@work.example', 1, 'Sam Rivera', 1799518711302, 1799518711302, 0, ' sam rivera sam work example');
 DELETE FROM dialogue_folders;
 INSERT INTO dialogue_folders VALUES (1, 'Work', 0, '[{"type":"domain","value":"studio.example"}]');
 DELETE FROM discussion_lists;
 INSERT INTO discussion_lists VALUES (1, 'choir.club.example', NULL, 'choir@club.example');
 DELETE FROM drafts;
-INSERT INTO drafts VALUES ('71303b38-ac04-4e85-8367-2f9f3c59dc9d', 1, NULL, 0, 1799517921886, '0045db4b-4820-4ca4-ba93-6904dae5043d@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":1,"timestamp":1799517921}]', 0, 'Kept', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Kept","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"71303b38-ac04-4e85-8367-2f9f3c59dc9d","accountId":1,"senderAddress":"sam@work.example"}');
-INSERT INTO drafts VALUES ('a52e8b4f-c15e-4e41-9a62-bd2587aca15b', 1, NULL, 0, 1799517921961, NULL, '[]', NULL, 'Unsent', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Unsent","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"a52e8b4f-c15e-4e41-9a62-bd2587aca15b","accountId":1,"senderAddress":"sam@work.example"}');
+INSERT INTO drafts VALUES ('04490a33-541f-4c2d-b2c3-46227bf80505', 1, NULL, 0, 1799518711252, 'e71a44d8-76f4-41da-b02f-059f99497978@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":1,"timestamp":1799518711}]', 0, 'Kept', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Kept","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"04490a33-541f-4c2d-b2c3-46227bf80505","accountId":1,"senderAddress":"sam@work.example"}');
+INSERT INTO drafts VALUES ('22c207c2-42e6-44eb-a1d0-a8ada02fd90e', 1, NULL, 0, 1799518711302, NULL, '[]', NULL, 'Unsent', '{"revision":0,"conversationId":null,"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","lines":[{"spans":[{"text":"Unsent","styles":[],"href":null}],"quoteDepth":0,"listTag":null}],"attachments":[],"history":null,"answeredMessage":null,"inReplyTo":null,"references":[],"hasSignature":true,"hasEditedHeaders":false,"id":"22c207c2-42e6-44eb-a1d0-a8ada02fd90e","accountId":1,"senderAddress":"sam@work.example"}');
 DELETE FROM event_series;
 INSERT INTO event_series VALUES (3, 1803891600000, 253402300799000, 600000, NULL, '[]', ' review', '{"master":{"title":"Review","location":"","start":{"wallTime":1803891600000,"isDate":false,"zone":{"offset":0}},"duration":{"wallMs":0,"exactMs":0},"alarms":[{"minutes":10}],"declinedBy":[],"isCancelled":false,"isTransparent":false},"rules":[{"text":"FREQ=WEEKLY","freq":"WEEKLY","interval":1,"weekStart":1,"count":null,"until":null,"end":253402300799000}],"addedInstances":[],"excludedIds":[],"overrides":[]}');
 DELETE FROM folder_sorting;
@@ -462,24 +463,24 @@ INSERT INTO message_search_config VALUES ('version', 4);
 DELETE FROM message_search_data;
 INSERT INTO message_search_data VALUES (1, X'0C8101');
 INSERT INTO message_search_data VALUES (10, X'00000000FF00000101070C00070101010101010101020101020201030303010103030000010401010404000003050101050500000206010106060101010701010707000001');
-INSERT INTO message_search_data VALUES (137438953473, X'000000A50430616461E597EDD4F3FFFFFFFE04090401056279726E65E597EDD4F3FFFFFFFE020A01076578616D706C65E597EDD4F3FFFFFFFE0408070105706C616E73E597EDD4F3FFFFFFFE02030106726976657261E597EDD4F3FFFFFFFE0205010373616DE597EDD4F3FFFFFFFE0404040205747564696FE597EDD4F3FFFFFFFE020C0104776F726BE597EDD4F3FFFFFFFE02070103C2A731E597EDD4F3FFFFFFFE0202041112151213111211');
-INSERT INTO message_search_data VALUES (274877906945, X'000001060430616461E597EDD4EFFFFFFFFC0404049080808001040404010362656EE597EDD4EBFFFFFFFB040404020479726E65E597EDD4EFFFFFFFFC020590808080010205010563686F6972E597EDD4EBFFFFFFFB020902036C7562E597EDD4EBFFFFFFFB020A01076578616D706C65E597EDD4EBFFFFFFFB040805888080800102089080808001020801066F6B61666F72E597EDD4EBFFFFFFFB02050105706C616E73E597EDD4EBFFFFFFFB02038880808001020390808080010203010473686F70E597EDD4EBFFFFFFFB02070205747564696FE597EDD4EFFFFFFFFC0207908080800102070103C2A731E597EDD4EBFFFFFFFB020288808080010202908080800102020419111812102313201119');
-INSERT INTO message_search_data VALUES (412316860417, X'000000B70430616461E597EDD4F3FFFFFFFE04090401056279726E65E597EDD4F3FFFFFFFE020A01076578616D706C65E597EDD4F3FFFFFFFE040807010568656C6C6FE597EDD4F3FFFFFFFE020E0105706C616E73E597EDD4F3FFFFFFFE02030106726976657261E597EDD4F3FFFFFFFE0205010373616DE597EDD4F3FFFFFFFE0404040205747564696FE597EDD4F3FFFFFFFE020C0104776F726BE597EDD4F3FFFFFFFE02070103C2A731E597EDD4F3FFFFFFFE020204111215121213111211');
-INSERT INTO message_search_data VALUES (549755813889, X'0000017A0430616461E597EDD4EFFFFFFFFC0404049080808001040404010362656EE597EDD4EBFFFFFFFB040404020479726E65E597EDD4EFFFFFFFFC020590808080010205010563686F6972E597EDD4EBFFFFFFFB020902036C7562E597EDD4EBFFFFFFFB020A01076578616D706C65E597EDD4EBFFFFFFFB04080588808080010208908080800102080106677275737365E597EDD4F7FFFFFFFD0209010568656C6C6FE597EDD4EBFFFFFFFB020C8880808001020901026974E597EDD4F7FFFFFFFD020B01066F6B61666F72E597EDD4EBFFFFFFFB02050105706C616E73E597EDD4EBFFFFFFFB02038880808001020390808080010203010671756F746564E597EDD4F7FFFFFFFD020D010173E597EDD4F7FFFFFFFD020C0203686F70E597EDD4EBFFFFFFFB02070205747564696FE597EDD4EFFFFFFFFC0207908080800102070103C2A731E597EDD4EBFFFFFFFB02028880808001020290808080010202010CD0BFD180D0B8D0B2D0B5D182E597EDD4F7FFFFFFFD020A0419111812102313190F1320130E10191E');
-INSERT INTO message_search_data VALUES (687194767361, X'000000C30430616461E597D8C8FBFFFFFFF90409040104090401056279726E65E597D8C8FBFFFFFFF9020A01020A01076578616D706C65E597D8C8FBFFFFFFF90408070104080701056C756E6368E597D8C8FBFFFFFFF902030102030106726976657261E597D8C8FBFFFFFFF90205010205010373616DE597D8C8FBFFFFFFF9040404010404040205747564696FE597D8C8FBFFFFFFF9020C01020C0104776F726BE597D8C8FBFFFFFFF902070102070103C2A731E597D8C8FBFFFFFFF90202010202041515191516151514');
-INSERT INTO message_search_data VALUES (824633720833, X'000000A50430616461E597D8C8FBFFFFFFF804090401056279726E65E597D8C8FBFFFFFFF8020A01076578616D706C65E597D8C8FBFFFFFFF804080701056C756E6368E597D8C8FBFFFFFFF802030106726976657261E597D8C8FBFFFFFFF80205010373616DE597D8C8FBFFFFFFF80404040205747564696FE597D8C8FBFFFFFFF8020C0104776F726BE597D8C8FBFFFFFFF802070103C2A731E597D8C8FBFFFFFFF80202041112151213111211');
-INSERT INTO message_search_data VALUES (962072674305, X'000000B80430616461E597D8C8FBFFFFFFF804090401056279726E65E597D8C8FBFFFFFFF8020A01076578616D706C65E597D8C8FBFFFFFFF804080701056C756E6368E597D8C8FBFFFFFFF802030106726976657261E597D8C8FBFFFFFFF80205010373616DE597D8C8FBFFFFFFF80404040205747564696FE597D8C8FBFFFFFFF8020C0106756E73656E74E597D8C8FBFFFFFFF8020E0104776F726BE597D8C8FBFFFFFFF802070103C2A731E597D8C8FBFFFFFFF8020204111215121311121311');
-INSERT INTO message_search_data VALUES (9007336693694464, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6D4E7FFFFFFE0000000000000000');
-INSERT INTO message_search_data VALUES (9007474132647936, X'0800000000000003000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6D4D7FFFFFFBCA5F6D4DFFFFFFFCCA5F6D4EFFFFFFFD00000000000000000000000000000000');
-INSERT INTO message_search_data VALUES (9008023888461824, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5EC48F7FFFFFF80000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
+INSERT INTO message_search_data VALUES (137438953473, X'000000A50430616461E597EDBC9BFFFFFFFE04090401056279726E65E597EDBC9BFFFFFFFE020A01076578616D706C65E597EDBC9BFFFFFFFE0408070105706C616E73E597EDBC9BFFFFFFFE02030106726976657261E597EDBC9BFFFFFFFE0205010373616DE597EDBC9BFFFFFFFE0404040205747564696FE597EDBC9BFFFFFFFE020C0104776F726BE597EDBC9BFFFFFFFE02070103C2A731E597EDBC9BFFFFFFFE0202041112151213111211');
+INSERT INTO message_search_data VALUES (274877906945, X'000001060430616461E597EDBC97FFFFFFFC0404049080808001040404010362656EE597EDBC93FFFFFFFB040404020479726E65E597EDBC97FFFFFFFC020590808080010205010563686F6972E597EDBC93FFFFFFFB020902036C7562E597EDBC93FFFFFFFB020A01076578616D706C65E597EDBC93FFFFFFFB040805888080800102089080808001020801066F6B61666F72E597EDBC93FFFFFFFB02050105706C616E73E597EDBC93FFFFFFFB02038880808001020390808080010203010473686F70E597EDBC93FFFFFFFB02070205747564696FE597EDBC97FFFFFFFC0207908080800102070103C2A731E597EDBC93FFFFFFFB020288808080010202908080800102020419111812102313201119');
+INSERT INTO message_search_data VALUES (412316860417, X'000000B70430616461E597EDBC9BFFFFFFFE04090401056279726E65E597EDBC9BFFFFFFFE020A01076578616D706C65E597EDBC9BFFFFFFFE040807010568656C6C6FE597EDBC9BFFFFFFFE020E0105706C616E73E597EDBC9BFFFFFFFE02030106726976657261E597EDBC9BFFFFFFFE0205010373616DE597EDBC9BFFFFFFFE0404040205747564696FE597EDBC9BFFFFFFFE020C0104776F726BE597EDBC9BFFFFFFFE02070103C2A731E597EDBC9BFFFFFFFE020204111215121213111211');
+INSERT INTO message_search_data VALUES (549755813889, X'0000017A0430616461E597EDBC97FFFFFFFC0404049080808001040404010362656EE597EDBC93FFFFFFFB040404020479726E65E597EDBC97FFFFFFFC020590808080010205010563686F6972E597EDBC93FFFFFFFB020902036C7562E597EDBC93FFFFFFFB020A01076578616D706C65E597EDBC93FFFFFFFB04080588808080010208908080800102080106677275737365E597EDBC9FFFFFFFFD0209010568656C6C6FE597EDBC93FFFFFFFB020C8880808001020901026974E597EDBC9FFFFFFFFD020B01066F6B61666F72E597EDBC93FFFFFFFB02050105706C616E73E597EDBC93FFFFFFFB02038880808001020390808080010203010671756F746564E597EDBC9FFFFFFFFD020D010173E597EDBC9FFFFFFFFD020C0203686F70E597EDBC93FFFFFFFB02070205747564696FE597EDBC97FFFFFFFC0207908080800102070103C2A731E597EDBC93FFFFFFFB02028880808001020290808080010202010CD0BFD180D0B8D0B2D0B5D182E597EDBC9FFFFFFFFD020A0419111812102313190F1320130E10191E');
+INSERT INTO message_search_data VALUES (687194767361, X'000000C30430616461E597D8B0A3FFFFFFF90409040104090401056279726E65E597D8B0A3FFFFFFF9020A01020A01076578616D706C65E597D8B0A3FFFFFFF90408070104080701056C756E6368E597D8B0A3FFFFFFF902030102030106726976657261E597D8B0A3FFFFFFF90205010205010373616DE597D8B0A3FFFFFFF9040404010404040205747564696FE597D8B0A3FFFFFFF9020C01020C0104776F726BE597D8B0A3FFFFFFF902070102070103C2A731E597D8B0A3FFFFFFF90202010202041515191516151514');
+INSERT INTO message_search_data VALUES (824633720833, X'000000A50430616461E597D8B0A3FFFFFFF804090401056279726E65E597D8B0A3FFFFFFF8020A01076578616D706C65E597D8B0A3FFFFFFF804080701056C756E6368E597D8B0A3FFFFFFF802030106726976657261E597D8B0A3FFFFFFF80205010373616DE597D8B0A3FFFFFFF80404040205747564696FE597D8B0A3FFFFFFF8020C0104776F726BE597D8B0A3FFFFFFF802070103C2A731E597D8B0A3FFFFFFF80202041112151213111211');
+INSERT INTO message_search_data VALUES (962072674305, X'000000B80430616461E597D8B0A3FFFFFFF804090401056279726E65E597D8B0A3FFFFFFF8020A01076578616D706C65E597D8B0A3FFFFFFF804080701056C756E6368E597D8B0A3FFFFFFF802030106726976657261E597D8B0A3FFFFFFF80205010373616DE597D8B0A3FFFFFFF80404040205747564696FE597D8B0A3FFFFFFF8020C0106756E73656E74E597D8B0A3FFFFFFF8020E0104776F726BE597D8B0A3FFFFFFF802070103C2A731E597D8B0A3FFFFFFF8020204111215121311121311');
+INSERT INTO message_search_data VALUES (9007336693694464, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6BC37FFFFFFE0000000000000000');
+INSERT INTO message_search_data VALUES (9007474132647936, X'0800000000000003000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5F6BC27FFFFFFBCA5F6BC2FFFFFFFCCA5F6BC3FFFFFFFD00000000000000000000000000000000');
+INSERT INTO message_search_data VALUES (9008023888461824, X'0800000000000001000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000CA5EC3047FFFFFF80000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000000');
 DELETE FROM message_search_docsize;
-INSERT INTO message_search_docsize VALUES (-3864435309630455816, X'0D', 7);
-INSERT INTO message_search_docsize VALUES (-3864435309630455815, X'0C', 5);
-INSERT INTO message_search_docsize VALUES (-3864435309630455814, X'0C', 5);
-INSERT INTO message_search_docsize VALUES (-3864249775633203205, X'0B', 4);
-INSERT INTO message_search_docsize VALUES (-3864249773485719556, X'08', 4);
-INSERT INTO message_search_docsize VALUES (-3864249771338235906, X'0D', 3);
-INSERT INTO message_search_docsize VALUES (-3864249769190752259, X'0C', 4);
+INSERT INTO message_search_docsize VALUES (-3864437006142537736, X'0D', 7);
+INSERT INTO message_search_docsize VALUES (-3864437006142537735, X'0C', 5);
+INSERT INTO message_search_docsize VALUES (-3864437006142537734, X'0C', 5);
+INSERT INTO message_search_docsize VALUES (-3864251472145285125, X'0B', 4);
+INSERT INTO message_search_docsize VALUES (-3864251469997801476, X'08', 4);
+INSERT INTO message_search_docsize VALUES (-3864251467850317826, X'0D', 3);
+INSERT INTO message_search_docsize VALUES (-3864251465702834179, X'0C', 4);
 DELETE FROM message_search_idx;
 INSERT INTO message_search_idx VALUES (1, X'', 2);
 INSERT INTO message_search_idx VALUES (2, X'', 2);
@@ -489,23 +490,23 @@ INSERT INTO message_search_idx VALUES (5, X'', 2);
 INSERT INTO message_search_idx VALUES (6, X'', 2);
 INSERT INTO message_search_idx VALUES (7, X'', 2);
 DELETE FROM messages;
-INSERT INTO messages VALUES (1, 1, 'message-2@mail.example', 1799431523800, 5, 1, 0, 0, 1, 'sam@work.example', 'ada@studio.example', 2, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-2@mail.example","inReplyTo":"message-1@mail.example","references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:23.800Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (2, 1, 'message-1@mail.example', 1799431522800, 28, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 1, 0, 1, 'Grüße, привет: it''s ''quoted''', '{"messageId":"message-1@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:22.800Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (3, 1, 'message-3@mail.example', 1799431524800, 5, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-3@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:24.800Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (4, 1, 'message-4@mail.example', 1799431525800, 5, 0, 1, 0, 0, 'sam@work.example', 'list:choir.club.example', NULL, 3, 'feed', 1, 0, 0, 0, 1, 'Hello', '{"messageId":"message-4@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ben Okafor","email":"ben@shop.example"},"replyTo":[],"to":[{"name":"","email":"choir@club.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:05:25.800Z","listId":"choir.club.example","listName":null,"listPost":"choir@club.example","isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (5, 1, '0045db4b-4820-4ca4-ba93-6904dae5043d@work.example', 1799517921000, 4, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"0045db4b-4820-4ca4-ba93-6904dae5043d@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:05:21.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (6, 1, 'b2be529c-593d-4dd3-b69e-15976014615d@work.example', 1799517921000, 9, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"b2be529c-593d-4dd3-b69e-15976014615d@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:05:21.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
-INSERT INTO messages VALUES (7, 1, 'bd1456ee-0a95-4f80-92b0-163be76542f8@work.example', 1799517921962, 0, 1, 0, 1, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 1, 0, 0, 0, 'Unsent', '{"messageId":"bd1456ee-0a95-4f80-92b0-163be76542f8@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","inReplyTo":null,"references":[],"date":"2027-01-09T18:05:21.962Z","replyTo":[],"deliveredTo":[],"listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (1, 1, 'message-2@mail.example', 1799432313144, 5, 1, 0, 0, 1, 'sam@work.example', 'ada@studio.example', 2, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-2@mail.example","inReplyTo":"message-1@mail.example","references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:18:33.144Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (2, 1, 'message-1@mail.example', 1799432312144, 28, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 1, 0, 1, 'Grüße, привет: it''s ''quoted''', '{"messageId":"message-1@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:18:32.144Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (3, 1, 'message-3@mail.example', 1799432314144, 5, 0, 1, 0, 0, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 0, 0, 0, 1, 'Hello', '{"messageId":"message-3@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ada Byrne","email":"ada@studio.example"},"replyTo":[],"to":[{"name":"Sam Rivera","email":"sam@work.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:18:34.144Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (4, 1, 'message-4@mail.example', 1799432315144, 5, 0, 1, 0, 0, 'sam@work.example', 'list:choir.club.example', NULL, 3, 'feed', 1, 0, 0, 0, 1, 'Hello', '{"messageId":"message-4@mail.example","inReplyTo":null,"references":[],"sender":{"name":"Ben Okafor","email":"ben@shop.example"},"replyTo":[],"to":[{"name":"","email":"choir@club.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Plans","date":"2027-01-08T18:18:35.144Z","listId":"choir.club.example","listName":null,"listPost":"choir@club.example","isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (5, 1, 'e71a44d8-76f4-41da-b02f-059f99497978@work.example', 1799518711000, 4, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"e71a44d8-76f4-41da-b02f-059f99497978@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:18:31.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (6, 1, '86db0ed4-9d5d-415b-9223-9ba232b57582@work.example', 1799518711000, 9, 0, 0, 0, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'draft', 0, 1, 0, 0, 0, '', '{"messageId":"86db0ed4-9d5d-415b-9223-9ba232b57582@work.example","inReplyTo":null,"references":[],"sender":{"name":"Sam Rivera","email":"sam@work.example"},"replyTo":[],"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"deliveredTo":[],"subject":"Lunch","date":"2027-01-09T18:18:31.000Z","listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
+INSERT INTO messages VALUES (7, 1, '102547c6-b1ee-400b-b961-9e04f2aae917@work.example', 1799518711302, 0, 1, 0, 1, 1, 'sam@work.example', 'ada@studio.example', NULL, 1, 'feed', 0, 1, 0, 0, 0, 'Unsent', '{"messageId":"102547c6-b1ee-400b-b961-9e04f2aae917@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","inReplyTo":null,"references":[],"date":"2027-01-09T18:18:31.302Z","replyTo":[],"deliveredTo":[],"listId":null,"listName":null,"listPost":null,"isBulk":false,"hasAttachments":false}');
 DELETE FROM move_sources;
 INSERT INTO move_sources VALUES (2, 6, '[1]');
 INSERT INTO move_sources VALUES (3, 6, '[1]');
 DELETE FROM obsolete_server_drafts;
-INSERT INTO obsolete_server_drafts VALUES (1, 1, 'b2be529c-593d-4dd3-b69e-15976014615d@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":2,"timestamp":1799517921}]');
+INSERT INTO obsolete_server_drafts VALUES (1, 1, '86db0ed4-9d5d-415b-9223-9ba232b57582@work.example', '[{"mailbox":"Drafts","uidValidity":1,"uid":2,"timestamp":1799518711}]');
 DELETE FROM operations;
 INSERT INTO operations VALUES (1, 1, 2, 'move', NULL, 1, 6, 1, NULL);
 INSERT INTO operations VALUES (2, 1, 3, 'move', NULL, 1, 6, 1, NULL);
 DELETE FROM outbox_items;
-INSERT INTO outbox_items VALUES (1, 1, 'a52e8b4f-c15e-4e41-9a62-bd2587aca15b', 7, 'e5e2d990-1c42-4f50-88bd-0eec94af6d46', 'queued', 1799517926966, 1799517926966, 0, 0, 0, NULL, '[]', '{"messageId":"bd1456ee-0a95-4f80-92b0-163be76542f8@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","html":"<div dir=\"auto\">Unsent</div>","inReplyTo":null,"references":[],"attachments":[]}');
+INSERT INTO outbox_items VALUES (1, 1, '22c207c2-42e6-44eb-a1d0-a8ada02fd90e', 7, '64e58d26-1f3a-4b69-ba0e-762fee753ad4', 'queued', 1799518716305, 1799518716305, 0, 0, 0, NULL, '[]', '{"messageId":"102547c6-b1ee-400b-b961-9e04f2aae917@work.example","sender":{"name":"Sam Rivera","email":"sam@work.example"},"to":[{"name":"Ada Byrne","email":"ada@studio.example"}],"cc":[],"bcc":[],"subject":"Lunch","html":"<div dir=\"auto\">Unsent</div>","inReplyTo":null,"references":[],"attachments":[]}');
 DELETE FROM sqlite_sequence;
 INSERT INTO sqlite_sequence VALUES ('collections', 12);
 INSERT INTO sqlite_sequence VALUES ('accounts', 1);

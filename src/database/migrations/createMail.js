@@ -84,6 +84,7 @@ CREATE INDEX messages_in_inbox ON messages (conversation_id, is_seen) WHERE is_i
 CREATE INDEX messages_outgoing ON messages (conversation_id, visibility, date) WHERE is_outgoing;
 CREATE INDEX messages_outside_feed ON messages (visibility, date) WHERE visibility <> 'feed';
 CREATE INDEX messages_flagged ON messages (date) WHERE is_flagged;
+CREATE INDEX messages_unread ON messages (conversation_id) WHERE NOT is_seen;
 CREATE INDEX messages_filed_unread ON messages (visibility, account_id) WHERE NOT is_seen AND NOT is_in_inbox;
 CREATE INDEX messages_without_body ON messages (account_id, date) WHERE NOT has_body;
 
