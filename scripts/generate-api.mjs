@@ -13,8 +13,15 @@ function generateDocument() {
   return execFileSync('.venv/bin/python', ['-m', 'kithmail.api'], { cwd: 'server', encoding: 'utf8' });
 }
 
+/** The generator drops null from an `enum` unless `type` lists it, and a Literal field has no `type`. */
+function addNullableEnumType(_key, value) {
+  return Array.isArray(value?.enum) && value.enum.includes(null)
+    ? { type: ['string', 'null'], ...value }
+    : value;
+}
+
 async function generateSchemas(documentText) {
-  const document = JSON.parse(documentText);
+  const document = JSON.parse(documentText, addNullableEnumType);
   const typedefs = Object.keys(document.components.schemas).map(
     (name) => `/** @typedef {import('zod').infer<typeof z${name}>} ${name} */`,
   );
