@@ -26,6 +26,26 @@ test('a fresh install offers both kinds of account', { tag: '@check-1' }, async 
   await expect(page.getByRole('button', { name: 'Add vendor server account' })).toBeVisible();
 });
 
+test('an address whose servers are not found leads to the manual settings', async ({ page }) => {
+  await openAddAccount(page, 'imap');
+
+  await submitEmail(page, 'sam@unknown.example');
+
+  await expect(page.getByText('Some settings are missing')).toBeVisible();
+  await expect(page.getByLabel('Host (IMAP)')).toBeEditable();
+});
+
+test("explains a network's sign-in page in place of the server's response", async ({ page }) => {
+  await page.route('**/autoconfig*', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<p>Wi-Fi</p>' }),
+  );
+  await openAddAccount(page, 'imap');
+
+  await submitEmail(page, 'sam@work.example');
+
+  await expect(page.getByRole('alert')).toContainText('Unexpected answer');
+});
+
 test(
   'automatic setup prefills the servers, and the Inbox appears',
   { tag: '@check-2' },

@@ -14,6 +14,10 @@ test('an invalid address, and setup while offline', async ({ page, context, capt
   await page.getByRole('alert').waitFor();
   await capture('add-account-invalid');
 
+  await submitEmail(page, 'sam@unknown.example');
+  await page.getByTestId('imap-host-field').waitFor();
+  await capture('add-account-not-found');
+
   await context.setOffline(true);
   await submitEmail(page, 'sam@work.example');
   await page

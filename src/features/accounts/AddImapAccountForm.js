@@ -98,6 +98,9 @@ export function AddImapAccountForm({ onAdded }) {
           onPress={submitEmail}
         />
       )}
+      {error && error.code !== 'duplicate_account' && (
+        <Button variant="secondary" label={t('discovery.skip')} onPress={discardSettings} />
+      )}
       <GatewayNotice />
     </>
   );

@@ -97,6 +97,17 @@ describe('automatic setup', () => {
     expect(await screen.findByLabelText('Host (IMAP)')).toHaveDisplayValue('');
   });
 
+  test('offers manual settings when the lookup fails', async () => {
+    const { server } = await openWelcome();
+    server.failCalls('discoverSettings', 'rate_limited');
+    await pressButton('Add IMAP/SMTP account');
+    await submitEmail();
+
+    await pressButton('Enter settings manually');
+
+    expect(await screen.findByLabelText('Host (IMAP)')).toHaveDisplayValue('');
+  });
+
   test('asks for an app password when the provider needs one', async () => {
     await startImapSetup({ provider: { name: 'Gmail', requirement: 'app_password' } });
 

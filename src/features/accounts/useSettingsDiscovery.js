@@ -51,6 +51,9 @@ export function useSettingsDiscovery(form) {
     error,
     isPending,
     discoverSettings,
-    discardSettings: () => applySettings(NO_SETTINGS, email),
+    discardSettings() {
+      discovery.reset();
+      applySettings(NO_SETTINGS, email);
+    },
   };
 }
