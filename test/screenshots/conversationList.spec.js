@@ -99,8 +99,9 @@ test('triage', async ({ page, demoAccount, capture, controls }) => {
   await swipeRow(page, PERSON, -180);
   await capture('list-swipe-left');
   await controls.pressButton('list:actions.delete');
+  await controls.getButton('general:cancel').waitFor();
   await capture('list-delete');
-  await controls.getButton('general:cancel').or(controls.getButton('general:undo')).last().click();
+  await controls.pressButton('general:cancel');
 
   await getConversationRow(page, PERSON).click({ modifiers: ['ControlOrMeta'] });
   await getConversationRow(page, 'Rosa Delgado').click();
