@@ -1,11 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ConversationList } from './ConversationList';
 import { SelectionControls } from './SelectionControls';
-import { EdgeFade } from '../../ui/EdgeFade';
 import { Header, useHeaderHeight } from '../../ui/Header';
-import { useBottomInset, useIsWideLayout } from '../../ui/layout';
 import { SyncBanner } from '../accounts/SyncBanner';
 import { ConversationPane } from '../conversation/ConversationPane';
 import { UpdateBanner } from '../desktop/UpdateBanner';
@@ -29,8 +26,6 @@ const StatusBanner = memo(function StatusBanner({ accountId }) {
  */
 export function ListLayout({ list, belowHeader, floatingAction, search, children }) {
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
-  const isWideLayout = useIsWideLayout();
-  const bottomInset = useBottomInset();
   const listPane = (
     <>
       <Header
@@ -46,11 +41,6 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
         {list.isSelecting ? <SelectionControls list={list} /> : children}
       </Header>
       <ConversationList list={list} headerHeight={headerHeight} />
-      {isWideLayout && (
-        <View style={[styles.bottomFade, { height: bottomInset }]}>
-          <EdgeFade edge="bottom" />
-        </View>
-      )}
       {!list.isSelecting && floatingAction}
     </>
   );
@@ -61,8 +51,3 @@ export function ListLayout({ list, belowHeader, floatingAction, search, children
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // In a narrow layout the tab bar draws this fade.
-  bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-});
