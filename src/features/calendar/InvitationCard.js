@@ -90,7 +90,12 @@ function InvitationSummary({ card }) {
           {getEventTitle(card)}
         </Text>
         {lines.map((line, index) => (
-          <Text key={index} variant="preview" color="secondaryText" numberOfLines={2}>
+          <Text
+            key={index}
+            variant="preview"
+            color="secondaryText"
+            numberOfLines={index === 0 ? undefined : 2}
+          >
             {line}
           </Text>
         ))}

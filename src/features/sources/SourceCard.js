@@ -22,16 +22,10 @@ import { Card } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { Icon } from '../../ui/Icon';
 import { requestConfirmation, showMenu } from '../../ui/overlays/overlayStore';
-import { SIZES, SPACING } from '../../ui/tokens';
+import { SPACING } from '../../ui/tokens';
 import { useRuntime } from '../runtime/RuntimeContext';
 
-function MenuIcon() {
-  return (
-    <View style={styles.menuIcon}>
-      <Icon icon={MoreVerticalIcon} size={20} color="secondaryText" />
-    </View>
-  );
-}
+const MENU_ICON = <Icon icon={MoreVerticalIcon} size={20} color="secondaryText" />;
 
 /** `collection` is an element of `listCollectionSummaries`. */
 function CollectionSummaryRow({ collection }) {
@@ -75,7 +69,7 @@ function CollectionSummaryRow({ collection }) {
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}
       subtitleColor={problems.length > 0 ? 'warningText' : 'secondaryText'}
-      trailing={items.length > 0 && <MenuIcon />}
+      trailing={items.length > 0 && MENU_ICON}
       onPress={items.length > 0 ? (event) => showMenu({ title: name, items, event }) : undefined}
     />
   );
@@ -138,7 +132,7 @@ export function SourceCard({ source, collections }) {
           icon={CloudIcon}
           title={source.name}
           subtitle={describeSyncState(source, isSyncing, t)}
-          trailing={<MenuIcon />}
+          trailing={MENU_ICON}
           onPress={openMenu}
         />
         {collections.map(renderCollectionRow)}
@@ -161,5 +155,4 @@ export function LocalCollectionsCard({ collections }) {
 const styles = StyleSheet.create({
   source: { gap: SPACING.sm },
   color: { width: 36, alignItems: 'center' },
-  menuIcon: { width: SIZES.touchTarget, alignItems: 'center' },
 });

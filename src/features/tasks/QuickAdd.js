@@ -33,6 +33,7 @@ function DueDateChoices({ value, onChange }) {
         <Button
           key={date}
           isCompact
+          style={styles.choice}
           role="checkbox"
           aria-checked={date === value}
           variant={date === value ? 'primary' : 'secondary'}
@@ -45,6 +46,7 @@ function DueDateChoices({ value, onChange }) {
         variant={isOtherDate ? 'primary' : 'secondary'}
         label={isOtherDate ? formatDue(value) : t('quickAdd.pickDate')}
         onPress={() => setIsPicking(true)}
+        style={styles.choice}
       />
       <DateSheet
         title={t('editor.dueDate')}
@@ -135,6 +137,7 @@ const useStyles = createThemedStyles((colors) => ({
   hiddenCard: { display: 'none' },
   inputRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 2 },
   input: { flex: 1, minHeight: SIZES.control, paddingHorizontal: 15 },
+  choice: { flexGrow: 1 },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,7 +17,8 @@ export const HOUR_LABEL_WIDTH = 48;
 const HOUR_HEIGHT = 52;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MORNING_HOUR = 8;
-const VISIBLE_HOUR_COUNT = 7;
+// The day row, the all-day row and the tab bar cover up to this many hours of the height below the header.
+const COVERED_HOUR_COUNT = 6;
 const MIN_LANE_WIDTH = 36;
 const SCROLL_EVENT_INTERVAL_MS = 100;
 
@@ -84,8 +85,9 @@ function DayColumn({ day, occurrences, renderedHours, width, onOpenDay, onOpenEv
 }
 
 /** Starts in the morning, or later if the current time would be out of view. */
-function getInitialOffset(showsToday) {
-  const hour = showsToday ? Math.max(MORNING_HOUR, moment().hour() - VISIBLE_HOUR_COUNT) : MORNING_HOUR;
+function getInitialOffset(showsToday, windowHourCount) {
+  const earlierHourCount = Math.max(0, Math.floor(windowHourCount) - COVERED_HOUR_COUNT);
+  const hour = showsToday ? Math.max(MORNING_HOUR, moment().hour() - earlierHourCount) : MORNING_HOUR;
   return { x: 0, y: hour * HOUR_HEIGHT };
 }
 
@@ -94,12 +96,10 @@ export function TimeGrid({ days, occurrencesByDay, isLoaded, today, topInset, co
   const scrollViewRef = useRef(null);
   const paddingBottom = useBottomInset() + FLOATING_ACTION_CLEARANCE;
   const todayIndex = days.indexOf(today);
-  const [initialOffset] = useState(() => getInitialOffset(todayIndex !== -1));
+  const windowHourCount = (useWindowDimensions().height - topInset) / HOUR_HEIGHT;
+  const [initialOffset] = useState(() => getInitialOffset(todayIndex !== -1, windowHourCount));
   const [topHour, setTopHour] = useState(initialOffset.y / HOUR_HEIGHT);
-  const visibleHours = {
-    from: topHour - 1,
-    to: topHour + (useWindowDimensions().height - topInset) / HOUR_HEIGHT,
-  };
+  const visibleHours = { from: topHour - 1, to: topHour + windowHourCount };
   const renderedHours = useIsFirstRender(isLoaded && days[0]) ? visibleHours : { from: 0, to: HOURS.length };
 
   // The web ignores `contentOffset`.
