@@ -5,6 +5,9 @@ import { FakeMailStore } from '../../fakes/FakeMailStore';
 export class SimulatedMailStore extends FakeMailStore {
   /** Called with each added message and the role of its mailbox. */
   onMessageAdded = null;
+  /** Called with the app's request just before it takes effect, which random timing rarely hits. */
+  beforeFlagUpdate = null;
+  beforeDraftUpload = null;
   #modseqsByMessage = new WeakMap();
 
   /** @param {{hasModseq: boolean, reportsMovedUids: boolean}} capabilities */
@@ -83,11 +86,18 @@ export class SimulatedMailStore extends FakeMailStore {
   }
 
   setFlags(update) {
+    // The other client passes no `uidValidity`.
+    if (update.uidValidity) this.beforeFlagUpdate?.(update);
     const result = super.setFlags(update);
     for (const message of this.getMailbox(update.mailbox).messages) {
       if (update.uids.includes(message.uid)) this.#modseqsByMessage.delete(message);
     }
     return result;
+  }
+
+  saveDraft(message) {
+    this.beforeDraftUpload?.(message);
+    return super.saveDraft(message);
   }
 
   moveMessages(request) {

@@ -4,6 +4,7 @@ import { createTriageActions } from './triageActions';
 const ROLE_WEIGHTS = { inbox: 5, archive: 2, other: 2, trash: 1 };
 const INITIAL_MESSAGE_COUNT = 12;
 const SECOND_COPY_PROBABILITY = 0.25;
+const RACE_PROBABILITY = 0.15;
 // More than 200 messages in a mailbox need a backfill, and more than 700 need concurrent pages.
 const EXTRA_INBOX_COUNT_WEIGHTS = { 0: 90, 260: 9, 750: 1 };
 
@@ -16,7 +17,7 @@ export const drawExtraInboxCount = (random) => Number(random.pickKey(EXTRA_INBOX
  * Message-IDs, mailbox names and UIDs, so that a query that omits the account finds the wrong mail.
  */
 export function createMailWorkload(simulation, account, extraInboxCount) {
-  const { random, recordEvent, server } = simulation;
+  const { random, recordEvent, conditions, server } = simulation;
   const mailStore = server.getMailStore(account.email);
   const model = createMailModel(simulation, account, mailStore);
   const senderCount = 4 + Math.floor(extraInboxCount / 20);
@@ -54,6 +55,20 @@ export function createMailWorkload(simulation, account, extraInboxCount) {
     }
   }
 
+  function moveCopy(copy, key) {
+    mailStore.moveMessages({ ...selectCopy(copy), destination: pickOtherMailbox(copy.role).name });
+    model.recordRemoteRelocation(key, 0);
+  }
+
+  mailStore.beforeFlagUpdate = (update) => {
+    if (!conditions.hasFaults || !random.drawBoolean(RACE_PROBABILITY)) return;
+    const copy = mailStore
+      .listCopies()
+      .find(({ mailbox, uid }) => mailbox === update.mailbox && update.uids.includes(uid));
+    recordEvent('moveBeforeFlagUpdate', copy?.headers.messageId);
+    if (copy) moveCopy(copy, copy.headers.messageId);
+  };
+
   const createCopyAction = (action) => () => {
     const copy = random.pickItem(mailStore.listCopies().filter(({ role }) => role !== 'drafts'));
     if (!copy) return;
@@ -82,11 +97,7 @@ export function createMailWorkload(simulation, account, extraInboxCount) {
         mailStore.setFlags({ ...selectCopy(copy), flag, value });
         model.recordRemoteFlag(key, flag, value);
       }),
-      moveCopy: createCopyAction((copy, key) => {
-        const destination = pickOtherMailbox(copy.role);
-        mailStore.moveMessages({ ...selectCopy(copy), destination: destination.name });
-        model.recordRemoteRelocation(key, 0);
-      }),
+      moveCopy: createCopyAction(moveCopy),
       expungeCopy: createCopyAction((copy, key) => {
         mailStore.expungeMessages(selectCopy(copy));
         model.recordRemoteRelocation(key, -1);

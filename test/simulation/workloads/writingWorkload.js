@@ -21,7 +21,7 @@ const REMOTE_CLOCK_OFFSET_MS = 24 * 60 * 60_000;
  */
 
 /** Drafts and the Outbox. */
-export function createWritingWorkload({ random, recordEvent, server, accounts }) {
+export function createWritingWorkload({ random, recordEvent, conditions, server, accounts }) {
   const remoteTexts = new Set();
   const intentsByDraftId = new Map();
   const drawText = () => `Text ${random.drawBytes(4).toString('hex')}`;
@@ -83,25 +83,31 @@ export function createWritingWorkload({ random, recordEvent, server, accounts })
     );
   }
 
-  /** Returns the deleted copy. Most calls delete none, so that most drafts are checked at the end. */
-  function deleteServerDraft() {
-    const copy = random.pickItem(listServerDrafts());
-    if (!copy || random.drawBoolean(0.75)) return null;
-    const { mailStore, uid, headers, body } = copy;
+  /** Most calls do nothing, so that most drafts are checked at the end. */
+  function changeServerDraft(change, copies = listServerDrafts()) {
+    if (copies.length > 0 && random.drawBoolean(0.25)) change(random.pickItem(copies));
+  }
+
+  function deleteServerDraft({ mailStore, uid, headers, body }) {
     recordEvent('serverDraft', { id: headers.subject, uid });
     mailStore.expungeMessages({ mailbox: 'Drafts', uids: [uid] });
     if (!remoteTexts.delete(body.visibleText))
       intentsByDraftId.get(headers.subject).remotelyDeletedText = body.visibleText;
-    return copy;
   }
 
   /** Keeps the Message-ID, as several clients do. */
-  function editServerDraft() {
-    const copy = deleteServerDraft();
-    if (!copy) return;
+  function editServerDraft(copy) {
+    deleteServerDraft(copy);
     const [text, date] = [drawText(), new Date(Date.now() + REMOTE_CLOCK_OFFSET_MS).toISOString()];
     copy.mailStore.addMessage({ ...copy.headers, mailbox: 'Drafts', isDraft: true, text, date });
     remoteTexts.add(text);
+  }
+
+  for (const mailStore of server.mailStores) {
+    mailStore.beforeDraftUpload = ({ messageId }) => {
+      const copies = listServerDrafts().filter(({ headers }) => headers.messageId === messageId);
+      if (conditions.hasFaults) changeServerDraft(editServerDraft, copies);
+    };
   }
 
   function checkDeliveries(id, { state, text, email, acceptedRiskCount }) {
@@ -164,7 +170,10 @@ export function createWritingWorkload({ random, recordEvent, server, accounts })
         if (item) await withdrawMessage(runtime, item);
       },
     },
-    remoteActions: { deleteServerDraft, editServerDraft },
+    remoteActions: {
+      deleteServerDraft: () => changeServerDraft(deleteServerDraft),
+      editServerDraft: () => changeServerDraft(editServerDraft),
+    },
 
     async checkOutcome(runtime) {
       assert.deepEqual(await runtime.database.read(listVisibleOutboxItems), []);
