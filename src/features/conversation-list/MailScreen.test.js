@@ -106,6 +106,34 @@ describe('list', () => {
     expect(screen.queryByText(/offline/)).toBeNull();
   });
 
+  test('an archived row leaves before its transaction ends', async () => {
+    await renderList({ sender: ADA }, { sender: BEN });
+    await findRow(ADA);
+    let releaseDatabase;
+    const blockingPromise = new Promise((resolve) => (releaseDatabase = resolve));
+    context.database.read(() => blockingPromise);
+
+    await runRowAction(ADA, 'archive');
+
+    expect(screen.queryByRole('button', matchRow(ADA))).toBeNull();
+    releaseDatabase();
+    await screen.findByRole('button', { name: 'Undo' });
+  });
+
+  test('a row returns when archiving it fails', async () => {
+    await renderList({ sender: ADA });
+    await context.database.write((connection) =>
+      connection.execute(
+        "CREATE TRIGGER fail_insert BEFORE INSERT ON operations BEGIN SELECT raise(ABORT, 'failed'); END",
+      ),
+    );
+
+    await runRowAction(ADA, 'archive');
+
+    await screen.findByText(/Something went wrong/);
+    expect(await findRow(ADA)).toBeOnTheScreen();
+  });
+
   test('a new message renders only its own row again', async () => {
     await renderList({ sender: ADA }, { sender: BEN });
     const getRowHandler = async () => (await findRow(BEN)).props.onAccessibilityAction;

@@ -1,12 +1,21 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { listConversationRows } from '../../database/conversation-list/conversationRows';
 import { useHardwareBack } from '../../ui/useHardwareBack';
 import { useDatabaseQuery } from '../runtime/queries';
+import { usePendingArchiveStore } from '../triage/pendingArchives';
 
 const PAGE_SIZE = 50;
 const NO_IDS = new Set();
+
+function useVisibleRows({ view, rows } = {}) {
+  const { conversationIds } = usePendingArchiveStore();
+  return useMemo(
+    () => (view?.kind === 'main' ? rows.filter(({ id }) => !conversationIds.includes(id)) : rows),
+    [conversationIds, rows, view],
+  );
+}
 
 /**
  * Holds the loaded rows of `view` and the selection among them. Until the rows of a new view arrive, the
@@ -28,7 +37,7 @@ export function useConversationList(view) {
     async (connection) => ({ view, rows: await listConversationRows(connection, view, limit) }),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
-  const rows = data?.rows;
+  const rows = useVisibleRows(data);
   const checkedRows = rows?.filter(({ id }) => checkedIds.has(id)) ?? [];
   // A row that left the view must not be selected again when it returns.
   if (checkedRows.length < checkedIds.size) setCheckedIds(new Set(checkedRows.map(({ id }) => id)));
@@ -48,7 +57,7 @@ export function useConversationList(view) {
     rows,
     error,
     refetch,
-    loadNextPage: () => rows?.length === limit && setLimit(limit + PAGE_SIZE),
+    loadNextPage: () => data?.rows.length === limit && setLimit(limit + PAGE_SIZE),
     isSelecting: checkedRows.length > 0,
     checkedIds,
     checkedRows,

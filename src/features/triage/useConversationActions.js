@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { CONVERSATION_ACTIONS, listActionNames, listFilingActionNames } from './conversationActions';
 import { getMailboxName, MAILBOX_ICONS } from './mailboxLabels';
+import { trackPendingArchive } from './pendingArchives';
 import { runDeleteMessage, runEmptyView, runMarkAllRead, runMove } from './triageCommands';
 import { listMailboxes } from '../../database/mailboxes';
 import { listMoveDestinations } from '../../domain/triage';
@@ -30,7 +32,7 @@ function getFeedView(conversation, visibility) {
   return { kind: conversation.state === 'active' ? 'main' : 'archive' };
 }
 
-function createConversationActions(database, navigation) {
+function createConversationActions(database, navigation, queryClient) {
   /** `onClose` is called when the action takes the conversations out of `view` or marks them unread. */
   function runAction(name, conversations, view, onClose) {
     const conversationIds = conversations.map(({ id }) => id);
@@ -50,7 +52,11 @@ function createConversationActions(database, navigation) {
       showMoveMenu(target, conversations[0].accountId, moveToMailbox).catch(showErrorToast);
     } else {
       const { runCommand, closesConversation } = CONVERSATION_ACTIONS[name];
-      runCommand(target).then(closesConversation ? closeConversations : undefined, showErrorToast);
+      const promise = runCommand(target).then(
+        closesConversation ? closeConversations : undefined,
+        showErrorToast,
+      );
+      if (name === 'archive') trackPendingArchive(queryClient, conversationIds, promise);
     }
   }
 
@@ -86,5 +92,9 @@ function createConversationActions(database, navigation) {
 export function useConversationActions() {
   const { database } = useRuntime();
   const navigation = useNavigation();
-  return useMemo(() => createConversationActions(database, navigation), [database, navigation]);
+  const queryClient = useQueryClient();
+  return useMemo(
+    () => createConversationActions(database, navigation, queryClient),
+    [database, navigation, queryClient],
+  );
 }
