@@ -55,6 +55,11 @@ export function startForegroundMailSync(runtime) {
     accountIds.forEach((accountId) => mailSync.replayOperations(accountId));
   }
 
+  function handleReconnection() {
+    mailSync.clearConnectionErrors();
+    mailSync.refreshAllAccounts();
+  }
+
   function retryFailedAccounts() {
     for (const [accountId, { error, isRefreshing }] of Object.entries(mailSync.statusStore.getState())) {
       if (error && !isRefreshing && services.connectivity.isOnline())
@@ -69,7 +74,7 @@ export function startForegroundMailSync(runtime) {
   ];
   const stopFunctions = [
     startLiveUpdates(runtime),
-    services.connectivity.subscribe((isOnline) => isOnline && mailSync.refreshAllAccounts()),
+    services.connectivity.subscribe((isOnline) => isOnline && handleReconnection()),
     database.subscribe((tables) => tables.has('operations') && replayQueuedOperations()),
   ];
   return () => {

@@ -56,6 +56,14 @@ export function createMailSync(runtime) {
     replayOperations: (accountId) => getAccountSync(accountId).requestReplay(),
     regroupMessages: (accountId) => getAccountSync(accountId).regroupMessages(),
 
+    /** After a reconnection, a failure from the time without a network says nothing about the server. */
+    clearConnectionErrors() {
+      for (const [accountId, status] of Object.entries(statusStore.getState())) {
+        if (status.error?.code === 'server_unreachable')
+          statusStore.setState({ [accountId]: { ...status, error: null } });
+      }
+    },
+
     async refreshAllAccounts() {
       const accounts = await runtime.database.read(listAccounts);
       return Promise.all(accounts.map(({ id }) => refreshAccount(id)));

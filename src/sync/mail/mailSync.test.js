@@ -149,3 +149,16 @@ test('concurrent body loads share one request', async () => {
 
   expect(context.server.calls.filter(({ method }) => method === 'fetchBodies')).toHaveLength(1);
 });
+
+test.each([
+  ['clears', 'server_unreachable', undefined],
+  ['keeps', 'certificate_invalid', 'certificate_invalid'],
+])('a reconnection %s the error %s', async (_verb, code, expectedCode) => {
+  const { mailSync } = context.runtime;
+  context.server.failCalls('*', code);
+  await context.syncMail();
+
+  mailSync.clearConnectionErrors();
+
+  expect(mailSync.statusStore.getState()[context.account.id].error?.code).toBe(expectedCode);
+});
