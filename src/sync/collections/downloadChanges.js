@@ -20,7 +20,9 @@ async function storeBatch(context, versions, result) {
   // Empty text is reported as malformed, and is not requested again until its ETag changes.
   const objects = result.value ?? [{ ...versions[0], text: '' }];
   await database.waitUntilIdle();
-  await database.write((connection) => storeServerObjects(connection, collection.id, objects));
+  await database.write((connection) => storeServerObjects(connection, collection.id, objects), {
+    isBulk: true,
+  });
 }
 
 /** Never rejects, so that a batch that fails before its turn is no unhandled rejection. */
