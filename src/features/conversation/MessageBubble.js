@@ -1,11 +1,10 @@
-import { useContext, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { BubbleHeading } from './BubbleHeading';
 import { BubbleMetadata } from './BubbleMetadata';
 import { MessageMenuButton } from './MessageMenuButton';
 import { SwipeToReply } from './SwipeToReply';
-import { MessageActionsContext } from './useMessageMenu';
+import { useMessageMenu } from './useMessageMenu';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { createMenuTriggerProps } from '../../ui/Touchable';
@@ -15,11 +14,6 @@ import { OutboxActions } from '../outbox/OutboxActions';
 import { useOutboxItem } from '../outbox/useOutboxItems';
 
 const MAX_BUBBLE_WIDTH = 640;
-
-function useMenuButtonRef() {
-  const menuRef = useRef(null);
-  return [menuRef, (event) => menuRef.current?.openMenu(event)];
-}
 
 export function MessageBubble({
   message,
@@ -34,12 +28,9 @@ export function MessageBubble({
   const { isOutgoing } = message;
   const outboxItem = useOutboxItem(message.id);
   const widthStyle = isWideContent(body) && styles.fullWidth;
-  const { selectReply } = useContext(MessageActionsContext);
-  const [menuRef, openMenu] = useMenuButtonRef();
+  const { items, openMenu, selectReply } = useMessageMenu(message, body, identityAddresses, outboxItem);
   return (
-    <SwipeToReply
-      onReply={message.visibility === 'feed' && (() => selectReply({ message, mode: 'default' }))}
-    >
+    <SwipeToReply onReply={selectReply}>
       <View style={[styles.column, isOutgoing && styles.outgoingColumn, widthStyle]}>
         <Pressable
           role="article"
@@ -53,13 +44,7 @@ export function MessageBubble({
             isHighlighted && styles.highlightedBubble,
           ]}
         >
-          <MessageMenuButton
-            ref={menuRef}
-            message={message}
-            body={body}
-            identityAddresses={identityAddresses}
-            outboxItem={outboxItem}
-          />
+          <MessageMenuButton message={message} items={items} onOpenMenu={openMenu} />
           <BubbleHeading
             message={message}
             subject={subject}

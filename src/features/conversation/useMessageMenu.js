@@ -20,6 +20,7 @@ import { useContentMenuItems } from '../message-content/useContentMenuItems';
 /** Holds the result of `useMessageActions`, so that the bubbles of a feed share one set of mutations. */
 export const MessageActionsContext = createContext(null);
 
+/** `selectReply` is undefined for a message in Spam or Trash, which cannot be answered. */
 export function useMessageMenu(message, body, identityAddresses, outboxItem) {
   const { t } = useTranslation('conversation');
   const actions = useContext(MessageActionsContext);
@@ -82,5 +83,6 @@ export function useMessageMenu(message, body, identityAddresses, outboxItem) {
   return {
     items,
     openMenu: (event) => showMenu({ title: getSenderName(message), subtitle: message.snippet, items, event }),
+    selectReply: canReply ? () => actions.selectReply({ message, mode: 'default' }) : undefined,
   };
 }
