@@ -16,6 +16,7 @@ import { useCurrentTime } from '../useCurrentTime';
 export const HOUR_LABEL_WIDTH = 48;
 const HOUR_HEIGHT = 52;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const ALL_HOURS = { from: -Infinity, to: Infinity };
 const MORNING_HOUR = 8;
 // The day row, the all-day row and the tab bar cover up to this many hours of the height below the header.
 const COVERED_HOUR_COUNT = 6;
@@ -36,15 +37,15 @@ function CurrentTimeLine({ left, width }) {
   );
 }
 
-const HourLines = memo(function HourLines() {
+const HourLine = memo(function HourLine({ hour }) {
   const styles = useStyles();
-  return HOURS.map((hour) => (
-    <View key={hour} aria-hidden style={[styles.hourLine, { top: hour * HOUR_HEIGHT }]}>
+  return (
+    <View aria-hidden style={[styles.hourLine, { top: hour * HOUR_HEIGHT }]}>
       <Text variant="metadata" color="secondaryText" maxFontSizeMultiplier={1.15} style={styles.hourLabel}>
         {formatHour(hour)}
       </Text>
     </View>
-  ));
+  );
 });
 
 /** Renders the blocks that overlap `renderedHours`, which is `{from, to}`. */
@@ -99,8 +100,9 @@ export function TimeGrid({ days, occurrencesByDay, isLoaded, today, topInset, co
   const windowHourCount = (useWindowDimensions().height - topInset) / HOUR_HEIGHT;
   const [initialOffset] = useState(() => getInitialOffset(todayIndex !== -1, windowHourCount));
   const [topHour, setTopHour] = useState(initialOffset.y / HOUR_HEIGHT);
-  const visibleHours = { from: topHour - 1, to: topHour + windowHourCount };
-  const renderedHours = useIsFirstRender(isLoaded && days[0]) ? visibleHours : { from: 0, to: HOURS.length };
+  // `topHour` is rounded, and the day row above the grid is higher than an hour.
+  const visibleHours = { from: topHour - 0.75, to: topHour + windowHourCount - 0.5 };
+  const renderedHours = useIsFirstRender(isLoaded && days[0]) ? visibleHours : ALL_HOURS;
 
   // The web ignores `contentOffset`.
   useLayoutEffect(
@@ -118,7 +120,9 @@ export function TimeGrid({ days, occurrencesByDay, isLoaded, today, topInset, co
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={styles.columns}>
-        <HourLines />
+        {HOURS.filter((hour) => hour > renderedHours.from && hour < renderedHours.to).map((hour) => (
+          <HourLine key={hour} hour={hour} />
+        ))}
         {days.map((day, index) => (
           <DayColumn
             key={index}
