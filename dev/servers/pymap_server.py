@@ -9,7 +9,10 @@ from contextlib import contextmanager
 
 from proxyprotocol.reader import ProxyProtocolReader
 from pymap.backend.dict import Config, Login
+from pymap.backend.dict.mailbox import MailboxData
+from pymap.concurrent import Event
 from pymap.imap import IMAPServer
+from pymap.selected import SelectedMailbox
 from pymap.user import Passwords, UserMetadata
 from pysasl.hashing import BuiltinHash
 
@@ -20,6 +23,22 @@ from dev.servers.ports import LOOPBACK_HOST
 
 # asyncio warns about every write of pymap to a client that has disconnected.
 logging.getLogger("asyncio").setLevel(logging.ERROR)
+
+_update_selected = MailboxData.update_selected
+
+
+async def report_pending_changes(
+    mailbox: MailboxData, selected: SelectedMailbox, *, wait_on: Event | None = None
+) -> SelectedMailbox:
+    """pymap's IDLE waits only for future changes, and misses one that happened while it wrote a response."""
+    previous_mod_sequence = selected.mod_sequence
+    await _update_selected(mailbox, selected)
+    if wait_on is None or selected.mod_sequence != previous_mod_sequence:
+        return selected
+    return await _update_selected(mailbox, selected, wait_on=wait_on)
+
+
+MailboxData.update_selected = report_pending_changes
 
 
 class PymapServer(ImapServer):
