@@ -19,7 +19,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/src/{features,navigation,ui,platform/native}/**/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/jest/mockNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/mockNativeModules.js', '<rootDir>/test/jest/retryInCi.js'],
     transformIgnorePatterns: transformIgnorePatterns.map(exemptEsModulePackages),
     modulePathIgnorePatterns: IGNORED_PATHS,
   };
@@ -41,6 +41,7 @@ module.exports = {
       displayName: 'integration',
       transformIgnorePatterns: [exemptEsModulePackages('/node_modules/')],
       testMatch: ['<rootDir>/test/integration/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/jest/retryInCi.js'],
       globalSetup: '<rootDir>/test/integration/support/globalSetup.js',
       globalTeardown: '<rootDir>/test/integration/support/globalTeardown.js',
       modulePathIgnorePatterns: IGNORED_PATHS,

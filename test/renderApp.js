@@ -10,8 +10,6 @@ import { useOverlayStore } from '../src/ui/overlays/overlayStore';
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
 export const TABLET_WINDOW = { width: 1194, height: 834, scale: 2, fontScale: 1 };
 
-jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true });
-
 // Jest transforms a module when it loads, which must not count against the timeout of a test.
 Object.values(SECTIONS).forEach(({ getComponent }) => getComponent());
 Object.values({ ...ONBOARDING_SCREENS, ...STACK_SCREENS }).forEach((getComponent) => getComponent());

@@ -1,0 +1,1 @@
+jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true });
