@@ -8,7 +8,11 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DesktopHost } from './features/desktop/DesktopHost';
 import { WindowGate } from './features/desktop/WindowGate';
 import { PassphraseGate } from './features/passphrase/PassphraseGate';
-import { createQueryClient, subscribeQueriesToDatabase } from './features/runtime/queries';
+import {
+  createQueryClient,
+  prioritizeNewQueries,
+  subscribeQueriesToDatabase,
+} from './features/runtime/queries';
 import { RuntimeContext, useIsInForeground, useRuntime, useSetting } from './features/runtime/RuntimeContext';
 import { ThemedWindow } from './features/runtime/ThemedWindow';
 import { i18n } from './i18n';
@@ -26,6 +30,7 @@ function RunningApp() {
 
   useEffect(() => void runtime.services.applyAppearance(appearance), [appearance, runtime]);
   useEffect(() => subscribeQueriesToDatabase(queryClient, runtime.database), [queryClient, runtime]);
+  useEffect(() => prioritizeNewQueries(queryClient, runtime.database), [queryClient, runtime]);
   useEffect(() => (isInForeground ? startForegroundTasks(runtime) : undefined), [isInForeground, runtime]);
 
   return (

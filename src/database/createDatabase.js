@@ -16,6 +16,8 @@ import { convertParameter, convertRow } from './rows';
  * @property {(sql: string, parameters?: unknown[]) => Promise<unknown[]>} getColumn
  */
 
+export const BULK_POSTPONEMENT_MS = 100;
+
 const WRITE_PATTERN = /\b(INSERT|UPDATE|DELETE)\s+(?:OR\s+\w+\s+)?(?:INTO\s+|FROM\s+)?(\w+)/;
 const READ_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
 
@@ -64,6 +66,7 @@ function createConnection(driver, dependentTables) {
 export function createDatabase(driver, dependentTables = {}) {
   const listeners = new Set();
   let queueTail = Promise.resolve();
+  let bulkResumeTime = 0;
 
   function enqueueTask(task) {
     const result = queueTail.then(task);
@@ -88,19 +91,25 @@ export function createDatabase(driver, dependentTables = {}) {
     return result;
   }
 
+  /** Bulk work awaits this before each transaction. It resolves when no task is queued and no postponement lasts. */
+  async function waitUntilIdle() {
+    const awaitedTail = queueTail;
+    await awaitedTail;
+    const delayMs = bulkResumeTime - performance.now();
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (delayMs > 0 || awaitedTail !== queueTail) await waitUntilIdle();
+  }
+
   return {
     read: (callback) => enqueueTask(() => callback(createConnection(driver, dependentTables))),
     /** `options.isBulk` tells the listeners that this is one transaction of a long series. */
     write: (callback, options) => enqueueTask(() => runTransaction(callback, options)),
     close: () => enqueueTask(driver.close),
+    waitUntilIdle,
 
-    /** Resolves when no task is queued. Bulk work awaits it between transactions, so that the UI's tasks run first. */
-    async waitUntilIdle() {
-      let awaitedTail;
-      while (awaitedTail !== queueTail) {
-        awaitedTail = queueTail;
-        await awaitedTail;
-      }
+    /** Reserves the database and the JavaScript thread for a UI change that has just started. */
+    postponeBulkWork() {
+      bulkResumeTime = performance.now() + BULK_POSTPONEMENT_MS;
     },
 
     /** Calls `listener(changedTables, {isBulk})` after each commit. Returns the unsubscribe function. */

@@ -1,6 +1,5 @@
 /** Reads one conversation in `(date, id)` order through an index, so the cost does not grow with its length. */
 import { MESSAGE_COLUMNS } from './messages';
-import { enqueueFlagChange } from './messageStates';
 
 /**
  * @typedef {{conversationId: number, visibility: 'feed' | 'spam' | 'trash'}} FeedFilter
@@ -62,12 +61,11 @@ export async function findTrailingUnreadRun(connection, filter) {
   return first && { first, count: await countMessagesAfter(connection, filter, lastRead) };
 }
 
-/** Marks the unread messages whose id is at least `minMessageId` as read. */
-export async function markFeedRead(connection, { conversationId, visibility }, minMessageId) {
-  const messageIds = await connection.getColumn(
+/** Returns the ids of the unread messages from `minMessageId` on. */
+export function listUnreadMessageIds(connection, { conversationId, visibility }, minMessageId) {
+  return connection.getColumn(
     `SELECT id FROM messages INDEXED BY messages_unread
      WHERE conversation_id = ? AND visibility = ? AND id >= ? AND NOT is_seen`,
     [conversationId, visibility, minMessageId],
   );
-  await enqueueFlagChange(connection, messageIds, 'seen', true);
 }

@@ -1,5 +1,5 @@
-import { markFeedRead } from './feed';
 import { createFeedReader } from './feedReader';
+import { markConversationsRead } from './triage/readState';
 import { createTestRuntime } from '../../test/createTestRuntime';
 import { ADA, BEN, SAM } from '../../test/factories';
 import { saveNamedContact } from '../../test/saveNamedContact';
@@ -59,7 +59,9 @@ test('keeps its start after the messages are marked as read', async () => {
   const readFeed = openFeed();
   await readFeed();
 
-  await database.write((connection) => markFeedRead(connection, filter, 0));
+  await database.write((connection) =>
+    markConversationsRead(connection, [filter.conversationId], { kind: 'main' }),
+  );
 
   expect(await readFeed()).toMatchObject({ start: { unreadCount: 1 }, conversation: { unreadCount: 0 } });
 });

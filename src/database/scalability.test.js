@@ -1,18 +1,22 @@
 import { insertAccount } from './accounts';
 import { storeBodies } from './bodies';
 import { listConversationRows } from './conversation-list/conversationRows';
+import { INBOX_SCOPE } from './conversation-list/listViews';
 import { listUnreadCounts } from './conversation-list/unreadCounts';
 import { sortNextBatch, updateFolders } from './dialogue-folders/folders';
-import { markFeedRead } from './feed';
+import { listUnreadMessageIds } from './feed';
 import { createFeedReader } from './feedReader';
 import { listIdentitiesToRegroup } from './identities';
 import { deleteLocationRanges, setLocationFlag } from './locations';
 import { ensureRoleMailbox } from './mailboxes';
 import { groupMessages } from './messageGrouping';
 import { findOrphanedMessageIds, getMessages } from './messages';
+import { enqueueFlagChange } from './messageStates';
 import { deleteMessages, storeSummaries } from './messageStorage';
 import { searchMessages } from './search/messageSearch';
+import { listViewMessageIds } from './triage/copies';
 import { moveInboxMail } from './triage/filing';
+import { markConversationsUnread } from './triage/readState';
 import { createStatementRecorder } from '../../test/createStatementRecorder';
 import { buildAccount, buildBody, buildHeaders } from '../../test/factories';
 import { convertUidsToRanges } from '../domain/uidRanges';
@@ -92,8 +96,14 @@ const OPERATIONS = {
     findOrphanedMessageIds(connection, accountId, 1),
   'deleting messages': (connection, { accountId, messageIds }) =>
     deleteMessages(connection, accountId, messageIds),
-  'marking a feed as read': (connection, { feed }) => markFeedRead(connection, feed, 0),
-  archiving: (connection, { conversationIds }) => moveInboxMail(connection, conversationIds, 'archive'),
+  'listing unread messages': (connection, { feed }) => listUnreadMessageIds(connection, feed, 0),
+  'marking as read': (connection, { messageIds }) => enqueueFlagChange(connection, messageIds, 'seen', true),
+  'marking as unread': (connection, { conversationIds }) =>
+    markConversationsUnread(connection, conversationIds, { kind: 'main' }),
+  'planning a bulk action': (connection, { conversationIds }) =>
+    listViewMessageIds(connection, conversationIds, INBOX_SCOPE),
+  archiving: (connection, { conversationIds, messageIds }) =>
+    moveInboxMail(connection, conversationIds, 'archive', messageIds),
   regrouping: (connection, { accountId, messages }) => groupMessages(connection, accountId, messages),
   'sorting into folders': sortNextBatch,
 };

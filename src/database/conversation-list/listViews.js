@@ -1,3 +1,4 @@
+import { isInboxView } from '../../domain/triage';
 import { getEffectiveLocations } from '../messageStates';
 
 /**
@@ -11,6 +12,11 @@ import { getEffectiveLocations } from '../messageStates';
 
 /** Selects the Inbox messages of a conversation wherever a view is expected. */
 export const INBOX_SCOPE = { kind: 'inbox' };
+
+/** Returns the view of the messages that a row of `view` counts as unread, and that "Move to" moves. */
+export function getRowScope(view) {
+  return isInboxView(view) ? INBOX_SCOPE : view;
+}
 
 // SQLite uses the partial index messages_outside_feed only when the query repeats its condition.
 const MESSAGE_CONDITIONS = {

@@ -1,40 +1,37 @@
-/** Splits an action on many conversations into short transactions. One conversation is never split. */
+/** Splits an action on many messages into short transactions. */
+import { listViewMessageIds } from './copies';
 import { applyReversal } from './reversal';
+import { createBatchWriter } from '../batchWriter';
 
-const MAX_BATCH_MESSAGE_COUNT = 500;
-
-async function splitByMessageCount(connection, conversationIds) {
-  const conversations = await connection.getAll(
-    `SELECT value AS id, (SELECT count(*) FROM messages WHERE conversation_id = value) AS message_count
-     FROM json_each(?)`,
-    [conversationIds],
-  );
-  const batches = [];
-  for (const { id, messageCount } of conversations) {
-    if (batches.length === 0 || batches.at(-1).messageCount + messageCount > MAX_BATCH_MESSAGE_COUNT)
-      batches.push({ ids: [], messageCount: 0 });
-    batches.at(-1).ids.push(id);
-    batches.at(-1).messageCount += messageCount;
-  }
-  return batches.map(({ ids }) => ids);
+/** Returns one step for each message. Only the first step of a conversation has its `conversationId`. */
+function listSteps({ conversationId, messageIds: [firstId, ...otherIds] }) {
+  return [{ conversationId, messageId: firstId }, ...otherIds.map((messageId) => ({ messageId }))];
 }
 
 /**
- * @param {(connection: object, conversationIds: number[]) => Promise<import('./reversal').Reversal>} action
+ * Applies `action` to the messages that `view` now shows of the conversations, so mail that arrives meanwhile
+ * is not affected. `action` receives a conversation's id once, together with its latest received message.
+ * @param {(connection: object, conversationIds: number[], messageIds: number[]) =>
+ *   Promise<import('./reversal').Reversal>} action
  * @returns {Promise<import('./reversal').Reversal[]>} One for each transaction.
  */
-export async function runBulkAction(database, conversationIds, action) {
-  const batches =
-    conversationIds.length > 1
-      ? await database.read((connection) => splitByMessageCount(connection, conversationIds))
-      : [conversationIds];
-  const reversals = [];
-  for (const batch of batches)
-    reversals.push(await database.write((connection) => action(connection, batch)));
-  return reversals;
+export async function runBulkAction(database, conversationIds, view, action) {
+  const conversations = await database.read((connection) =>
+    listViewMessageIds(connection, conversationIds, view),
+  );
+  const writeInBatches = createBatchWriter(database, { isUserAction: true });
+  return writeInBatches(conversations.flatMap(listSteps), (connection, steps) =>
+    action(
+      connection,
+      steps.flatMap(({ conversationId }) => conversationId ?? []),
+      steps.flatMap(({ messageId }) => messageId ?? []),
+    ),
+  );
 }
 
 export async function reverseBulkAction(database, reversals) {
-  for (const reversal of [...reversals].reverse())
-    await database.write((connection) => applyReversal(connection, reversal));
+  for (const reversal of [...reversals].reverse()) {
+    const isBulk = reversal !== reversals[0];
+    await database.write((connection) => applyReversal(connection, reversal), { isBulk });
+  }
 }

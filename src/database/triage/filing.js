@@ -7,21 +7,22 @@ import { filterCopiesByRole, isInboxView } from '../../domain/triage';
 import { INBOX_SCOPE } from '../conversation-list/listViews';
 import { enqueueOperations } from '../messageStates';
 
-export async function listInboxCopies(connection, conversationIds) {
-  return filterCopiesByRole(await listConversationCopies(connection, conversationIds, INBOX_SCOPE), 'inbox');
+export async function listInboxCopies(connection, conversationIds, messageIds) {
+  const copies = await listConversationCopies(connection, conversationIds, INBOX_SCOPE, messageIds);
+  return filterCopiesByRole(copies, 'inbox');
 }
 
 /** Takes the conversations out of the main list. `moveInboxCopies` returns its inverse operations. */
-async function removeFromMainList(connection, conversationIds, moveInboxCopies) {
+async function removeFromMainList(connection, conversationIds, messageIds, moveInboxCopies) {
   const settings = await captureSettings(connection, conversationIds);
-  const operations = await moveInboxCopies(await listInboxCopies(connection, conversationIds));
+  const operations = await moveInboxCopies(await listInboxCopies(connection, conversationIds, messageIds));
   await markArchived(connection, conversationIds);
   return { operations, settings };
 }
 
 /** @param {'archive' | 'spam' | 'trash'} role */
-export function moveInboxMail(connection, conversationIds, role) {
-  return removeFromMainList(connection, conversationIds, (copies) =>
+export function moveInboxMail(connection, conversationIds, role, messageIds) {
+  return removeFromMainList(connection, conversationIds, messageIds, (copies) =>
     moveCopiesToRole(connection, copies, role),
   );
 }
@@ -30,16 +31,17 @@ export function moveInboxMail(connection, conversationIds, role) {
  * Returns the messages that Kithmail archived to the Inbox. A conversation that was filed elsewhere can be
  * years of mail, so only its latest received message moves.
  */
-export async function unarchiveConversations(connection, conversationIds) {
+export async function unarchiveConversations(connection, conversationIds, messageIds) {
   const settings = await captureSettings(connection, conversationIds);
-  const copies = await listConversationCopies(connection, conversationIds, { kind: 'archive' });
+  const copies = await listConversationCopies(connection, conversationIds, { kind: 'archive' }, messageIds);
   const filedCopies = filterCopiesByRole(copies, 'archive', 'other');
   const returnMoves = (await findReturnMoves(connection, filedCopies)).filter(
     ({ copy, destination }) => copy.role === 'archive' && destination?.role === 'inbox',
   );
   const returnedIds = new Set(returnMoves.map(({ copy }) => copy.conversationId));
+  const unreturnedIds = conversationIds.filter((id) => !returnedIds.has(id));
   const receivedCopies = filedCopies.filter(
-    (copy) => !copy.isOutgoing && !returnedIds.has(copy.conversationId),
+    (copy) => !copy.isOutgoing && unreturnedIds.includes(copy.conversationId),
   );
   const copiesByConversationId = groupBy(receivedCopies, ({ conversationId }) => conversationId);
   const latestCopies = [...copiesByConversationId.values()].map((group) => group.at(-1));
@@ -48,19 +50,19 @@ export async function unarchiveConversations(connection, conversationIds) {
     ...(await enqueueMoves(connection, returnMoves)),
     ...(await moveCopiesToRole(connection, latestCopies, 'inbox')),
   ];
-  const sentOnlyIds = conversationIds.filter((id) => !returnedIds.has(id) && !copiesByConversationId.has(id));
+  const sentOnlyIds = unreturnedIds.filter((id) => !copiesByConversationId.has(id));
   await markUnarchived(connection, sentOnlyIds);
   return { operations, settings };
 }
 
 /** Moves the copies that make the conversations appear in `view`. */
-export async function moveConversations(connection, conversationIds, view, destination) {
+export async function moveConversations(connection, conversationIds, view, destination, messageIds) {
   if (isInboxView(view)) {
-    return removeFromMainList(connection, conversationIds, (copies) =>
+    return removeFromMainList(connection, conversationIds, messageIds, (copies) =>
       moveCopies(connection, copies, destination),
     );
   }
-  const copies = await listConversationCopies(connection, conversationIds, view);
+  const copies = await listConversationCopies(connection, conversationIds, view, messageIds);
   const roles = view.kind === 'archive' ? ['archive', 'other'] : [view.kind];
   const viewCopies = copies.filter(
     ({ mailboxId, role }) => mailboxId === view.mailboxId || roles.includes(role),
@@ -68,8 +70,8 @@ export async function moveConversations(connection, conversationIds, view, desti
   return { operations: await moveCopies(connection, viewCopies, destination) };
 }
 
-export async function deleteConversations(connection, conversationIds, view) {
-  const copies = await listConversationCopies(connection, conversationIds, view);
+export async function deleteConversations(connection, conversationIds, view, messageIds) {
+  const copies = await listConversationCopies(connection, conversationIds, view, messageIds);
   return { operations: await moveCopiesToRole(connection, copies, 'trash') };
 }
 
@@ -79,8 +81,8 @@ export async function deleteMessage(connection, message) {
   };
 }
 
-export async function restoreFromTrash(connection, conversationIds) {
-  const copies = await listConversationCopies(connection, conversationIds, { kind: 'trash' });
+export async function restoreFromTrash(connection, conversationIds, messageIds) {
+  const copies = await listConversationCopies(connection, conversationIds, { kind: 'trash' }, messageIds);
   return { operations: await restoreCopies(connection, copies) };
 }
 

@@ -14,8 +14,8 @@ function listSpamRecords(connection) {
 }
 
 /** @returns {Promise<import('./reversal').Reversal>} */
-export async function markSpam(connection, conversationIds) {
-  const reversal = await moveInboxMail(connection, conversationIds, 'spam');
+export async function markSpam(connection, conversationIds, messageIds) {
+  const reversal = await moveInboxMail(connection, conversationIds, 'spam', messageIds);
   await setSpamRecorded(connection, conversationIds, true);
   return reversal;
 }
@@ -24,9 +24,9 @@ export async function markSpam(connection, conversationIds) {
  * Restores the conversations' spam, and removes every record that would send such mail to Spam again.
  * @returns {Promise<import('./reversal').Reversal>}
  */
-export async function markNotSpam(connection, conversationIds) {
+export async function markNotSpam(connection, conversationIds, messageIds) {
   const copies = filterCopiesByRole(
-    await listConversationCopies(connection, conversationIds, { kind: 'spam' }),
+    await listConversationCopies(connection, conversationIds, { kind: 'spam' }, messageIds),
     'spam',
   );
   const operations = await restoreCopies(connection, copies);

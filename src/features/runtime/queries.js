@@ -82,6 +82,13 @@ export function subscribeQueriesToDatabase(queryClient, database) {
   };
 }
 
+/** A new observer means that a screen opens or changes its content. Returns the unsubscribe function. */
+export function prioritizeNewQueries(queryClient, database) {
+  return queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'observerAdded') database.postponeBulkWork();
+  });
+}
+
 /**
  * Returns the react-query result of `read(connection)`. `queryKey` must contain every value that `read` uses.
  * Unchanged parts of a plain result keep their identity, so memoized rows do not render again. With

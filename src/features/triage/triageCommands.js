@@ -1,9 +1,11 @@
 /**
- * The user's side of each triage action: its confirmation, its transaction, and the toast with Undo. A command
+ * The user's side of each triage action: its confirmation, its transactions, and the toast with Undo. A command
  * takes `{database, conversationIds, view}` and resolves to true when it changed something.
  */
 import { getMailboxName } from './mailboxLabels';
+import { createBatchWriter } from '../../database/batchWriter';
 import { listUnreadConversationIds } from '../../database/conversation-list/conversationRows';
+import { getRowScope, INBOX_SCOPE } from '../../database/conversation-list/listViews';
 import { reverseBulkAction, runBulkAction } from '../../database/triage/bulkActions';
 import { listAllViewMessages, listConversationCopies, listViewMessages } from '../../database/triage/copies';
 import {
@@ -29,11 +31,7 @@ import {
 
 const t = i18n.getFixedT(null, 'list');
 
-/** `write(connection, conversationIds, view)` returns a Reversal. */
-async function writeWithUndo({ database, conversationIds, view }, message, write) {
-  const reversals = await runBulkAction(database, conversationIds, (connection, batchIds) =>
-    write(connection, batchIds, view),
-  );
+function reportResult(database, reversals, message) {
   if (reversals.every(({ operations, settings }) => operations.length === 0 && !settings)) {
     showToast({ message: t('results.unchanged') });
     return false;
@@ -43,24 +41,53 @@ async function writeWithUndo({ database, conversationIds, view }, message, write
   return true;
 }
 
-function createCommand(resultKey, write) {
-  return (target) => writeWithUndo(target, t(resultKey, { count: target.conversationIds.length }), write);
+/** Runs `action` on the messages of `scope`; see `runBulkAction`. */
+async function writeWithUndo({ database, conversationIds }, scope, message, action) {
+  return reportResult(database, await runBulkAction(database, conversationIds, scope, action), message);
 }
 
-export const runArchive = createCommand('results.archived', (connection, conversationIds) =>
-  moveInboxMail(connection, conversationIds, 'archive'),
-);
-export const runUnarchive = createCommand('results.unarchived', unarchiveConversations);
-export const runRestore = createCommand('results.restored', restoreFromTrash);
-export const runNotSpam = createCommand('results.restored', markNotSpam);
-export const runMarkRead = createCommand('results.read', markConversationsRead);
-export const runMarkUnread = createCommand('results.unread', markConversationsUnread);
+const describeResult = (name, { conversationIds }) => t(`results.${name}`, { count: conversationIds.length });
 
-const runConfirmedSpam = createCommand('results.spam', markSpam);
-const runDeleteAllMail = createCommand('results.deleted', deleteConversations);
-const runDeleteInboxMail = createCommand('results.inboxDeleted', (connection, conversationIds) =>
-  moveInboxMail(connection, conversationIds, 'trash'),
+function createCommand(resultName, scope, action) {
+  return (target) => writeWithUndo(target, scope, describeResult(resultName, target), action);
+}
+
+export const runArchive = createCommand('archived', INBOX_SCOPE, (connection, conversationIds, messageIds) =>
+  moveInboxMail(connection, conversationIds, 'archive', messageIds),
 );
+export const runUnarchive = createCommand('unarchived', { kind: 'archive' }, unarchiveConversations);
+export const runRestore = createCommand('restored', { kind: 'trash' }, restoreFromTrash);
+export const runNotSpam = createCommand('restored', { kind: 'spam' }, markNotSpam);
+
+const runConfirmedSpam = createCommand('spam', INBOX_SCOPE, markSpam);
+const runDeleteInboxMail = createCommand(
+  'inboxDeleted',
+  INBOX_SCOPE,
+  (connection, conversationIds, messageIds) =>
+    moveInboxMail(connection, conversationIds, 'trash', messageIds),
+);
+
+function runDeleteAllMail(target) {
+  const message = describeResult('deleted', target);
+  return writeWithUndo(target, target.view, message, (connection, conversationIds, messageIds) =>
+    deleteConversations(connection, conversationIds, target.view, messageIds),
+  );
+}
+
+export function runMarkRead(target) {
+  const message = describeResult('read', target);
+  return writeWithUndo(target, getRowScope(target.view), message, (connection, conversationIds, messageIds) =>
+    markConversationsRead(connection, conversationIds, target.view, messageIds),
+  );
+}
+
+export async function runMarkUnread(target) {
+  const { database, conversationIds, view } = target;
+  const reversal = await database.write((connection) =>
+    markConversationsUnread(connection, conversationIds, view),
+  );
+  return reportResult(database, [reversal], describeResult('unread', target));
+}
 
 export async function runMarkAllRead({ database, view }) {
   const conversationIds = await database.read((connection) => listUnreadConversationIds(connection, view));
@@ -69,8 +96,8 @@ export async function runMarkAllRead({ database, view }) {
 
 export function runMove(target, mailbox) {
   const message = t('results.moved', { mailbox: getMailboxName(mailbox) });
-  return writeWithUndo(target, message, (connection, conversationIds, view) =>
-    moveConversations(connection, conversationIds, view, mailbox),
+  return writeWithUndo(target, getRowScope(target.view), message, (connection, conversationIds, messageIds) =>
+    moveConversations(connection, conversationIds, target.view, mailbox, messageIds),
   );
 }
 
@@ -128,7 +155,8 @@ async function expungeWithConfirmation(database, messages, role, confirmLabel) {
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  await database.write((connection) => expungeMessages(connection, messages, role));
+  const writeInBatches = createBatchWriter(database, { isUserAction: true });
+  await writeInBatches(messages, (connection, batch) => expungeMessages(connection, batch, role));
   showToast({ message: t('results.expunged', { count }) });
   return true;
 }
@@ -143,12 +171,10 @@ export async function runEmptyView({ database, view }) {
   return expungeWithConfirmation(database, messages, view.kind, t(`emptyAction.${view.kind}`));
 }
 
-export function runDeleteMessage({ database, message }) {
+export async function runDeleteMessage({ database, message }) {
   if (message.visibility === 'trash') {
     return expungeWithConfirmation(database, [message], 'trash', t('actions.deleteForever'));
   }
-  const target = { database, conversationIds: [message.conversationId] };
-  return writeWithUndo(target, t('results.messageDeleted'), (connection) =>
-    deleteMessage(connection, message),
-  );
+  const reversal = await database.write((connection) => deleteMessage(connection, message));
+  return reportResult(database, [reversal], t('results.messageDeleted'));
 }

@@ -1,5 +1,5 @@
 /** Local work that runs in batches, so that the UI's queries get their turn in between. */
-import { createBatchWriter } from './batchWriter';
+import { createBatchWriter } from '../../database/batchWriter';
 import { listIdentitiesToRegroup, markIdentityRegrouped } from '../../database/identities';
 import { listIncompleteMailboxes } from '../../database/mailboxes';
 import { groupMessages } from '../../database/messageGrouping';

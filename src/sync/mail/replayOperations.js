@@ -1,6 +1,7 @@
 import { getMailboxReference } from './mailboxReference';
 import { syncMailboxList } from './refreshMailboxes';
 import { ApiError, isRefusal } from '../../api/ApiError';
+import { createBatchWriter } from '../../database/batchWriter';
 import {
   deleteLocationRanges,
   listLocations,
@@ -19,19 +20,25 @@ const BATCH_SIZE = 700;
 // Another client has moved the message, or has renumbered, renamed or deleted a mailbox. A refresh shows which.
 const STALE_REFERENCE_CODES = ['uid_validity_changed', 'not_found'];
 const MAX_RESYNC_COUNT = 3;
+const REQUEST_PROPERTIES = ['kind', 'isSet', 'sourceMailboxId', 'destinationMailboxId'];
 
 const listUids = (locations) => locations.map(({ uid }) => uid);
 const selectMessages = (locations) => ({ ...getMailboxReference(locations[0]), uids: listUids(locations) });
 
-/** Returns the leading operations that differ only in their message, with the copies that they apply to. */
+/** Returns the operations that differ from the first only in their message. Those of a message keep their order. */
+function selectSimilarOperations(queuedOperations) {
+  const blockedMessageIds = new Set();
+  return queuedOperations.filter((operation) => {
+    if (REQUEST_PROPERTIES.some((name) => operation[name] !== queuedOperations[0][name]))
+      blockedMessageIds.add(operation.messageId);
+    return !blockedMessageIds.has(operation.messageId);
+  });
+}
+
+/** Returns the operations of the next request, with the copies that they apply to. */
 async function readNextBatch(connection, accountId) {
-  const queued = await listQueuedOperations(connection, accountId, BATCH_SIZE);
-  if (queued.length === 0) return null;
-  const properties = ['kind', 'isSet', 'sourceMailboxId', 'destinationMailboxId'];
-  const endIndex = queued.findIndex((operation) =>
-    properties.some((name) => operation[name] !== queued[0][name]),
-  );
-  const operations = endIndex === -1 ? queued : queued.slice(0, endIndex);
+  const operations = selectSimilarOperations(await listQueuedOperations(connection, accountId, BATCH_SIZE));
+  if (operations.length === 0) return null;
 
   const { sourceMailboxId } = operations[0];
   const isSource = (mailboxId) => sourceMailboxId === null || mailboxId === sourceMailboxId;
@@ -53,42 +60,42 @@ async function readNextBatch(connection, accountId) {
   };
 }
 
-function finishOperations(database, operations, recordServerState) {
-  return database.write(async (connection) => {
-    await recordServerState?.(connection);
-    await deleteOperations(
-      connection,
-      operations.map(({ id }) => id),
-    );
-    await refreshMessageStates(
-      connection,
-      operations.map(({ messageId }) => messageId),
-    );
+/**
+ * Deletes the operations. `recordServerState(connection, mailboxId, locations)` runs in the same transactions,
+ * for those of `changedLocations` that belong to their messages.
+ */
+async function finishOperations(database, operations, changedLocations = [], recordServerState) {
+  const operationsByMessageId = groupBy(operations, ({ messageId }) => messageId);
+  const locationsByMessageId = groupBy(changedLocations, ({ messageId }) => messageId);
+  await createBatchWriter(database)(operationsByMessageId.keys(), async (connection, messageIds) => {
+    const locations = messageIds.flatMap((id) => locationsByMessageId.get(id) ?? []);
+    for (const [mailboxId, group] of groupBy(locations, (location) => location.mailboxId))
+      await recordServerState(connection, mailboxId, group);
+    const operationIds = messageIds.flatMap((id) => operationsByMessageId.get(id)).map(({ id }) => id);
+    await deleteOperations(connection, operationIds);
+    await refreshMessageStates(connection, messageIds);
   });
 }
 
-function deleteLocations(connection, locations) {
-  return deleteLocationRanges(connection, locations[0].mailboxId, convertUidsToRanges(listUids(locations)));
+function deleteLocations(connection, mailboxId, locations) {
+  return deleteLocationRanges(connection, mailboxId, convertUidsToRanges(listUids(locations)));
 }
 
 async function replayFlagChange({ database, transport }, { operations, locations }) {
   const { kind: flag, isSet } = operations[0];
-  const locationsByMailboxId = groupBy(locations, ({ mailboxId }) => mailboxId);
-  for (const group of locationsByMailboxId.values()) {
+  for (const group of groupBy(locations, ({ mailboxId }) => mailboxId).values()) {
     const { missingUids } = await transport.setFlags({ ...selectMessages(group), flag, value: isSet });
     if (missingUids.length > 0)
       throw new ApiError('not_found', `${missingUids.length} UIDs no longer exist.`);
   }
-  await finishOperations(database, operations, async (connection) => {
-    for (const [mailboxId, group] of locationsByMailboxId) {
-      await setLocationFlag(connection, mailboxId, convertUidsToRanges(listUids(group)), flag, isSet);
-    }
-  });
+  await finishOperations(database, operations, locations, (connection, mailboxId, group) =>
+    setLocationFlag(connection, mailboxId, convertUidsToRanges(listUids(group)), flag, isSet),
+  );
 }
 
 async function replayExpunge({ database, transport }, { operations, locations }) {
   await transport.expungeMessages(selectMessages(locations));
-  await finishOperations(database, operations, (connection) => deleteLocations(connection, locations));
+  await finishOperations(database, operations, locations, deleteLocations);
 }
 
 async function getRemoteDestination(session, mailboxId) {
@@ -133,19 +140,18 @@ async function replayMove(session, batch, refreshAllMailboxes) {
     destination: destination.remoteName,
   });
   const movedMessages = result.destinationUidValidity === destination.uidValidity ? result.movedMessages : [];
-  const locationsByUid = new Map(locations.map((location) => [location.uid, location]));
-  const movedLocations = movedMessages.map(({ sourceUid, destinationUid }) => ({
-    ...locationsByUid.get(sourceUid),
-    uid: destinationUid,
-  }));
+  const destinationUids = new Map(
+    movedMessages.map(({ sourceUid, destinationUid }) => [sourceUid, destinationUid]),
+  );
   // The operations stay queued during the refresh, so that later ones find the new UIDs even if it fails.
-  if (movedLocations.length < locations.length) {
+  if (locations.some(({ uid }) => !destinationUids.has(uid))) {
     await refreshAllMailboxes();
     await finishOperations(session.database, operations);
     return;
   }
-  await finishOperations(session.database, operations, async (connection) => {
-    await deleteLocations(connection, locations);
+  await finishOperations(session.database, operations, locations, async (connection, mailboxId, group) => {
+    await deleteLocations(connection, mailboxId, group);
+    const movedLocations = group.map((location) => ({ ...location, uid: destinationUids.get(location.uid) }));
     await upsertLocations(connection, destination.id, movedLocations);
   });
 }

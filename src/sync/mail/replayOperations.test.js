@@ -66,6 +66,30 @@ test("a queued flag change wins over the server's flags", async () => {
   expect(await readMessage()).toMatchObject({ isSeen: true });
 });
 
+test('equal operations share a request although another operation lies between them', async () => {
+  const setFlags = jest.spyOn(context.mailStore, 'setFlags');
+  await queueFlag('seen');
+  await queueFlag('flagged');
+  await context.database.write((connection) => enqueueFlagChange(connection, [messageId + 1], 'seen', true));
+
+  await context.syncMail();
+
+  expect(setFlags.mock.calls.map(([{ flag, uids }]) => [flag, uids.length])).toEqual([
+    ['seen', 2],
+    ['flagged', 1],
+  ]);
+});
+
+test('an operation does not overtake an earlier one of the same message', async () => {
+  await queueFlag('seen');
+  await context.database.write((connection) => enqueueFlagChange(connection, [messageId], 'seen', false));
+  await queueFlag('seen');
+
+  await context.syncMail();
+
+  expect(await readMessage()).toMatchObject({ isSeen: true });
+});
+
 test('the first move creates a missing role mailbox', async () => {
   await queueMove('inbox', 'archive');
 

@@ -1,6 +1,6 @@
-import { createBatchWriter } from './batchWriter';
 import { fetchIsolatingFailures, UNUSED_UID } from './failureIsolation';
 import { getMailboxReference } from './mailboxReference';
+import { createBatchWriter } from '../../database/batchWriter';
 import { storeSummaries } from '../../database/messageStorage';
 import { splitIntoPages } from '../../domain/uidRanges';
 

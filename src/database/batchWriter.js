@@ -13,20 +13,24 @@ export function adjustBatchSize(batchSize, transactionMs) {
 
 /**
  * Returns `writeInBatches(items, writeBatch)`, which calls `writeBatch(connection, batch)` in one transaction per
- * batch. The UI's queries wait for a running transaction, so the batch size follows the speed of the device.
+ * batch and resolves to the results. The UI's queries wait for a running transaction, so the batch size follows
+ * the speed of the device. With `isUserAction`, the first batch starts at once and the UI shows the last at once.
  */
-export function createBatchWriter(database) {
+export function createBatchWriter(database, { isUserAction = false } = {}) {
   let batchSize = INITIAL_BATCH_SIZE;
 
   return async function writeInBatches(items, writeBatch) {
     const remainingItems = [...items];
+    const results = [];
     while (remainingItems.length > 0) {
       const batchCount = Math.ceil(remainingItems.length / batchSize);
       const batch = remainingItems.splice(0, Math.ceil(remainingItems.length / batchCount));
-      await database.waitUntilIdle();
+      if (!isUserAction || results.length > 0) await database.waitUntilIdle();
+      const isBulk = !isUserAction || remainingItems.length > 0;
       const startTime = Date.now();
-      await database.write((connection) => writeBatch(connection, batch), { isBulk: true });
+      results.push(await database.write((connection) => writeBatch(connection, batch), { isBulk }));
       batchSize = adjustBatchSize(batchSize, Date.now() - startTime);
     }
+    return results;
   };
 }

@@ -1,6 +1,6 @@
 import { adjustBatchSize, createBatchWriter } from './batchWriter';
-import { openNodeDatabaseDriver } from '../../../test/fakes/nodeDatabaseDriver';
-import { createDatabase } from '../../database/createDatabase';
+import { BULK_POSTPONEMENT_MS, createDatabase } from './createDatabase';
+import { openNodeDatabaseDriver } from '../../test/fakes/nodeDatabaseDriver';
 
 const ITEMS = Array.from({ length: 600 }, (_, index) => index);
 
@@ -33,4 +33,34 @@ test('a query that arrives during a batch runs before the next batch', async () 
   });
 
   expect(taskNames.slice(0, 3)).toEqual(['batch', 'query', 'batch']);
+});
+
+describe('while bulk work is postponed', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function startPostponedWriter(options) {
+    const database = createDatabase(openNodeDatabaseDriver());
+    const writeBatch = jest.fn();
+    database.postponeBulkWork();
+    createBatchWriter(database, options)(ITEMS, writeBatch);
+    await jest.advanceTimersByTimeAsync(BULK_POSTPONEMENT_MS - 1);
+    return writeBatch;
+  }
+
+  test('no batch starts', async () => {
+    expect(await startPostponedWriter()).not.toHaveBeenCalled();
+  });
+
+  test("only the first batch of a user's action starts", async () => {
+    expect(await startPostponedWriter({ isUserAction: true })).toHaveBeenCalledTimes(1);
+  });
+
+  test('the batches are written when the postponement ends', async () => {
+    const writeBatch = await startPostponedWriter();
+
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(writeBatch.mock.calls.flatMap(([, batch]) => batch)).toEqual(ITEMS);
+  });
 });
