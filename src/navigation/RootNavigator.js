@@ -71,20 +71,21 @@ export function RootNavigator() {
   const { data: accounts, error, isPending, refetch } = useAccounts();
   const queryClient = useQueryClient();
   const isMotionReduced = useReducedMotion();
-  const { hideSplashScreen } = useRuntime().services;
+  const { desktop, hideSplashScreen } = useRuntime().services;
   useEffect(() => {
     if (!isPending) hideSplashScreen?.();
   }, [hideSplashScreen, isPending]);
   if (!accounts) return error && <ErrorState error={error} onRetry={refetch} />;
 
+  function handleStateChange() {
+    desktop?.clearSelection();
+    refetchFocusedQueries(queryClient);
+  }
+
   const screens =
     accounts.length === 0 ? ONBOARDING_SCREENS : { Sections: () => SectionTabs, ...STACK_SCREENS };
   return (
-    <NavigationContainer
-      theme={theme}
-      documentTitle={DOCUMENT_TITLE}
-      onStateChange={() => refetchFocusedQueries(queryClient)}
-    >
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} onStateChange={handleStateChange}>
       <Stack.Navigator
         screenLayout={renderScreenLayout}
         screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : STACK_OPTIONS}

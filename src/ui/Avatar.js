@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -16,8 +16,6 @@ const GRADIENTS = [
   ['#047857', '#0B9F6C'],
   ['#86198F', '#B43BCB'],
 ];
-const GRADIENT_START = { x: 0, y: 0 };
-const GRADIENT_END = { x: 1, y: 1 };
 
 function pickGradient(seed) {
   const hash = [...seed].reduce((sum, character) => (sum * 31 + character.codePointAt(0)) % 9973, 0);
@@ -50,13 +48,7 @@ export const Avatar = memo(function Avatar({ name, seed = name, icon, photoUri, 
       />
     );
   return (
-    <LinearGradient
-      aria-hidden
-      colors={pickGradient(seed)}
-      start={GRADIENT_START}
-      end={GRADIENT_END}
-      style={[styles.avatar, shape]}
-    >
+    <Gradient aria-hidden colors={pickGradient(seed)} direction="bottom right" style={[styles.avatar, shape]}>
       {icon ? (
         <Icon icon={icon} size={size * 0.46} color="onAccent" />
       ) : (
@@ -69,7 +61,7 @@ export const Avatar = memo(function Avatar({ name, seed = name, icon, photoUri, 
           {getInitial(name)}
         </Text>
       )}
-    </LinearGradient>
+    </Gradient>
   );
 });
 

@@ -1,8 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ConversationRow } from './ConversationRow';
+import { MIN_ROW_HEIGHT } from './ConversationSummary';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useRefresh } from './useRefresh';
 import { useRowHandlers } from './useRowHandlers';
@@ -12,6 +14,7 @@ import { FLOATING_ACTION_CLEARANCE } from '../../ui/FloatingActionButton';
 import { useBottomInset } from '../../ui/layout';
 import { RefreshControl } from '../../ui/RefreshControl';
 import { LIST_DRAW_DISTANCE } from '../../ui/tokens';
+import { useIsFirstFrame } from '../../ui/useIsFirstFrame';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { useListShortcuts } from '../shortcuts/useListShortcuts';
 
@@ -32,19 +35,23 @@ export function ConversationList({ list, headerHeight }) {
   const addUnsentState = useUnsentState(view);
   const viewabilityProps = useSnippetLoading(rows);
   const { isRefreshing, refreshMail } = useRefresh();
+  // The first frame of another view updates only the rows that it shows.
+  const isFirstFrame = useIsFirstFrame(view);
+  const visibleRowCount = (useWindowDimensions().height - headerHeight) / MIN_ROW_HEIGHT;
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
   }, [view]);
 
-  function renderRow({ item: row }) {
+  function renderRow({ item: row, index }) {
     return (
       <ConversationRow
         row={addUnsentState(row)}
         isOpen={row.id === cursorId}
         isChecked={isSelecting ? checkedIds.has(row.id) : undefined}
         isSwiped={row.id === swipedId}
+        isFrozen={isFirstFrame && index >= visibleRowCount}
         handlers={handlers}
       />
     );

@@ -5,15 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { ConversationSummary } from './ConversationSummary';
 import { describeRow } from './rowTexts';
 import { SwipeableRow } from './SwipeableRow';
+import { createAccessibilityActionProps } from '../../ui/accessibilityActions';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { createMenuTriggerProps } from '../../ui/Touchable';
 import { getReadActionName, listFilingActionNames } from '../triage/conversationActions';
 
 // A query result shares structure by index, so a row that only shifted has a new identity.
-const arePropsEqual = (previous, next) => replaceEqualDeep(previous, next) === previous;
+const arePropsEqual = (previous, next) => next.isFrozen || replaceEqualDeep(previous, next) === previous;
 
-/** `handlers` is the result of `useRowHandlers`. `isChecked` is undefined outside selection mode. */
+/**
+ * `handlers` is the result of `useRowHandlers`. `isChecked` is undefined outside selection mode. While `isFrozen`,
+ * the row keeps what it last rendered.
+ */
 export const ConversationRow = memo(function ConversationRow({ row, isOpen, isChecked, isSwiped, handlers }) {
   const { t } = useTranslation('list');
   const styles = useStyles();
@@ -29,8 +33,7 @@ export const ConversationRow = memo(function ConversationRow({ row, isOpen, isCh
       aria-checked={isChecked}
       aria-current={isOpen}
       accessibilityState={{ selected: isOpen }}
-      accessibilityActions={items.map(({ name, label }) => ({ name, label }))}
-      onAccessibilityAction={({ nativeEvent }) => findItem(nativeEvent.actionName)?.onPress()}
+      {...createAccessibilityActionProps(() => items)}
       leadingAction={findItem(getReadActionName([row]))}
       trailingActions={listFilingActionNames([row], handlers.view).map(findItem).filter(Boolean)}
       isSwiped={isSwiped && !isSelecting}

@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '../../ui/tokens';
 
+export const MIN_ROW_HEIGHT = 68;
 const AVATAR_SIZE = 48;
 const STATUS_ICON_SIZE = 16;
 
@@ -77,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 68,
+    minHeight: MIN_ROW_HEIGHT,
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.lg,

@@ -14,6 +14,7 @@ export function ConversationScreen({ navigation, route }) {
   const { requestId, ...target } = route.params;
   const isWideLayout = useIsWideLayout();
   const isFocused = useIsFocused();
+  const preloadedPosition = useOpenConversationStore((state) => state.preloadedPosition);
 
   useEffect(
     () => (isWideLayout ? undefined : navigation.addListener('beforeRemove', clearOpenConversation)),
@@ -34,5 +35,12 @@ export function ConversationScreen({ navigation, route }) {
   }, [navigation]);
 
   if (isWideLayout) return null;
-  return <ConversationView key={requestId} target={target} onClose={closeScreen} />;
+  return (
+    <ConversationView
+      key={requestId}
+      target={target}
+      preloadedPosition={preloadedPosition}
+      onClose={closeScreen}
+    />
+  );
 }

@@ -9,8 +9,7 @@ import { Feed } from './Feed';
 import { FeedSkeleton } from './FeedSkeleton';
 import { MessageDetailsSheet } from './MessageDetailsSheet';
 import { useFeed } from './useFeed';
-import { useMessageActions } from './useMessageActions';
-import { MessageActionsContext } from './useMessageMenu';
+import { MessageActionsContext, useMessageActions } from './useMessageActions';
 import { useOpenConversationStore } from './useOpenConversation';
 import { useReadMarking } from './useReadMarking';
 import { ErrorState } from '../../ui/EmptyState';
@@ -36,14 +35,17 @@ function useConversationTracking(feed, onClose) {
 }
 
 /** @param {{target: {conversationId: number, messageId: number | null, visibility: string}}} props */
-export function ConversationView({ target, onClose }) {
+export function ConversationView({ target, preloadedPosition, onClose }) {
   const [headerHeight, setHeaderHeight] = useHeaderHeight();
   const hasReplyBar = target.visibility === 'feed';
   const [footerHeight, setFooterHeight] = useFooterHeight(hasReplyBar);
   const [selectedReply, selectReply] = useState(null);
   const clearSelectedReply = useCallback(() => selectReply(null), []);
   const [detailedMessage, showDetails] = useState(null);
-  const { feed, error, refetch, loadOlderPage, loadNewerPage, jumpToMessage } = useFeed(target);
+  const { feed, error, refetch, loadOlderPage, loadNewerPage, jumpToMessage } = useFeed(
+    target,
+    preloadedPosition,
+  );
   const messageActions = useMessageActions({ selectReply, showDetails });
   const { getFeedMenuItems } = useConversationActions();
   const search = useConversationSearch();
@@ -86,7 +88,7 @@ export function ConversationView({ target, onClose }) {
         <MessageActionsContext value={messageActions}>
           <SearchPhrasesContext value={search.input.phrases}>
             <Feed
-              key={feed.jumpCount}
+              key={feed.positionId}
               feed={feed}
               topInset={headerHeight}
               bottomInset={footerHeight}

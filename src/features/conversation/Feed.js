@@ -8,6 +8,7 @@ import { JumpButton } from './JumpButton';
 import { useFeedScroll } from './useFeedScroll';
 import { LIST_DRAW_DISTANCE } from '../../ui/tokens';
 import { isWideContent } from '../message-content/MessageContent';
+import { useOutboxItems } from '../outbox/useOutboxItems';
 import { useScrollShortcuts } from '../shortcuts/useConversationShortcuts';
 
 const OPENING_DURATION_MS = 400;
@@ -34,16 +35,31 @@ function useDrawDistance() {
   return drawDistance;
 }
 
+/**
+ * FlashList first renders only the rows from `index` on, and those above it a frame later. Returns the
+ * `onCommitLayoutEffect` handler that makes it fill the viewport before the first frame.
+ */
+function useViewportFill(listRef, index) {
+  const isFilledRef = useRef(false);
+  return function fillViewport() {
+    if (isFilledRef.current) return;
+    isFilledRef.current = true;
+    listRef.current.scrollToIndex({ index, animated: false });
+  };
+}
+
 /** The scrolling messages. `topInset` and `bottomInset` are the heights of the controls that float above them. */
 export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached, onJumpToEnd }) {
   const { conversation, messageIds, messagesById, bodiesById, start, latestMessage, hasNewerMessages } = feed;
   const listRef = useRef(null);
   const drawDistance = useDrawDistance();
+  const { data: outboxItems = [] } = useOutboxItems();
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
   const initialScrollIndex = startIndex >= 0 ? startIndex : messageIds.length - 1;
   const { hasLeftStart, isFarFromEnd, pinToEnd, releasePin, restorePin, onWheel, scrollProps } =
     useFeedScroll(listRef, startIndex, hasNewerMessages);
+  const fillViewport = useViewportFill(listRef, initialScrollIndex);
   const scrollToEnd = hasNewerMessages ? onJumpToEnd : pinToEnd;
 
   function followLatestMessage() {
@@ -67,6 +83,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
       <FeedRow
         message={message}
         body={bodiesById[messageId]}
+        outboxItem={outboxItems.find((item) => item.messageId === messageId)}
         previousMessage={messagesById[messageIds[index - 1] ?? feed.precedingMessageId]}
         parent={messagesById[message.parentId]}
         conversationKind={conversation.kind}
@@ -91,6 +108,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           renderItem={renderRow}
           // FlashList returns to this index after each render in its first 100 ms, which would undo a scroll.
           initialScrollIndex={hasLeftStart ? undefined : initialScrollIndex}
+          onCommitLayoutEffect={fillViewport}
           onStartReached={onStartReached}
           onStartReachedThreshold={1}
           onEndReached={onEndReached}

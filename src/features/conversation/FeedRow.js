@@ -19,6 +19,7 @@ const ROW_GAP = 6;
 export const FeedRow = memo(function FeedRow({
   message,
   body,
+  outboxItem,
   previousMessage,
   parent,
   conversationKind,
@@ -50,6 +51,7 @@ export const FeedRow = memo(function FeedRow({
       <MessageBubble
         message={message}
         body={body}
+        outboxItem={outboxItem}
         subject={getChangedSubject(message, previousMessage)}
         identityAddresses={identityAddresses}
         hasSenderName={needsSenderName(message, participantKey)}

@@ -1,23 +1,27 @@
-import { Pressable, View } from 'react-native';
+import { useContext } from 'react';
+import { Pressable } from 'react-native';
 
 import { BubbleHeading } from './BubbleHeading';
 import { BubbleMetadata } from './BubbleMetadata';
+import { getSenderName } from './messageLabels';
+import { isAnswerable, listMessageMenuItems } from './messageMenu';
 import { MessageMenuButton } from './MessageMenuButton';
 import { SwipeToReply } from './SwipeToReply';
-import { useMessageMenu } from './useMessageMenu';
+import { MessageActionsContext } from './useMessageActions';
+import { showMenu } from '../../ui/overlays/overlayStore';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { createMenuTriggerProps } from '../../ui/Touchable';
 import { InvitationCard } from '../calendar/InvitationCard';
 import { isWideContent, MessageContent } from '../message-content/MessageContent';
 import { OutboxActions } from '../outbox/OutboxActions';
-import { useOutboxItem } from '../outbox/useOutboxItems';
 
 const MAX_BUBBLE_WIDTH = 640;
 
 export function MessageBubble({
   message,
   body,
+  outboxItem,
   subject,
   identityAddresses,
   hasSenderName,
@@ -26,42 +30,46 @@ export function MessageBubble({
 }) {
   const styles = useStyles();
   const { isOutgoing } = message;
-  const outboxItem = useOutboxItem(message.id);
+  const actions = useContext(MessageActionsContext);
   const widthStyle = isWideContent(body) && styles.fullWidth;
-  const { items, openMenu, selectReply } = useMessageMenu(message, body, identityAddresses, outboxItem);
+  const listMenuItems = () => listMessageMenuItems({ message, body, identityAddresses, outboxItem }, actions);
+  const openMenu = (event) =>
+    showMenu({ title: getSenderName(message), subtitle: message.snippet, items: listMenuItems(), event });
+  const selectReply = () => actions.selectReply({ message, mode: 'default' });
   return (
-    <SwipeToReply onReply={selectReply}>
-      <View style={[styles.column, isOutgoing && styles.outgoingColumn, widthStyle]}>
-        <Pressable
-          role="article"
-          accessible={false}
-          tabIndex={-1}
-          {...createMenuTriggerProps(openMenu)}
-          style={[
-            styles.bubble,
-            widthStyle,
-            isOutgoing ? styles.outgoingBubble : styles.incomingBubble,
-            isHighlighted && styles.highlightedBubble,
-          ]}
-        >
-          <MessageMenuButton message={message} items={items} onOpenMenu={openMenu} />
-          <BubbleHeading
-            message={message}
-            subject={subject}
-            hasSenderName={hasSenderName}
-            isPrivate={isPrivate}
-          />
-          {Boolean(body?.calendarText) && <InvitationCard key={message.id} message={message} body={body} />}
-          <MessageContent message={message} body={body} isOutgoing={isOutgoing} onLongPress={openMenu} />
-          <BubbleMetadata
-            message={message}
-            outboxItem={outboxItem}
-            identityAddresses={identityAddresses}
-            hasSenderName={hasSenderName}
-          />
-        </Pressable>
-        {outboxItem && <OutboxActions item={outboxItem} />}
-      </View>
+    <SwipeToReply
+      onReply={isAnswerable(message) ? selectReply : undefined}
+      style={[styles.column, isOutgoing && styles.outgoingColumn, widthStyle]}
+    >
+      <Pressable
+        role="article"
+        accessible={false}
+        tabIndex={-1}
+        {...createMenuTriggerProps(openMenu)}
+        style={[
+          styles.bubble,
+          widthStyle,
+          isOutgoing ? styles.outgoingBubble : styles.incomingBubble,
+          isHighlighted && styles.highlightedBubble,
+        ]}
+      >
+        <MessageMenuButton message={message} listMenuItems={listMenuItems} onOpenMenu={openMenu} />
+        <BubbleHeading
+          message={message}
+          subject={subject}
+          hasSenderName={hasSenderName}
+          isPrivate={isPrivate}
+        />
+        {Boolean(body?.calendarText) && <InvitationCard key={message.id} message={message} body={body} />}
+        <MessageContent message={message} body={body} isOutgoing={isOutgoing} onLongPress={openMenu} />
+        <BubbleMetadata
+          message={message}
+          outboxItem={outboxItem}
+          identityAddresses={identityAddresses}
+          hasSenderName={hasSenderName}
+        />
+      </Pressable>
+      {outboxItem && <OutboxActions item={outboxItem} />}
     </SwipeToReply>
   );
 }

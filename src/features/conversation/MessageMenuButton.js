@@ -3,13 +3,14 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { getSenderName } from './messageLabels';
 import { formatTime } from '../../i18n/formats';
+import { createAccessibilityActionProps } from '../../ui/accessibilityActions';
 import { RADII } from '../../ui/tokens';
 
 /**
  * Gives screen readers and keyboards the bubble's menu. It lies behind the content, because an accessible
  * ancestor would hide the links and tiles inside the bubble.
  */
-export function MessageMenuButton({ message, items, onOpenMenu }) {
+export function MessageMenuButton({ message, listMenuItems, onOpenMenu }) {
   const { t } = useTranslation('conversation');
   const label = t(message.isOutgoing ? 'bubble.outgoingLabel' : 'bubble.incomingLabel', {
     sender: getSenderName(message),
@@ -20,10 +21,7 @@ export function MessageMenuButton({ message, items, onOpenMenu }) {
       role="button"
       aria-label={label}
       aria-haspopup="menu"
-      accessibilityActions={items.map((item) => ({ name: item.label, label: item.label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        items.find((item) => item.label === nativeEvent.actionName)?.onPress()
-      }
+      {...createAccessibilityActionProps(listMenuItems)}
       onPress={onOpenMenu}
       onAccessibilityTap={onOpenMenu}
       style={styles.button}

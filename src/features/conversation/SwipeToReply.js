@@ -30,7 +30,7 @@ function ReplyIndicator({ distance }) {
 }
 
 /** Calls `onReply` after a swipe to the left. The other direction belongs to the system's back gesture. */
-export function SwipeToReply({ onReply, children }) {
+export function SwipeToReply({ onReply, style, children }) {
   const { playImpact } = useRuntime().services.haptics;
   const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
   const distance = useSharedValue(0);
@@ -58,7 +58,7 @@ export function SwipeToReply({ onReply, children }) {
     <GestureDetector gesture={gesture} touchAction="pan-y" userSelect="auto">
       <View collapsable={false}>
         {hasBeenSwiped && <ReplyIndicator distance={distance} />}
-        <Animated.View style={animatedStyle}>{children}</Animated.View>
+        <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

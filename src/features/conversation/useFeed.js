@@ -1,31 +1,51 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { createFeedReader } from '../../database/feedReader';
 import { addNewerPage, addOlderPage, INITIAL_FEED_RANGE } from '../../domain/feedRanges';
-import { useDatabaseQuery } from '../runtime/queries';
+import { useDatabasePrefetch, useDatabaseQuery } from '../runtime/queries';
 import { useBodyLoading } from '../runtime/useBodyLoading';
 
-function createPosition(target, jumpCount) {
-  return { readFeed: createFeedReader(target), range: INITIAL_FEED_RANGE, jumpCount };
+let lastPositionId = 0;
+
+function createPosition(target) {
+  lastPositionId += 1;
+  return { id: lastPositionId, readFeed: createFeedReader(target), range: INITIAL_FEED_RANGE };
+}
+
+const getQueryKey = ({ id, range }) => ['feed', id, range];
+
+async function readPosition(connection, { id, readFeed, range }) {
+  const result = await readFeed(connection, range);
+  return result && { ...result, positionId: id };
+}
+
+/** Returns `preloadFeed(target)`. Its result has the `position` for `useFeed`, and the `promise` of its data. */
+export function useFeedPreloading() {
+  const prefetch = useDatabasePrefetch();
+  return useCallback(
+    (target) => {
+      const position = createPosition(target);
+      return {
+        position,
+        promise: prefetch(getQueryKey(position), (connection) => readPosition(connection, position)),
+      };
+    },
+    [prefetch],
+  );
 }
 
 /**
  * Returns the loaded window of a conversation, and the functions that move it. `feed` is undefined while it
- * loads and null when the conversation has no messages. `feed.jumpCount` changes when a jump replaces it.
+ * loads and null when the conversation has no messages. `feed.positionId` changes when a jump replaces it.
  */
-export function useFeed(target) {
-  const instanceId = useId();
-  const [position, setPosition] = useState(() => createPosition(target, 0));
-  const { readFeed, range, jumpCount } = position;
-  const query = useDatabaseQuery(
-    ['feed', instanceId, jumpCount, range],
-    async (connection) => {
-      const result = await readFeed(connection, range);
-      return result && { ...result, jumpCount };
-    },
-    { placeholderData: keepPreviousData, gcTime: 0 },
-  );
+export function useFeed(target, preloadedPosition) {
+  const [position, setPosition] = useState(() => preloadedPosition ?? createPosition(target));
+  const { range } = position;
+  const query = useDatabaseQuery(getQueryKey(position), (connection) => readPosition(connection, position), {
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
   const { data: feed, isPlaceholderData, error, refetch } = query;
 
   // A page is loaded a screen ahead of the viewport, so most bodies arrive before their bubbles show.
@@ -42,7 +62,7 @@ export function useFeed(target) {
 
   /** Jumps to the latest message when `messageId` is null. */
   function jumpToMessage(messageId) {
-    setPosition(createPosition({ ...target, messageId, startsAtEnd: true }, jumpCount + 1));
+    setPosition(createPosition({ ...target, messageId, startsAtEnd: true }));
   }
 
   return { feed, error, refetch, loadOlderPage, loadNewerPage, jumpToMessage };

@@ -2,19 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { create } from 'zustand';
 
+import { useFeedPreloading } from './useFeed';
 import { useIsWideLayout } from '../../ui/layout';
 
 const NO_CONVERSATION = { conversationId: null, messageId: null, visibility: 'feed' };
+// A screen that has its feed renders once, without a skeleton. After this time it opens without the feed.
+const PRELOAD_TIMEOUT_MS = 100;
 
 /**
  * The open conversation. `requestId` changes with every call that opens one. `paneKey` is the route key of
- * the topmost screen that has a ConversationPane.
+ * the topmost screen that has a ConversationPane. `preloadedPosition` is for the ConversationScreen.
  */
 export const useOpenConversationStore = create(() => ({
   ...NO_CONVERSATION,
   requestId: 0,
   paneKey: null,
   isPaneFocused: false,
+  preloadedPosition: null,
 }));
 
 export function clearOpenConversation() {
@@ -22,10 +26,11 @@ export function clearOpenConversation() {
 }
 
 /** Navigates to the screen that shows the open conversation in the given layout. */
-export function navigateToOpenConversation(navigation, isWideLayout) {
+export function navigateToOpenConversation(navigation, isWideLayout, preloadedPosition = null) {
   const { conversationId, messageId, visibility, requestId, isPaneFocused } =
     useOpenConversationStore.getState();
   if (!isWideLayout) {
+    useOpenConversationStore.setState({ preloadedPosition });
     navigation.navigate('Conversation', { conversationId, messageId, visibility, requestId }, { pop: true });
   } else if (!isPaneFocused) {
     navigation.navigate('Sections', { screen: 'Mail' }, { pop: true });
@@ -39,16 +44,20 @@ export function navigateToOpenConversation(navigation, isWideLayout) {
 export function useOpenConversation() {
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
+  const preloadFeed = useFeedPreloading();
   return useCallback(
-    ({ conversationId, messageId = null, visibility = 'feed' }) => {
-      useOpenConversationStore.setState(({ requestId }) => ({
-        conversationId,
-        messageId,
-        visibility,
-        requestId: requestId + 1,
-      }));
-      navigateToOpenConversation(navigation, isWideLayout);
+    async ({ conversationId, messageId = null, visibility = 'feed' }) => {
+      const target = { conversationId, messageId, visibility };
+      // A pane changes at once, so that the next keyboard shortcut cannot reach the previous conversation.
+      const preload = isWideLayout ? null : preloadFeed(target);
+      if (preload)
+        await Promise.race([
+          preload.promise,
+          new Promise((resolve) => setTimeout(resolve, PRELOAD_TIMEOUT_MS)),
+        ]);
+      useOpenConversationStore.setState(({ requestId }) => ({ ...target, requestId: requestId + 1 }));
+      navigateToOpenConversation(navigation, isWideLayout, preload?.position);
     },
-    [navigation, isWideLayout],
+    [navigation, isWideLayout, preloadFeed],
   );
 }

@@ -42,11 +42,12 @@ function FolderForm({ storedFolders, folderId, initialRule = { type: 'domain', v
   } = useController({ control, name: 'index' });
   const closeEditor = useDiscardConfirmation(formState.isDirty);
   const { mutate: updateFolders, isPending, isSuccess } = useFolderUpdate({ onSuccess: closeEditor });
+  const isSaving = isPending || isSuccess;
 
   const saveFolder = handleSubmit(({ name, rules }) =>
     updateFolders((stored) => insertFolder(stored, { id: folderId, name, rules }, index)),
   );
-  useShortcuts({ submit: !isPending && !isSuccess && saveFolder });
+  useShortcuts({ submit: !isSaving && saveFolder });
 
   async function deleteFolder() {
     const isConfirmed = await requestConfirmation({
@@ -65,7 +66,7 @@ function FolderForm({ storedFolders, folderId, initialRule = { type: 'domain', v
       label: t('order.after', { name }),
     })),
   ];
-  const saveButton = <SaveButton isSaving={isPending || isSuccess} onPress={saveFolder} />;
+  const saveButton = <SaveButton isSaving={isSaving} onPress={saveFolder} />;
 
   return (
     <Page title={t(folder ? 'editFolder' : 'newFolder')} onBack={onBack} actions={saveButton}>
@@ -101,7 +102,7 @@ function FolderForm({ storedFolders, folderId, initialRule = { type: 'domain', v
           />
         ))}
       </Card>
-      <FolderPreview control={control} precedingFolders={otherFolders.slice(0, index)} />
+      <FolderPreview control={control} precedingFolders={otherFolders.slice(0, index)} isSaving={isSaving} />
       {otherFolders.length > 0 && (
         <Card footnote={t('order.footnote')}>
           <SelectRow title={t('order.title')} options={orderOptions} value={index} onChange={setIndex} />

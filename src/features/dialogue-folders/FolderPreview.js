@@ -11,7 +11,7 @@ import { ConversationSummary } from '../conversation-list/ConversationSummary';
 import { useDatabaseQuery } from '../runtime/queries';
 
 /** Shows the conversations that the form's rules match, as the user types. */
-export function FolderPreview({ control, precedingFolders }) {
+export function FolderPreview({ control, precedingFolders, isSaving }) {
   const { t } = useTranslation('folders');
   const rules = filterValidRules(useWatch({ control, name: 'rules' }));
   const {
@@ -21,7 +21,7 @@ export function FolderPreview({ control, precedingFolders }) {
   } = useDatabaseQuery(
     ['folderPreview', rules, precedingFolders],
     (connection) => previewFolder(connection, rules, precedingFolders),
-    { placeholderData: keepPreviousData, gcTime: 0, enabled: rules.length > 0 },
+    { placeholderData: keepPreviousData, gcTime: 0, enabled: rules.length > 0 && !isSaving },
   );
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!preview || rules.length === 0) return null;

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { MessageHtml } from './MessageHtml';
 import { TextAction } from './TextAction';
-import { useUnsubscribe } from './useUnsubscribe';
+import { canUnsubscribe, useUnsubscribe } from './useUnsubscribe';
 import { getPreviewHeight } from '../../domain/content/htmlDocument';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsFirstFrame } from '../../ui/useIsFirstFrame';
 
 /** Extends a card into the padding of its bubble. */
 export const CARD_MARGIN_STYLE = { marginHorizontal: -4 };
@@ -18,19 +19,23 @@ export function DesignedMailCard({ message, body, areImagesAllowed, onLongPress 
   const { t } = useTranslation('content');
   const styles = useStyles();
   const navigation = useNavigation();
-  const unsubscribe = useUnsubscribe(message, body);
+  const unsubscribe = useUnsubscribe();
+  // A web view takes longer to create than the rest of the feed, and starts blank anyway.
+  const isFirstFrame = useIsFirstFrame(message.id);
   const openFullMessage = () => navigation.navigate('FullMessage', { messageId: message.id });
   return (
     <View style={styles.card}>
       <View style={[styles.preview, CARD_MARGIN_STYLE, { height: getPreviewHeight(body) }]}>
         <View aria-hidden style={styles.document}>
-          <MessageHtml
-            key={message.id}
-            message={message}
-            body={body}
-            areImagesAllowed={areImagesAllowed}
-            isPreview
-          />
+          {!isFirstFrame && (
+            <MessageHtml
+              key={message.id}
+              message={message}
+              body={body}
+              areImagesAllowed={areImagesAllowed}
+              isPreview
+            />
+          )}
         </View>
         <Touchable
           aria-label={`${t('messagePreview')}: ${body.snippet}`}
@@ -42,7 +47,9 @@ export function DesignedMailCard({ message, body, areImagesAllowed, onLongPress 
       </View>
       <View style={styles.actions}>
         <TextAction label={t('openFullMessage')} onPress={openFullMessage} />
-        {unsubscribe && <TextAction label={t('unsubscribe.action')} onPress={unsubscribe} />}
+        {canUnsubscribe(body) && (
+          <TextAction label={t('unsubscribe.action')} onPress={() => unsubscribe(message, body)} />
+        )}
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ImagesHiddenBanner } from './ImagesHiddenBanner';
 import { MessageHtml } from './MessageHtml';
-import { useContentMenuItems } from './useContentMenuItems';
+import { useContentMenu } from './useContentMenu';
 import { useImageAccess } from './useImageAccess';
 import { getBodies } from '../../database/bodies';
 import { getMessages } from '../../database/messages';
@@ -22,12 +22,12 @@ function FullMessage({ message, body }) {
   const { t } = useTranslation('content');
   const styles = useStyles();
   const { access, loadOnce, allowSender } = useImageAccess(message, body);
-  const items = useContentMenuItems(message, body);
+  const listContentItems = useContentMenu();
   const menuButton = (
     <HeaderButton
       icon={MoreVerticalIcon}
       label={t('general:moreActions')}
-      onPress={(event) => showMenu({ items, event })}
+      onPress={(event) => showMenu({ items: listContentItems(message, body), event })}
     />
   );
   return (

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { listImagePermissions, setImagePermission } from '../../database/imagePermissions';
@@ -13,17 +14,20 @@ export function useImagePermissions(options) {
   return useDatabaseQuery(['imagePermissions'], listImagePermissions, { gcTime: Infinity, ...options });
 }
 
+/** Returns the inputs of `getImageAccess` that all messages share. */
+export function useImagePolicies() {
+  const { database } = useRuntime();
+  const [defaultPolicy] = useSetting('imagePolicy');
+  const { data: permissions } = useImagePermissions();
+  return useMemo(() => ({ database, defaultPolicy, permissions }), [database, defaultPolicy, permissions]);
+}
+
 /**
  * `access` is a result of `decideImageAccess`, or null while the permissions load or the body has no remote image.
  * `allowSender` and `blockSender` are undefined where they do not apply.
  */
-export function useImageAccess(message, body) {
-  const { database } = useRuntime();
-  const [defaultPolicy] = useSetting('imagePolicy');
-  const isLoadedOnce = useLoadedOnceStore((state) => Boolean(state[message.id]));
-  const hasRemoteImages = body?.remoteImageUrls.length > 0;
-  const { data: permissions } = useImagePermissions({ enabled: hasRemoteImages });
-  if (!hasRemoteImages || !permissions) return { access: null };
+export function getImageAccess({ database, defaultPolicy, permissions, isLoadedOnce }, message, body) {
+  if (!body?.remoteImageUrls.length || !permissions) return { access: null };
 
   const senderEmail = message.headers.sender?.email.toLowerCase();
   const senderPolicy = permissions.find((permission) => permission.senderEmail === senderEmail)?.policy;
@@ -42,4 +46,10 @@ export function useImageAccess(message, body) {
         ? () => setSenderPolicy('never').then(() => useLoadedOnceStore.setState({ [message.id]: false }))
         : undefined,
   };
+}
+
+export function useImageAccess(message, body) {
+  const policies = useImagePolicies();
+  const isLoadedOnce = useLoadedOnceStore((state) => Boolean(state[message.id]));
+  return getImageAccess({ ...policies, isLoadedOnce }, message, body);
 }

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { isMailtoUrl } from '../../domain/composing/mailto';
 import { findHostMismatch, parseLinkUrl } from '../../domain/content/links';
 import { i18n } from '../../i18n';
@@ -20,11 +22,14 @@ function confirmMismatch(mismatch) {
 export function useOpenLink() {
   const { openUrl } = useRuntime().services;
   const openComposer = useOpenComposer();
-  return async function openLink(href, text = '') {
-    const url = parseLinkUrl(href);
-    const mismatch = findHostMismatch(href, text);
-    if (!url) reportFailure();
-    else if (isMailtoUrl(href)) openComposer({ mailtoUrl: href });
-    else if (!mismatch || (await confirmMismatch(mismatch))) await openUrl(url.href).catch(reportFailure);
-  };
+  return useCallback(
+    async (href, text = '') => {
+      const url = parseLinkUrl(href);
+      const mismatch = findHostMismatch(href, text);
+      if (!url) reportFailure();
+      else if (isMailtoUrl(href)) openComposer({ mailtoUrl: href });
+      else if (!mismatch || (await confirmMismatch(mismatch))) await openUrl(url.href).catch(reportFailure);
+    },
+    [openComposer, openUrl],
+  );
 }

@@ -4,9 +4,8 @@ import { create } from 'zustand';
 export const useExpandedQuoteStore = create(() => ({}));
 
 /** The user's own reply quotes a message of the same feed, so its toggle starts in the menu and not in the bubble. */
-export function useQuotedText(message, body) {
+export function getQuoteState(message, body, isExpanded) {
   const hasQuote = body?.quotedBlocks.length > 0;
-  const isExpanded = useExpandedQuoteStore((state) => Boolean(state[message.id]));
   const isInMenu = message.isOutgoing && message.parentId !== null && !isExpanded;
   return {
     isExpanded,
@@ -14,4 +13,9 @@ export function useQuotedText(message, body) {
     hasMenuToggle: hasQuote && isInMenu,
     toggleQuote: () => useExpandedQuoteStore.setState({ [message.id]: !isExpanded }),
   };
+}
+
+export function useQuotedText(message, body) {
+  const isExpanded = useExpandedQuoteStore((state) => Boolean(state[message.id]));
+  return getQuoteState(message, body, isExpanded);
 }

@@ -1,32 +1,43 @@
-import { useTranslation } from 'react-i18next';
+import { useCallback } from 'react';
 
 import { useOpenLink } from './useOpenLink';
 import { chooseUnsubscribeMethod } from '../../domain/content/unsubscribe';
+import { i18n } from '../../i18n';
 import { requestUnsubscription } from '../../sync/unsubscribe';
 import { requestConfirmation, showErrorToast, showToast } from '../../ui/overlays/overlayStore';
 import { useRuntime } from '../runtime/RuntimeContext';
 
-/** Returns the function that asks and then unsubscribes, or null when the message offers no way to. */
-export function useUnsubscribe(message, body) {
-  const { t } = useTranslation('content');
+const t = i18n.getFixedT(null, 'content');
+
+function confirmUnsubscription(message, method) {
+  const explanation = t(`unsubscribe.${method.kind}.explanation`, {
+    target: method.target,
+    address: message.receivingAddress,
+  });
+  return requestConfirmation({
+    title: t('unsubscribe.title'),
+    message: message.visibility === 'spam' ? `${explanation} ${t('unsubscribe.spamWarning')}` : explanation,
+    confirmLabel: t(method.kind === 'web' ? 'unsubscribe.web.action' : 'unsubscribe.action'),
+  });
+}
+
+/** `body` is null until it has loaded. */
+export function canUnsubscribe(body) {
+  return Boolean(body?.unsubscribe && chooseUnsubscribeMethod(body.unsubscribe));
+}
+
+/** Returns `unsubscribe(message, body)`, which asks first. It requires `canUnsubscribe(body)`. */
+export function useUnsubscribe() {
   const runtime = useRuntime();
   const openLink = useOpenLink();
-  const method = body?.unsubscribe && chooseUnsubscribeMethod(body.unsubscribe);
-  if (!method) return null;
-
-  return async function confirmUnsubscription() {
-    const explanation = t(`unsubscribe.${method.kind}.explanation`, {
-      target: method.target,
-      address: message.receivingAddress,
-    });
-    const isConfirmed = await requestConfirmation({
-      title: t('unsubscribe.title'),
-      message: message.visibility === 'spam' ? `${explanation} ${t('unsubscribe.spamWarning')}` : explanation,
-      confirmLabel: t(method.kind === 'web' ? 'unsubscribe.web.action' : 'unsubscribe.action'),
-    });
-    if (!isConfirmed) return;
-    const reportSuccess = () => showToast({ message: t(`unsubscribe.${method.kind}.done`) });
-    if (method.kind === 'web') await openLink(method.url);
-    else await requestUnsubscription(runtime, message, method).then(reportSuccess, showErrorToast);
-  };
+  return useCallback(
+    async (message, body) => {
+      const method = chooseUnsubscribeMethod(body.unsubscribe);
+      if (!(await confirmUnsubscription(message, method))) return;
+      const reportSuccess = () => showToast({ message: t(`unsubscribe.${method.kind}.done`) });
+      if (method.kind === 'web') await openLink(method.url);
+      else await requestUnsubscription(runtime, message, method).then(reportSuccess, showErrorToast);
+    },
+    [openLink, runtime],
+  );
 }

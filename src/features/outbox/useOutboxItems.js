@@ -11,9 +11,3 @@ export function useOutboxItems(options) {
 export function useFailedOutboxItems() {
   return useOutboxItems({ select: selectFailedItems }).data ?? [];
 }
-
-/** Returns the Outbox item of a message, or null. */
-export function useOutboxItem(messageId) {
-  const select = (items) => items.find((item) => item.messageId === messageId);
-  return useOutboxItems({ select }).data ?? null;
-}

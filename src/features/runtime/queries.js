@@ -1,7 +1,7 @@
 /** react-query over the local database. A query runs again after a commit changes a table that it read. */
 import { NavigationContext } from '@react-navigation/native';
-import { MutationCache, QueryClient, useMutation, useQuery } from '@tanstack/react-query';
-import { useContext } from 'react';
+import { MutationCache, QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useContext } from 'react';
 
 import { useRuntime } from './RuntimeContext';
 import { createSerialTask } from '../../sync/serialTask';
@@ -12,6 +12,7 @@ const MIN_REFETCH_INTERVAL_MS = 40;
 export const MIN_BULK_REFETCH_INTERVAL_MS = 400;
 // The iOS back gesture reveals a screen before it has the focus, so its queries cannot wait for that.
 export const UNFOCUSED_REFETCH_DELAY_MS = 500;
+const PREFETCH_LIFETIME_MS = 1000;
 
 const selectResult = ({ result }) => result;
 const hasFocusedObserver = ({ observers }) =>
@@ -89,6 +90,33 @@ export function prioritizeNewQueries(queryClient, database) {
   });
 }
 
+function buildQueryOptions(database, queryKey, read) {
+  return {
+    queryKey: ['database', ...queryKey],
+    queryFn: () =>
+      database.read(async (connection) => ({
+        result: await read(connection),
+        tables: [...connection.readTables],
+      })),
+  };
+}
+
+/** Returns `prefetch(queryKey, read)`, which loads the result for a `useDatabaseQuery` that is about to mount. */
+export function useDatabasePrefetch() {
+  const { database } = useRuntime();
+  const queryClient = useQueryClient();
+  return useCallback(
+    (queryKey, read) => {
+      database.postponeBulkWork();
+      return queryClient.prefetchQuery({
+        ...buildQueryOptions(database, queryKey, read),
+        gcTime: PREFETCH_LIFETIME_MS,
+      });
+    },
+    [database, queryClient],
+  );
+}
+
 /**
  * Returns the react-query result of `read(connection)`. `queryKey` must contain every value that `read` uses.
  * Unchanged parts of a plain result keep their identity, so memoized rows do not render again. With
@@ -98,12 +126,7 @@ export function useDatabaseQuery(queryKey, read, { select, ...options } = {}) {
   const { database } = useRuntime();
   const navigation = useContext(NavigationContext);
   return useQuery({
-    queryKey: ['database', ...queryKey],
-    queryFn: () =>
-      database.read(async (connection) => ({
-        result: await read(connection),
-        tables: [...connection.readTables],
-      })),
+    ...buildQueryOptions(database, queryKey, read),
     select: select ? ({ result }) => select(result) : selectResult,
     meta: { navigation },
     ...options,

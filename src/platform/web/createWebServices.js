@@ -11,6 +11,7 @@ import { lifecycle } from './lifecycle';
 import { openUrl } from './links';
 import { createNotifications } from './notifications';
 import { createEncryptedSecretStore } from './secretStore';
+import { clearSelection } from './selection';
 import { requestWindowLock } from './windowLock';
 import { createServices } from '../createServices';
 import { createFileStore } from '../fileStore';
@@ -19,6 +20,7 @@ import { createFileStore } from '../fileStore';
 function createDesktopServices({ passphraseLock }) {
   const closeGuard = createCloseGuard();
   return {
+    clearSelection,
     closeGuard,
     incomingFiles: createIncomingFiles(),
     keyboard: createKeyboard(),

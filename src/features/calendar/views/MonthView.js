@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MonthGrid } from './MonthGrid';
-import { useIsFirstRender } from './useIsFirstRender';
 import { formatWeekdayDate } from '../../../i18n/formats';
 import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
@@ -12,6 +11,7 @@ import { FLOATING_ACTION_CLEARANCE } from '../../../ui/FloatingActionButton';
 import { useBottomInset, useIsWideLayout } from '../../../ui/layout';
 import { TextSkeleton } from '../../../ui/TextSkeleton';
 import { SIZES, SPACING } from '../../../ui/tokens';
+import { useIsFirstFrame } from '../../../ui/useIsFirstFrame';
 import { useListPaneWidth } from '../../runtime/SplitView';
 import { SyncRefreshControl } from '../../sources/SyncRefreshControl';
 import { useIsFirstSyncRunning } from '../../sources/useSources';
@@ -24,8 +24,8 @@ const FIRST_RENDER_ROW_COUNT = 8;
 
 function DayCard({ day, occurrences, query, onOpenEvent }) {
   const { t } = useTranslation('calendar');
-  const isFirstRender = useIsFirstRender(query.isSuccess && day);
-  const renderedOccurrences = isFirstRender ? occurrences.slice(0, FIRST_RENDER_ROW_COUNT) : occurrences;
+  const isFirstFrame = useIsFirstFrame(query.isSuccess && day);
+  const renderedOccurrences = isFirstFrame ? occurrences.slice(0, FIRST_RENDER_ROW_COUNT) : occurrences;
   const isLoading = useIsFirstSyncRunning('event') || query.isPending;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return (

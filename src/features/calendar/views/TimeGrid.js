@@ -3,7 +3,6 @@ import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { EventBlock, OverflowBlock } from './EventBlock';
-import { useIsFirstRender } from './useIsFirstRender';
 import { layOutDay } from '../../../domain/calendar/weekLayout';
 import { formatHour } from '../../../i18n/formats';
 import { FLOATING_ACTION_CLEARANCE } from '../../../ui/FloatingActionButton';
@@ -11,6 +10,7 @@ import { useBottomInset } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../../ui/tokens';
+import { useIsFirstFrame } from '../../../ui/useIsFirstFrame';
 import { useCurrentTime } from '../useCurrentTime';
 
 export const HOUR_LABEL_WIDTH = 48;
@@ -102,7 +102,7 @@ export function TimeGrid({ days, occurrencesByDay, isLoaded, today, topInset, co
   const [topHour, setTopHour] = useState(initialOffset.y / HOUR_HEIGHT);
   // `topHour` is rounded, and the day row above the grid is higher than an hour.
   const visibleHours = { from: topHour - 0.75, to: topHour + windowHourCount - 0.5 };
-  const renderedHours = useIsFirstRender(isLoaded && days[0]) ? visibleHours : ALL_HOURS;
+  const renderedHours = useIsFirstFrame(isLoaded && days[0]) ? visibleHours : ALL_HOURS;
 
   // The web ignores `contentOffset`.
   useLayoutEffect(

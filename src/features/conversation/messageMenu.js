@@ -1,3 +1,4 @@
+import CalendarAdd01Icon from '@hugeicons/core-free-icons/CalendarAdd01Icon';
 import CornerUpRightIcon from '@hugeicons/core-free-icons/CornerUpRightIcon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
@@ -8,28 +9,22 @@ import ReplyAllIcon from '@hugeicons/core-free-icons/ReplyAllIcon';
 import ReplyIcon from '@hugeicons/core-free-icons/ReplyIcon';
 import StarIcon from '@hugeicons/core-free-icons/StarIcon';
 import StarOffIcon from '@hugeicons/core-free-icons/StarOffIcon';
-import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { getSenderName } from './messageLabels';
 import { hasReplyAllRecipients } from '../../domain/replies';
-import { showMenu } from '../../ui/overlays/overlayStore';
-import { useCreateEventMenuItem } from '../calendar/useCreateEventMenuItem';
-import { useContentMenuItems } from '../message-content/useContentMenuItems';
+import { i18n } from '../../i18n';
 
-/** Holds the result of `useMessageActions`, so that the bubbles of a feed share one set of mutations. */
-export const MessageActionsContext = createContext(null);
+const t = i18n.getFixedT(null, 'conversation');
 
-/** `selectReply` is undefined for a message in Spam or Trash, which cannot be answered. */
-export function useMessageMenu(message, body, identityAddresses, outboxItem) {
-  const { t } = useTranslation('conversation');
-  const actions = useContext(MessageActionsContext);
-  const contentItems = useContentMenuItems(message, body);
-  const createEventItem = useCreateEventMenuItem(message);
+/** A message in Spam or Trash cannot be answered. */
+export function isAnswerable(message) {
+  return message.visibility === 'feed';
+}
+
+/** Returns the items of a bubble's menu. `actions` is the result of `useMessageActions`. */
+export function listMessageMenuItems({ message, body, identityAddresses, outboxItem }, actions) {
   const { isFlagged, isSeen, isLocal, isOutgoing } = message;
-  const canReply = message.visibility === 'feed';
-
-  const items = [
+  const canReply = isAnswerable(message);
+  return [
     canReply && {
       label: t('menu.reply'),
       group: 'respond',
@@ -64,14 +59,18 @@ export function useMessageMenu(message, body, identityAddresses, outboxItem) {
       icon: CheckmarkCircle02Icon,
       onPress: () => actions.createTask(message),
     },
-    canReply && createEventItem,
+    canReply && {
+      label: t('calendar:createEvent'),
+      icon: CalendarAdd01Icon,
+      onPress: () => actions.createEvent(message),
+    },
     {
       label: t('menu.details'),
       group: 'content',
       icon: InformationCircleIcon,
       onPress: () => actions.showDetails(message),
     },
-    ...contentItems.map((item) => ({ ...item, group: 'content' })),
+    ...actions.listContentItems(message, body).map((item) => ({ ...item, group: 'content' })),
     (!outboxItem || outboxItem.state === 'sent') && {
       label: t('general:delete'),
       icon: Delete02Icon,
@@ -79,10 +78,4 @@ export function useMessageMenu(message, body, identityAddresses, outboxItem) {
       onPress: () => actions.deleteMessage(message),
     },
   ].filter(Boolean);
-
-  return {
-    items,
-    openMenu: (event) => showMenu({ title: getSenderName(message), subtitle: message.snippet, items, event }),
-    selectReply: canReply ? () => actions.selectReply({ message, mode: 'default' }) : undefined,
-  };
 }

@@ -1,24 +1,21 @@
-import CalendarAdd01Icon from '@hugeicons/core-free-icons/CalendarAdd01Icon';
-import { useTranslation } from 'react-i18next';
+import { useCallback } from 'react';
 
 import { useCalendarNavigation } from './useCalendarNavigation';
 import { suggestStart } from '../../domain/calendar/eventValues';
 import { createMessageUrl } from '../../domain/collections/messageLinks';
 import { stripSubjectPrefixes } from '../../domain/subjects';
 
-/** Returns the item of a bubble's menu that makes an event from its message. */
-export function useCreateEventMenuItem(message) {
-  const { t } = useTranslation('calendar');
+/** Returns the function that opens the editor of a new event that links back to the given message. */
+export function useCreateEventFromMessage() {
   const { createEvent } = useCalendarNavigation();
-  return {
-    label: t('createEvent'),
-    icon: CalendarAdd01Icon,
-    onPress: () =>
+  return useCallback(
+    (message) =>
       createEvent({
         start: suggestStart(Date.now(), Date.now()),
         title: stripSubjectPrefixes(message.headers.subject),
         notes: message.snippet,
         url: createMessageUrl(message),
       }),
-  };
+    [createEvent],
+  );
 }
