@@ -1,11 +1,13 @@
 // Metro cannot bundle SQLite's WebAssembly loader, so this worker and the copy in sqlite/ are static files.
-import initSqlite from './sqlite/sqlite-wasm/jswasm/sqlite3.mjs';
 
 const POOL_DIRECTORY = '.kithmail';
 const RELEASE_TIMEOUT_MS = 30_000;
 const RELEASE_POLL_INTERVAL_MS = 20;
 
-const sqlite = await initSqlite();
+// The first access to storage needs the main thread. After a static import, the app's bundle would be occupying it.
+const sqlitePromise = import('./sqlite/sqlite-wasm/jswasm/sqlite3.mjs').then(({ default: initSqlite }) =>
+  initSqlite(),
+);
 let database;
 const statementsBySql = new Map();
 
@@ -47,6 +49,7 @@ const methods = {
     const root = await navigator.storage.getDirectory();
     const directory = await root.getDirectoryHandle(POOL_DIRECTORY, { create: true });
     await waitUntilFilesAreReleased(directory, Date.now() + RELEASE_TIMEOUT_MS);
+    const sqlite = await sqlitePromise;
     const pool = await sqlite.installOpfsSAHPoolVfs({ name: 'kithmail', directory: POOL_DIRECTORY });
     database = new pool.OpfsSAHPoolDb('/kithmail.db');
     // This file system has no shared memory, so WAL needs the exclusive locking mode.
@@ -70,4 +73,3 @@ self.onmessage = async ({ data: { method, parameters } }) => {
     self.postMessage({ errorMessage: error.message });
   }
 };
-self.postMessage('loaded');

@@ -21,17 +21,28 @@ import { getSharedRuntime, startForegroundTasks } from './sync/runtime';
 import { ErrorState } from './ui/EmptyState';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 
+/** The tasks start after the first screen's queries, which would otherwise wait behind theirs. */
+function useForegroundTasks(runtime) {
+  const isInForeground = useIsInForeground();
+  const [hasLaunched, setHasLaunched] = useState(false);
+  useEffect(() => {
+    runtime.database.postponeBulkWork();
+    runtime.database.waitUntilIdle().then(() => setHasLaunched(true));
+  }, [runtime]);
+  const isActive = hasLaunched && isInForeground;
+  useEffect(() => (isActive ? startForegroundTasks(runtime) : undefined), [isActive, runtime]);
+}
+
 function RunningApp() {
   const runtime = useRuntime();
   const { desktop } = runtime.services;
   const queryClient = useQueryClient();
-  const isInForeground = useIsInForeground();
   const [appearance] = useSetting('appearance');
 
   useEffect(() => void runtime.services.applyAppearance(appearance), [appearance, runtime]);
   useEffect(() => subscribeQueriesToDatabase(queryClient, runtime.database), [queryClient, runtime]);
   useEffect(() => prioritizeNewQueries(queryClient, runtime.database), [queryClient, runtime]);
-  useEffect(() => (isInForeground ? startForegroundTasks(runtime) : undefined), [isInForeground, runtime]);
+  useForegroundTasks(runtime);
 
   return (
     <ThemedWindow services={runtime.services} appearance={appearance}>

@@ -10,6 +10,14 @@ const REQUEST_TIMEOUT_MS = 30_000;
 // The gateway waits up to 60 s for each DAV request, and can need two.
 const COLLECTION_SYNC_CONFIG = { timeout: 125_000 };
 
+const compiledSchemas = new Map();
+
+/** Without a JIT compiler, a compiled schema is 8 times as fast. Where CSP forbids eval, it is the original. */
+function getCompiledSchema(schema) {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema);
+}
+
 /**
  * @typedef {object} TokenSource
  * @property {() => Promise<string>} getToken
@@ -26,9 +34,6 @@ const COLLECTION_SYNC_CONFIG = { timeout: 125_000 };
  */
 export function createHttpTransport({ serverUrl, tokenSource, files }) {
   const client = createHttpClient({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });
-  // Without a JIT compiler, a compiled schema is 8 times as fast. Where CSP forbids eval, it is the original.
-  const summaryPageSchema = z.compile(schemas.zFetchSummariesResponse);
-  const bodyListSchema = z.compile(schemas.zFetchBodiesResponse);
 
   async function sendRequest(config, responseSchema) {
     try {
@@ -91,9 +96,11 @@ export function createHttpTransport({ serverUrl, tokenSource, files }) {
     getProfile: () => getJson('/profile', schemas.zGetProfileResponse),
     listMailboxes: () => getJson('/mailboxes', schemas.zListMailboxesResponse),
     ensureMailbox: (role) => postJson('/mailboxes', { role }, schemas.zEnsureMailboxResponse),
-    fetchSummaries: (query) => postJson('/messages/summaries', query, summaryPageSchema),
+    fetchSummaries: (query) =>
+      postJson('/messages/summaries', query, getCompiledSchema(schemas.zFetchSummariesResponse)),
     fetchChanges: (query) => postJson('/messages/changes', query, schemas.zFetchChangesResponse),
-    fetchBodies: (query) => postJson('/messages/bodies', query, bodyListSchema),
+    fetchBodies: (query) =>
+      postJson('/messages/bodies', query, getCompiledSchema(schemas.zFetchBodiesResponse)),
     searchMessages: (query) => postJson('/messages/search', query, schemas.zSearchMessagesResponse),
     downloadAttachment: (reference, destination) =>
       downloadFile('/messages/attachment', reference, destination),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -36,7 +37,7 @@ export function SkeletonBlock({ width, height = 12, borderRadius = RADII.full, s
 }
 
 /** The loading state of a list whose rows have an avatar and two lines. */
-export function ListSkeleton() {
+export const ListSkeleton = memo(function ListSkeleton() {
   return (
     <Skeleton>
       {TITLE_WIDTHS.map((titleWidth) => (
@@ -50,7 +51,7 @@ export function ListSkeleton() {
       ))}
     </Skeleton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, height: 72, paddingHorizontal: 28 },

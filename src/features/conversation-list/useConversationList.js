@@ -35,7 +35,7 @@ export function useConversationList(view) {
   const { data, error, refetch } = useDatabaseQuery(
     ['conversationRows', view, limit],
     async (connection) => ({ view, rows: await listConversationRows(connection, view, limit) }),
-    { placeholderData: keepPreviousData, gcTime: 0 },
+    { placeholderData: keepPreviousData, gcTime: 0, isPrimary: true },
   );
   const rows = useVisibleRows(data);
   const checkedRows = rows?.filter(({ id }) => checkedIds.has(id)) ?? [];

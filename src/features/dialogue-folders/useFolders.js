@@ -2,7 +2,7 @@ import { listFolders, updateFolders } from '../../database/dialogue-folders/fold
 import { useDatabaseMutation, useDatabaseQuery } from '../runtime/queries';
 
 export function useFolders() {
-  return useDatabaseQuery(['dialogueFolders'], listFolders);
+  return useDatabaseQuery(['dialogueFolders'], listFolders, { isPrimary: true });
 }
 
 /** The mutation's variable is a function from the stored folders to the new ones. */

@@ -1,7 +1,7 @@
 /** react-query over the local database. A query runs again after a commit changes a table that it read. */
 import { NavigationContext } from '@react-navigation/native';
 import { MutationCache, QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useContext } from 'react';
+import { useCallback, useContext, useEffectEvent, useLayoutEffect } from 'react';
 
 import { useRuntime } from './RuntimeContext';
 import { createSerialTask } from '../../sync/serialTask';
@@ -120,17 +120,23 @@ export function useDatabasePrefetch() {
 /**
  * Returns the react-query result of `read(connection)`. `queryKey` must contain every value that `read` uses.
  * Unchanged parts of a plain result keep their identity, so memoized rows do not render again. With
- * `select`, the component renders only when that part of the result changes.
+ * `select`, the component renders only when that part of the result changes. With `isPrimary`, the query
+ * starts before those of the component's descendants, and not after them.
  */
-export function useDatabaseQuery(queryKey, read, { select, ...options } = {}) {
+export function useDatabaseQuery(queryKey, read, { select, isPrimary, ...options } = {}) {
   const { database } = useRuntime();
   const navigation = useContext(NavigationContext);
-  return useQuery({
+  const query = useQuery({
     ...buildQueryOptions(database, queryKey, read),
     select: select ? ({ result }) => select(result) : selectResult,
     meta: { navigation },
     ...options,
   });
+  const startQuery = useEffectEvent(() => {
+    if (isPrimary && query.isPending) query.refetch({ cancelRefetch: false });
+  });
+  useLayoutEffect(() => startQuery(), []);
+  return query;
 }
 
 /** Returns the react-query mutation that runs `write(connection, variables)` in one transaction. */

@@ -12,7 +12,7 @@ import { openUrl } from './links';
 import { createNotifications } from './notifications';
 import { createEncryptedSecretStore } from './secretStore';
 import { clearSelection } from './selection';
-import { requestWindowLock } from './windowLock';
+import { trackWindowLock } from './windowLock';
 import { createServices } from '../createServices';
 import { createFileStore } from '../fileStore';
 
@@ -25,7 +25,7 @@ function createDesktopServices({ passphraseLock }) {
     incomingFiles: createIncomingFiles(),
     keyboard: createKeyboard(),
     setDocumentLanguage: (language) => document.documentElement.setAttribute('lang', language),
-    windowLock: requestWindowLock({
+    windowLock: trackWindowLock({
       hasUnsavedChanges: closeGuard.hasUnsavedChanges,
       onAcquired: passphraseLock.refreshState,
     }),

@@ -1,9 +1,9 @@
 /**
- * Opens SQLite in the worker that public/database-launcher.js starts.
+ * Connects to the worker in which public/database-launcher.js opens SQLite.
  * @returns {Promise<import('../../database/createDatabase').DatabaseDriver>}
  */
 export async function openDatabaseDriver() {
-  const worker = await window.takeDatabaseWorker();
+  const worker = await window.databaseLauncher.takeWorker();
   // The worker answers in the order of the requests.
   const pendingCalls = [];
 
@@ -20,7 +20,6 @@ export async function openDatabaseDriver() {
     });
   }
 
-  await callWorker('open');
   // Without this permission the browser may evict the database when disk space is low.
   navigator.storage.persist();
   return {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-const LOCK_NAME = 'kithmail-window';
+const CHANNEL_NAME = 'kithmail-window';
 const HOLDER_KEY = 'holdsWindowLock';
 
 /** A duplicated tab inherits the session storage, but its navigation type differs. */
@@ -11,17 +11,16 @@ function isReloadOfHolder() {
 }
 
 /**
- * Requests the lock that lets one window at a time open the database. The `status` in `store` is 'pending',
+ * Tracks the lock that public/database-launcher.js has requested. The `status` in `store` is 'pending',
  * 'held', 'blocked' (another window holds it), 'refused' (that window has unsaved changes) or 'unsupported'.
  * Only a reply from the holder counts as blocked: after a reload, the old page holds the lock for a moment longer.
  */
-export function requestWindowLock({ hasUnsavedChanges, onAcquired }) {
-  // Both APIs exist only in a secure context.
-  const isSupported = navigator.locks && navigator.storage?.getDirectory;
+export function trackWindowLock({ hasUnsavedChanges, onAcquired }) {
+  const isSupported = 'databaseLauncher' in window;
   const store = createStore(() => ({ status: isSupported ? 'pending' : 'unsupported' }));
   if (!isSupported) return { store };
 
-  const channel = new BroadcastChannel(LOCK_NAME);
+  const channel = new BroadcastChannel(CHANNEL_NAME);
   let isTakingOver = isReloadOfHolder();
 
   function answerWaitingWindow(message) {
@@ -50,13 +49,11 @@ export function requestWindowLock({ hasUnsavedChanges, onAcquired }) {
   channel.onmessage = ({ data }) =>
     store.getState().status === 'held' ? answerWaitingWindow(data) : answerHolder(data);
   channel.postMessage('probe');
-  navigator.locks.request(LOCK_NAME, () => {
+  window.databaseLauncher.lockPromise.then(() => {
     sessionStorage.setItem(HOLDER_KEY, 'true');
     onAcquired();
     store.setState({ status: 'held' });
     channel.postMessage('held');
-    // The lock lasts until this promise settles or the page unloads.
-    return new Promise(() => {});
   });
 
   return {
