@@ -26,8 +26,8 @@ function useForegroundTasks(runtime) {
   const isInForeground = useIsInForeground();
   const [hasLaunched, setHasLaunched] = useState(false);
   useEffect(() => {
-    runtime.database.postponeBulkWork();
-    runtime.database.waitUntilIdle().then(() => setHasLaunched(true));
+    runtime.database.postponeBulkTasks();
+    runtime.database.read(() => setHasLaunched(true), { isBulk: true });
   }, [runtime]);
   const isActive = hasLaunched && isInForeground;
   useEffect(() => (isActive ? startForegroundTasks(runtime) : undefined), [isActive, runtime]);

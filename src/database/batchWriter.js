@@ -14,7 +14,7 @@ export function adjustBatchSize(batchSize, transactionMs) {
 /**
  * Returns `writeInBatches(items, writeBatch)`, which calls `writeBatch(connection, batch)` in one transaction per
  * batch and resolves to the results. The UI's queries wait for a running transaction, so the batch size follows
- * the speed of the device. With `isUserAction`, the first batch starts at once and the UI shows the last at once.
+ * the speed of the device. With `isUserAction`, the first and the last batch are not bulk tasks, so they show at once.
  */
 export function createBatchWriter(database, { isUserAction = false } = {}) {
   let batchSize = INITIAL_BATCH_SIZE;
@@ -25,10 +25,13 @@ export function createBatchWriter(database, { isUserAction = false } = {}) {
     while (remainingItems.length > 0) {
       const batchCount = Math.ceil(remainingItems.length / batchSize);
       const batch = remainingItems.splice(0, Math.ceil(remainingItems.length / batchCount));
-      if (!isUserAction || results.length > 0) await database.waitUntilIdle();
-      const isBulk = !isUserAction || remainingItems.length > 0;
-      const startTime = Date.now();
-      results.push(await database.write((connection) => writeBatch(connection, batch), { isBulk }));
+      const isBulk = !isUserAction || (results.length > 0 && remainingItems.length > 0);
+      let startTime;
+      const startBatch = (connection) => {
+        startTime = Date.now();
+        return writeBatch(connection, batch);
+      };
+      results.push(await database.write(startBatch, { isBulk }));
       batchSize = adjustBatchSize(batchSize, Date.now() - startTime);
     }
     return results;

@@ -25,6 +25,7 @@ export async function ensureConversations(connection, accountId, participantKeys
 
 /** Recomputes the derived columns of the conversations from their messages. */
 export async function refreshConversations(connection, conversationIds) {
+  if (conversationIds.length === 0) return;
   await connection.run(
     `UPDATE conversations SET
        (last_message_id, last_message_at) = (SELECT messages.id, date FROM ${FEED_MESSAGES} ${LATEST}),

@@ -1,4 +1,5 @@
 import { convertParameter, convertRow } from './rows';
+import { createTaskQueue } from './taskQueue';
 
 /**
  * @typedef {object} DatabaseDriver One SQLite connection. Parameters are positional.
@@ -15,8 +16,6 @@ import { convertParameter, convertRow } from './rows';
  * @property {(sql: string, parameters?: unknown[]) => Promise<object | null>} getFirst
  * @property {(sql: string, parameters?: unknown[]) => Promise<unknown[]>} getColumn
  */
-
-export const BULK_POSTPONEMENT_MS = 100;
 
 const WRITE_PATTERN = /\b(INSERT|UPDATE|DELETE)\s+(?:OR\s+\w+\s+)?(?:INTO\s+|FROM\s+)?(\w+)/;
 const READ_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
@@ -59,20 +58,14 @@ function createConnection(driver, dependentTables) {
 
 /**
  * Serializes all access to `driver`, so that no reader sees part of a transaction. A callback of `read` or
- * `write` must use only the connection that it receives: a nested call would wait for itself.
+ * `write` must use only the connection that it receives: a nested call would wait for itself. Their option
+ * `isBulk` marks one step of a long series, which has a low priority and updates the UI less often.
  * @param {DatabaseDriver} driver
  * @param {Record<string, string[]>} dependentTables By table, the tables to which a deletion can cascade.
  */
 export function createDatabase(driver, dependentTables = {}) {
   const listeners = new Set();
-  let queueTail = Promise.resolve();
-  let bulkResumeTime = 0;
-
-  function enqueueTask(task) {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
+  const { enqueueTask, postponeBulkTasks } = createTaskQueue();
 
   async function runTransaction(callback, { isBulk = false } = {}) {
     const connection = createConnection(driver, dependentTables);
@@ -91,26 +84,14 @@ export function createDatabase(driver, dependentTables = {}) {
     return result;
   }
 
-  /** Bulk work awaits this before each transaction. It resolves when no task is queued and no postponement lasts. */
-  async function waitUntilIdle() {
-    const awaitedTail = queueTail;
-    await awaitedTail;
-    const delayMs = bulkResumeTime - performance.now();
-    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-    if (delayMs > 0 || awaitedTail !== queueTail) await waitUntilIdle();
-  }
-
   return {
-    read: (callback) => enqueueTask(() => callback(createConnection(driver, dependentTables))),
-    /** `options.isBulk` tells the listeners that this is one transaction of a long series. */
-    write: (callback, options) => enqueueTask(() => runTransaction(callback, options)),
+    read: (callback, options) =>
+      enqueueTask(async () => callback(createConnection(driver, dependentTables)), options),
+    write: (callback, options) => enqueueTask(() => runTransaction(callback, options), options),
     close: () => enqueueTask(driver.close),
-    waitUntilIdle,
 
     /** Reserves the database and the JavaScript thread for a UI change that has just started. */
-    postponeBulkWork() {
-      bulkResumeTime = performance.now() + BULK_POSTPONEMENT_MS;
-    },
+    postponeBulkTasks,
 
     /** Calls `listener(changedTables, {isBulk})` after each commit. Returns the unsubscribe function. */
     subscribe(listener) {

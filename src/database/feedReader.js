@@ -1,4 +1,5 @@
 import { getBodies } from './bodies';
+import { listVisibleOutboxItems } from './composing/outboxItems';
 import { getContactNames } from './contacts/contacts';
 import { applySenderName } from './conversation-list/conversationRows';
 import { getConversation } from './conversations';
@@ -82,9 +83,11 @@ export function createFeedReader(target) {
       ...range,
       cursor: range.cursor ?? start.cursor,
     });
+    const outboxItems = await listVisibleOutboxItems(connection);
     return {
       ...feedWindow,
       bodiesById: await readBodies(connection, feedWindow),
+      outboxItemsByMessageId: Object.fromEntries(outboxItems.map((item) => [item.messageId, item])),
       identityAddresses: [...(await getIdentityAddresses(connection, conversation.accountId))],
       conversation: applySenderName(conversation, latestMessage.headers.sender),
       filter,

@@ -47,7 +47,9 @@ export function deleteOperations(connection, operationIds) {
 }
 
 export function listAccountIdsWithOperations(connection) {
-  return connection.getColumn('SELECT DISTINCT account_id FROM operations');
+  return connection.getColumn(
+    'SELECT id FROM accounts WHERE EXISTS (SELECT 1 FROM operations WHERE account_id = accounts.id)',
+  );
 }
 
 export async function countOperations(connection, accountId) {

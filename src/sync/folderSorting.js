@@ -7,10 +7,7 @@ import { sortNextBatch } from '../database/dialogue-folders/folders';
  */
 export function startFolderSorting({ database }) {
   let timer = null;
-  const sortBatch = logFailures('Folder sorting', async () => {
-    await database.waitUntilIdle();
-    await database.write(sortNextBatch, { isBulk: true });
-  });
+  const sortBatch = logFailures('Folder sorting', () => database.write(sortNextBatch, { isBulk: true }));
 
   function scheduleBatch() {
     clearTimeout(timer);

@@ -58,9 +58,10 @@ test('archives a conversation that has no message in the Inbox', async () => {
 
 test('mail that arrives between two transactions stays in the Inbox', async () => {
   await receiveMessages(LARGE_MESSAGE_COUNT);
-  jest
-    .spyOn(context.database, 'waitUntilIdle')
-    .mockImplementationOnce(() => receiveMessages(1, { text: 'New' }));
+  jest.spyOn(context.database, 'write').mockImplementationOnce(async (...parameters) => {
+    await context.database.write(...parameters);
+    await receiveMessages(1, { text: 'New' });
+  });
 
   await applyBulkAction(INBOX_SCOPE, archiveBatch);
 

@@ -1,14 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getSenderName } from './messageLabels';
+import { i18n } from '../../i18n';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SPACING } from '../../ui/tokens';
 import { Highlights } from '../search/Highlights';
 
+const t = i18n.getFixedT(null, 'conversation');
+
 export function BubbleHeading({ message, subject, hasSenderName, isPrivate }) {
-  const { t } = useTranslation('conversation');
   const styles = useStyles();
   return (
     <>

@@ -1,19 +1,20 @@
 import StarIcon from '@hugeicons/core-free-icons/StarIcon';
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeAddressing } from './messageLabels';
+import { i18n } from '../../i18n';
 import { formatTime } from '../../i18n/formats';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { OutboxStatus } from '../outbox/OutboxStatus';
 
+const t = i18n.getFixedT(null, 'conversation');
+
 const ICON_SIZE = 13;
 
 export function BubbleMetadata({ message, outboxItem, identityAddresses, hasSenderName }) {
-  const { t } = useTranslation('conversation');
   const { isOutgoing, isFlagged, date } = message;
   const color = isOutgoing ? 'onAccent' : 'secondaryText';
   return (

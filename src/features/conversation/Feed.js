@@ -1,19 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { FeedRow } from './FeedRow';
 import { FeedScrollView } from './FeedScrollView';
 import { JumpButton } from './JumpButton';
 import { useFeedScroll } from './useFeedScroll';
+import { useLayoutCommits } from './useLayoutCommits';
 import { LIST_DRAW_DISTANCE } from '../../ui/tokens';
 import { isWideContent } from '../message-content/MessageContent';
-import { useOutboxItems } from '../outbox/useOutboxItems';
 import { useScrollShortcuts } from '../shortcuts/useConversationShortcuts';
 
 const OPENING_DURATION_MS = 400;
 
-const renderScrollView = (scrollViewProps) => <FeedScrollView {...scrollViewProps} />;
+// A browser moves the page above the keyboard by itself.
+const renderScrollView = Platform.select({
+  native: (scrollViewProps) => <FeedScrollView {...scrollViewProps} />,
+});
 
 /** Calls `onChange` after each render in which `value` differs from its previous one. */
 function useChangeEffect(value, onChange) {
@@ -35,31 +39,22 @@ function useDrawDistance() {
   return drawDistance;
 }
 
-/**
- * FlashList first renders only the rows from `index` on, and those above it a frame later. Returns the
- * `onCommitLayoutEffect` handler that makes it fill the viewport before the first frame.
- */
-function useViewportFill(listRef, index) {
-  const isFilledRef = useRef(false);
-  return function fillViewport() {
-    if (isFilledRef.current) return;
-    isFilledRef.current = true;
-    listRef.current.scrollToIndex({ index, animated: false });
-  };
-}
-
 /** The scrolling messages. `topInset` and `bottomInset` are the heights of the controls that float above them. */
 export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached, onJumpToEnd }) {
   const { conversation, messageIds, messagesById, bodiesById, start, latestMessage, hasNewerMessages } = feed;
+  const { i18n } = useTranslation();
   const listRef = useRef(null);
   const drawDistance = useDrawDistance();
-  const { data: outboxItems = [] } = useOutboxItems();
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
   const initialScrollIndex = startIndex >= 0 ? startIndex : messageIds.length - 1;
-  const { hasLeftStart, isFarFromEnd, pinToEnd, releasePin, restorePin, onWheel, scrollProps } =
+  const { hasLeftStart, isFarFromEnd, pinToEnd, releasePin, restorePin, scrollToPin, onWheel, scrollProps } =
     useFeedScroll(listRef, startIndex, hasNewerMessages);
-  const fillViewport = useViewportFill(listRef, initialScrollIndex);
+  const handleCommit = useLayoutCommits(listRef, {
+    initialScrollIndex,
+    topInset,
+    onHeightChange: scrollToPin,
+  });
   const scrollToEnd = hasNewerMessages ? onJumpToEnd : pinToEnd;
 
   function followLatestMessage() {
@@ -81,9 +76,11 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
     const isStart = index === startIndex;
     return (
       <FeedRow
+        // The parts of a bubble do not subscribe to the language, because `useTranslation` is slow to mount.
+        key={i18n.language}
         message={message}
         body={bodiesById[messageId]}
-        outboxItem={outboxItems.find((item) => item.messageId === messageId)}
+        outboxItem={feed.outboxItemsByMessageId[messageId]}
         previousMessage={messagesById[messageIds[index - 1] ?? feed.precedingMessageId]}
         parent={messagesById[message.parentId]}
         conversationKind={conversation.kind}
@@ -108,7 +105,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           renderItem={renderRow}
           // FlashList returns to this index after each render in its first 100 ms, which would undo a scroll.
           initialScrollIndex={hasLeftStart ? undefined : initialScrollIndex}
-          onCommitLayoutEffect={fillViewport}
+          onCommitLayoutEffect={handleCommit}
           onStartReached={onStartReached}
           onStartReachedThreshold={1}
           onEndReached={onEndReached}
@@ -117,6 +114,7 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           contentContainerStyle={[styles.content, { rowGap: topInset, paddingBottom: bottomInset }]}
           scrollIndicatorInsets={{ top: topInset, bottom: bottomInset }}
           automaticallyAdjustsScrollIndicatorInsets={false}
+          keyboardShouldPersistTaps="handled"
           renderScrollComponent={renderScrollView}
           {...scrollProps}
         />

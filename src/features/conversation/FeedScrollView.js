@@ -8,7 +8,6 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useBottomInset } from '../../ui/layout';
 
-// On the web, 'on-drag' would also blur the reply bar when the feed follows a new message.
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
 
 /** Lifts its content with the keyboard, on the UI thread. */
@@ -32,7 +31,6 @@ export function FeedScrollView(scrollViewProps) {
       offset={safeAreaInset}
       blankSpace={initialKeyboardInset}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
     />
   );

@@ -1,17 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { getSenderName } from './messageLabels';
+import { i18n } from '../../i18n';
 import { formatTime } from '../../i18n/formats';
 import { createAccessibilityActionProps } from '../../ui/accessibilityActions';
 import { RADII } from '../../ui/tokens';
+
+const t = i18n.getFixedT(null, 'conversation');
 
 /**
  * Gives screen readers and keyboards the bubble's menu. It lies behind the content, because an accessible
  * ancestor would hide the links and tiles inside the bubble.
  */
 export function MessageMenuButton({ message, listMenuItems, onOpenMenu }) {
-  const { t } = useTranslation('conversation');
   const label = t(message.isOutgoing ? 'bubble.outgoingLabel' : 'bubble.incomingLabel', {
     sender: getSenderName(message),
     time: formatTime(message.date),

@@ -45,6 +45,7 @@ export function useFeed(target, preloadedPosition) {
   const query = useDatabaseQuery(getQueryKey(position), (connection) => readPosition(connection, position), {
     placeholderData: keepPreviousData,
     gcTime: 0,
+    isPrimary: true,
   });
   const { data: feed, isPlaceholderData, error, refetch } = query;
 

@@ -86,6 +86,7 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
     pinToEnd,
     releasePin,
     restorePin,
+    scrollToPin,
     onWheel,
     scrollProps: { onScroll, onContentSizeChange, onContentInsetChange },
   };

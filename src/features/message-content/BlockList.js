@@ -1,11 +1,13 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ContentBlock } from './ContentBlock';
 import { TextAction } from './TextAction';
 import { foldBlocks } from '../../domain/content/blockLayout';
+import { i18n } from '../../i18n';
+
+const t = i18n.getFixedT(null, 'content');
 
 const FOLDED_LINE_COUNT = 20;
 // Mounting all of a very long text, such as a pasted log, would block the UI thread.
@@ -13,7 +15,6 @@ const EXPANSION_LINE_COUNT = 600;
 
 /** Native text that folds behind "Show more" when it is long. */
 export function BlockList({ blocks, isInitiallyExpanded, ...imageProps }) {
-  const { t } = useTranslation('content');
   const initialLineCount = isInitiallyExpanded ? EXPANSION_LINE_COUNT : FOLDED_LINE_COUNT;
   const [lineCount, setLineCount] = useRecyclingState(initialLineCount, [imageProps.messageId]);
   const { visibleBlocks, isFolded } = useMemo(() => foldBlocks(blocks, lineCount), [blocks, lineCount]);

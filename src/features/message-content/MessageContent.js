@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentList } from './AttachmentList';
@@ -11,8 +10,11 @@ import { TextAction } from './TextAction';
 import { useImageAccess } from './useImageAccess';
 import { useQuotedText } from './useQuotedText';
 import { countRemoteImages } from '../../domain/content/imagePolicy';
+import { i18n } from '../../i18n';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+
+const t = i18n.getFixedT(null, 'content');
 
 /** Returns true when the bubble of `body` takes the full width of the feed. */
 export function isWideContent(body) {
@@ -29,7 +31,6 @@ function isEmptyBody({ status, html, calendarText, blocks, quotedBlocks, attachm
 }
 
 function LoadedBody({ message, body, onLongPress }) {
-  const { t } = useTranslation('content');
   const { secondaryText } = useBubbleColors();
   const { isExpanded: isQuoteExpanded, hasBubbleToggle, toggleQuote } = useQuotedText(message, body);
   const { access, loadOnce, allowSender } = useImageAccess(message, body);

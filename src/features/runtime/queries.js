@@ -47,7 +47,10 @@ function refetchInvalidatedQueries(queryClient, predicate = () => true) {
 }
 
 export function refetchFocusedQueries(queryClient) {
-  return refetchInvalidatedQueries(queryClient, hasFocusedObserver);
+  return Promise.all([
+    refetchInvalidatedQueries(queryClient, (query) => query.meta?.isPrimary && hasFocusedObserver(query)),
+    refetchInvalidatedQueries(queryClient, hasFocusedObserver),
+  ]);
 }
 
 function createThrottledRefetch(queryClient, intervalMs) {
@@ -86,7 +89,7 @@ export function subscribeQueriesToDatabase(queryClient, database) {
 /** A new observer means that a screen opens or changes its content. Returns the unsubscribe function. */
 export function prioritizeNewQueries(queryClient, database) {
   return queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type === 'observerAdded') database.postponeBulkWork();
+    if (type === 'observerAdded') database.postponeBulkTasks();
   });
 }
 
@@ -107,7 +110,7 @@ export function useDatabasePrefetch() {
   const queryClient = useQueryClient();
   return useCallback(
     (queryKey, read) => {
-      database.postponeBulkWork();
+      database.postponeBulkTasks();
       return queryClient.prefetchQuery({
         ...buildQueryOptions(database, queryKey, read),
         gcTime: PREFETCH_LIFETIME_MS,
@@ -121,7 +124,7 @@ export function useDatabasePrefetch() {
  * Returns the react-query result of `read(connection)`. `queryKey` must contain every value that `read` uses.
  * Unchanged parts of a plain result keep their identity, so memoized rows do not render again. With
  * `select`, the component renders only when that part of the result changes. With `isPrimary`, the query
- * starts before those of the component's descendants, and not after them.
+ * runs before the screen's other queries.
  */
 export function useDatabaseQuery(queryKey, read, { select, isPrimary, ...options } = {}) {
   const { database } = useRuntime();
@@ -129,7 +132,7 @@ export function useDatabaseQuery(queryKey, read, { select, isPrimary, ...options
   const query = useQuery({
     ...buildQueryOptions(database, queryKey, read),
     select: select ? ({ result }) => select(result) : selectResult,
-    meta: { navigation },
+    meta: { navigation, isPrimary },
     ...options,
   });
   const startQuery = useEffectEvent(() => {

@@ -19,7 +19,6 @@ async function storeBatch(context, versions, result) {
   }
   // Empty text is reported as malformed, and is not requested again until its ETag changes.
   const objects = result.value ?? [{ ...versions[0], text: '' }];
-  await database.waitUntilIdle();
   await database.write((connection) => storeServerObjects(connection, collection.id, objects), {
     isBulk: true,
   });

@@ -38,7 +38,6 @@ export async function readObjectFile({ services }, { path, size }, kind) {
 export async function importIntoCollection({ database }, collectionId, objects) {
   let addedCount = 0;
   for (const batch of splitIntoBatches(objects, IMPORT_BATCH_SIZE)) {
-    await database.waitUntilIdle();
     addedCount += await database.write((connection) => importObjects(connection, collectionId, batch), {
       isBulk: true,
     });

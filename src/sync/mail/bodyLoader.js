@@ -20,9 +20,12 @@ export function createBodyLoader({ database, transports }) {
   async function storeFetchedBodies(locations, bodies) {
     const messageIdsByUid = new Map(locations.map(({ uid, messageId }) => [uid, messageId]));
     const entries = bodies.map(({ uid, body }) => ({ messageId: messageIdsByUid.get(uid), body }));
-    await database.write(async (connection) => {
+    async function storeEntries(connection) {
       await storeBodies(connection, entries);
       await storeInvitations(connection, entries);
+    }
+    await database.write(storeEntries, {
+      isBulk: entries.every(({ messageId }) => prefetchingIds.has(messageId)),
     });
   }
 
@@ -85,6 +88,8 @@ export function createBodyLoader({ database, transports }) {
 
   /** Fetches and stores those bodies of `messageIds` that are neither stored nor being fetched. */
   async function loadBodies(messageIds) {
+    // A prefetch that the user is waiting for is no bulk task any more.
+    messageIds.forEach((id) => prefetchingIds.delete(id));
     const [error] = await loadAvailableBodies(messageIds);
     if (error) throw error;
   }

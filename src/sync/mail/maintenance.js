@@ -18,12 +18,8 @@ async function scanForAddress(database, accountId, address) {
   const messageIds = [];
   for (let first = 1; first < nextMessageId; first += SCANNED_ROW_COUNT) {
     const idRange = { first, last: first + SCANNED_ROW_COUNT - 1 };
-    await database.waitUntilIdle();
-    messageIds.push(
-      ...(await database.read((connection) =>
-        findMessageIdsByAddress(connection, accountId, address, idRange),
-      )),
-    );
+    const scanRange = (connection) => findMessageIdsByAddress(connection, accountId, address, idRange);
+    messageIds.push(...(await database.read(scanRange, { isBulk: true })));
   }
   return messageIds;
 }

@@ -133,7 +133,7 @@ async function replayMove(session, batch, refreshAllMailboxes) {
   // Each write to the queue requests another refresh, so a repeated attempt must not write.
   const newMoves = moves.filter(({ isFirstAttempt }) => isFirstAttempt);
   if (newMoves.length > 0)
-    await session.database.write((connection) => setRemainingCounts(connection, newMoves));
+    await session.database.write((connection) => setRemainingCounts(connection, newMoves), { isBulk: true });
   const destination = await getRemoteDestination(session, operations[0].destinationMailboxId);
   const result = await session.transport.moveMessages({
     ...selectMessages(locations),
@@ -173,7 +173,7 @@ export async function replayOperations(session, refreshAllMailboxes) {
   let resyncCount = 0;
   let recheckedOperationId = null;
   for (;;) {
-    const batch = await database.read((connection) => readNextBatch(connection, accountId));
+    const batch = await database.read((connection) => readNextBatch(connection, accountId), { isBulk: true });
     if (!batch) return;
     const { operations, locations } = batch;
     // A copy that another client moves during a refresh turns up only in the next one.
