@@ -73,7 +73,9 @@ export function createTriageActions({ random, recordEvent }, account, model) {
     archiveConversation: createAction('is_in_inbox', (connection, ids) =>
       filing.moveInboxMail(connection, ids, 'archive'),
     ),
-    unarchiveConversation: createAction(`${isInFeed} AND NOT is_in_inbox`, filing.unarchiveConversations),
+    unarchiveConversation: createAction(`${isInFeed} AND NOT is_in_inbox`, (connection, ids) =>
+      filing.unarchiveConversations(connection, ids),
+    ),
     moveConversation: createAction('is_in_inbox', async (connection, ids, { accountId }) => {
       const destination = random.pickItem(
         listMoveDestinations(await listMailboxes(connection, accountId), MAIN_VIEW),
@@ -86,7 +88,9 @@ export function createTriageActions({ random, recordEvent }, account, model) {
     deleteMessage: createAction(isInFeed, (connection, ids, message) =>
       filing.deleteMessage(connection, message),
     ),
-    restoreConversation: createAction("visibility = 'trash'", filing.restoreFromTrash),
+    restoreConversation: createAction("visibility = 'trash'", (connection, ids) =>
+      filing.restoreFromTrash(connection, ids),
+    ),
     emptyTrash: createAction("visibility = 'trash'", async (connection) =>
       filing.expungeMessages(
         connection,
@@ -99,7 +103,7 @@ export function createTriageActions({ random, recordEvent }, account, model) {
       participants.forEach(({ email }) => model.recordSpamSender(email));
       return markSpam(connection, ids);
     }),
-    markNotSpam: createAction("visibility = 'spam'", markNotSpam),
+    markNotSpam: createAction("visibility = 'spam'", (connection, ids) => markNotSpam(connection, ids)),
     /** The user does not wait for the result. */
     searchServer: (runtime) => void searchOnServer(runtime, { text: String(random.drawInteger(0, 9)) }),
   };
