@@ -1,20 +1,21 @@
 const MIN_BATCH_SIZE = 50;
 const INITIAL_BATCH_SIZE = 125;
-// Keeps a transaction under 50 ms of JavaScript without a JIT compiler, as on Hermes.
-const MAX_BATCH_SIZE = 250;
-const SHORT_TRANSACTION_MS = 30;
-const LONG_TRANSACTION_MS = 50;
+const MAX_BATCH_SIZE = 500;
+const MAX_TRANSACTION_MS = 50;
+const MAX_INTERACTIVE_TRANSACTION_MS = 25;
+const GROWTH_FACTOR = 1.5;
 
-export function adjustBatchSize(batchSize, transactionMs) {
-  if (transactionMs < SHORT_TRANSACTION_MS) return Math.min(batchSize * 1.5, MAX_BATCH_SIZE);
-  if (transactionMs > LONG_TRANSACTION_MS) return Math.max(batchSize * 0.75, MIN_BATCH_SIZE);
+export function adjustBatchSize(batchSize, transactionMs, isUserActive) {
+  const maxMs = isUserActive ? MAX_INTERACTIVE_TRANSACTION_MS : MAX_TRANSACTION_MS;
+  if (transactionMs * GROWTH_FACTOR < maxMs) return Math.min(batchSize * GROWTH_FACTOR, MAX_BATCH_SIZE);
+  if (transactionMs > maxMs) return Math.max(batchSize * 0.75, MIN_BATCH_SIZE);
   return batchSize;
 }
 
 /**
  * Returns `writeInBatches(items, writeBatch)`, which calls `writeBatch(connection, batch)` in one transaction per
  * batch and resolves to the results. The UI's queries wait for a running transaction, so the batch size follows
- * the speed of the device. With `isUserAction`, the first and the last batch are not bulk tasks, so they show at once.
+ * the speed of the device, and is smaller while the user is active. With `isUserAction`, the first and the last batch are not bulk tasks, so they show at once.
  */
 export function createBatchWriter(database, { isUserAction = false } = {}) {
   let batchSize = INITIAL_BATCH_SIZE;
@@ -32,7 +33,7 @@ export function createBatchWriter(database, { isUserAction = false } = {}) {
         return writeBatch(connection, batch);
       };
       results.push(await database.write(startBatch, { isBulk }));
-      batchSize = adjustBatchSize(batchSize, Date.now() - startTime);
+      batchSize = adjustBatchSize(batchSize, Date.now() - startTime, database.isUserActive());
     }
     return results;
   };

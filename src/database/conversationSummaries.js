@@ -6,41 +6,54 @@ const INITIAL_ACTIVE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
 const FEED_MESSAGES = "messages WHERE conversation_id = conversations.id AND visibility = 'feed'";
 const INBOX_MESSAGES = 'messages WHERE conversation_id = conversations.id AND is_in_inbox';
 const LATEST = 'ORDER BY date DESC, messages.id DESC LIMIT 1';
+const SUMMARY_COLUMNS =
+  '(last_message_id, last_message_at, receiving_address, unread_count, state, merged_into_id)';
+const NEW_SUMMARY = '(message_id, date, address, new_unread_count, new_state, target_id)';
 
 /** Returns the conversation id of each participant key, and creates the missing conversations. */
 export async function ensureConversations(connection, accountId, participantKeys) {
   const distinctKeys = [...new Set(participantKeys)];
-  await connection.run(
-    `INSERT OR IGNORE INTO conversations (account_id, participant_key, archived_at)
-     SELECT accounts.id, value, created_at - ? FROM accounts CROSS JOIN json_each(?) WHERE accounts.id = ?`,
-    [INITIAL_ACTIVE_PERIOD_MS, distinctKeys, accountId],
+  const storedRows = await connection.getAll(
+    `SELECT conversations.id, participant_key
+     FROM json_each(?) CROSS JOIN conversations ON account_id = ? AND participant_key = value`,
+    [distinctKeys, accountId],
   );
-  const rows = await connection.getAll(
-    `SELECT id, participant_key FROM conversations
-     WHERE account_id = ? AND participant_key IN (SELECT value FROM json_each(?))`,
-    [accountId, distinctKeys],
+  const idsByKey = new Map(storedRows.map(({ id, participantKey }) => [participantKey, id]));
+  const missingKeys = distinctKeys.filter((key) => !idsByKey.has(key));
+  if (missingKeys.length === 0) return idsByKey;
+  const insertedRows = await connection.getAll(
+    `INSERT INTO conversations (account_id, participant_key, archived_at)
+     SELECT accounts.id, value, created_at - ? FROM accounts CROSS JOIN json_each(?) WHERE accounts.id = ?
+     RETURNING id, participant_key`,
+    [INITIAL_ACTIVE_PERIOD_MS, missingKeys, accountId],
   );
-  return new Map(rows.map(({ id, participantKey }) => [participantKey, id]));
+  insertedRows.forEach(({ id, participantKey }) => idsByKey.set(participantKey, id));
+  return idsByKey;
 }
 
 /** Recomputes the derived columns of the conversations from their messages. */
 export async function refreshConversations(connection, conversationIds) {
   if (conversationIds.length === 0) return;
   await connection.run(
-    `UPDATE conversations SET
-       (last_message_id, last_message_at) = (SELECT messages.id, date FROM ${FEED_MESSAGES} ${LATEST}),
-       receiving_address = coalesce(
-         (SELECT receiving_address FROM ${FEED_MESSAGES} AND NOT is_outgoing ${LATEST}),
-         (SELECT receiving_address FROM ${FEED_MESSAGES} ${LATEST})),
-       unread_count = (SELECT count(*) FROM ${INBOX_MESSAGES} AND is_seen = 0),
-       state = CASE
-         WHEN EXISTS (SELECT 1 FROM ${INBOX_MESSAGES}) THEN 'active'
-         WHEN EXISTS (SELECT 1 FROM ${FEED_MESSAGES} AND is_outgoing AND date > archived_at) THEN 'active'
-         WHEN EXISTS (SELECT 1 FROM ${FEED_MESSAGES}) THEN 'archived'
-         ELSE 'hidden' END,
-       merged_into_id = iif(
-         EXISTS (SELECT 1 FROM messages WHERE conversation_id = conversations.id), NULL, merged_into_id)
-     WHERE id IN (SELECT value FROM json_each(?))`,
+    // Older mail changes few summaries, and an update rewrites a row's index entries even if its values stay.
+    `WITH summaries AS MATERIALIZED (
+       SELECT conversations.id AS conversation_id, latest.id AS message_id, latest.date,
+         coalesce(
+           (SELECT receiving_address FROM ${FEED_MESSAGES} AND NOT is_outgoing ${LATEST}),
+           latest.receiving_address) AS address,
+         (SELECT count(*) FROM ${INBOX_MESSAGES} AND is_seen = 0) AS new_unread_count,
+         CASE
+           WHEN EXISTS (SELECT 1 FROM ${INBOX_MESSAGES}) THEN 'active'
+           WHEN EXISTS (SELECT 1 FROM ${FEED_MESSAGES} AND is_outgoing AND date > archived_at) THEN 'active'
+           WHEN latest.id IS NOT NULL THEN 'archived'
+           ELSE 'hidden' END AS new_state,
+         iif(
+           EXISTS (SELECT 1 FROM messages WHERE conversation_id = conversations.id), NULL, merged_into_id) AS target_id
+       FROM conversations
+         LEFT JOIN messages AS latest ON latest.id = (SELECT messages.id FROM ${FEED_MESSAGES} ${LATEST})
+       WHERE conversations.id IN (SELECT value FROM json_each(?)))
+     UPDATE conversations SET ${SUMMARY_COLUMNS} = ${NEW_SUMMARY} FROM summaries
+     WHERE conversations.id = summaries.conversation_id AND ${SUMMARY_COLUMNS} IS NOT ${NEW_SUMMARY}`,
     [[...new Set(conversationIds)]],
   );
   await sortConversations(connection, conversationIds);

@@ -34,16 +34,18 @@ export function recordCorrespondents(connection, accountId, messages) {
     entry.searchText = buildSearchText([entry.name, entry.email]);
   }
   return connection.run(
-    `INSERT INTO correspondents (account_id, email, name, name_rank, last_message_at, sent_count, search_text)
+    `WITH entries AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO correspondents (account_id, email, name, name_rank, last_message_at, sent_count, search_text)
      SELECT ?, value ->> 'email', value ->> 'name', value ->> 'nameRank', value ->> 'lastMessageAt',
        value ->> 'sentCount', value ->> 'searchText'
-     FROM json_each(?) WHERE true
+     FROM entries WHERE true
      ON CONFLICT DO UPDATE SET name = iif(excluded.name_rank > name_rank, excluded.name, name),
        search_text = iif(excluded.name_rank > name_rank, excluded.search_text, search_text),
        name_rank = max(name_rank, excluded.name_rank),
        last_message_at = max(last_message_at, excluded.last_message_at),
-       sent_count = sent_count + excluded.sent_count`,
-    [accountId, [...entriesByEmail.values()]],
+       sent_count = sent_count + excluded.sent_count
+     WHERE excluded.name_rank > name_rank OR excluded.last_message_at > last_message_at OR excluded.sent_count > 0`,
+    [[...entriesByEmail.values()], accountId],
   );
 }
 

@@ -17,6 +17,10 @@ import { createTaskQueue } from './taskQueue';
  * @property {(sql: string, parameters?: unknown[]) => Promise<unknown[]>} getColumn
  */
 
+// Rare checkpoints make a sync faster, but each of them then delays the UI's queries by about 100 ms.
+const CHECKPOINT_PAGE_COUNT = 4000;
+const INTERACTIVE_CHECKPOINT_PAGE_COUNT = 500;
+
 const WRITE_PATTERN = /\b(INSERT|UPDATE|DELETE)\s+(?:OR\s+\w+\s+)?(?:INTO\s+|FROM\s+)?(\w+)/;
 const READ_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
 
@@ -65,12 +69,13 @@ function createConnection(driver, dependentTables) {
  */
 export function createDatabase(driver, dependentTables = {}) {
   const listeners = new Set();
-  const { enqueueTask, postponeBulkTasks } = createTaskQueue();
+  const { enqueueTask, isUserActive, postponeBulkTasks } = createTaskQueue();
 
   async function runTransaction(callback, { isBulk = false } = {}) {
     const connection = createConnection(driver, dependentTables);
     let result;
-    await driver.execute('BEGIN IMMEDIATE');
+    const pageCount = isUserActive() ? INTERACTIVE_CHECKPOINT_PAGE_COUNT : CHECKPOINT_PAGE_COUNT;
+    await driver.execute(`BEGIN IMMEDIATE; PRAGMA wal_autocheckpoint = ${pageCount}`);
     try {
       result = await callback(connection);
       await driver.execute('COMMIT');
@@ -92,6 +97,7 @@ export function createDatabase(driver, dependentTables = {}) {
 
     /** Reserves the database and the JavaScript thread for a UI change that has just started. */
     postponeBulkTasks,
+    isUserActive,
 
     /** Calls `listener(changedTables, {isBulk})` after each commit. Returns the unsubscribe function. */
     subscribe(listener) {

@@ -7,7 +7,7 @@ import {
 } from './conversationSummaries';
 import { getListIdsByPostAddress } from './discussionLists';
 import { getIdentityAddresses } from './identities';
-import { findDescendants, findMessagesByLookupKey, upsertMessages } from './messages';
+import { findDescendants, findMessagesByLookupKey, setParentIds, upsertMessages } from './messages';
 import { transferSpamRecords } from './triage/conversationSettings';
 import { groupBy } from '../domain/arrays';
 import { classifyMessage, findParent, findRoots, listAncestorIds } from '../domain/grouping';
@@ -71,6 +71,7 @@ export async function groupMessages(connection, accountId, changedMessages) {
   const groupedMessages = await assignConversations(connection, accountId, previousMessages);
 
   const messagesToStore = [];
+  const reparentedMessages = [];
   const targetIdsBySourceId = new Map();
   const rekeyedIdPairs = [];
   groupedMessages.forEach((message, index) => {
@@ -81,12 +82,12 @@ export async function groupMessages(connection, accountId, changedMessages) {
     if (hasMoved && message.parentId === null && previous.participantKey !== message.participantKey) {
       rekeyedIdPairs.push([previous.conversationId, message.conversationId]);
     }
-    if (index < changedMessages.length || hasMoved || previous.parentId !== message.parentId) {
-      messagesToStore.push(message);
-    }
+    if (index < changedMessages.length || hasMoved) messagesToStore.push(message);
+    else if (previous.parentId !== message.parentId) reparentedMessages.push(message);
   });
 
   await upsertMessages(connection, accountId, messagesToStore);
+  await setParentIds(connection, reparentedMessages);
   await mergeEmptiedConversations(connection, targetIdsBySourceId);
   await transferSpamRecords(connection, rekeyedIdPairs);
   const conversationIds = messagesToStore.map(({ conversationId }) => conversationId);

@@ -113,6 +113,14 @@ export async function upsertMessages(connection, accountId, messages) {
   );
 }
 
+export async function setParentIds(connection, messages) {
+  if (messages.length === 0) return;
+  await connection.run(
+    'UPDATE messages SET parent_id = value ->> 1 FROM json_each(?) WHERE messages.id = value ->> 0',
+    [messages.map(({ id, parentId }) => [id, parentId])],
+  );
+}
+
 export function deleteMessageRows(connection, messageIds) {
   return connection.getAll(
     'DELETE FROM messages WHERE id IN (SELECT value FROM json_each(?)) RETURNING lookup_key, conversation_id',

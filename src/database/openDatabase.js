@@ -1,9 +1,8 @@
 import { createDatabase } from './createDatabase';
 import { MIGRATIONS } from './migrations';
 
-// A batch of summaries changes up to 700 pages, so the default of 1,000 would checkpoint after every second one.
-const CONNECTION_SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;
-  PRAGMA wal_autocheckpoint = 4000`;
+const CONNECTION_SETTINGS =
+  'PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY';
 
 export class NewerDatabaseError extends Error {
   code = 'newer_database';

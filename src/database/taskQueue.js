@@ -1,4 +1,5 @@
 export const BULK_POSTPONEMENT_MS = 100;
+const USER_ACTIVITY_TIMEOUT_MS = 10_000;
 
 /** Runs one task at a time. A bulk task starts only when no other task waits and no postponement lasts. */
 export function createTaskQueue() {
@@ -6,6 +7,7 @@ export function createTaskQueue() {
   const bulkTasks = [];
   let isRunning = false;
   let postponementTimer = null;
+  let lastPostponementTime = -Infinity;
 
   async function runTasks() {
     if (isRunning) return;
@@ -28,7 +30,11 @@ export function createTaskQueue() {
       });
     },
 
+    /** Returns true when the UI has postponed bulk tasks recently, and is therefore likely to need the queue again. */
+    isUserActive: () => performance.now() - lastPostponementTime < USER_ACTIVITY_TIMEOUT_MS,
+
     postponeBulkTasks() {
+      lastPostponementTime = performance.now();
       clearTimeout(postponementTimer);
       postponementTimer = setTimeout(() => {
         postponementTimer = null;

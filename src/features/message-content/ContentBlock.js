@@ -67,7 +67,7 @@ function BlockBody({ block, imageProps }) {
 function QuoteBars({ depth, sharedDepth, gap, children }) {
   const borderColor = `${useColors()[useBubbleColors().accent]}80`;
   const marginTop = sharedDepth === 0 ? gap : 0;
-  if (depth === 0) return <View style={{ marginTop }}>{children}</View>;
+  if (depth === 0) return marginTop > 0 ? <View style={{ marginTop }}>{children}</View> : children;
   return (
     <View style={[styles.quote, { marginTop, borderColor }]}>
       <QuoteBars depth={depth - 1} sharedDepth={sharedDepth - 1} gap={gap}>

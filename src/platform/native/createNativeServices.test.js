@@ -1,5 +1,6 @@
 import * as netInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import Database from 'better-sqlite3';
 import { getInitialURL } from 'expo-linking';
 import * as secureStore from 'expo-secure-store';
 import * as splashScreen from 'expo-splash-screen';
@@ -9,7 +10,6 @@ import { Appearance, AppState, Platform } from 'react-native';
 import { createNativeServices } from './createNativeServices';
 import { PdfView } from './PdfView';
 import { systemIntegration } from './systemIntegration';
-import { openNodeDatabaseDriver } from '../../../test/fakes/nodeDatabaseDriver';
 import { openDatabase } from '../../database/openDatabase';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -78,10 +78,30 @@ test('reports the initial URL once per process on iOS, and once per activity on 
 });
 
 describe('the database driver', () => {
+  let nativeDatabase;
+
   beforeEach(() => {
-    const { execute, run, getAll } = openNodeDatabaseDriver();
-    const runAsync = async (sql, parameters) => ({ changes: await run(sql, parameters) });
-    openDatabaseAsync.mockResolvedValue({ execAsync: execute, runAsync, getAllAsync: getAll });
+    const sqlite = new Database(':memory:');
+    async function prepareAsync(sql) {
+      const statement = sqlite.prepare(sql);
+      const executeAsync = async (parameters) =>
+        statement.reader
+          ? { getAllAsync: async () => statement.all(parameters) }
+          : { changes: statement.run(parameters).changes, getAllAsync: async () => [] };
+      return { executeAsync };
+    }
+    nativeDatabase = {
+      execAsync: async (script) => sqlite.exec(script),
+      prepareAsync: jest.fn(prepareAsync),
+    };
+    openDatabaseAsync.mockResolvedValue(nativeDatabase);
+  });
+
+  test('prepares a repeated statement once', async () => {
+    const driver = await services.openDatabaseDriver();
+    await driver.getAll('SELECT ? AS number', [1]);
+    expect(await driver.getAll('SELECT ? AS number', [2])).toEqual([{ number: 2 }]);
+    expect(nativeDatabase.prepareAsync).toHaveBeenCalledTimes(1);
   });
 
   test('uses a durable directory that is excluded from the backup', async () => {
