@@ -1,9 +1,10 @@
 import { addImapAccount } from './pages/accounts';
-import { getBubble, getBubbles, listBubbleTexts, scrollFeed } from './pages/conversation';
+import { getBubble, getBubbles, leaveConversation, listBubbleTexts, scrollFeed } from './pages/conversation';
 import { openConversation } from './pages/conversationList';
 import { expect, test } from './support/fixtures';
 
 const ADA = 'Ada Byrne <ada@studio.example>';
+const HEADER_HEIGHT = 68;
 const HOUR_MS = 60 * 60 * 1000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 
@@ -54,6 +55,47 @@ test('opens with the unread separator just below the header', async ({ page, sta
   const separator = page.getByRole('heading', { name: '45 new' });
   await expect.poll(async () => (await separator.boundingBox()).y).toBeLessThan(130);
   expect((await separator.boundingBox()).y).toBeGreaterThan(60);
+});
+
+/** Runs in the page. Records the edges of the bubbles in each frame that has any. */
+function recordBubbleEdges() {
+  const boxes = [...document.querySelectorAll('[role="article"]')].map((bubble) =>
+    bubble.getBoundingClientRect(),
+  );
+  if (boxes.length > 0) {
+    const top = Math.min(...boxes.map((box) => box.top));
+    const bottom = Math.max(...boxes.map((box) => box.bottom));
+    window.bubbleEdges = [...(window.bubbleEdges ?? []), { top, bottom, bubbleCount: boxes.length }];
+  }
+  requestAnimationFrame(recordBubbleEdges);
+}
+
+/** Returns the frames from the opening of a feed until it has also rendered rows outside its viewport. */
+async function recordOpening({ page, stack, imapAccount }) {
+  await openHistory({ page, stack, imapAccount }, buildHistory(25));
+  await leaveConversation(page);
+  await page.evaluate(recordBubbleEdges);
+  await openConversation(page, 'Ada Byrne');
+  await page.waitForFunction(
+    () => window.bubbleEdges?.at(-1).bubbleCount > window.bubbleEdges?.[0].bubbleCount,
+  );
+  return page.evaluate(() => window.bubbleEdges);
+}
+
+test('fills its viewport in the first frame', async ({ page, stack, imapAccount }) => {
+  const [firstFrame] = await recordOpening({ page, stack, imapAccount });
+
+  expect(firstFrame.top).toBeLessThan(HEADER_HEIGHT);
+});
+
+test('keeps the latest bubble still while earlier rows are measured', async ({
+  page,
+  stack,
+  imapAccount,
+}) => {
+  const bottoms = (await recordOpening({ page, stack, imapAccount })).map(({ bottom }) => bottom);
+
+  expect(Math.max(...bottoms) - Math.min(...bottoms)).toBeLessThan(2);
 });
 
 test('loads older pages and their bodies while scrolling up', async ({ page, stack, imapAccount }) => {

@@ -8,6 +8,7 @@ import { renderApp } from '../../../test/renderApp';
 import { saveNamedContact } from '../../../test/saveNamedContact';
 import { listFolders, updateFolders } from '../../database/dialogue-folders/folders';
 import { queueDraft } from '../../sync/outbox/queueMessage';
+import { usePendingArchiveStore } from '../triage/pendingArchives';
 
 let context;
 let user;
@@ -118,6 +119,22 @@ describe('list', () => {
     expect(screen.queryByRole('button', matchRow(ADA))).toBeNull();
     releaseDatabase();
     await screen.findByRole('button', { name: 'Undo' });
+  });
+
+  test('an archived row stays out of a list that another screen covers', async () => {
+    await renderList({ sender: ADA }, { sender: BEN });
+    await findRow(ADA);
+    let releaseDatabase;
+    const blockingPromise = new Promise((resolve) => (releaseDatabase = resolve));
+    context.database.read(() => blockingPromise);
+    await runRowAction(ADA, 'archive');
+    await user.press(await findRow(BEN));
+    await screen.findByRole('button', { name: 'Back' });
+
+    releaseDatabase();
+    await waitFor(() => expect(usePendingArchiveStore.getState().conversationIds).toEqual([]));
+
+    expect(screen.getAllByTestId('conversation-row', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   test('a row returns when archiving it fails', async () => {

@@ -53,6 +53,14 @@ test('sending a reply does not render the earlier bubbles again', async () => {
   expect(getBubbleHandler()).toBe(expectedHandler);
 });
 
+test('translates the bubbles of an open conversation when the language changes', async () => {
+  const { runtime } = await openConversation([{ isSeen: true }], TABLET_WINDOW);
+
+  await act(() => runtime.settings.setState({ language: 'de' }));
+
+  expect(await screen.findByRole('button', { name: /^Von Ada/ })).toBeOnTheScreen();
+});
+
 test('leaves a message unread that the user marked, also when new mail arrives', async () => {
   const { user, receiveMessage, waitForSeenFlags } = await openConversation([{ isSeen: true }]);
   await chooseMessageAction(user, 'Mark as unread');

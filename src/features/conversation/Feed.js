@@ -13,6 +13,8 @@ import { isWideContent } from '../message-content/MessageContent';
 import { useScrollShortcuts } from '../shortcuts/useConversationShortcuts';
 
 const OPENING_DURATION_MS = 400;
+// Reaches the row under the header, which FlashList takes to be outside the viewport.
+const OPENING_DRAW_DISTANCE = 8;
 
 // A browser moves the page above the keyboard by itself.
 const renderScrollView = Platform.select({
@@ -31,7 +33,7 @@ function useChangeEffect(value, onChange) {
 
 /** The rows outside the viewport wait until the feed has opened. */
 function useDrawDistance() {
-  const [drawDistance, setDrawDistance] = useState(0);
+  const [drawDistance, setDrawDistance] = useState(OPENING_DRAW_DISTANCE);
   useEffect(() => {
     const timer = setTimeout(() => setDrawDistance(LIST_DRAW_DISTANCE), OPENING_DURATION_MS);
     return () => clearTimeout(timer);
@@ -44,17 +46,17 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
   const { conversation, messageIds, messagesById, bodiesById, start, latestMessage, hasNewerMessages } = feed;
   const { i18n } = useTranslation();
   const listRef = useRef(null);
+  const [hasLoaded, setHasLoaded] = useState(false);
   const drawDistance = useDrawDistance();
   const identityAddresses = useMemo(() => new Set(feed.identityAddresses), [feed.identityAddresses]);
   const startIndex = messageIds.indexOf(start.cursor.id);
   const initialScrollIndex = startIndex >= 0 ? startIndex : messageIds.length - 1;
-  const { hasLeftStart, isFarFromEnd, pinToEnd, releasePin, restorePin, scrollToPin, onWheel, scrollProps } =
-    useFeedScroll(listRef, startIndex, hasNewerMessages);
-  const handleCommit = useLayoutCommits(listRef, {
-    initialScrollIndex,
-    topInset,
-    onHeightChange: scrollToPin,
-  });
+  const { isFarFromEnd, pinToEnd, releasePin, restorePin, scrollToPin, onWheel, scrollProps } = useFeedScroll(
+    listRef,
+    startIndex,
+    hasNewerMessages,
+  );
+  const handleCommit = useLayoutCommits(listRef, initialScrollIndex, scrollToPin);
   const scrollToEnd = hasNewerMessages ? onJumpToEnd : pinToEnd;
 
   function followLatestMessage() {
@@ -104,7 +106,8 @@ export function Feed({ feed, topInset, bottomInset, onStartReached, onEndReached
           getItemType={(messageId) => (isWideContent(bodiesById[messageId]) ? 'card' : 'bubble')}
           renderItem={renderRow}
           // FlashList returns to this index after each render in its first 100 ms, which would undo a scroll.
-          initialScrollIndex={hasLeftStart ? undefined : initialScrollIndex}
+          initialScrollIndex={hasLoaded ? undefined : initialScrollIndex}
+          onLoad={() => setHasLoaded(true)}
           onCommitLayoutEffect={handleCommit}
           onStartReached={onStartReached}
           onStartReachedThreshold={1}

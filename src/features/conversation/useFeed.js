@@ -6,6 +6,8 @@ import { addNewerPage, addOlderPage, INITIAL_FEED_RANGE } from '../../domain/fee
 import { useDatabasePrefetch, useDatabaseQuery } from '../runtime/queries';
 import { useBodyLoading } from '../runtime/useBodyLoading';
 
+const PRELOAD_TIMEOUT_MS = 100;
+
 let lastPositionId = 0;
 
 function createPosition(target) {
@@ -20,16 +22,20 @@ async function readPosition(connection, { id, readFeed, range }) {
   return result && { ...result, positionId: id };
 }
 
-/** Returns `preloadFeed(target)`. Its result has the `position` for `useFeed`, and the `promise` of its data. */
+/**
+ * Returns `preloadFeed(target)`, with which a screen renders once and without a skeleton. It resolves to the position
+ * for `useFeed` when the data has loaded, or earlier when the database is busy.
+ */
 export function useFeedPreloading() {
   const prefetch = useDatabasePrefetch();
   return useCallback(
-    (target) => {
+    async (target) => {
       const position = createPosition(target);
-      return {
-        position,
-        promise: prefetch(getQueryKey(position), (connection) => readPosition(connection, position)),
-      };
+      await Promise.race([
+        prefetch(getQueryKey(position), (connection) => readPosition(connection, position)),
+        new Promise((resolve) => setTimeout(resolve, PRELOAD_TIMEOUT_MS)),
+      ]);
+      return position;
     },
     [prefetch],
   );

@@ -11,7 +11,6 @@ const NEAR_END_DISTANCE = 200;
 export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
   const isMotionReduced = useReducedMotion();
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-  const [hasLeftStart, setHasLeftStart] = useState(false);
   /** @type {React.RefObject<{edge: 'start' | 'end', isAnimated?: boolean} | null>} */
   const pinRef = useRef({ edge: 'start' });
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
@@ -33,14 +32,12 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
 
   function pinToEnd() {
     pinRef.current = { edge: 'end', isAnimated: !isMotionReduced };
-    setHasLeftStart(true);
     scrollToPin();
   }
 
   /** A bubble that the user expands must grow downward, so a touch releases the pin. */
   function releasePin() {
     pinRef.current = null;
-    setHasLeftStart(true);
   }
 
   /** While bodies load, scroll events cannot tell the user's movement from the list's own. */
@@ -81,7 +78,6 @@ export function useFeedScroll(listRef, startIndex, hasNewerMessages) {
   }
 
   return {
-    hasLeftStart,
     isFarFromEnd,
     pinToEnd,
     releasePin,

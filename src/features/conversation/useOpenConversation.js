@@ -5,9 +5,12 @@ import { create } from 'zustand';
 import { useFeedPreloading } from './useFeed';
 import { useIsWideLayout } from '../../ui/layout';
 
-const NO_CONVERSATION = { conversationId: null, messageId: null, visibility: 'feed' };
-// A screen that has its feed renders once, without a skeleton. After this time it opens without the feed.
-const PRELOAD_TIMEOUT_MS = 100;
+const NO_CONVERSATION = {
+  conversationId: null,
+  messageId: null,
+  visibility: 'feed',
+  preloadedPosition: null,
+};
 
 /**
  * The open conversation. `requestId` changes with every call that opens one. `paneKey` is the route key of
@@ -18,7 +21,6 @@ export const useOpenConversationStore = create(() => ({
   requestId: 0,
   paneKey: null,
   isPaneFocused: false,
-  preloadedPosition: null,
 }));
 
 export function clearOpenConversation() {
@@ -49,14 +51,9 @@ export function useOpenConversation() {
     async ({ conversationId, messageId = null, visibility = 'feed' }) => {
       const target = { conversationId, messageId, visibility };
       // A pane changes at once, so that the next keyboard shortcut cannot reach the previous conversation.
-      const preload = isWideLayout ? null : preloadFeed(target);
-      if (preload)
-        await Promise.race([
-          preload.promise,
-          new Promise((resolve) => setTimeout(resolve, PRELOAD_TIMEOUT_MS)),
-        ]);
+      const preloadedPosition = isWideLayout ? null : await preloadFeed(target);
       useOpenConversationStore.setState(({ requestId }) => ({ ...target, requestId: requestId + 1 }));
-      navigateToOpenConversation(navigation, isWideLayout, preload?.position);
+      navigateToOpenConversation(navigation, isWideLayout, preloadedPosition);
     },
     [navigation, isWideLayout, preloadFeed],
   );

@@ -34,7 +34,7 @@ export function createQueryClient() {
   });
 }
 
-function refetchInvalidatedQueries(queryClient, predicate = () => true) {
+export function refetchInvalidatedQueries(queryClient, predicate = () => true) {
   return queryClient.refetchQueries(
     {
       queryKey: ['database'],

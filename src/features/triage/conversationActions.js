@@ -14,7 +14,6 @@ import SecurityCheckIcon from '@hugeicons/core-free-icons/SecurityCheckIcon';
 import SpamIcon from '@hugeicons/core-free-icons/SpamIcon';
 
 import {
-  runArchive,
   runDelete,
   runDeleteForever,
   runMarkRead,
@@ -33,7 +32,7 @@ function createSettingCommand(setValue, value) {
 
 /**
  * The label of an action is `list:actions.NAME`. `closesConversation` means that an open conversation closes
- * afterwards. `useConversationActions` handles the two actions that open a menu or a screen.
+ * afterwards. `useConversationActions` handles the actions that have no `runCommand`.
  */
 export const CONVERSATION_ACTIONS = {
   markRead: { icon: MailOpen01Icon, runCommand: runMarkRead },
@@ -44,7 +43,7 @@ export const CONVERSATION_ACTIONS = {
   unmute: { icon: Notification01Icon, runCommand: createSettingCommand(setConversationsMuted, false) },
   folder: { icon: FolderLibraryIcon },
   move: { icon: FolderTransferIcon, closesConversation: true },
-  archive: { icon: Archive03Icon, runCommand: runArchive, closesConversation: true },
+  archive: { icon: Archive03Icon },
   unarchive: { icon: InboxDownloadIcon, runCommand: runUnarchive, closesConversation: true },
   restore: { icon: DeletePutBackIcon, runCommand: runRestore, closesConversation: true },
   notSpam: { icon: SecurityCheckIcon, runCommand: runNotSpam, closesConversation: true },

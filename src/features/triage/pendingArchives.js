@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { refetchFocusedQueries } from '../runtime/queries';
+import { refetchInvalidatedQueries } from '../runtime/queries';
 
-/** The conversations that are being archived. With thousands of messages, that transaction takes seconds. */
+/** The conversations that are being archived. With thousands of messages, that takes seconds. */
 export const usePendingArchiveStore = create(() => ({ conversationIds: [] }));
 
 /** Keeps `conversationIds` out of the main list until `archivePromise` has settled and the list has its result. */
@@ -11,6 +11,6 @@ export async function trackPendingArchive(queryClient, conversationIds, archiveP
     usePendingArchiveStore.setState((state) => ({ conversationIds: update(state.conversationIds) }));
   updateIds((ids) => [...ids, ...conversationIds]);
   await Promise.allSettled([archivePromise]);
-  await refetchFocusedQueries(queryClient);
+  await refetchInvalidatedQueries(queryClient);
   updateIds((ids) => ids.filter((id) => !conversationIds.includes(id)));
 }

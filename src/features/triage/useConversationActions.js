@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { CONVERSATION_ACTIONS, listActionNames, listFilingActionNames } from './conversationActions';
 import { getMailboxName, MAILBOX_ICONS } from './mailboxLabels';
 import { trackPendingArchive } from './pendingArchives';
-import { runDeleteMessage, runEmptyView, runMarkAllRead, runMove } from './triageCommands';
+import { runArchive, runDeleteMessage, runEmptyView, runMarkAllRead, runMove } from './triageCommands';
 import { listMailboxes } from '../../database/mailboxes';
 import { listMoveDestinations } from '../../domain/triage';
 import { i18n } from '../../i18n';
@@ -50,13 +50,12 @@ function createConversationActions(database, navigation, queryClient) {
     } else if (name === 'move') {
       const moveToMailbox = (mailbox) => runMove(target, mailbox).then(closeConversations, showErrorToast);
       showMoveMenu(target, conversations[0].accountId, moveToMailbox).catch(showErrorToast);
+    } else if (name === 'archive') {
+      trackPendingArchive(queryClient, conversationIds, runArchive(target).catch(showErrorToast));
+      closeConversations(true);
     } else {
       const { runCommand, closesConversation } = CONVERSATION_ACTIONS[name];
-      const promise = runCommand(target).then(
-        closesConversation ? closeConversations : undefined,
-        showErrorToast,
-      );
-      if (name === 'archive') trackPendingArchive(queryClient, conversationIds, promise);
+      runCommand(target).then(closesConversation ? closeConversations : undefined, showErrorToast);
     }
   }
 

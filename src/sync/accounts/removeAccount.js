@@ -12,8 +12,9 @@ async function purgeAccount(runtime, account) {
   // One transaction per batch lets the UI's queries run between batches.
   let hasMoreRows = true;
   while (hasMoreRows) {
-    hasMoreRows = await runtime.database.write((connection) =>
-      deleteNextAccountRows(connection, account.id, BATCH_SIZE),
+    hasMoreRows = await runtime.database.write(
+      (connection) => deleteNextAccountRows(connection, account.id, BATCH_SIZE),
+      { isBulk: true },
     );
   }
 }
