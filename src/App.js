@@ -22,12 +22,11 @@ import { ErrorState } from './ui/EmptyState';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 
 /** The tasks start after the first screen's queries, which would otherwise wait behind theirs. */
-function useForegroundTasks(runtime) {
-  const isInForeground = useIsInForeground();
+function useForegroundTasks(runtime, isInForeground) {
   const [hasLaunched, setHasLaunched] = useState(false);
   useEffect(() => {
     runtime.database.postponeBulkTasks();
-    runtime.database.read(() => setHasLaunched(true), { isBulk: true });
+    runtime.database.waitUntilIdle().then(() => setHasLaunched(true));
   }, [runtime]);
   const isActive = hasLaunched && isInForeground;
   useEffect(() => (isActive ? startForegroundTasks(runtime) : undefined), [isActive, runtime]);
@@ -37,12 +36,17 @@ function RunningApp() {
   const runtime = useRuntime();
   const { desktop } = runtime.services;
   const queryClient = useQueryClient();
+  const isInForeground = useIsInForeground();
   const [appearance] = useSetting('appearance');
 
   useEffect(() => void runtime.services.applyAppearance(appearance), [appearance, runtime]);
   useEffect(() => subscribeQueriesToDatabase(queryClient, runtime.database), [queryClient, runtime]);
-  useEffect(() => prioritizeNewQueries(queryClient, runtime.database), [queryClient, runtime]);
-  useForegroundTasks(runtime);
+  // In the background, Android would not run the timer that ends a postponement.
+  useEffect(
+    () => (isInForeground ? prioritizeNewQueries(queryClient, runtime.database) : undefined),
+    [isInForeground, queryClient, runtime],
+  );
+  useForegroundTasks(runtime, isInForeground);
 
   return (
     <ThemedWindow services={runtime.services} appearance={appearance}>

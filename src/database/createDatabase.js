@@ -69,7 +69,7 @@ function createConnection(driver, dependentTables) {
  */
 export function createDatabase(driver, dependentTables = {}) {
   const listeners = new Set();
-  const { enqueueTask, isUserActive, postponeBulkTasks } = createTaskQueue();
+  const { enqueueTask, isUserActive, postponeBulkTasks, resumeBulkTasks } = createTaskQueue();
 
   async function runTransaction(callback, { isBulk = false } = {}) {
     const connection = createConnection(driver, dependentTables);
@@ -97,7 +97,13 @@ export function createDatabase(driver, dependentTables = {}) {
 
     /** Reserves the database and the JavaScript thread for a UI change that has just started. */
     postponeBulkTasks,
+    resumeBulkTasks,
     isUserActive,
+    /** Resolves when a bulk task could start. */
+    waitUntilIdle: () => enqueueTask(async () => {}, { isBulk: true }),
+
+    /** Runs the async `action` after every earlier one, so that actions of several transactions never interleave. */
+    enqueueUserAction: createTaskQueue().enqueueTask,
 
     /** Calls `listener(changedTables, {isBulk})` after each commit. Returns the unsubscribe function. */
     subscribe(listener) {

@@ -1,4 +1,5 @@
 export const BULK_POSTPONEMENT_MS = 100;
+export const MAX_POSTPONEMENT_MS = 1000;
 const USER_ACTIVITY_TIMEOUT_MS = 10_000;
 
 /** Runs one task at a time. A bulk task starts only when no other task waits and no postponement lasts. */
@@ -7,6 +8,7 @@ export function createTaskQueue() {
   const bulkTasks = [];
   let isRunning = false;
   let postponementTimer = null;
+  let postponementStartTime = 0;
   let lastPostponementTime = -Infinity;
 
   async function runTasks() {
@@ -21,7 +23,15 @@ export function createTaskQueue() {
     isRunning = false;
   }
 
+  function resumeBulkTasks() {
+    clearTimeout(postponementTimer);
+    postponementTimer = null;
+    runTasks();
+  }
+
   return {
+    resumeBulkTasks,
+
     /** `task` is an async function. Returns its result. */
     enqueueTask(task, { isBulk = false } = {}) {
       return new Promise((resolve, reject) => {
@@ -35,11 +45,10 @@ export function createTaskQueue() {
 
     postponeBulkTasks() {
       lastPostponementTime = performance.now();
+      if (postponementTimer === null) postponementStartTime = lastPostponementTime;
+      if (lastPostponementTime + BULK_POSTPONEMENT_MS > postponementStartTime + MAX_POSTPONEMENT_MS) return;
       clearTimeout(postponementTimer);
-      postponementTimer = setTimeout(() => {
-        postponementTimer = null;
-        runTasks();
-      }, BULK_POSTPONEMENT_MS);
+      postponementTimer = setTimeout(resumeBulkTasks, BULK_POSTPONEMENT_MS);
     },
   };
 }

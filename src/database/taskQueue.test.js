@@ -1,4 +1,4 @@
-import { BULK_POSTPONEMENT_MS, createTaskQueue } from './taskQueue';
+import { BULK_POSTPONEMENT_MS, createTaskQueue, MAX_POSTPONEMENT_MS } from './taskQueue';
 
 const BULK = { isBulk: true };
 
@@ -48,6 +48,17 @@ test('a bulk task runs when the postponement ends', async () => {
   enqueueNamedTask('backfill', BULK);
 
   await jest.advanceTimersByTimeAsync(BULK_POSTPONEMENT_MS);
+
+  expect(taskNames).toEqual(['backfill']);
+});
+
+test('repeated postponements do not starve a bulk task', async () => {
+  enqueueNamedTask('backfill', BULK);
+
+  for (let elapsedMs = 0; elapsedMs < MAX_POSTPONEMENT_MS; elapsedMs += BULK_POSTPONEMENT_MS / 2) {
+    queue.postponeBulkTasks();
+    await jest.advanceTimersByTimeAsync(BULK_POSTPONEMENT_MS / 2);
+  }
 
   expect(taskNames).toEqual(['backfill']);
 });

@@ -1,5 +1,6 @@
 import { reverseBulkAction, runBulkAction } from './bulkActions';
 import { moveInboxMail, unarchiveConversations } from './filing';
+import { createReadMarker, markConversationsUnread } from './readState';
 import { createListTestRuntime } from '../../../test/createListTestRuntime';
 import { ADA, SAM } from '../../../test/factories';
 import { INBOX_SCOPE } from '../conversation-list/listViews';
@@ -26,6 +27,11 @@ async function applyBulkAction(scope, action) {
 
 function archiveBatch(connection, conversationIds, messageIds) {
   return moveInboxMail(connection, conversationIds, 'archive', messageIds);
+}
+
+function unarchiveAll() {
+  const returnedIds = new Set();
+  return applyBulkAction({ kind: 'archive' }, (...batch) => unarchiveConversations(...batch, returnedIds));
 }
 
 const listInboxMessages = () => context.queryRows('SELECT snippet FROM messages WHERE is_in_inbox');
@@ -73,7 +79,43 @@ test('unarchiving a large conversation that was filed elsewhere moves only its l
   await receiveMessages(1, { mailbox: 'Archive', text: 'Latest' });
   await receiveMessages(LARGE_MESSAGE_COUNT, REPLY);
 
-  await applyBulkAction({ kind: 'archive' }, unarchiveConversations);
+  await unarchiveAll();
 
   expect(await listInboxMessages()).toEqual([{ snippet: 'Latest' }]);
+});
+
+test('unarchiving returns only what Kithmail archived, although that is in an earlier batch', async () => {
+  await receiveMessages(1, { text: 'Archived here' });
+  await applyBulkAction(INBOX_SCOPE, archiveBatch);
+  await receiveMessages(LARGE_MESSAGE_COUNT, { mailbox: 'Archive' });
+
+  await unarchiveAll();
+
+  expect(await listInboxMessages()).toEqual([{ snippet: 'Archived here' }]);
+});
+
+test('an action that starts during an Undo applies to all that the Undo restores', async () => {
+  await receiveMessages(LARGE_MESSAGE_COUNT);
+  const reversals = await applyBulkAction(INBOX_SCOPE, archiveBatch);
+
+  await Promise.all([
+    reverseBulkAction(context.database, reversals),
+    applyBulkAction(INBOX_SCOPE, archiveBatch),
+  ]);
+
+  expect(await listInboxMessages()).toEqual([]);
+});
+
+test('"Mark as unread" lasts although a feed is still being marked as read', async () => {
+  await receiveMessages(LARGE_MESSAGE_COUNT);
+  const { database } = context;
+  const [{ id }] = await context.listRows();
+  const markUnread = (connection) => markConversationsUnread(connection, [id], { kind: 'main' });
+
+  await Promise.all([
+    createReadMarker(database)({ conversationId: id, visibility: 'feed' }),
+    database.enqueueUserAction(() => database.write(markUnread)),
+  ]);
+
+  expect(await context.listRows()).toMatchObject([{ unreadCount: 1 }]);
 });

@@ -16,12 +16,12 @@ export async function listViewMessages(connection, conversationIds, view, messag
   );
 }
 
-/** Returns each `{conversationId, messageIds}` of `view`. The ids start with the latest received message. */
+/** Returns each `{conversationId, messageIds}` of `view`. The ids end with the latest received message. */
 export async function listViewMessageIds(connection, conversationIds, view) {
   const { condition, parameters } = await buildMessageFilter(connection, view);
   return connection.getAll(
     `SELECT conversation.value AS conversation_id,
-       (SELECT json_group_array(messages.id ORDER BY is_outgoing, date DESC, messages.id DESC)
+       (SELECT json_group_array(messages.id ORDER BY is_outgoing DESC, date, messages.id)
         FROM messages WHERE conversation_id = conversation.value AND ${condition}) AS message_ids_json
      FROM json_each(?) AS conversation`,
     [...parameters, conversationIds],

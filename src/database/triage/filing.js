@@ -30,15 +30,21 @@ export function moveInboxMail(connection, conversationIds, role, messageIds) {
 /**
  * Returns the messages that Kithmail archived to the Inbox. A conversation that was filed elsewhere can be
  * years of mail, so only its latest received message moves.
+ * @param {Set<number>} [returnedIds] Collects, across batches, the conversations of which a message has returned.
  */
-export async function unarchiveConversations(connection, conversationIds, messageIds) {
+export async function unarchiveConversations(
+  connection,
+  conversationIds,
+  messageIds,
+  returnedIds = new Set(),
+) {
   const settings = await captureSettings(connection, conversationIds);
   const copies = await listConversationCopies(connection, conversationIds, { kind: 'archive' }, messageIds);
   const filedCopies = filterCopiesByRole(copies, 'archive', 'other');
   const returnMoves = (await findReturnMoves(connection, filedCopies)).filter(
     ({ copy, destination }) => copy.role === 'archive' && destination?.role === 'inbox',
   );
-  const returnedIds = new Set(returnMoves.map(({ copy }) => copy.conversationId));
+  returnMoves.forEach(({ copy }) => returnedIds.add(copy.conversationId));
   const unreturnedIds = conversationIds.filter((id) => !returnedIds.has(id));
   const receivedCopies = filedCopies.filter(
     (copy) => !copy.isOutgoing && unreturnedIds.includes(copy.conversationId),

@@ -88,9 +88,13 @@ export function subscribeQueriesToDatabase(queryClient, database) {
 
 /** A new observer means that a screen opens or changes its content. Returns the unsubscribe function. */
 export function prioritizeNewQueries(queryClient, database) {
-  return queryClient.getQueryCache().subscribe(({ type }) => {
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
     if (type === 'observerAdded') database.postponeBulkTasks();
   });
+  return () => {
+    unsubscribe();
+    database.resumeBulkTasks();
+  };
 }
 
 function buildQueryOptions(database, queryKey, read) {

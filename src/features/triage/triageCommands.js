@@ -31,6 +31,10 @@ import {
 
 const t = i18n.getFixedT(null, 'list');
 
+// These wait for an earlier action that is still writing its batches.
+const readInOrder = (database, read) => database.enqueueUserAction(() => database.read(read));
+const writeInOrder = (database, write) => database.enqueueUserAction(() => database.write(write));
+
 function reportResult(database, reversals, message) {
   if (reversals.every(({ operations, settings }) => operations.length === 0 && !settings)) {
     showToast({ message: t('results.unchanged') });
@@ -55,7 +59,6 @@ function createCommand(resultName, scope, action) {
 export const runArchive = createCommand('archived', INBOX_SCOPE, (connection, conversationIds, messageIds) =>
   moveInboxMail(connection, conversationIds, 'archive', messageIds),
 );
-export const runUnarchive = createCommand('unarchived', { kind: 'archive' }, unarchiveConversations);
 export const runRestore = createCommand('restored', { kind: 'trash' }, restoreFromTrash);
 export const runNotSpam = createCommand('restored', { kind: 'spam' }, markNotSpam);
 
@@ -66,6 +69,14 @@ const runDeleteInboxMail = createCommand(
   (connection, conversationIds, messageIds) =>
     moveInboxMail(connection, conversationIds, 'trash', messageIds),
 );
+
+export function runUnarchive(target) {
+  const message = describeResult('unarchived', target);
+  const returnedIds = new Set();
+  return writeWithUndo(target, { kind: 'archive' }, message, (connection, conversationIds, messageIds) =>
+    unarchiveConversations(connection, conversationIds, messageIds, returnedIds),
+  );
+}
 
 function runDeleteAllMail(target) {
   const message = describeResult('deleted', target);
@@ -83,14 +94,16 @@ export function runMarkRead(target) {
 
 export async function runMarkUnread(target) {
   const { database, conversationIds, view } = target;
-  const reversal = await database.write((connection) =>
+  const reversal = await writeInOrder(database, (connection) =>
     markConversationsUnread(connection, conversationIds, view),
   );
   return reportResult(database, [reversal], describeResult('unread', target));
 }
 
 export async function runMarkAllRead({ database, view }) {
-  const conversationIds = await database.read((connection) => listUnreadConversationIds(connection, view));
+  const conversationIds = await readInOrder(database, (connection) =>
+    listUnreadConversationIds(connection, view),
+  );
   return runMarkRead({ database, conversationIds, view });
 }
 
@@ -102,7 +115,7 @@ export function runMove(target, mailbox) {
 }
 
 export async function runSpam(target) {
-  const copies = await target.database.read((connection) =>
+  const copies = await readInOrder(target.database, (connection) =>
     listInboxCopies(connection, target.conversationIds),
   );
   const { messageCount, needsConfirmation } = summarizeRemoval(copies);
@@ -137,7 +150,7 @@ function requestDeleteCommand({ messageCount, inboxCount, hasFiledMail }) {
 
 export async function runDelete(target) {
   const { database, conversationIds, view } = target;
-  const copies = await database.read((connection) =>
+  const copies = await readInOrder(database, (connection) =>
     listConversationCopies(connection, conversationIds, view),
   );
   const summary = summarizeRemoval(copies);
@@ -156,18 +169,22 @@ async function expungeWithConfirmation(database, messages, role, confirmLabel) {
   });
   if (!isConfirmed) return false;
   const writeInBatches = createBatchWriter(database, { isUserAction: true });
-  await writeInBatches(messages, (connection, batch) => expungeMessages(connection, batch, role));
+  await database.enqueueUserAction(() =>
+    writeInBatches(messages, (connection, batch) => expungeMessages(connection, batch, role)),
+  );
   showToast({ message: t('results.expunged', { count }) });
   return true;
 }
 
 export async function runDeleteForever({ database, conversationIds, view }) {
-  const messages = await database.read((connection) => listViewMessages(connection, conversationIds, view));
+  const messages = await readInOrder(database, (connection) =>
+    listViewMessages(connection, conversationIds, view),
+  );
   return expungeWithConfirmation(database, messages, view.kind, t('actions.deleteForever'));
 }
 
 export async function runEmptyView({ database, view }) {
-  const messages = await database.read((connection) => listAllViewMessages(connection, view));
+  const messages = await readInOrder(database, (connection) => listAllViewMessages(connection, view));
   return expungeWithConfirmation(database, messages, view.kind, t(`emptyAction.${view.kind}`));
 }
 
@@ -175,6 +192,6 @@ export async function runDeleteMessage({ database, message }) {
   if (message.visibility === 'trash') {
     return expungeWithConfirmation(database, [message], 'trash', t('actions.deleteForever'));
   }
-  const reversal = await database.write((connection) => deleteMessage(connection, message));
+  const reversal = await writeInOrder(database, (connection) => deleteMessage(connection, message));
   return reportResult(database, [reversal], t('results.messageDeleted'));
 }

@@ -164,16 +164,17 @@ const REPLAY_FUNCTIONS = {
 };
 
 /**
- * Sends the account's queued operations to the server in order. A refused operation is rolled back and
- * reported; any other failure leaves it queued.
+ * Sends the account's queued operations to the server, those of each message in order. A refused operation is
+ * rolled back and reported; any other failure leaves it queued.
  * @param {() => Promise<void>} refreshAllMailboxes Called when the stored UIDs turn out to be stale.
  */
 export async function replayOperations(session, refreshAllMailboxes) {
   const { database, events, accountId } = session;
   let resyncCount = 0;
   let recheckedOperationId = null;
-  for (;;) {
-    const batch = await database.read((connection) => readNextBatch(connection, accountId), { isBulk: true });
+  // Every refresh starts with the first read, which therefore must not wait behind a backfill.
+  for (let isBulk = false; ; isBulk = true) {
+    const batch = await database.read((connection) => readNextBatch(connection, accountId), { isBulk });
     if (!batch) return;
     const { operations, locations } = batch;
     // A copy that another client moves during a refresh turns up only in the next one.
