@@ -104,8 +104,7 @@ async function getRemoteDestination(session, mailboxId) {
   await session.transport.ensureMailbox(mailbox.role);
   const entries = await syncMailboxList(session);
   const created = entries.find((entry) => entry.mailbox.role === mailbox.role);
-  if (!created)
-    throw new ApiError('operation_refused', `The server has no mailbox with role "${mailbox.role}".`);
+  if (!created) throw new ApiError('not_found', `The server has no mailbox with role "${mailbox.role}".`);
   return created.mailbox;
 }
 

@@ -98,6 +98,15 @@ test('the first move creates a missing role mailbox', async () => {
   expect(listServerSubjects('Archive')).toEqual(['Target']);
 });
 
+test('a move creates its role mailbox again when that is missing after the first attempt', async () => {
+  jest.spyOn(context.mailStore, 'ensureMailbox').mockImplementationOnce(() => {});
+  await queueMove('inbox', 'archive');
+
+  await context.syncMail();
+
+  expect(listServerSubjects('Archive')).toEqual(['Target']);
+});
+
 test('an operation stays queued while the server is unreachable', async () => {
   await queueFlag('seen');
   const stopFailing = context.server.failCalls('*', 'server_unreachable');
