@@ -15,7 +15,8 @@ export function adjustBatchSize(batchSize, transactionMs, isUserActive) {
 /**
  * Returns `writeInBatches(items, writeBatch)`, which calls `writeBatch(connection, batch)` in one transaction per
  * batch and resolves to the results. The UI's queries wait for a running transaction, so the batch size follows
- * the speed of the device, and is smaller while the user is active. With `isUserAction`, the first and the last batch are not bulk tasks, so they show at once.
+ * the speed of the device, and is smaller while the user is active. With `isUserAction`, the first and the last
+ * batch are not bulk tasks, so they show at once.
  */
 export function createBatchWriter(database, { isUserAction = false } = {}) {
   let batchSize = INITIAL_BATCH_SIZE;
