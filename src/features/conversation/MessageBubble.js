@@ -14,6 +14,7 @@ import { RADII, SPACING } from '../../ui/tokens';
 import { createMenuTriggerProps } from '../../ui/Touchable';
 import { InvitationCard } from '../calendar/InvitationCard';
 import { isWideContent, MessageContent } from '../message-content/MessageContent';
+import { useContentState } from '../message-content/useContentMenu';
 import { OutboxActions } from '../outbox/OutboxActions';
 
 const MAX_BUBBLE_WIDTH = 640;
@@ -31,8 +32,10 @@ export function MessageBubble({
   const styles = useStyles();
   const { isOutgoing } = message;
   const actions = useContext(MessageActionsContext);
+  const contentState = useContentState(message);
   const widthStyle = isWideContent(body) && styles.fullWidth;
-  const listMenuItems = () => listMessageMenuItems({ message, body, identityAddresses, outboxItem }, actions);
+  const listMenuItems = () =>
+    listMessageMenuItems({ message, body, contentState, identityAddresses, outboxItem }, actions);
   const openMenu = (event) =>
     showMenu({ title: getSenderName(message), subtitle: message.snippet, items: listMenuItems(), event });
   const selectReply = () => actions.selectReply({ message, mode: 'default' });

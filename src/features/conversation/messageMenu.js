@@ -21,7 +21,10 @@ export function isAnswerable(message) {
 }
 
 /** Returns the items of a bubble's menu. `actions` is the result of `useMessageActions`. */
-export function listMessageMenuItems({ message, body, identityAddresses, outboxItem }, actions) {
+export function listMessageMenuItems(
+  { message, body, contentState, identityAddresses, outboxItem },
+  actions,
+) {
   const { isFlagged, isSeen, isLocal, isOutgoing } = message;
   const canReply = isAnswerable(message);
   return [
@@ -70,7 +73,7 @@ export function listMessageMenuItems({ message, body, identityAddresses, outboxI
       icon: InformationCircleIcon,
       onPress: () => actions.showDetails(message),
     },
-    ...actions.listContentItems(message, body).map((item) => ({ ...item, group: 'content' })),
+    ...actions.listContentItems(message, body, contentState).map((item) => ({ ...item, group: 'content' })),
     (!outboxItem || outboxItem.state === 'sent') && {
       label: t('general:delete'),
       icon: Delete02Icon,

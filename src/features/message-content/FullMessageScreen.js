@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ImagesHiddenBanner } from './ImagesHiddenBanner';
 import { MessageHtml } from './MessageHtml';
-import { useContentMenu } from './useContentMenu';
+import { useContentMenu, useContentState } from './useContentMenu';
 import { useImageAccess } from './useImageAccess';
 import { getBodies } from '../../database/bodies';
 import { getMessages } from '../../database/messages';
@@ -23,11 +23,12 @@ function FullMessage({ message, body }) {
   const styles = useStyles();
   const { access, loadOnce, allowSender } = useImageAccess(message, body);
   const listContentItems = useContentMenu();
+  const contentState = useContentState(message);
   const menuButton = (
     <HeaderButton
       icon={MoreVerticalIcon}
       label={t('general:moreActions')}
-      onPress={(event) => showMenu({ items: listContentItems(message, body), event })}
+      onPress={(event) => showMenu({ items: listContentItems(message, body, contentState), event })}
     />
   );
   return (

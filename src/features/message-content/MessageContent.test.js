@@ -44,6 +44,17 @@ function buildDesignedMessage(imageUrl) {
   return { body: { blocks: [], html: '<img src="kithmail-remote:0">', remoteImageUrls: [imageUrl] } };
 }
 
+function buildQuotingReplyThread() {
+  const reply = {
+    mailbox: 'Sent',
+    sender: SAM,
+    to: [ADA],
+    inReplyTo: 'lunch@studio.example',
+    subject: 'Re: Plans',
+  };
+  return [{ messageId: reply.inReplyTo }, { ...reply, body: { quotedBlocks: buildBody('Lunch?').blocks } }];
+}
+
 function buildLinkMessage(text, href) {
   return { body: { blocks: [{ ...buildBody(text).blocks[0], spans: [{ text, styles: [], href }] }] } };
 }
@@ -69,23 +80,25 @@ describe('text', () => {
   });
 
   test('offers the quoted history of an own reply in its menu', async () => {
-    const reply = {
-      mailbox: 'Sent',
-      sender: SAM,
-      to: [ADA],
-      inReplyTo: 'lunch@studio.example',
-      subject: 'Re: Plans',
-    };
-    const { pressControl } = await openConversation([
-      { messageId: reply.inReplyTo },
-      { ...reply, body: { quotedBlocks: buildBody('Lunch?').blocks } },
-    ]);
+    const { pressControl } = await openConversation(buildQuotingReplyThread());
     fireEvent(await screen.findByText(/^You to/), 'longPress');
     expect(screen.queryByRole('button', { name: 'Show quoted text' })).toBeNull();
 
     await pressControl('Show quoted text', 'menuitem');
 
     expect(await screen.findByText('Lunch?')).toBeOnTheScreen();
+  });
+
+  test('stops offering "Show quoted text" to a screen reader once the text shows', async () => {
+    await openConversation(buildQuotingReplyThread());
+    // The reply bar loads last. Until then, other queries render the bubble again.
+    await screen.findByLabelText('Message');
+    const bubble = screen.getByRole('button', { name: /^From you/ });
+
+    fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName: 'Show quoted text' } });
+
+    await screen.findByText('Lunch?');
+    expect(bubble.props.accessibilityActions.map(({ name }) => name)).not.toContain('Show quoted text');
   });
 
   test('folds long text behind "Show more"', async () => {

@@ -13,7 +13,18 @@ import { getImageAccess, useImagePolicies, useLoadedOnceStore } from './useImage
 import { getQuoteState, useExpandedQuoteStore } from './useQuotedText';
 import { canUnsubscribe, useUnsubscribe } from './useUnsubscribe';
 
-/** Returns the function that lists the menu items for a message's content. Its `body` is null until it has loaded. */
+/** Returns what the user has revealed of `message`, which decides some of its menu items. */
+export function useContentState(message) {
+  return {
+    isLoadedOnce: useLoadedOnceStore((state) => Boolean(state[message.id])),
+    isQuoteExpanded: useExpandedQuoteStore((state) => Boolean(state[message.id])),
+  };
+}
+
+/**
+ * Returns `listItems(message, body, contentState)`, which lists the menu items for a message's content. `body` is
+ * null until it has loaded, and `contentState` is the result of `useContentState`.
+ */
 export function useContentMenu() {
   const { t } = useTranslation('content');
   const navigation = useNavigation();
@@ -21,10 +32,8 @@ export function useContentMenu() {
   const unsubscribe = useUnsubscribe();
   const policies = useImagePolicies();
   return useCallback(
-    (message, body) => {
-      const isLoadedOnce = useLoadedOnceStore.getState()[message.id];
+    (message, body, { isLoadedOnce, isQuoteExpanded }) => {
       const { access, loadOnce, blockSender } = getImageAccess({ ...policies, isLoadedOnce }, message, body);
-      const isQuoteExpanded = useExpandedQuoteStore.getState()[message.id];
       const { hasMenuToggle, toggleQuote } = getQuoteState(message, body, isQuoteExpanded);
       return [
         body?.visibleText && {
