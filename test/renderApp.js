@@ -18,7 +18,7 @@ Object.values({ ...ONBOARDING_SCREENS, ...STACK_SCREENS }).forEach((getComponent
 notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
 
 /** The press of `userEvent` lasts 130 ms of real time, so a stall of the process would make it a long press. */
-async function pressElement(element) {
+export async function pressElement(element) {
   fireEvent.press(element, { nativeEvent: {}, preventDefault() {} });
 }
 
