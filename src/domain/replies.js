@@ -89,6 +89,11 @@ export function computeReply(message, { identityAddresses, accountEmail }, mode 
   };
 }
 
+/** A message in Spam or Trash cannot be answered. */
+export function isAnswerable(message) {
+  return message.visibility === 'feed';
+}
+
 /** Returns true when a reply to all of `message` reaches more people than a reply to its sender. */
 export function hasReplyAllRecipients(message, identityAddresses) {
   const countRecipients = (mode) =>

@@ -13,15 +13,8 @@ export function createStorage({ random, conditions }) {
   const sqlite = new Database(':memory:');
   sqlite.function('randomblob', random.drawBytes);
 
-  // Compiling statements would otherwise take most of a run's time.
-  const statementsBySql = new Map();
-  function prepareStatement(sql) {
-    if (!statementsBySql.has(sql)) statementsBySql.set(sql, sqlite.prepare(sql));
-    return statementsBySql.get(sql);
-  }
-
-  const driver = createNodeDatabaseDriver({ prepare: prepareStatement, exec: (sql) => sqlite.exec(sql) });
-  const countChanges = () => prepareStatement('SELECT total_changes()').pluck().get();
+  const driver = createNodeDatabaseDriver(sqlite);
+  const countChanges = () => sqlite.prepare('SELECT total_changes()').pluck().get();
   let changeCountAtBegin = 0;
 
   /** @param {() => Promise<void> | undefined} beforeStatement */
@@ -48,7 +41,7 @@ export function createStorage({ random, conditions }) {
   return {
     openDriver,
     /** Reads without the app's connection. Columns keep their SQL names and types. */
-    queryRows: (sql, ...parameters) => prepareStatement(sql).all(parameters),
+    queryRows: (sql, ...parameters) => sqlite.prepare(sql).all(parameters),
     isInTransaction: () => sqlite.inTransaction,
     rollBackTransaction: () => sqlite.inTransaction && sqlite.exec('ROLLBACK'),
     closeDatabase: () => sqlite.close(),

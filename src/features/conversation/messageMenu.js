@@ -10,15 +10,10 @@ import ReplyIcon from '@hugeicons/core-free-icons/ReplyIcon';
 import StarIcon from '@hugeicons/core-free-icons/StarIcon';
 import StarOffIcon from '@hugeicons/core-free-icons/StarOffIcon';
 
-import { hasReplyAllRecipients } from '../../domain/replies';
+import { hasReplyAllRecipients, isAnswerable } from '../../domain/replies';
 import { i18n } from '../../i18n';
 
 const t = i18n.getFixedT(null, 'conversation');
-
-/** A message in Spam or Trash cannot be answered. */
-export function isAnswerable(message) {
-  return message.visibility === 'feed';
-}
 
 /** Returns the items of a bubble's menu. `actions` is the result of `useMessageActions`. */
 export function listMessageMenuItems(

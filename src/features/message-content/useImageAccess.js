@@ -10,8 +10,8 @@ import { useRuntime, useSetting } from '../runtime/RuntimeContext';
 /** True by message id after "Load once", until the app restarts. */
 export const useLoadedOnceStore = create(() => ({}));
 
-export function useImagePermissions(options) {
-  return useDatabaseQuery(['imagePermissions'], listImagePermissions, { gcTime: Infinity, ...options });
+export function useImagePermissions() {
+  return useDatabaseQuery(['imagePermissions'], listImagePermissions, { gcTime: Infinity });
 }
 
 /** Returns the inputs of `getImageAccess` that all messages share. */

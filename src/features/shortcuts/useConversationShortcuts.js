@@ -1,4 +1,5 @@
 import { createTriageHandlers } from './triageHandlers';
+import { isAnswerable } from '../../domain/replies';
 import { SHORTCUT_PRIORITIES, useShortcuts } from '../../ui/useShortcuts';
 
 // Less than a full page keeps some context in view.
@@ -6,7 +7,7 @@ const SCROLL_PAGE_FRACTION = 0.85;
 
 /** Returns the handlers that act on `message`. `actions` is the result of `useMessageActions`. */
 function createMessageHandlers(message, actions) {
-  const canReply = message.visibility === 'feed';
+  const canReply = isAnswerable(message);
   const isOnServer = !message.isLocal;
   return {
     reply: canReply && (() => actions.selectReply({ message, mode: 'sender' })),

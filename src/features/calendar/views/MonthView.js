@@ -20,12 +20,12 @@ import { useMonthOccurrences } from '../useCalendarQueries';
 
 const MIN_TITLED_GRID_WIDTH = 640;
 // More than fit below the grid of a phone.
-const FIRST_RENDER_ROW_COUNT = 8;
+const FIRST_FRAME_ROW_COUNT = 8;
 
 function DayCard({ day, occurrences, query, onOpenEvent }) {
   const { t } = useTranslation('calendar');
   const isFirstFrame = useIsFirstFrame(query.isSuccess && day);
-  const renderedOccurrences = isFirstFrame ? occurrences.slice(0, FIRST_RENDER_ROW_COUNT) : occurrences;
+  const renderedOccurrences = isFirstFrame ? occurrences.slice(0, FIRST_FRAME_ROW_COUNT) : occurrences;
   const isLoading = useIsFirstSyncRunning('event') || query.isPending;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return (
